@@ -1,0 +1,8 @@
+export type { AppLifecycle } from "./app-lifecycle";
+export type { KeyValueStorage, SecureStorage } from "./key-value-storage";
+export type { LocalDatabase, LocalDatabaseConnection, SqlResult, SqlValue } from "./local-database";
+export type { Logger } from "./logger";
+export type { NetworkMonitor } from "./network-monitor";
+export type { Platform } from "./platform";
+export type { PushGateway } from "./push-gateway";
+export type { Unsubscribe } from "./unsubscribe";

@@ -1,0 +1,5 @@
+/** `message` must not contain member content or secrets. */
+export interface Logger {
+    warn(message: string, error?: unknown): void;
+    error(message: string, error?: unknown): void;
+}
