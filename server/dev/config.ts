@@ -1,0 +1,16 @@
+import type { Config, Environment } from "../src/config.ts";
+
+import { parseConfig } from "../src/config.ts";
+
+const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/kontor";
+const DEV_MASTER_KEY = Buffer.alloc(32, "kontor development key").toString("base64");
+
+export function createDevConfig(environment: Environment): Config {
+    return parseConfig({
+        LOG_LEVEL: "warn",
+        MASTER_KEY: DEV_MASTER_KEY,
+        PUBLIC_URL: `http://localhost:${Number(environment.PORT) || 4000}`,
+        ...environment,
+        DATABASE_URL: environment.DATABASE_URL ?? DEFAULT_DATABASE_URL,
+    });
+}

@@ -1,0 +1,23 @@
+import type { ServerContext } from "../../src/context.ts";
+
+import express, { Router } from "express";
+
+import { createAccountControls } from "./accounts.ts";
+
+const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
+
+/** Routes under /dev, for tests in other processes and for the preview's panel. */
+export function createControlRouter(context: ServerContext): Router {
+    const router = Router();
+    router.use((request, response, next) => {
+        // The dev server listens on the local network so that phones can reach it.
+        if (LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress ?? "")) {
+            next();
+        } else {
+            response.sendStatus(403);
+        }
+    });
+    router.use(express.json());
+    router.use(createAccountControls(context));
+    return router;
+}

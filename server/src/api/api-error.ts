@@ -1,0 +1,38 @@
+import { z } from "zod";
+
+const STATUS_BY_CODE = {
+    // General
+    invalid_request: 400,
+    forbidden: 403,
+    not_found: 404,
+    payload_too_large: 413,
+    rate_limited: 429,
+    internal_error: 500,
+
+    // Sessions
+    unauthenticated: 401,
+    token_expired: 401,
+    session_expired: 401,
+    device_revoked: 401,
+    deactivated: 401,
+} as const;
+
+export type ErrorCode = keyof typeof STATUS_BY_CODE;
+
+export const errorCodeSchema = z.enum(Object.keys(STATUS_BY_CODE)).meta({ id: "ErrorCode" });
+
+export const errorResponseSchema = z
+    .object({ code: errorCodeSchema, message: z.string() })
+    .meta({ id: "ErrorResponse" });
+
+/** A refusal that is sent to the caller. `message` must not contain member content or secrets. */
+export class ApiError extends Error {
+    readonly code: ErrorCode;
+    readonly status: number;
+
+    constructor(code: ErrorCode, message: string) {
+        super(message);
+        this.code = code;
+        this.status = STATUS_BY_CODE[code];
+    }
+}

@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import { OperatorError } from "./operator-error.ts";
+
+const MASTER_KEY_HINT = "must be 32 bytes in base64; generate it with `openssl rand -base64 32`";
+const PORT_HINT = "must be an integer from 0 to 65535";
+
+const configSchema = z.object({
+    DATABASE_URL: z
+        .string("is required; use postgres://user:password@host:5432/database")
+        .regex(
+            /^postgres(ql)?:\/\//,
+            "must have the form postgres://user:password@host:5432/database",
+        ),
+    HOST: z.string().default("0.0.0.0"),
+    LOG_LEVEL: z
+        .enum(
+            ["debug", "info", "warn", "error", "silent"],
+            "must be debug, info, warn, error or silent",
+        )
+        .default("info"),
+    MASTER_KEY: z
+        .base64(MASTER_KEY_HINT)
+        .transform((value) => Buffer.from(value, "base64"))
+        .refine((key) => key.length === 32, MASTER_KEY_HINT),
+    MULTI_PROCESS: z.stringbool("must be true or false").default(false),
+    PORT: z.coerce
+        .number(PORT_HINT)
+        .int(PORT_HINT)
+        .min(0, PORT_HINT)
+        .max(65_535, PORT_HINT)
+        .default(4000),
+    PUBLIC_URL: z
+        .url({
+            protocol: /^https?$/,
+            error: "must be the address that phones use, such as https://kontor.example.org",
+        })
+        .transform((url) => url.replace(/\/+$/, "")),
+    TRUSTED_PROXY_COUNT: z.coerce
+        .number("must be the number of reverse proxies in front of the server")
+        .int()
+        .min(0)
+        .default(0),
+});
+
+export type Config = z.output<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Treats an empty variable as unset, because Compose files pass unset variables that way. */
+export function parseConfig(environment: Environment): Config {
+    const variables = Object.entries(environment)
+        .map(([name, value]) => [name, value?.trim()])
+        .filter(([, value]) => value !== "");
+    const result = configSchema.safeParse(Object.fromEntries(variables));
+    if (!result.success) {
+        const lines = result.error.issues.map(
+            (issue) => `${issue.path.join(".")} ${issue.message}.`,
+        );
+        throw new OperatorError(lines.join("\n"));
+    }
+    return result.data;
+}

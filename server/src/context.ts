@@ -1,0 +1,26 @@
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+
+import type { Clock } from "./clock.ts";
+import type { Config } from "./config.ts";
+import type { Database } from "./database/database.ts";
+import type { JobQueue } from "./jobs/job-queue.ts";
+import type { KeyRing } from "./modules/keys/index.ts";
+import type { Realtime } from "./realtime/realtime.ts";
+
+/** What an entry point hands to `createServer`. The dev entry passes its stand-ins here. */
+export interface ServerDependencies {
+    clock: Clock;
+    config: Config;
+    logger: Logger;
+}
+
+/** The first parameter of every module factory and service function. */
+export interface ServerContext extends ServerDependencies {
+    database: Database;
+    jobs: JobQueue;
+    keyRing: KeyRing;
+    /** The pool behind `database`, for named prepared statements and libraries that take one. */
+    pool: Pool;
+    realtime: Realtime;
+}

@@ -1,0 +1,99 @@
+import type { Express } from "express";
+
+import type { ServerContext, ServerDependencies } from "./context.ts";
+import type { ServerModule } from "./server-module.ts";
+
+import { createServer as createHttpServer } from "node:http";
+
+import { connectPool, createDatabase } from "./database/database.ts";
+import { assertMigrated } from "./database/migrations.ts";
+import { createApp } from "./http/create-app.ts";
+import { listenOnPort } from "./http/listen.ts";
+import { connectJobQueue } from "./jobs/job-queue.ts";
+import { createModules } from "./modules/index.ts";
+import { createKeyRing } from "./modules/keys/index.ts";
+import { createAuthenticator } from "./modules/sessions/index.ts";
+import { acceptConnections } from "./realtime/connections.ts";
+import { connectProcessRelay } from "./realtime/process-relay.ts";
+import { createRealtime } from "./realtime/realtime.ts";
+import { createSocketServer } from "./realtime/socket-server.ts";
+
+export interface KontorServer {
+    app: Express;
+    context: ServerContext;
+    modules: ServerModule[];
+    /** Serves `rootApp`, which is `app` or an application that mounts it, and returns the port. */
+    start: (rootApp: Express) => Promise<number>;
+    /** Finishes running requests and jobs, then releases all connections. */
+    stop: () => Promise<void>;
+}
+
+export async function createServer(dependencies: ServerDependencies): Promise<KontorServer> {
+    const { config, logger } = dependencies;
+    const pool = await connectPool(config.DATABASE_URL, logger);
+    const database = createDatabase(pool);
+    await assertMigrated(database);
+
+    const io = createSocketServer();
+    const relayCommand = config.MULTI_PROCESS
+        ? connectProcessRelay(io, { logger, masterKey: config.MASTER_KEY, pool })
+        : undefined;
+    const context: ServerContext = {
+        ...dependencies,
+        database,
+        jobs: await connectJobQueue(config.DATABASE_URL, logger),
+        keyRing: createKeyRing({ ...dependencies, database }),
+        pool,
+        realtime: createRealtime(io, relayCommand),
+    };
+
+    const modules = createModules(context);
+    const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);
+    await context.jobs.createQueues(jobHandlers);
+
+    const transportOptions = {
+        authenticator: createAuthenticator(context),
+        logger,
+        trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    };
+    const app = createApp({
+        ...transportOptions,
+        routes: modules.flatMap((module) => module.routes ?? []),
+    });
+    acceptConnections(io, {
+        ...transportOptions,
+        connectionListeners: modules.flatMap((module) => module.onConnection ?? []),
+        handlers: modules.flatMap((module) => module.socketHandlers ?? []),
+    });
+
+    let isStarted = false;
+    return {
+        app,
+        context,
+        modules,
+        async start(rootApp) {
+            const httpServer = createHttpServer(rootApp);
+            io.attach(httpServer);
+            isStarted = true;
+            for (const module of modules) {
+                await module.start?.();
+            }
+            await context.jobs.startWorkers(jobHandlers);
+            return listenOnPort(httpServer, {
+                host: config.HOST,
+                port: config.PORT,
+                variableName: "PORT",
+            });
+        },
+        async stop() {
+            if (isStarted) {
+                await io.close();
+                for (const module of modules) {
+                    await module.stop?.();
+                }
+            }
+            await context.jobs.stop();
+            await pool.end();
+        },
+    };
+}

@@ -1,0 +1,34 @@
+import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from "node:crypto";
+
+const ALGORITHM = "aes-256-gcm";
+const KEY_BYTES = 32;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+export function generateKey(): Buffer {
+    return randomBytes(KEY_BYTES);
+}
+
+/** Derives an independent key for each `purpose` with HKDF-SHA-256. */
+export function deriveKey(key: Buffer, purpose: string): Buffer {
+    return Buffer.from(hkdfSync("sha256", key, "", `kontor:${purpose}`, KEY_BYTES));
+}
+
+/** Returns nonce, ciphertext and tag. Decryption requires the same `associatedData`. */
+export function encryptBytes(key: Buffer, plaintext: Buffer, associatedData: string): Buffer {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(associatedData));
+    return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+}
+
+export function decryptBytes(key: Buffer, ciphertext: Buffer, associatedData: string): Buffer {
+    const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(0, NONCE_BYTES), {
+        authTagLength: TAG_BYTES,
+    })
+        .setAAD(Buffer.from(associatedData))
+        .setAuthTag(ciphertext.subarray(-TAG_BYTES));
+    return Buffer.concat([
+        decipher.update(ciphertext.subarray(NONCE_BYTES, -TAG_BYTES)),
+        decipher.final(),
+    ]);
+}

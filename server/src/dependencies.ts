@@ -1,0 +1,15 @@
+import type { Config } from "./config.ts";
+import type { ServerDependencies } from "./context.ts";
+
+import { pino } from "pino";
+
+import { systemClock } from "./clock.ts";
+
+export function createDependencies(config: Config): ServerDependencies {
+    return {
+        clock: systemClock,
+        config,
+        // PostgreSQL quotes row values in these fields of an error.
+        logger: pino({ level: config.LOG_LEVEL, redact: ["err.detail", "err.where"] }),
+    };
+}

@@ -1,0 +1,14 @@
+import { parseConfig } from "./config.ts";
+import { createServer } from "./create-server.ts";
+import { createDependencies } from "./dependencies.ts";
+import { runEntryPoint } from "./operator-error.ts";
+import { waitForShutdownSignal } from "./shutdown.ts";
+
+await runEntryPoint(async () => {
+    const server = await createServer(createDependencies(parseConfig(process.env)));
+    const port = await server.start(server.app);
+    server.context.logger.info({ port }, "Kontor is listening");
+
+    await waitForShutdownSignal();
+    await server.stop();
+});

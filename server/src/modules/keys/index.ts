@@ -1,0 +1,2 @@
+export { createKeyRing, type KeyRing } from "./key-ring.ts";
+export type { RecordCipher } from "./record-cipher.ts";

@@ -1,0 +1,1 @@
+export { createOrg } from "./service.ts";

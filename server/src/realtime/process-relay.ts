@@ -1,0 +1,52 @@
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+
+import type { RoomCommand } from "./room-command.ts";
+import type { SocketServer } from "./socket-server.ts";
+
+import { createAdapter } from "@socket.io/postgres-adapter";
+
+import { decryptBytes, deriveKey, encryptBytes } from "../crypto/aes-gcm.ts";
+import { applyRoomCommand, roomCommandSchema } from "./room-command.ts";
+
+const RELAY_EVENT_NAME = "room-command";
+
+interface RelayOptions {
+    logger: Logger;
+    masterKey: Buffer;
+    pool: Pool;
+}
+
+/**
+ * Connects `io` to the other server processes and returns the function that sends them a command.
+ * Commands are encrypted, because the adapter writes large payloads to a table.
+ */
+export function connectProcessRelay(
+    io: SocketServer,
+    { logger, masterKey, pool }: RelayOptions,
+): (command: RoomCommand) => void {
+    const key = deriveKey(masterKey, "process-relay");
+
+    function logRelayError(error: unknown): void {
+        logger.error({ err: error }, "The relay between server processes failed");
+    }
+
+    io.adapter(createAdapter(pool, { errorHandler: logRelayError }));
+    io.on(RELAY_EVENT_NAME, (ciphertext: string) => {
+        try {
+            const json = decryptBytes(key, Buffer.from(ciphertext, "base64"), RELAY_EVENT_NAME);
+            applyRoomCommand(io, roomCommandSchema.parse(JSON.parse(json.toString())));
+        } catch (error) {
+            logRelayError(error);
+        }
+    });
+
+    return (command) => {
+        const ciphertext = encryptBytes(
+            key,
+            Buffer.from(JSON.stringify(command)),
+            RELAY_EVENT_NAME,
+        );
+        io.serverSideEmit(RELAY_EVENT_NAME, ciphertext.toString("base64"));
+    };
+}

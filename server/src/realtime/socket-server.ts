@@ -1,0 +1,23 @@
+import type { DefaultEventsMap, Socket } from "socket.io";
+
+import type { Caller } from "../api/caller.ts";
+
+import { Server } from "socket.io";
+
+const MAX_SOCKET_PAYLOAD_BYTES = 1024 * 1024;
+
+interface SocketData {
+    caller: Caller;
+}
+
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+export type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+
+export function createSocketServer(): SocketServer {
+    return new Server({
+        maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
+        serveClient: false,
+        // Without long polling, a load balancer needs no session affinity.
+        transports: ["websocket"],
+    });
+}

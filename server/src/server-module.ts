@@ -1,0 +1,18 @@
+import type { Route } from "./http/route.ts";
+import type { JobHandler } from "./jobs/job.ts";
+import type { ConnectionListener } from "./realtime/connections.ts";
+import type { ServerEvent } from "./realtime/events.ts";
+import type { SocketHandler } from "./realtime/socket-handler.ts";
+
+/** Everything that one feature contributes to the server and to openapi.json. */
+export interface ServerModule {
+    routes?: Route[];
+    socketHandlers?: SocketHandler[];
+    serverEvents?: ServerEvent[];
+    jobHandlers?: JobHandler[];
+    /** Runs for each authenticated socket, before its first event is handled. */
+    onConnection?: ConnectionListener;
+    /** Starts timers and listeners. Operator commands create modules without starting them. */
+    start?: () => Promise<void> | void;
+    stop?: () => Promise<void> | void;
+}
