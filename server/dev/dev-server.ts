@@ -28,7 +28,7 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     const rootApp = express();
     // The browser preview is served from another origin. Phones do not apply CORS.
     rootApp.use(cors({ exposedHeaders: "*", maxAge: 600 }));
-    rootApp.use("/dev", createControlRouter(server.context));
+    rootApp.use("/dev", createControlRouter(server.context, clock));
     rootApp.use(server.app);
     const port = await server.start(rootApp);
 

@@ -1,13 +1,15 @@
 import type { ServerContext } from "../../src/context.ts";
+import type { AdjustableClock } from "../adjustable-clock.ts";
 
 import express, { Router } from "express";
 
 import { createAccountControls } from "./accounts.ts";
+import { createClockControls } from "./clock.ts";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
 /** Routes under /dev, for tests in other processes and for the preview's panel. */
-export function createControlRouter(context: ServerContext): Router {
+export function createControlRouter(context: ServerContext, clock: AdjustableClock): Router {
     const router = Router();
     router.use((request, response, next) => {
         // The dev server listens on the local network so that phones can reach it.
@@ -18,6 +20,7 @@ export function createControlRouter(context: ServerContext): Router {
         }
     });
     router.use(express.json());
+    router.use(createClockControls(clock));
     router.use(createAccountControls(context));
     return router;
 }

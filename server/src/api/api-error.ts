@@ -6,6 +6,7 @@ const STATUS_BY_CODE = {
     forbidden: 403,
     not_found: 404,
     payload_too_large: 413,
+    org_key_unavailable: 423,
     rate_limited: 429,
     internal_error: 500,
 

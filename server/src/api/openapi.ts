@@ -35,6 +35,8 @@ export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeo
             },
         },
         {
+            // The default, "Output", collides with the type names that orval generates.
+            outputIdSuffix: "Result",
             // zod repeats each standard format as a long regular expression.
             override: ({ jsonSchema }) => {
                 if (jsonSchema.format !== undefined) {

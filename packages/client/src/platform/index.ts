@@ -5,4 +5,4 @@ export type { Logger } from "./logger";
 export type { NetworkMonitor } from "./network-monitor";
 export type { Platform } from "./platform";
 export type { PushGateway } from "./push-gateway";
-export type { Unsubscribe } from "./unsubscribe";
+export { combineSubscriptions, type Unsubscribe } from "./unsubscribe";

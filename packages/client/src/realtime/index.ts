@@ -1,0 +1,3 @@
+export type { ConnectionState } from "./maintain-connection";
+export { createRealtime, type Realtime } from "./realtime";
+export { type CreateSocket, createSocketIoSocket, type RealtimeSocket } from "./socket";

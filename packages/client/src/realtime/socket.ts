@@ -1,0 +1,53 @@
+import { io } from "socket.io-client";
+
+import type { Acknowledgements, ClientEvents, ErrorCode, ServerEvents } from "../api";
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+
+/** `data` is present if the server refused the handshake. */
+type ConnectError = Error & { data?: { code: ErrorCode } };
+
+export type RequestName = keyof ClientEvents & keyof Acknowledgements;
+
+/** The part of a Socket.IO client socket that the client uses. */
+export interface RealtimeSocket {
+    readonly connected: boolean;
+    connect(): unknown;
+    disconnect(): unknown;
+    on(name: "connect" | "disconnect", listener: () => void): unknown;
+    on(name: "connect_error", listener: (error: ConnectError) => void): unknown;
+    on<Name extends keyof ServerEvents>(
+        name: Name,
+        listener: (payload: ServerEvents[Name]) => void,
+    ): unknown;
+    off<Name extends keyof ServerEvents>(
+        name: string,
+        listener: (payload: ServerEvents[Name]) => void,
+    ): unknown;
+    emit<Name extends keyof ClientEvents>(name: Name, payload: ClientEvents[Name]): unknown;
+    /** Rejects on timeout and on disconnection. */
+    emitWithAck<Name extends RequestName>(
+        name: Name,
+        payload: ClientEvents[Name],
+    ): Promise<Acknowledgements[Name]>;
+}
+
+export type CreateSocket = (serverUrl: string, getAccessToken: () => string) => RealtimeSocket;
+
+export function createSocketIoSocket(
+    serverUrl: string,
+    getAccessToken: () => string,
+): RealtimeSocket {
+    return io(serverUrl, {
+        ackTimeout: ACKNOWLEDGEMENT_TIMEOUT_MS,
+        auth: (sendAuth) => {
+            sendAuth({ token: getAccessToken() });
+        },
+        autoConnect: false,
+        forceNew: true,
+        // Socket.IO does not reconnect after a refused handshake or a close by the server, so
+        // `maintainConnection` handles every case.
+        reconnection: false,
+        transports: ["websocket"],
+    });
+}

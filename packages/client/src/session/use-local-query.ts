@@ -1,0 +1,35 @@
+import type { UseQueryOptions, UseQueryResult } from "@tanstack/react-query";
+
+import { useQuery } from "@tanstack/react-query";
+
+import type { Database, TableName } from "../database";
+
+import { useSession } from "./use-session";
+
+interface LocalQueryOptions<Data> extends Pick<
+    UseQueryOptions<Data>,
+    "queryKey" | "enabled" | "placeholderData"
+> {
+    /** Every table that `query` reads, and those whose deletes cascade into them. */
+    tables: readonly TableName[];
+    /** Resolves `null`, not `undefined`, for a missing row. */
+    query: (database: Database) => Promise<Data>;
+}
+
+/** Reads the local database, and again after each commit that changes one of `tables`. */
+export function useLocalQuery<Data>({
+    queryKey,
+    tables,
+    query,
+    ...options
+}: LocalQueryOptions<Data>): UseQueryResult<Data> {
+    const { database } = useSession();
+    return useQuery<Data>({
+        ...options,
+        queryKey: ["local", ...queryKey],
+        queryFn: () => query(database),
+        meta: { tables },
+        staleTime: Infinity,
+        gcTime: 0,
+    });
+}
