@@ -1,0 +1,31 @@
+import type { Platform, PushGateway } from "@kontor/client/platform";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { modelName, osName } from "expo-device";
+
+import { createAppLifecycle } from "./app-lifecycle";
+import { createLocalDatabase } from "./local-database";
+import { createNetworkMonitor } from "./network-monitor";
+import { installRandomValues } from "./random-values";
+import { secureStorage } from "./secure-storage";
+
+/** The release contains no push vendor, so the device has no push token. */
+const pushGateway: PushGateway = {
+    register: () => Promise.resolve(null),
+    onReceive: () => () => undefined,
+};
+
+/** The native adapters of the interfaces that `@kontor/client` declares. */
+export function createClientPlatform(): Platform {
+    installRandomValues();
+    return {
+        deviceName: modelName ?? osName ?? "Kontor",
+        lifecycle: createAppLifecycle(),
+        localDatabase: createLocalDatabase(secureStorage),
+        logger: console,
+        network: createNetworkMonitor(),
+        preferences: AsyncStorage,
+        pushGateway,
+        secureStorage,
+    };
+}
