@@ -1,0 +1,62 @@
+import type {
+    AppLifecycle,
+    KeyValueStorage,
+    NetworkMonitor,
+    Platform,
+} from "@kontor/client/platform";
+
+import { randomUUID } from "node:crypto";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { debuglog } from "node:util";
+
+import { createStore } from "zustand/vanilla";
+
+import { createFakePushGateway, type FakePushGateway } from "./fake-push-gateway";
+import { createFileDatabase } from "./file-database";
+
+export interface FakePlatform extends Platform {
+    lifecycle: AppLifecycle & { setForeground: (isForeground: boolean) => void };
+    network: NetworkMonitor & { setOnline: (isOnline: boolean) => void };
+    pushGateway: FakePushGateway;
+}
+
+/** One device. `localDatabase.erase` removes its only file. */
+export function createFakePlatform(): FakePlatform {
+    const foregroundStore = createStore(() => true);
+    const onlineStore = createStore(() => true);
+    return {
+        deviceName: "Test phone",
+        lifecycle: {
+            isForeground: foregroundStore.getState,
+            setForeground: foregroundStore.setState,
+            subscribe: foregroundStore.subscribe,
+        },
+        localDatabase: createFileDatabase(path.join(tmpdir(), `kontor-${randomUUID()}.db`)),
+        // Tests cause warnings on purpose. NODE_DEBUG=kontor prints them.
+        logger: { warn: debuglog("kontor"), error: console.error },
+        network: {
+            isOnline: onlineStore.getState,
+            setOnline: onlineStore.setState,
+            subscribe: onlineStore.subscribe,
+        },
+        preferences: createMemoryStorage(),
+        pushGateway: createFakePushGateway(),
+        secureStorage: createMemoryStorage(),
+    };
+}
+
+function createMemoryStorage(): KeyValueStorage {
+    const items = new Map<string, string>();
+    return {
+        getItem: (key) => Promise.resolve(items.get(key) ?? null),
+        setItem(key, value) {
+            items.set(key, value);
+            return Promise.resolve();
+        },
+        removeItem(key) {
+            items.delete(key);
+            return Promise.resolve();
+        },
+    };
+}
