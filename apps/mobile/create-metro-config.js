@@ -1,0 +1,15 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+const path = require("node:path");
+
+/** Builds the Metro configuration of the entry point in `projectRoot`. */
+function createMetroConfig(projectRoot) {
+    return withNativeWind(getDefaultConfig(projectRoot), {
+        configPath: path.join(projectRoot, "tailwind.config.js"),
+        disableTypeScriptGeneration: true,
+        inlineRem: 16,
+        input: path.join(__dirname, "global.css"),
+    });
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { getAvatarColor } from "../theme";
+import { Span } from "./Text";
+
+interface AvatarProps {
+    /** Determines the colour: a user id, or the address of an outside sender. */
+    id: string;
+    isOnline?: boolean;
+    name: string;
+    size?: number;
+}
+
+interface AvatarStackProps {
+    maxCount?: number;
+    people: readonly { displayName: string; id: string }[];
+    size?: number;
+}
+
+export function Avatar({ id, isOnline = false, name, size = 40 }: AvatarProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <View
+            className="items-center justify-center rounded-full"
+            style={{ backgroundColor: getAvatarColor(id), height: size, width: size }}
+        >
+            <Span
+                allowFontScaling={false}
+                aria-hidden
+                className="font-bold"
+                style={{ fontSize: Math.round(size * 0.37) }}
+                tone="onAccent"
+            >
+                {getInitials(name)}
+            </Span>
+            {isOnline && (
+                <View
+                    accessible
+                    aria-label={t("online")}
+                    className="absolute -bottom-px -right-px h-3.5 w-3.5 rounded-full border-2 border-surface bg-online"
+                    role="img"
+                />
+            )}
+        </View>
+    );
+}
+
+export function AvatarStack({ maxCount = 4, people, size = 24 }: AvatarStackProps): ReactNode {
+    return (
+        <View className="flex-row">
+            {people.slice(0, maxCount).map((person, index) => (
+                <View
+                    className={twMerge(
+                        "rounded-full border border-surface",
+                        index > 0 && "-ml-1.5",
+                    )}
+                    key={person.id}
+                >
+                    <Avatar id={person.id} name={person.displayName} size={size} />
+                </View>
+            ))}
+        </View>
+    );
+}
+
+function getInitials(name: string): string {
+    const [first = "", ...others] = name
+        .normalize("NFC")
+        .split(/\s+/)
+        .flatMap((word) => /^[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+    return (first + (others.at(-1) ?? "")).toUpperCase();
+}

@@ -1,0 +1,79 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { useTheme } from "../../theme";
+import { Text } from "../Text";
+import { FieldError } from "./FieldError";
+
+export interface TextFieldProps extends TextInputProps {
+    error?: null | string;
+    hint?: string;
+    inputClassName?: string;
+    /** Keeps `label` for screen readers only. */
+    isLabelHidden?: boolean;
+    label: string;
+    leading?: ReactNode;
+    ref?: Ref<TextInput>;
+    trailing?: ReactNode;
+}
+
+export function TextField({
+    className,
+    error,
+    hint,
+    inputClassName,
+    isLabelHidden = false,
+    label,
+    leading,
+    onBlur,
+    onFocus,
+    trailing,
+    ...props
+}: TextFieldProps): ReactNode {
+    const { colors, scheme } = useTheme();
+    const [isFocused, setIsFocused] = useState(false);
+    return (
+        <View className={twMerge("gap-2", className)}>
+            {!isLabelHidden && (
+                <Text aria-hidden variant="label">
+                    {label}
+                </Text>
+            )}
+            <View
+                className={twMerge(
+                    "flex-row items-center gap-2 rounded-input border border-border bg-surface-elevated pl-3",
+                    isFocused && "border-accent",
+                    Boolean(error) && "border-accent-text",
+                )}
+            >
+                {leading}
+                <TextInput
+                    aria-label={label}
+                    className={twMerge(
+                        "min-h-11 min-w-0 flex-1 py-2.5 pl-0 pr-3 text-[15px] text-primary",
+                        props.multiline && "min-h-[84px]",
+                        inputClassName,
+                    )}
+                    cursorColor={colors.accentText}
+                    keyboardAppearance={scheme}
+                    maxFontSizeMultiplier={2}
+                    onBlur={(event) => {
+                        setIsFocused(false);
+                        onBlur?.(event);
+                    }}
+                    onFocus={(event) => {
+                        setIsFocused(true);
+                        onFocus?.(event);
+                    }}
+                    placeholderTextColor={colors.textMuted}
+                    textAlignVertical={props.multiline ? "top" : "center"}
+                    {...props}
+                />
+                {trailing}
+            </View>
+            <FieldError message={error} />
+            {!error && hint !== undefined && <Text variant="caption">{hint}</Text>}
+        </View>
+    );
+}

@@ -1,0 +1,5 @@
+import { AdminScreen } from "./AdminScreen";
+
+export const adminMoreScreens = {
+    Admin: { linking: "admin", screen: AdminScreen },
+};

@@ -1,0 +1,7 @@
+export { ChatListScreen } from "./ChatListScreen";
+
+export const chatScreens = {};
+
+export function useChatBadgeCount(): number {
+    return 0;
+}

@@ -1,0 +1,5 @@
+import { SettingsScreen } from "./SettingsScreen";
+
+export const settingsMoreScreens = {
+    Settings: { linking: "settings", screen: SettingsScreen },
+};

@@ -1,0 +1,23 @@
+import admin from "./admin.json";
+import auth from "./auth.json";
+import calendar from "./calendar.json";
+import calls from "./calls.json";
+import chat from "./chat.json";
+import common from "./common.json";
+import drive from "./drive.json";
+import errors from "./errors.json";
+import more from "./more.json";
+import settings from "./settings.json";
+
+export const de = {
+    admin,
+    auth,
+    calendar,
+    calls,
+    chat,
+    common,
+    drive,
+    errors,
+    more,
+    settings,
+};

@@ -1,0 +1,43 @@
+import { useSessionState } from "@kontor/client/session";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { authScreens } from "../features/auth";
+import { chatScreens } from "../features/chat";
+import { RootLayout } from "./RootLayout";
+import { tabs } from "./tabs";
+
+/** The first screen of the active group is the initial route. */
+export const rootStack = createNativeStackNavigator({
+    groups: {
+        SignedIn: {
+            if: useIsSignedIn,
+            screens: {
+                Tabs: tabs,
+                ...chatScreens,
+            },
+        },
+        SignedOut: {
+            if: useIsSignedOut,
+            screens: {
+                ...authScreens,
+            },
+        },
+    },
+    layout: RootLayout,
+    screenOptions: { headerShown: false },
+});
+
+type RootStack = typeof rootStack;
+
+declare module "@react-navigation/core" {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types `useNavigation()`.
+    interface RootNavigator extends RootStack {}
+}
+
+function useIsSignedIn(): boolean {
+    return useSessionState().status === "signed-in";
+}
+
+function useIsSignedOut(): boolean {
+    return !useIsSignedIn();
+}

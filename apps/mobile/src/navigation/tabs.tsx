@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { adminMoreScreens } from "../features/admin";
+import { CalendarScreen } from "../features/calendar";
+import { CallsScreen } from "../features/calls";
+import { ChatListScreen } from "../features/chat";
+import { DriveScreen } from "../features/drive";
+import { MoreScreen } from "../features/more";
+import { settingsMoreScreens } from "../features/settings";
+import { TabBar } from "./TabBar";
+
+/** The screens that open from More and keep the tab bar. */
+const moreStack = createNativeStackNavigator({
+    initialRouteName: "MoreMenu",
+    screenOptions: { headerShown: false },
+    screens: {
+        MoreMenu: { linking: "more", screen: MoreScreen },
+        ...settingsMoreScreens,
+        ...adminMoreScreens,
+    },
+});
+
+export const tabs = createBottomTabNavigator({
+    backBehavior: "initialRoute",
+    initialRouteName: "Chat",
+    screenOptions: { headerShown: false },
+    screens: {
+        Calendar: { linking: "calendar", screen: CalendarScreen },
+        Calls: { linking: "calls", screen: CallsScreen },
+        Chat: { linking: "chat", screen: ChatListScreen },
+        Drive: { linking: "drive", screen: DriveScreen },
+        More: moreStack,
+    },
+    tabBar: (props) => <TabBar {...props} />,
+});

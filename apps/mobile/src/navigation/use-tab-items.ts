@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+
+import { useChatBadgeCount } from "../features/chat";
+
+interface TabItem {
+    badgeCount?: number;
+    icon: "calendar" | "chatbubbles" | "folder" | "grid" | "videocam";
+    label: string;
+    name: string;
+}
+
+export function useTabItems(): TabItem[] {
+    const { t } = useTranslation();
+    const chatBadgeCount = useChatBadgeCount();
+    return [
+        { badgeCount: chatBadgeCount, icon: "chatbubbles", label: t("tabs.chat"), name: "Chat" },
+        { icon: "videocam", label: t("tabs.calls"), name: "Calls" },
+        { icon: "folder", label: t("tabs.drive"), name: "Drive" },
+        { icon: "calendar", label: t("tabs.calendar"), name: "Calendar" },
+        { icon: "grid", label: t("tabs.more"), name: "More" },
+    ];
+}

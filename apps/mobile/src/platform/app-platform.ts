@@ -1,0 +1,47 @@
+import type { Platform, Unsubscribe } from "@kontor/client/platform";
+
+import type { ColorScheme } from "../theme";
+
+/** Every device capability that an entry point provides to `App`. */
+export interface AppPlatform extends Platform {
+    backButton: BackButton;
+    clipboard: Clipboard;
+    haptics: Haptics;
+    links: Links;
+    localization: Localization;
+    systemUi: SystemUi;
+}
+
+export interface BackButton {
+    /** Calls `listener` instead of navigating back. The most recent listener takes precedence. */
+    intercept(listener: () => void): Unsubscribe;
+}
+
+export interface Clipboard {
+    writeText(text: string): Promise<void>;
+}
+
+export type HapticName = "error" | "longPress" | "selection" | "success" | "tap" | "warning";
+
+export interface Haptics {
+    play(name: HapticName): void;
+}
+
+export interface Links {
+    /** Opens Kontor's page in the system settings. */
+    openSettings(): Promise<void>;
+    openUrl(url: string): Promise<void>;
+    /** Opens the system share sheet. */
+    shareText(text: string): Promise<void>;
+}
+
+export interface Localization {
+    /** BCP 47 tags in the device's order of preference. */
+    getLanguageTags(): string[];
+}
+
+export interface SystemUi {
+    hideSplashScreen(): void;
+    /** Themes the root view and native controls such as date pickers. */
+    setAppearance(scheme: "system" | ColorScheme, backgroundColor: string): void;
+}

@@ -1,0 +1,29 @@
+import type { Logger } from "@kontor/client/platform";
+import {
+    impactAsync,
+    ImpactFeedbackStyle,
+    notificationAsync,
+    NotificationFeedbackType,
+    selectionAsync,
+} from "expo-haptics";
+
+import type { HapticName, Haptics } from "./app-platform";
+
+const effects: Record<HapticName, () => Promise<void>> = {
+    error: () => notificationAsync(NotificationFeedbackType.Error),
+    longPress: () => impactAsync(ImpactFeedbackStyle.Medium),
+    selection: () => selectionAsync(),
+    success: () => notificationAsync(NotificationFeedbackType.Success),
+    tap: () => impactAsync(ImpactFeedbackStyle.Light),
+    warning: () => notificationAsync(NotificationFeedbackType.Warning),
+};
+
+export function createHaptics(logger: Logger): Haptics {
+    return {
+        play(name) {
+            effects[name]().catch((error: unknown) => {
+                logger.warn(`Haptic effect ${name} failed`, error);
+            });
+        },
+    };
+}

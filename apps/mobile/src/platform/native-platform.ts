@@ -1,0 +1,21 @@
+import type { AppPlatform } from "./app-platform";
+import { backButton } from "./back-button";
+import { createClientPlatform } from "./client-platform";
+import { clipboard } from "./clipboard";
+import { createHaptics } from "./haptics";
+import { links } from "./links";
+import { localization } from "./localization";
+import { createSystemUi } from "./system-ui";
+
+export function createNativePlatform(): AppPlatform {
+    const clientPlatform = createClientPlatform();
+    return {
+        ...clientPlatform,
+        backButton,
+        clipboard,
+        haptics: createHaptics(clientPlatform.logger),
+        links,
+        localization,
+        systemUi: createSystemUi(),
+    };
+}

@@ -1,0 +1,17 @@
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance } from "react-native";
+
+import type { SystemUi } from "./app-platform";
+
+/** Keeps the splash screen visible until `hideSplashScreen`. Call it before the first render. */
+export function createSystemUi(): SystemUi {
+    void preventAutoHideAsync();
+    return {
+        hideSplashScreen: hide,
+        setAppearance(scheme, backgroundColor) {
+            Appearance.setColorScheme(scheme === "system" ? "unspecified" : scheme);
+            void setBackgroundColorAsync(backgroundColor);
+        },
+    };
+}

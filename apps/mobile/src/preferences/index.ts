@@ -1,0 +1,2 @@
+export { usePreferences } from "./preferences-context";
+export { PreferencesProvider } from "./PreferencesProvider";

@@ -1,0 +1,17 @@
+import { createContext } from "react";
+import { useStore } from "zustand";
+
+import { useRequiredContext } from "../use-required-context";
+import type { Preferences, PreferencesStore } from "./preferences-store";
+
+export const PreferencesContext = createContext<null | PreferencesStore>(null);
+
+interface PreferenceControls extends Preferences {
+    setPreferences: (changes: Partial<Preferences>) => void;
+}
+
+export function usePreferences(): PreferenceControls {
+    const store = useRequiredContext(PreferencesContext, "PreferencesProvider");
+    const { language, theme } = useStore(store);
+    return { language, setPreferences: store.setState, theme };
+}

@@ -1,0 +1,39 @@
+import type { Platform } from "@kontor/client/platform";
+import { createStore, type StoreApi } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import type { Language } from "../i18n";
+import type { ColorScheme } from "../theme";
+
+export interface Preferences {
+    language: "system" | Language;
+    theme: "system" | ColorScheme;
+}
+
+interface PreferencesState extends Preferences {
+    isLoaded: boolean;
+}
+
+export type PreferencesStore = StoreApi<PreferencesState>;
+
+const DEFAULT_PREFERENCES: Preferences = { language: "system", theme: "dark" };
+
+export function createPreferencesStore({
+    logger,
+    preferences,
+}: Pick<Platform, "logger" | "preferences">): PreferencesStore {
+    const store: PreferencesStore = createStore<PreferencesState>()(
+        persist((): PreferencesState => ({ ...DEFAULT_PREFERENCES, isLoaded: false }), {
+            name: "appearance",
+            onRehydrateStorage: () => (_state, error) => {
+                if (error) {
+                    logger.warn("Stored preferences are unreadable; using the defaults", error);
+                }
+                store.setState({ isLoaded: true });
+            },
+            partialize: ({ language, theme }) => ({ language, theme }),
+            storage: createJSONStorage(() => preferences),
+        }),
+    );
+    return store;
+}
