@@ -1,3 +1,5 @@
+import type { Pool } from "pg";
+
 import { randomBytes } from "node:crypto";
 
 import { escapeIdentifier } from "pg";
@@ -6,8 +8,6 @@ import { pino } from "pino";
 import { connectPool, createDatabase } from "../src/database/database.ts";
 import { migrateDatabase } from "../src/database/migrations.ts";
 import { createDevConfig } from "./config.ts";
-
-import type { Pool } from "pg";
 
 /** Returns an unused database name on the PostgreSQL server at DATABASE_URL. */
 export function generateTestDatabaseUrl(): string {
