@@ -1,0 +1,19 @@
+import type { TestMember } from "@kontor/testing/test-org";
+import type { Page } from "@playwright/test";
+
+/** Completes both steps of the sign-in screen, without waiting for the result. */
+export async function submitSignIn(
+    page: Page,
+    { email, password }: Pick<TestMember, "email" | "password">,
+): Promise<void> {
+    await page.getByRole("textbox", { name: "Work e-mail" }).fill(email);
+    await page.getByRole("button", { name: "Continue" }).click();
+    await page.getByRole("textbox", { name: "Password" }).fill(password);
+    await page.getByRole("button", { name: "Sign in", exact: true }).click();
+}
+
+export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
+    await page.getByRole("button", { name: "Preview controls" }).click();
+    await page.getByRole("switch", { name: "Airplane mode" }).setChecked(isEnabled);
+    await page.getByRole("button", { name: "Back to the app" }).click();
+}
