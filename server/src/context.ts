@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 
+import type { RevocationListener } from "./api/revocation.ts";
 import type { Clock } from "./clock.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/database.ts";
@@ -23,4 +24,6 @@ export interface ServerContext extends ServerDependencies {
     /** The pool behind `database`, for named prepared statements and libraries that take one. */
     pool: Pool;
     realtime: Realtime;
+    /** Collected from the modules' `revocationListener`. */
+    revocationListeners: RevocationListener[];
 }

@@ -45,9 +45,13 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         keyRing: createKeyRing({ ...dependencies, database }),
         pool,
         realtime: createRealtime(io, relayCommand),
+        revocationListeners: [],
     };
 
     const modules = createModules(context);
+    context.revocationListeners.push(
+        ...modules.flatMap((module) => module.revocationListener ?? []),
+    );
     const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);
     await context.jobs.createQueues(jobHandlers);
 

@@ -1,3 +1,4 @@
+import type { RevocationListener } from "./api/revocation.ts";
 import type { Route } from "./http/route.ts";
 import type { JobHandler } from "./jobs/job.ts";
 import type { ConnectionListener } from "./realtime/connections.ts";
@@ -12,6 +13,8 @@ export interface ServerModule {
     jobHandlers?: JobHandler[];
     /** Runs for each authenticated socket, before its first event is handled. */
     onConnection?: ConnectionListener;
+    /** Takes part in every sign-out, device revocation and deactivation. */
+    revocationListener?: RevocationListener;
     /** Starts timers and listeners. Operator commands create modules without starting them. */
     start?: () => Promise<void> | void;
     stop?: () => Promise<void> | void;

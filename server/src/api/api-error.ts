@@ -16,6 +16,15 @@ const STATUS_BY_CODE = {
     session_expired: 401,
     device_revoked: 401,
     deactivated: 401,
+
+    // Accounts
+    invalid_credentials: 401,
+    invalid_reset_code: 403,
+    wrong_password: 403,
+    invalid_invitation: 404,
+    org_not_found: 404,
+    last_admin: 409,
+    member_not_active: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;

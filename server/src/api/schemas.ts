@@ -1,5 +1,8 @@
 import { z } from "zod";
 
+const MAX_EMAIL_LENGTH = 254;
+const MAX_TOKEN_LENGTH = 200;
+
 /** Lower case, because ids are compared as strings and authenticate ciphertexts. */
 export const idSchema = z.uuid().toLowerCase();
 
@@ -9,3 +12,7 @@ export const timestampSchema = z.iso.datetime({ offset: true });
 
 /** Text that a member typed. Chain `.min()` and `.max()`: they apply to the normalised value. */
 export const textSchema = z.string().normalize("NFC").trim();
+
+export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
+
+export const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);

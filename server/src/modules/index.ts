@@ -2,12 +2,28 @@ import type { ServerContext } from "../context.ts";
 import type { ServerModule } from "../server-module.ts";
 
 import { createHealthModule } from "./health/index.ts";
+import { createAuditModule } from "./audit/index.ts";
+import { createDevicesModule } from "./devices/index.ts";
+import { createInvitationsModule } from "./invitations/index.ts";
+import { createMembersModule } from "./members/index.ts";
+import { createNotificationsModule } from "./notifications/index.ts";
+import { createOrgsModule } from "./orgs/index.ts";
+import { createPasswordsModule } from "./passwords/index.ts";
+import { createRateLimitsModule } from "./rate-limits/index.ts";
 import { createSessionsModule } from "./sessions/index.ts";
 
 export function createModules(context: ServerContext): ServerModule[] {
     return [
         // Modules are independent of their order in this list.
         createHealthModule(context),
+        createAuditModule(context),
+        createDevicesModule(context),
+        createInvitationsModule(context),
+        createMembersModule(context),
+        createNotificationsModule(),
+        createOrgsModule(context),
+        createPasswordsModule(context),
+        createRateLimitsModule(context),
         createSessionsModule(context),
     ];
 }

@@ -1,1 +1,3 @@
-export { createOrg } from "./service.ts";
+export { createOrgsModule } from "./module.ts";
+export { orgSchema } from "./schemas.ts";
+export { createOrg, getEmailDomain, getOrg, lockOrgAccounts } from "./service.ts";

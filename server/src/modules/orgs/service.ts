@@ -1,22 +1,57 @@
 import type { ServerContext } from "../../context.ts";
-import type { Transaction } from "../../database/database.ts";
+import type { Database, Transaction } from "../../database/database.ts";
+import type { Org, OrgDiscovery } from "./schemas.ts";
 
-interface Org {
-    domain: string;
-    id: string;
-    name: string;
-}
+import { ApiError } from "../../api/api-error.ts";
+import { createAuditChain } from "../audit/index.ts";
+
+const ORG_COLUMNS = ["domain", "id", "name"] as const;
 
 export async function createOrg(
     context: ServerContext,
     transaction: Transaction,
-    values: Omit<Org, "id">,
+    values: Pick<Org, "domain" | "name">,
 ): Promise<Org> {
     const org = await transaction
         .insertInto("orgs")
         .values(values)
-        .returning(["domain", "id", "name"])
+        .returning(ORG_COLUMNS)
         .executeTakeFirstOrThrow();
     await context.keyRing.createOrgKeys(transaction, org.id);
+    await createAuditChain(context, transaction, org.id);
     return org;
+}
+
+export function getOrg(database: Database, orgId: string): Promise<Org> {
+    return database
+        .selectFrom("orgs")
+        .select(ORG_COLUMNS)
+        .where("id", "=", orgId)
+        .executeTakeFirstOrThrow();
+}
+
+export async function discoverOrg(database: Database, email: string): Promise<OrgDiscovery> {
+    const org = await database
+        .selectFrom("orgs")
+        .select(ORG_COLUMNS)
+        .where("domain", "=", getEmailDomain(email))
+        .executeTakeFirst();
+    if (org === undefined) {
+        throw new ApiError("org_not_found", "No organisation found");
+    }
+    return { method: "password", orgId: org.id, orgName: org.name };
+}
+
+/** Serialises changes to an org's members, credentials and devices. Call it first in `transaction`. */
+export async function lockOrgAccounts(transaction: Transaction, orgId: string): Promise<void> {
+    await transaction
+        .selectFrom("orgs")
+        .select("id")
+        .where("id", "=", orgId)
+        .forNoKeyUpdate()
+        .execute();
+}
+
+export function getEmailDomain(email: string): string {
+    return email.slice(email.lastIndexOf("@") + 1);
 }

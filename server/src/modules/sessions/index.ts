@@ -1,3 +1,4 @@
 export { createAuthenticator } from "./authenticator.ts";
 export { createSessionsModule } from "./module.ts";
-export { startSession } from "./service.ts";
+export { type SessionTokens, sessionTokensSchema } from "./schemas.ts";
+export { endOtherSessions, startSession } from "./service.ts";

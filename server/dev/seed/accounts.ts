@@ -1,0 +1,50 @@
+import type { Caller } from "../../src/api/caller.ts";
+import type { ServerContext } from "../../src/context.ts";
+import type { SeededOrg } from "./seeded-org.ts";
+
+import { readFile } from "node:fs/promises";
+
+import { getEmailDomain } from "../../src/modules/orgs/index.ts";
+import {
+    createMemberFixture,
+    createOrgFixture,
+    createSessionFixture,
+    memberOptionsSchema,
+} from "../fixtures/accounts.ts";
+
+const ACCOUNTS_FILE = new URL("../../../dev/accounts.json", import.meta.url);
+
+const accountsSchema = memberOptionsSchema.required().array();
+
+/** Creates the orgs of dev/accounts.json, and returns the one that the other seed files fill. */
+export async function seedAccounts(context: ServerContext): Promise<SeededOrg> {
+    await seedOrg(context, { domain: "stadtwerke.example", name: "Stadtwerke Süd" });
+    return seedOrg(context, { domain: "klinikum.example", name: "Klinikum Nord" });
+}
+
+async function seedOrg(
+    context: ServerContext,
+    values: { domain: string; name: string },
+): Promise<SeededOrg> {
+    const accounts = accountsSchema.parse(JSON.parse(await readFile(ACCOUNTS_FILE, "utf8")));
+    const org = await createOrgFixture(context, values);
+    const callers = new Map<string, Caller>();
+    for (const account of accounts.filter(({ email }) => getEmailDomain(email) === org.domain)) {
+        const member = await createMemberFixture(context, org.id, account);
+        const { caller } = await createSessionFixture(context, member, "Work phone");
+        callers.set(account.email.replace(/[.@].*/, ""), {
+            ...caller,
+            ipAddress: `192.0.2.${8 + callers.size}`,
+        });
+    }
+    return {
+        ...org,
+        getCaller(firstName) {
+            const caller = callers.get(firstName);
+            if (caller === undefined) {
+                throw new Error(`dev/accounts.json has no firstName ${firstName} at ${org.domain}`);
+            }
+            return caller;
+        },
+    };
+}

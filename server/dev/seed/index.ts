@@ -1,0 +1,13 @@
+import type { ServerContext } from "../../src/context.ts";
+
+import { seedAccounts } from "./accounts.ts";
+import { seedAdministration } from "./administration.ts";
+
+/** Fills a database that has no org yet. Drop the database to seed it again. */
+export async function seedDatabase(context: ServerContext): Promise<void> {
+    if (await context.database.selectFrom("orgs").select("id").limit(1).executeTakeFirst()) {
+        return;
+    }
+    const org = await seedAccounts(context);
+    await seedAdministration(context, org);
+}

@@ -1,0 +1,48 @@
+import type { Page, PageQuery } from "../../api/pagination.ts";
+import type { Database } from "../../database/database.ts";
+import type { AuditEntry, AuditFilter } from "./schemas.ts";
+
+import { z } from "zod";
+
+import { createPage, parseCursor } from "../../api/pagination.ts";
+
+/** Lists the newest entries first. */
+export async function listAuditEntries(
+    database: Database,
+    orgId: string,
+    { action, cursor, from, limit, to, userId }: AuditFilter & PageQuery,
+): Promise<Page<AuditEntry>> {
+    let query = database
+        .selectFrom("auditEntries")
+        .leftJoin("auditIpAddresses", "entryId", "id")
+        .select([
+            "id",
+            "sequenceNumber",
+            "action",
+            "actorId",
+            "targetId",
+            "subjectId",
+            "at",
+            "ipAddress as ip",
+        ])
+        .where("auditEntries.orgId", "=", orgId)
+        .where("sequenceNumber", "<", parseCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER);
+    if (userId !== undefined) {
+        query = query.where((where) => where.or({ actorId: userId, subjectId: userId }));
+    }
+    if (action !== undefined) {
+        query = query.where("action", "=", action);
+    }
+    if (from !== undefined) {
+        query = query.where("at", ">=", new Date(from));
+    }
+    if (to !== undefined) {
+        query = query.where("at", "<", new Date(to));
+    }
+    const rows = await query
+        .orderBy("sequenceNumber", "desc")
+        .limit(limit + 1)
+        .execute();
+    const entries = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+    return createPage(entries, limit, (entry) => entry.sequenceNumber);
+}

@@ -1,0 +1,2 @@
+export { inviteMembers } from "./invite.ts";
+export { createInvitationsModule } from "./module.ts";

@@ -1,0 +1,2 @@
+export { createNotificationsModule } from "./module.ts";
+export { notifyMember } from "./service.ts";

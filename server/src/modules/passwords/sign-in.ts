@@ -1,0 +1,58 @@
+import type { ServerContext } from "../../context.ts";
+import type { SessionTokens } from "../sessions/index.ts";
+import type { SignInInput } from "./schemas.ts";
+
+import { ApiError } from "../../api/api-error.ts";
+import { getUserRoom } from "../../realtime/rooms.ts";
+import { appendAuditEntry } from "../audit/index.ts";
+import { lockOrgAccounts } from "../orgs/index.ts";
+import { startSession } from "../sessions/index.ts";
+import { verifyPassword } from "./hashing.ts";
+import { findCredentials } from "./repository.ts";
+import { verifyThrottled } from "./throttling.ts";
+
+export async function signInWithPassword(
+    context: ServerContext,
+    { email, password, ...device }: SignInInput,
+    ipAddress: string | null,
+): Promise<SessionTokens> {
+    const member = await findCredentials(context.database, email);
+    const isValid = await verifyThrottled(context, { email, ipAddress, kind: "password" }, () =>
+        verifyPassword(member?.passwordHash ?? null, password),
+    );
+    if (member === undefined) {
+        throw createCredentialsError();
+    }
+
+    const { id: userId, orgId } = member;
+    const tokens = await context.database.transaction().execute(async (transaction) => {
+        await lockOrgAccounts(transaction, orgId);
+        // The password can change while its hash is being verified.
+        const currentCredentials = await findCredentials(transaction, email);
+        if (!isValid || currentCredentials?.passwordHash !== member.passwordHash) {
+            const anonymousActor = { ipAddress, orgId, userId: null };
+            await appendAuditEntry(context, transaction, anonymousActor, {
+                action: "auth.sign_in_failed",
+                subjectId: userId,
+                targetId: userId,
+            });
+            return null;
+        }
+        const session = await startSession(context, transaction, member, device);
+        const actor = { ipAddress, orgId, userId };
+        await appendAuditEntry(context, transaction, actor, {
+            action: "auth.sign_in",
+            targetId: session.deviceId,
+        });
+        return session;
+    });
+    if (tokens === null) {
+        throw createCredentialsError();
+    }
+    context.realtime.invalidateResource(getUserRoom(userId), "devices");
+    return tokens;
+}
+
+function createCredentialsError(): ApiError {
+    return new ApiError("invalid_credentials", "email and password match no account");
+}
