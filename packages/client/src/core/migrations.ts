@@ -1,0 +1,7 @@
+import type { Migration } from "../database";
+
+import { outboxMigrations } from "../outbox";
+import { queryMigrations } from "../queries";
+
+/** One entry per feature, after the features whose tables it references. */
+export const migrations: Migration[] = [...outboxMigrations, ...queryMigrations];

@@ -1,0 +1,6 @@
+import type { Services, SessionContext, SessionService } from "../session";
+
+/** One line per feature. Services start in this order and stop in reverse. */
+export function createServices(context: SessionContext): Services & Record<string, SessionService> {
+    return {};
+}
