@@ -1,0 +1,82 @@
+import { startServer } from "@kontor/testing/server";
+import { advanceServerClock } from "@kontor/testing/server-clock";
+import { waitUntil } from "@kontor/testing/wait-until";
+import { afterAll, describe, expect, it, vi } from "vitest";
+
+import { createMember, signInDevice } from "../../test/clients";
+import { hasMarker, writeMarker } from "../../test/local-data";
+
+const HOUR_MS = 3_600_000;
+const YEAR_MS = 365 * 24 * HOUR_MS;
+
+const server = await startServer();
+afterAll(server.stop);
+
+describe("an expired access token", () => {
+    it("is refreshed once for concurrent requests", async () => {
+        const { session, platform } = await signInDevice(await createMember(server));
+        const saveTokens = vi.spyOn(platform.secureStorage, "setItem");
+        platform.network.setOnline(false); // Closes the socket only.
+        await advanceServerClock(server, HOUR_MS);
+
+        await Promise.all([session.api.listDevices(), session.api.listDevices()]);
+
+        expect(saveTokens).toHaveBeenCalledOnce();
+    });
+
+    it("is refreshed when the server refuses the socket", async () => {
+        const device = await signInDevice(await createMember(server));
+        await advanceServerClock(server, HOUR_MS);
+
+        await device.restart();
+
+        await expect.poll(device.session.realtime.store.getState).toBe("connected");
+    });
+});
+
+describe("an expired session", () => {
+    async function expireSession() {
+        const member = await createMember(server);
+        const device = await signInDevice(member);
+        await writeMarker(device);
+        device.setOnline(false);
+        await advanceServerClock(server, YEAR_MS);
+        device.setOnline(true);
+        await waitUntil(() => device.client.store.getState().status === "signed-out");
+        return { member, device };
+    }
+
+    it("is still reported after a restart", async () => {
+        const { device } = await expireSession();
+
+        await device.restart();
+
+        expect(device.client.store.getState()).toMatchObject({ reason: "session_expired" });
+    });
+
+    it("keeps local data for the same member", async () => {
+        const { member, device } = await expireSession();
+
+        await device.client.signIn({ email: member.email, password: member.password });
+
+        expect(await hasMarker(device)).toBe(true);
+    });
+
+    it("erases local data for another member", async () => {
+        const { device } = await expireSession();
+        const { email, password } = await createMember(server);
+
+        await device.client.signIn({ email, password });
+
+        expect(await hasMarker(device)).toBe(false);
+    });
+
+    it("erases local data for another server address", async () => {
+        const { member, device } = await expireSession();
+        await device.client.setServerUrl(server.url);
+
+        await device.client.signIn({ email: member.email, password: member.password });
+
+        expect(await hasMarker(device)).toBe(false);
+    });
+});
