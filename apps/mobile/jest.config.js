@@ -1,0 +1,30 @@
+// Prefixes of the packages that ship only ES modules, Flow or JSX.
+const transformedPackages = [
+    "@expo",
+    "@gorhom",
+    "@react-native",
+    "@react-navigation",
+    "@shopify/flash-list",
+    "expo",
+    "kysely",
+    "nativewind",
+    "react-native",
+    "standard-navigation",
+    "uuid",
+];
+
+module.exports = {
+    globalSetup: "<rootDir>/test/global-setup.mjs",
+    globalTeardown: "<rootDir>/test/global-teardown.mjs",
+    testTimeout: 120_000,
+    projects: ["ios", "android"].map((platform) => ({
+        preset: `jest-expo/${platform}`,
+        resolver: "react-native-worklets/jest/resolver",
+        setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/network-setup.js"],
+        setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
+        transformIgnorePatterns: [
+            `/node_modules/(?!${transformedPackages.join("|")})`,
+            "/node_modules/@react-native/babel-preset/",
+        ],
+    })),
+};

@@ -1,0 +1,22 @@
+import type { FakePlatform } from "@kontor/testing/fake-platform";
+
+import type { AppPlatform } from "../src/platform";
+
+export type FakeAppPlatform = FakePlatform & AppPlatform;
+
+/** Adds the view-level capabilities, as mock functions. */
+export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlatform {
+    return {
+        ...clientPlatform,
+        backButton: { intercept: jest.fn(() => jest.fn()) },
+        clipboard: { writeText: jest.fn(() => Promise.resolve()) },
+        haptics: { play: jest.fn() },
+        links: {
+            openSettings: jest.fn(() => Promise.resolve()),
+            openUrl: jest.fn(() => Promise.resolve()),
+            shareText: jest.fn(() => Promise.resolve()),
+        },
+        localization: { getLanguageTags: () => ["en-GB"] },
+        systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },
+    };
+}

@@ -1,0 +1,16 @@
+jest.mock("../global.css", () => ({}));
+jest.mock("react-native-keyboard-controller", () =>
+    require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+    "react-native-safe-area-context",
+    () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// There is no layout engine, and FlashList renders no items without sizes.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 44 }),
+    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+}));

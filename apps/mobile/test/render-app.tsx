@@ -1,0 +1,52 @@
+import type { TestClient } from "@kontor/testing/test-client";
+import type { TestMember } from "@kontor/testing/test-org";
+
+import { createTestClient, signInTestClient } from "@kontor/testing/test-client";
+import { act, cleanup, configure, render } from "@testing-library/react-native";
+
+import type { FakeAppPlatform } from "./fake-app-platform";
+
+import { App } from "../src/App";
+import { createFakeAppPlatform } from "./fake-app-platform";
+
+interface RenderedApp {
+    platform: FakeAppPlatform;
+    /** Airplane mode. */
+    setOnline: (isOnline: boolean) => Promise<void>;
+}
+
+const openDevices: TestClient[] = [];
+
+configure({ asyncUtilTimeout: 25_000 });
+
+afterEach(async () => {
+    await cleanup();
+    await Promise.all(openDevices.splice(0).map((device) => device.close()));
+});
+
+/** Renders the whole app against the shared server: signed in as `member`, or else signed out. */
+export async function renderApp(member?: TestMember): Promise<RenderedApp> {
+    const device = await (member ? signInTestClient(member) : createTestClient());
+    openDevices.push(device);
+    // The app creates its own client, which restores the session from the device's storage.
+    await device.client.stop();
+
+    const platform = createFakeAppPlatform(device.platform);
+    await render(
+        <App defaultServerUrl={device.client.serverUrlStore.getState()} platform={platform} />,
+    );
+    return {
+        platform,
+        setOnline: (isOnline) =>
+            act(() => {
+                device.setOnline(isOnline);
+            }),
+    };
+}
+
+/** Signs `member` in on a second device that has no screens, and closes it when the test ends. */
+export async function signInOtherDevice(member: TestMember): Promise<TestClient> {
+    const device = await signInTestClient(member);
+    openDevices.push(device);
+    return device;
+}
