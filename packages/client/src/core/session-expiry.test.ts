@@ -19,7 +19,10 @@ describe("an expired access token", () => {
         platform.network.setOnline(false); // Closes the socket only.
         await advanceServerClock(server, HOUR_MS);
 
-        await Promise.all([session.api.listDevices(), session.api.listDevices()]);
+        await Promise.all([
+            session.api.listDevices(session.userId),
+            session.api.listDevices(session.userId),
+        ]);
 
         expect(saveTokens).toHaveBeenCalledOnce();
     });

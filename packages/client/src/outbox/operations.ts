@@ -2,7 +2,6 @@ import type { ClientErrorCode } from "../api";
 import type { Database } from "../database";
 
 /** Maps each operation kind to its JSON payload. A feature augments this interface. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by augmentation
 export interface OutboxOperations {}
 
 export type OperationKind = keyof OutboxOperations;

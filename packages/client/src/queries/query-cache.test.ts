@@ -21,7 +21,7 @@ async function observeQuery<Data>({ queryClient }: Session, options: QueryObserv
 function observeDeviceCount(session: Session) {
     return observeQuery(session, {
         queryKey: ["devices", "count"],
-        queryFn: async () => (await session.api.listDevices()).data.items.length,
+        queryFn: async () => (await session.api.listDevices(session.userId)).data.items.length,
     });
 }
 

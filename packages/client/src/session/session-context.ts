@@ -31,7 +31,6 @@ export interface SessionService {
 }
 
 /** A feature adds its service by augmenting this interface from its own directory. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by augmentation
 export interface Services {}
 
 export interface Session extends SessionContext {
