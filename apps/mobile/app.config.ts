@@ -1,0 +1,63 @@
+// Expo transpiles only this file; tsx lets it import other TypeScript modules.
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+import { themeColors } from "./src/theme/tokens";
+
+const applicationId = process.env.KONTOR_APPLICATION_ID ?? "eu.kontor.app";
+const defaultServerUrl = process.env.KONTOR_SERVER_URL ?? "https://kontor.example";
+const backgroundColor = themeColors.dark.background;
+
+const config: ExpoConfig = {
+    name: "Kontor",
+    slug: "kontor",
+    scheme: "kontor",
+    version,
+    platforms: ["ios", "android"],
+    icon: "./assets/icon.png",
+    backgroundColor,
+    userInterfaceStyle: "automatic",
+    extra: { defaultServerUrl },
+    ios: {
+        bundleIdentifier: applicationId,
+        infoPlist: {
+            // A development build loads its bundle from Metro over the local network.
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+        },
+    },
+    android: {
+        package: applicationId,
+        adaptiveIcon: {
+            backgroundColor,
+            foregroundImage: "./assets/adaptive-icon.png",
+            monochromeImage: "./assets/adaptive-icon.png",
+        },
+        allowBackup: false,
+        // Expo's template requests these.
+        blockedPermissions: [
+            "android.permission.READ_EXTERNAL_STORAGE",
+            "android.permission.SYSTEM_ALERT_WINDOW",
+            "android.permission.WRITE_EXTERNAL_STORAGE",
+        ],
+    },
+    plugins: [
+        // The manifest of the debug variant overrides `usesCleartextTraffic`.
+        ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
+        ["expo-dev-client", { addGeneratedScheme: false }],
+        ["expo-localization", { supportedLocales: ["en", "de", "fr"] }],
+        ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
+        [
+            "expo-splash-screen",
+            { backgroundColor, image: "./assets/splash-icon.png", imageWidth: 140 },
+        ],
+        ["expo-sqlite", { enableFTS: true, useSQLCipher: true }],
+        "./plugins/with-backups-disabled.ts",
+    ],
+};
+
+export default config;

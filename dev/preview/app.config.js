@@ -1,0 +1,7 @@
+module.exports = {
+    name: "Kontor preview",
+    slug: "kontor-preview",
+    platforms: ["web"],
+    extra: { serverPort: process.env.KONTOR_SERVER_PORT ?? "4000" },
+    web: { favicon: "../../apps/mobile/assets/icon.png", output: "single" },
+};

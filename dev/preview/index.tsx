@@ -1,0 +1,21 @@
+// Must load first: socket.io-client captures the global `WebSocket` on import.
+import "./stand-ins/install-airplane-mode";
+import "@expo/metro-runtime";
+import "./preview.css";
+
+import { App } from "@kontor/mobile/src/App";
+import { registerRootComponent } from "expo";
+
+import { Panel } from "./panel/Panel";
+import { createPreviewPlatform } from "./preview-platform";
+import { PreviewLayout } from "./PreviewLayout";
+import { resolveServerUrl } from "./server-url";
+
+const platform = createPreviewPlatform();
+const serverUrl = resolveServerUrl();
+
+registerRootComponent(() => (
+    <PreviewLayout panel={<Panel platform={platform} serverUrl={serverUrl} />}>
+        <App defaultServerUrl={serverUrl} platform={platform} />
+    </PreviewLayout>
+));

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+
+import type { PreviewPlatform } from "../preview-platform";
+import { AccountsSection } from "./AccountsSection";
+import { DeviceSection } from "./DeviceSection";
+import { PushSection } from "./PushSection";
+
+interface PanelProps {
+    platform: PreviewPlatform;
+    serverUrl: string;
+}
+
+export function Panel({ platform, serverUrl }: PanelProps): ReactNode {
+    return (
+        <div className="flex flex-col gap-6">
+            <h1 className="text-[20px] font-bold text-primary">Kontor preview</h1>
+            <AccountsSection />
+            <DeviceSection serverUrl={serverUrl} />
+            <PushSection pushGateway={platform.pushGateway} />
+        </div>
+    );
+}

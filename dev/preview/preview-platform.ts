@@ -1,0 +1,34 @@
+import type { AppPlatform } from "@kontor/mobile/src/platform";
+import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
+
+import { createBackButton } from "./stand-ins/back-button";
+import { lifecycle } from "./stand-ins/lifecycle";
+import { links } from "./stand-ins/links";
+import { localDatabase } from "./stand-ins/local-database";
+import { network } from "./stand-ins/network";
+import { systemUi } from "./stand-ins/system-ui";
+import { createTabStorage } from "./stand-ins/tab-storage";
+
+/** A stand-in that the panel controls narrows its field here. */
+export interface PreviewPlatform extends AppPlatform {
+    pushGateway: FakePushGateway;
+}
+
+export function createPreviewPlatform(): PreviewPlatform {
+    return {
+        backButton: createBackButton(),
+        clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
+        deviceName: "Browser preview",
+        haptics: { play: () => undefined },
+        lifecycle,
+        links,
+        localDatabase,
+        localization: { getLanguageTags: () => [...navigator.languages] },
+        logger: console,
+        network,
+        preferences: createTabStorage("preferences"),
+        pushGateway: createFakePushGateway(),
+        secureStorage: createTabStorage("secure"),
+        systemUi,
+    };
+}

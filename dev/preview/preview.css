@@ -1,0 +1,23 @@
+body {
+    background: var(--device-background, #09090b);
+}
+
+/* Inter is the closest match to the phones' system fonts. Icons set their font inline. */
+body,
+#root :is([dir="auto"], input, textarea):not(.font-mono) {
+    font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, "Segoe UI", sans-serif;
+}
+
+/* The app's `font-mono` uses `platformSelect`, which only NativeWind's native compiler resolves. */
+#root .font-mono {
+    font-family: Menlo, monospace;
+}
+
+/* Phones draw neither a focus outline on inputs nor permanent scroll bars. */
+#root :is(input, textarea) {
+    outline: none;
+}
+
+#root main * {
+    scrollbar-width: none;
+}
