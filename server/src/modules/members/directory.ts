@@ -46,6 +46,14 @@ export function getMember(database: Database, orgId: string, userId: string): Pr
         .executeTakeFirstOrThrow(() => new ApiError("not_found", `Member ${userId} was not found`));
 }
 
+export function findMemberByEmail(database: Database, email: string): Promise<Member | undefined> {
+    return database
+        .selectFrom("users")
+        .select(MEMBER_COLUMNS)
+        .where("email", "=", email)
+        .executeTakeFirst();
+}
+
 export function updateMember(
     transaction: Transaction,
     userId: string,

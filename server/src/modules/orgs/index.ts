@@ -1,3 +1,3 @@
 export { createOrgsModule } from "./module.ts";
 export { orgSchema } from "./schemas.ts";
-export { createOrg, getEmailDomain, getOrg, lockOrgAccounts } from "./service.ts";
+export { createOrg, findOrgByDomain, getEmailDomain, getOrg, lockOrgAccounts } from "./service.ts";

@@ -30,12 +30,16 @@ export function getOrg(database: Database, orgId: string): Promise<Org> {
         .executeTakeFirstOrThrow();
 }
 
-export async function discoverOrg(database: Database, email: string): Promise<OrgDiscovery> {
-    const org = await database
+export function findOrgByDomain(database: Database, domain: string): Promise<Org | undefined> {
+    return database
         .selectFrom("orgs")
         .select(ORG_COLUMNS)
-        .where("domain", "=", getEmailDomain(email))
+        .where("domain", "=", domain)
         .executeTakeFirst();
+}
+
+export async function discoverOrg(database: Database, email: string): Promise<OrgDiscovery> {
+    const org = await findOrgByDomain(database, getEmailDomain(email));
     if (org === undefined) {
         throw new ApiError("org_not_found", "No organisation found");
     }

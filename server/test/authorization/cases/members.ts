@@ -1,0 +1,44 @@
+import type { AuthorizationCases, OperationInput, Scenario } from "../authorization-case.ts";
+
+import { createMember } from "../../support/members.ts";
+
+export async function arrangeSecondMember({ owner, server }: Scenario): Promise<OperationInput> {
+    const { id } = await createMember(server, { orgId: owner.orgId });
+    return { params: { id } };
+}
+
+export const memberCases: AuthorizationCases = {
+    getAccount: {
+        arrange: ({ owner }) => ({ privateValues: [owner.email] }),
+        nonMember: "filtered",
+        otherOrg: "filtered",
+    },
+    updateProfile: {
+        arrange: ({ owner }) => ({ body: { displayName: "Anna" }, privateValues: [owner.email] }),
+        nonMember: "filtered",
+        otherOrg: "filtered",
+    },
+    listMembers: {
+        arrange: ({ owner }) => ({ privateValues: [owner.email] }),
+        nonMember: "allowed",
+        otherOrg: "filtered",
+    },
+    changeMemberRole: {
+        arrange: async (scenario) => ({
+            ...(await arrangeSecondMember(scenario)),
+            body: { role: "admin" },
+        }),
+        nonMember: "forbidden",
+        otherOrg: "not_found",
+    },
+    deactivateMember: {
+        arrange: arrangeSecondMember,
+        nonMember: "forbidden",
+        otherOrg: "not_found",
+    },
+    reactivateMember: {
+        arrange: arrangeSecondMember,
+        nonMember: "forbidden",
+        otherOrg: "not_found",
+    },
+};
