@@ -1,7 +1,8 @@
-// `npm run dev`: runs the dev server, Metro for a phone and the browser preview until Ctrl-C.
-import concurrently from "concurrently";
 import { existsSync } from "node:fs";
 import { networkInterfaces } from "node:os";
+
+// `npm run dev`: runs the dev server, Metro for a phone and the browser preview until Ctrl-C.
+import concurrently from "concurrently";
 
 import accounts from "./accounts.json" with { type: "json" };
 

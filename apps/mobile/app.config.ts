@@ -3,11 +3,17 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
+import { z } from "zod";
+
 import { version } from "./package.json";
 import { themeColors } from "./src/theme/tokens";
 
-const applicationId = process.env.KONTOR_APPLICATION_ID ?? "eu.kontor.app";
-const defaultServerUrl = process.env.KONTOR_SERVER_URL ?? "https://kontor.example";
+const { KONTOR_APPLICATION_ID: applicationId, KONTOR_SERVER_URL: defaultServerUrl } = z
+    .object({
+        KONTOR_APPLICATION_ID: z.string().default("eu.kontor.app"),
+        KONTOR_SERVER_URL: z.url().default("https://kontor.example"),
+    })
+    .parse(process.env);
 const backgroundColor = themeColors.dark.background;
 
 const config: ExpoConfig = {

@@ -1,6 +1,7 @@
+const path = require("node:path");
+
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
-const path = require("node:path");
 
 /** Builds the Metro configuration of the entry point in `projectRoot`. */
 function createMetroConfig(projectRoot) {

@@ -1,5 +1,6 @@
-const { platformSelect } = require("nativewind/theme");
 const path = require("node:path");
+
+const { platformSelect } = require("nativewind/theme");
 
 const { radii, tailwindColors } = require("./src/theme/tokens");
 

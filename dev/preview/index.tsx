@@ -1,6 +1,7 @@
 // Must load first: socket.io-client captures the global `WebSocket` on import.
 import "./stand-ins/install-airplane-mode";
 import "@expo/metro-runtime";
+
 import "./preview.css";
 
 import { App } from "@kontor/mobile/src/App";

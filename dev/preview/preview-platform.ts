@@ -1,4 +1,5 @@
 import type { AppPlatform } from "@kontor/mobile/src/platform";
+
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
 
 import { createBackButton } from "./stand-ins/back-button";

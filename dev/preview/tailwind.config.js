@@ -1,5 +1,6 @@
-const appConfig = require("@kontor/mobile/tailwind.config");
 const path = require("node:path");
+
+const appConfig = require("@kontor/mobile/tailwind.config");
 
 module.exports = {
     ...appConfig,

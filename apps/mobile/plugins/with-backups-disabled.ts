@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import {
     AndroidConfig,
     type ConfigPlugin,
@@ -6,7 +8,6 @@ import {
     withDangerousMod,
     XML,
 } from "expo/config-plugins";
-import path from "node:path";
 
 const ANDROID_STORAGE_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
 const IOS_LAUNCH_ANCHOR = "    let delegate = ReactNativeDelegate()";

@@ -1,4 +1,8 @@
 jest.mock("../global.css", () => ({}));
+jest.mock("@gorhom/bottom-sheet", () => ({
+    __esModule: true,
+    ...require("@gorhom/bottom-sheet/mock"),
+}));
 jest.mock("react-native-keyboard-controller", () =>
     require("react-native-keyboard-controller/jest"),
 );

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { useStore } from "zustand";
 
 import { airplaneModeStore } from "../stand-ins/network";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { PreviewPlatform } from "../preview-platform";
+
 import { AccountsSection } from "./AccountsSection";
 import { DeviceSection } from "./DeviceSection";
 import { PushSection } from "./PushSection";

@@ -1,5 +1,6 @@
 import type { LocalDatabase, SqlResult, SqlValue } from "@kontor/client/platform";
 import type { Sqlite3Static } from "@sqlite.org/sqlite-wasm";
+
 import { del, get, set } from "idb-keyval";
 
 import { getTabId } from "./tab-storage";

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from "@kontor/client/platform";
+
 import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import type { Tone } from "../theme";
+
+import { View } from "react-native";
+
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 

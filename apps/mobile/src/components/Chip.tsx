@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { Pressable, ScrollView, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 

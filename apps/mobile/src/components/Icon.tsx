@@ -1,5 +1,6 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
+
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 
 import { type Tone, tones, useTheme } from "../theme";

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
-import { twMerge } from "tailwind-merge";
 
 import type { Tone } from "../theme";
 import type { ButtonAction } from "./Button";
+
+import { Pressable, View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
 import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { useAsyncAction } from "./use-async-action";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "../theme";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 

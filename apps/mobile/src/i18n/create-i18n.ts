@@ -1,6 +1,5 @@
 // i18next requires Intl.PluralRules, which Hermes lacks.
 import "intl-pluralrules";
-
 import { createInstance, type i18n } from "i18next";
 
 import { de } from "./locales/de";

@@ -1,5 +1,6 @@
-import dayjs from "dayjs";
 import type { TFunction } from "i18next";
+
+import dayjs from "dayjs";
 
 /** A date-only string such as "2027-01-09" is read in the device's time zone. */
 type DateInput = Date | number | string;

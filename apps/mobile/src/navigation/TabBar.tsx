@@ -1,19 +1,16 @@
-import {
-    BottomTabBarHeightCallbackContext,
-    type BottomTabBarProps,
-} from "@react-navigation/bottom-tabs";
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { CountBadge, Icon, Text } from "../components";
 import { usePlatform } from "../platform";
 import { useTabItems } from "./use-tab-items";
-import { useTranslation } from "react-i18next";
 
 export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactNode {
     const { t } = useTranslation();
     const { haptics } = usePlatform();
-    const reportHeight = use(BottomTabBarHeightCallbackContext);
+    const reportLayout = use(TabBarLayoutCallbackContext);
     const items = useTabItems();
     const selectedName = state.routes[state.index]?.name;
 
@@ -30,7 +27,7 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactN
     return (
         <View
             className="flex-row border-t border-border bg-surface"
-            onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+            onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
             role="tablist"
             style={{
                 paddingBottom: insets.bottom,

@@ -30,7 +30,6 @@ export const rootStack = createNativeStackNavigator({
 type RootStack = typeof rootStack;
 
 declare module "@react-navigation/core" {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types `useNavigation()`.
     interface RootNavigator extends RootStack {}
 }
 

@@ -1,6 +1,6 @@
-import { BackHandler } from "react-native";
-
 import type { BackButton } from "./app-platform";
+
+import { BackHandler } from "react-native";
 
 export const backButton: BackButton = {
     intercept(listener) {

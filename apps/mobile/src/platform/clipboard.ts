@@ -1,6 +1,6 @@
-import { setStringAsync } from "expo-clipboard";
-
 import type { Clipboard } from "./app-platform";
+
+import { setStringAsync } from "expo-clipboard";
 
 export const clipboard: Clipboard = {
     async writeText(text) {

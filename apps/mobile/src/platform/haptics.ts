@@ -1,4 +1,7 @@
 import type { Logger } from "@kontor/client/platform";
+
+import type { HapticName, Haptics } from "./app-platform";
+
 import {
     impactAsync,
     ImpactFeedbackStyle,
@@ -6,8 +9,6 @@ import {
     NotificationFeedbackType,
     selectionAsync,
 } from "expo-haptics";
-
-import type { HapticName, Haptics } from "./app-platform";
 
 const effects: Record<HapticName, () => Promise<void>> = {
     error: () => notificationAsync(NotificationFeedbackType.Error),

@@ -1,6 +1,6 @@
-import { Linking, Share } from "react-native";
-
 import type { Links } from "./app-platform";
+
+import { Linking, Share } from "react-native";
 
 export const links: Links = {
     openSettings: () => Linking.openSettings(),

@@ -1,4 +1,5 @@
 import type { AppPlatform } from "./app-platform";
+
 import { backButton } from "./back-button";
 import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";

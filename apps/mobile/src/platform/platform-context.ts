@@ -1,7 +1,8 @@
+import type { AppPlatform } from "./app-platform";
+
 import { createContext } from "react";
 
 import { useRequiredContext } from "../use-required-context";
-import type { AppPlatform } from "./app-platform";
 
 export const PlatformContext = createContext<AppPlatform | null>(null);
 

@@ -1,8 +1,8 @@
+import type { SystemUi } from "./app-platform";
+
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance } from "react-native";
-
-import type { SystemUi } from "./app-platform";
 
 /** Keeps the splash screen visible until `hideSplashScreen`. Call it before the first render. */
 export function createSystemUi(): SystemUi {

@@ -1,8 +1,9 @@
+import type { Preferences, PreferencesStore } from "./preferences-store";
+
 import { createContext } from "react";
 import { useStore } from "zustand";
 
 import { useRequiredContext } from "../use-required-context";
-import type { Preferences, PreferencesStore } from "./preferences-store";
 
 export const PreferencesContext = createContext<null | PreferencesStore>(null);
 

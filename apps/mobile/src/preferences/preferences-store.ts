@@ -1,9 +1,10 @@
 import type { Platform } from "@kontor/client/platform";
-import { createStore, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
 
 import type { Language } from "../i18n";
 import type { ColorScheme } from "../theme";
+
+import { createStore, type StoreApi } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
 export interface Preferences {
     language: "system" | Language;

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 

@@ -1,5 +1,6 @@
-import { useClient, useSessionState } from "@kontor/client/session";
 import type { ReactNode } from "react";
+
+import { useClient, useSessionState } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
 import { Button, ConfirmProvider, EmptyState, Screen, ScrollBody, useConfirm } from "../components";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { type Control, Controller, type FieldPath, type FieldValues } from "react-hook-form";
 
 import { TextField, type TextFieldProps } from "./TextField";

@@ -1,8 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { TFunction } from "i18next";
+import type { z } from "zod";
+
+import { zodResolver } from "@hookform/resolvers/zod";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { z } from "zod";
 
 /** A form that `schema` validates, with translated messages for the rules that set none. */
 export function useZodForm<Input extends FieldValues, Output extends FieldValues>(

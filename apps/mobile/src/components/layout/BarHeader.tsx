@@ -1,5 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,5 +19,5 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
 /** The bottom safe-area inset, or 0 on a screen whose tab bar already covers it. */
 export function useBottomInset(): number {
     const { bottom } = useSafeAreaInsets();
-    return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+    return use(TabBarLayoutContext) === undefined ? bottom : 0;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { twMerge } from "tailwind-merge";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { Pressable } from "react-native";
 
 import { Icon, type IconName } from "../Icon";
@@ -42,6 +43,7 @@ function ActionRow({ action, onClose }: { action: SheetAction; onClose: () => vo
     const tone = action.isDestructive ? "accent" : "body";
     return (
         <Pressable
+            aria-label={action.label}
             className="min-h-[50px] flex-row items-center gap-4 px-5 py-2 active:bg-surface-elevated"
             onPress={runAction}
             role="button"

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { Pressable, View } from "react-native";
 
 import { usePlatform } from "../../platform";
@@ -24,7 +25,9 @@ export function OptionSheet<Value extends null | number | string | undefined>({
         <Sheet {...props}>
             {options.map((option) => (
                 <Pressable
+                    accessibilityHint={option.description}
                     aria-checked={option.value === value}
+                    aria-label={option.label}
                     className="min-h-[50px] flex-row items-center gap-4 px-4 py-2 active:bg-surface-elevated"
                     key={String(option.value)}
                     onPress={() => {

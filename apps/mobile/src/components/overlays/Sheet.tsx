@@ -1,5 +1,6 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
+
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { Pressable, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";

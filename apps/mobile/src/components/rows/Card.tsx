@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { View, type ViewProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 

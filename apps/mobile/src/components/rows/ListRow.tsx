@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
+
+import type { Tone } from "../../theme";
+
 import { type AccessibilityProps, Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { usePlatform } from "../../platform";
-import type { Tone } from "../../theme";
 import { Spinner } from "../Spinner";
 import { Text } from "../Text";
 import { useAsyncAction } from "../use-async-action";

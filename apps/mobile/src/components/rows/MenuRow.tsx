@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { Tone } from "../../theme";
+
 import { CountBadge } from "../Badge";
 import { Icon, IconBadge, type IconName } from "../Icon";
 import { Text } from "../Text";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { twMerge } from "tailwind-merge";

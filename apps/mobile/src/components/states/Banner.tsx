@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
+
+import type { ButtonAction } from "../Button";
+
 import { Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import type { ButtonAction } from "../Button";
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
 import { useAsyncAction } from "../use-async-action";

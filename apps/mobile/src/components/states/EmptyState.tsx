@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+
 import { View } from "react-native";
 
 import { Button, type ButtonAction } from "../Button";

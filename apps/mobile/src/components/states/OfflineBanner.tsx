@@ -1,5 +1,6 @@
-import { useIsOnline } from "@kontor/client/session";
 import type { ReactNode } from "react";
+
+import { useIsOnline } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "./Banner";

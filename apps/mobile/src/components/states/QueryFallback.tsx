@@ -1,4 +1,6 @@
 import type { ReactNode } from "react";
+
+import { getErrorCode } from "@kontor/client/api";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "./EmptyState";
@@ -8,24 +10,24 @@ import { SkeletonList } from "./Skeleton";
 /** The part of a react-query result that the state components read. */
 export interface QueryState {
     error: unknown;
-    isPaused?: boolean;
     refetch: () => unknown;
 }
 
 /** What a screen shows while `query` has no data: offline, error with retry, or a skeleton. */
 export function QueryFallback({ query }: { query?: QueryState }): ReactNode {
     const { t } = useTranslation();
-    if (query?.isPaused) {
+    if (!query?.error) {
+        return <SkeletonList />;
+    }
+    if (getErrorCode(query.error) === "network_error") {
         return (
             <EmptyState
+                action={{ label: t("tryAgain"), onPress: query.refetch }}
                 icon="cloud-offline-outline"
                 message={t("notCached.message")}
                 title={t("notCached.title")}
             />
         );
     }
-    if (query?.error) {
-        return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
-    }
-    return <SkeletonList />;
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
 }
