@@ -1,8 +1,9 @@
-import type { Credentials, ErrorCode } from "../api";
+import type { Credentials } from "../api";
 import type { Platform, Unsubscribe } from "../platform";
 import type { RealtimeSocket } from "./socket";
 
-import { getRetryDelayMs } from "../api";
+import { z } from "zod";
+import { ErrorCode, getRetryDelayMs } from "../api";
 
 /** `offline`: the device has no network. `connecting`: it has one, but the socket is not open. */
 export type ConnectionState = "connected" | "connecting" | "offline";
@@ -56,8 +57,10 @@ export function maintainConnection(
         failureCount = 0;
         setState("connected");
     });
-    socket.on("connect_error", ({ data }) => {
-        if (data) handleRefusal(data);
+    socket.on("connect_error", ({ message }) => {
+        // The message is an error code if the server refused the handshake.
+        const code = z.enum(ErrorCode).safeParse(message);
+        if (code.success) handleRefusal({ code: code.data });
         scheduleReconnect();
     });
     socket.on("session:ended", handleRefusal);

@@ -1,11 +1,8 @@
 import { io } from "socket.io-client";
 
-import type { Acknowledgements, ClientEvents, ErrorCode, ServerEvents } from "../api";
+import type { Acknowledgements, ClientEvents, ServerEvents } from "../api";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
-
-/** `data` is present if the server refused the handshake. */
-type ConnectError = Error & { data?: { code: ErrorCode } };
 
 export type RequestName = keyof ClientEvents & keyof Acknowledgements;
 
@@ -15,7 +12,7 @@ export interface RealtimeSocket {
     connect(): unknown;
     disconnect(): unknown;
     on(name: "connect" | "disconnect", listener: () => void): unknown;
-    on(name: "connect_error", listener: (error: ConnectError) => void): unknown;
+    on(name: "connect_error", listener: (error: Error) => void): unknown;
     on<Name extends keyof ServerEvents>(
         name: Name,
         listener: (payload: ServerEvents[Name]) => void,

@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import type { Api } from "../api";
+import type { Api, OrgDiscovery } from "../api";
 import type { Platform } from "../platform";
 import type { Session } from "./session-context";
 
@@ -25,7 +25,7 @@ export interface Client {
     /** Rejects if `normalizeServerUrl` returns `null` for `input`. */
     setServerUrl: (input: string) => Promise<void>;
     getPublicApi: () => Api;
-    discover: (email: string) => Promise<{ orgId: string; method: "password" | "sso" }>;
+    discover: (email: string) => Promise<OrgDiscovery>;
     signIn: (input: { email: string; password: string }) => Promise<void>;
     acceptInvitation: (input: {
         token: string;
