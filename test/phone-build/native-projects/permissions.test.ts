@@ -1,0 +1,42 @@
+import { glob } from "tinyglobby";
+import { expect, test } from "vitest";
+
+import { ROOT_DIRECTORY } from "../expo-cli";
+import { readAndroidManifest, readPlist } from "./read-project";
+
+// Each entry states its use. Prebuild adds some; the others come from libraries' manifests.
+const ANDROID_PERMISSIONS = [
+    "android.permission.ACCESS_NETWORK_STATE", // Network monitor
+    "android.permission.INTERNET", // The server
+    "android.permission.VIBRATE", // Haptics
+];
+
+const IOS_USAGE_DESCRIPTIONS: string[] = [];
+
+test("Android requests exactly the listed permissions", async () => {
+    expect(await listAndroidPermissions()).toEqual(new Set(ANDROID_PERMISSIONS));
+});
+
+test("iOS requests exactly the listed permissions", async () => {
+    const keys = Object.keys(await readPlist()).filter((key) => key.endsWith("UsageDescription"));
+
+    expect(new Set(keys)).toEqual(new Set(IOS_USAGE_DESCRIPTIONS));
+});
+
+/** Merges the manifests of the app and its npm libraries, as Gradle does. */
+async function listAndroidPermissions(): Promise<Set<string>> {
+    const libraryManifestPaths = await glob(
+        "{,apps/mobile/}node_modules/{,@*/}*/android/src/main/AndroidManifest.xml",
+        { absolute: true, cwd: ROOT_DIRECTORY },
+    );
+    const manifests = await Promise.all([
+        readAndroidManifest(),
+        ...libraryManifestPaths.map((filePath) => readAndroidManifest(filePath)),
+    ]);
+    const entries = manifests.flatMap(({ manifest }) => manifest["uses-permission"] ?? []);
+    const blockedNames = entries
+        .filter((entry) => entry.$["tools:node"] === "remove")
+        .map((entry) => entry.$["android:name"]);
+    const names = entries.map((entry) => entry.$["android:name"]);
+    return new Set(names.filter((name) => !blockedNames.includes(name)));
+}
