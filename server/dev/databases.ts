@@ -17,6 +17,11 @@ export function generateTestDatabaseUrl(): string {
 
 /** Creates the database if it does not exist, and migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
+    await ensureDatabaseExists(databaseUrl);
+    await runWithPool(databaseUrl, (pool) => migrateDatabase(createDatabase(pool)));
+}
+
+export async function ensureDatabaseExists(databaseUrl: string): Promise<void> {
     const name = getDatabaseName(databaseUrl);
     await runWithPool(replaceDatabaseName(databaseUrl, "postgres"), async (pool) => {
         const { rowCount } = await pool.query("SELECT FROM pg_database WHERE datname = $1", [name]);
@@ -26,7 +31,6 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
             );
         }
     });
-    await runWithPool(databaseUrl, (pool) => migrateDatabase(createDatabase(pool)));
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
