@@ -97,6 +97,7 @@ export const boundaryConfigs = [
         },
         rules: {
             "import-x/no-cycle": ["error", { ignoreExternal: true }],
+            "import-x/no-extraneous-dependencies": ["error", { devDependencies: false }],
             "import-x/no-restricted-paths": ["error", { basePath: ROOT_DIRECTORY, zones }],
         },
     },

@@ -1,10 +1,11 @@
+import type { AddressInfo } from "node:net";
+
 import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
 
 import { setup as startSharedServer } from "@kontor/testing/global-setup";
 import sirv from "sirv";
-import { z } from "zod";
 
 /** Workers receive the addresses through E2E_PREVIEW_URL and TEST_SERVER_URL. */
 export default async function startServers(): Promise<() => Promise<void>> {
@@ -27,6 +28,6 @@ function exportPreview(): string {
 async function serveExport(exportDirectory: string): Promise<string> {
     const server = createServer(sirv(exportDirectory, { single: true })).unref();
     await once(server.listen(0, "127.0.0.1"), "listening");
-    const { port } = z.object({ port: z.number() }).parse(server.address());
+    const { port } = server.address() as AddressInfo;
     return `http://127.0.0.1:${port}`;
 }

@@ -22,7 +22,9 @@ describe.for(["android", "ios"] as const)("the %s bundle", (platform) => {
     });
 
     test("contains no module of dev/ or server/", () => {
-        expect(sourcePaths.filter((sourcePath) => /^\/(dev|server)\//.test(sourcePath))).toEqual([]);
+        expect(sourcePaths.filter((sourcePath) => /^\/(dev|server)\//.test(sourcePath))).toEqual(
+            [],
+        );
     });
 
     test("contains no test login", () => {

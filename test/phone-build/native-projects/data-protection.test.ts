@@ -19,7 +19,9 @@ describe("the Android project", () => {
 
     test("excludes app data from device-to-device transfer", async () => {
         const application = await readAndroidApplication();
-        const rules = await readProjectFile("android/app/src/main/res/xml/data_extraction_rules.xml");
+        const rules = await readProjectFile(
+            "android/app/src/main/res/xml/data_extraction_rules.xml",
+        );
 
         expect(application.$["android:dataExtractionRules"]).toBe("@xml/data_extraction_rules");
         expect(rules).toMatch(/<device-transfer>\s*<exclude domain="root" path="\."\/>/);

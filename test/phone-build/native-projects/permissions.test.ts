@@ -4,14 +4,17 @@ import { expect, test } from "vitest";
 import { ROOT_DIRECTORY } from "../expo-cli";
 import { readAndroidManifest, readPlist } from "./read-project";
 
-// Each entry states its use. Prebuild adds some; the others come from libraries' manifests.
+// List a permission with its use. Block an unused one in app.config.ts.
 const ANDROID_PERMISSIONS = [
     "android.permission.ACCESS_NETWORK_STATE", // Network monitor
+    "android.permission.ACCESS_WIFI_STATE", // Network monitor
     "android.permission.INTERNET", // The server
     "android.permission.VIBRATE", // Haptics
 ];
 
-const IOS_USAGE_DESCRIPTIONS: string[] = [];
+const IOS_USAGE_DESCRIPTIONS = [
+    "NSLocalNetworkUsageDescription", // expo-dev-client, which removes it from release builds
+];
 
 test("Android requests exactly the listed permissions", async () => {
     expect(await listAndroidPermissions()).toEqual(new Set(ANDROID_PERMISSIONS));
