@@ -1,7 +1,12 @@
 import type { Migration } from "../database";
 
+import { memberMigrations } from "../members";
 import { outboxMigrations } from "../outbox";
 import { queryMigrations } from "../queries";
 
 /** One entry per feature, after the features whose tables it references. */
-export const migrations: Migration[] = [...outboxMigrations, ...queryMigrations];
+export const migrations: Migration[] = [
+    ...outboxMigrations,
+    ...queryMigrations,
+    ...memberMigrations,
+];

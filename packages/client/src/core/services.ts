@@ -1,6 +1,10 @@
 import type { Services, SessionContext, SessionService } from "../session";
 
+import { createDirectoryService } from "../members";
+
 /** One line per feature. Services start in this order and stop in reverse. */
 export function createServices(context: SessionContext): Services & Record<string, SessionService> {
-    return {};
+    return {
+        members: createDirectoryService(context),
+    };
 }

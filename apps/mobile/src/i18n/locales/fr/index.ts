@@ -7,6 +7,7 @@ import common from "./common.json";
 import drive from "./drive.json";
 import errors from "./errors.json";
 import more from "./more.json";
+import people from "./people.json";
 import settings from "./settings.json";
 
 export const fr = {
@@ -19,5 +20,6 @@ export const fr = {
     drive,
     errors,
     more,
+    people,
     settings,
 };

@@ -1,0 +1,3 @@
+export { MemberAvatar } from "./MemberAvatar";
+export { PeoplePicker } from "./PeoplePicker";
+export { PersonPicker } from "./PersonPicker";

@@ -1,0 +1,114 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand/vanilla";
+
+import type { Member } from "../api";
+import type { Unsubscribe } from "../platform";
+import type { SessionContext, SessionService } from "../session";
+import type { SearchEntry } from "./member-search";
+
+import { getRetryDelayMs } from "../api";
+import { combineSubscriptions } from "../platform";
+import { listMembersQueryLimitMax } from "../schemas";
+import { createSearchEntries } from "./member-search";
+import { getDirectoryVersion, loadMembers, saveMembers } from "./member-table";
+
+interface DirectoryState {
+    membersById: ReadonlyMap<string, Member>;
+    searchEntries: readonly SearchEntry[];
+    /** The error of the last synchronisation, or null. */
+    syncError: unknown;
+}
+
+interface DirectoryService extends SessionService {
+    store: StoreApi<DirectoryState>;
+    getMember: (id: string) => Member | undefined;
+    /** Fetches the members that changed. A failure sets `syncError` and is retried. */
+    syncMembers: () => Promise<void>;
+}
+
+declare module "../session/session-context" {
+    interface Services {
+        members: DirectoryService;
+    }
+}
+
+/** Keeps the org's whole directory in the local database and in memory. */
+export function createDirectoryService(context: SessionContext): DirectoryService {
+    const { api, database, realtime } = context;
+    const store = createStore<DirectoryState>(() => ({
+        membersById: new Map(),
+        searchEntries: [],
+        syncError: null,
+    }));
+    const mutex = new Mutex();
+    let failureCount = 0;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    let unsubscribe: Unsubscribe | undefined;
+
+    /** Unchanged members keep their identity, so that their rows do not render again. */
+    function publishMembers(members: Member[]): void {
+        if (members.length === 0) return;
+        const membersById = new Map(store.getState().membersById);
+        for (const member of members) membersById.set(member.id, member);
+        store.setState({ membersById, searchEntries: createSearchEntries(membersById.values()) });
+    }
+
+    async function fetchChanges(): Promise<void> {
+        const afterVersion = await getDirectoryVersion(database);
+        const savedMembers: Member[] = [];
+        let cursor: string | undefined;
+        try {
+            do {
+                const { data } = await api.listMembers({
+                    afterVersion,
+                    cursor,
+                    limit: listMembersQueryLimitMax,
+                });
+                await saveMembers(database, data.items);
+                savedMembers.push(...data.items);
+                cursor = data.nextCursor ?? undefined;
+            } while (cursor !== undefined);
+        } finally {
+            // The next attempt resumes after the saved pages.
+            publishMembers(savedMembers);
+        }
+    }
+
+    async function syncMembers(): Promise<void> {
+        try {
+            await mutex.runExclusive(fetchChanges);
+            failureCount = 0;
+            store.setState({ syncError: null });
+        } catch (syncError) {
+            failureCount += 1;
+            store.setState({ syncError });
+            clearTimeout(retryTimer);
+            // Without a connection, the next `onConnect` is the retry.
+            if (unsubscribe && realtime.store.getState() === "connected") {
+                retryTimer = setTimeout(() => void syncMembers(), getRetryDelayMs(failureCount));
+            }
+        }
+    }
+
+    return {
+        store,
+        getMember: (id) => store.getState().membersById.get(id),
+        syncMembers,
+        async start() {
+            publishMembers(await loadMembers(database));
+            unsubscribe = combineSubscriptions([
+                realtime.onConnect(() => void syncMembers()),
+                realtime.on("resource:changed", ({ resource }) => {
+                    if (resource === "members") void syncMembers();
+                }),
+            ]);
+        },
+        stop() {
+            unsubscribe?.();
+            unsubscribe = undefined;
+            clearTimeout(retryTimer);
+        },
+    };
+}

@@ -1,0 +1,10 @@
+export { createDirectoryService } from "./directory-service";
+export { memberMigrations } from "./member-table";
+export {
+    useAccount,
+    useAcknowledgePasswordReset,
+    useChangePassword,
+    useUpdateProfile,
+} from "./use-account";
+export { useDevices, useRevokeDevice } from "./use-devices";
+export { useDirectorySync, useMember, useMembersById, useMemberSearch } from "./use-members";

@@ -1,0 +1,26 @@
+import type { Member } from "../api";
+
+export interface SearchEntry {
+    member: Member;
+    searchText: string;
+}
+
+/** Returns the entries in alphabetical order of the members' names. */
+export function createSearchEntries(members: Iterable<Member>): SearchEntry[] {
+    return Array.from(members, (member) => ({
+        member,
+        searchText: foldText(`${member.displayName} ${member.email}`),
+    })).sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+}
+
+/** Every word of `text` must occur in the name or address, ignoring case and accents. */
+export function searchMembers(entries: readonly SearchEntry[], text: string): Member[] {
+    const words = foldText(text).split(/[\s,]+/);
+    return entries
+        .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+        .map(({ member }) => member);
+}
+
+function foldText(text: string): string {
+    return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+}

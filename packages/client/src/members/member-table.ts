@@ -1,0 +1,52 @@
+import type { Member } from "../api";
+import type { Database, Migration } from "../database";
+
+declare module "../database/tables" {
+    interface LocalTables {
+        members: Member;
+    }
+}
+
+export const memberMigrations: Migration[] = [
+    {
+        name: "members-0001-directory",
+        statements: [
+            `create table members (
+                id text primary key,
+                email text not null,
+                display_name text not null,
+                role text not null,
+                status text not null,
+                directory_version integer not null
+            )`,
+        ],
+    },
+];
+
+export function loadMembers(database: Database): Promise<Member[]> {
+    return database.selectFrom("members").selectAll().execute();
+}
+
+export async function getDirectoryVersion(database: Database): Promise<number> {
+    const row = await database
+        .selectFrom("members")
+        .select("directoryVersion")
+        .orderBy("directoryVersion", "desc")
+        .limit(1)
+        .executeTakeFirst();
+    return row?.directoryVersion ?? 0;
+}
+
+export async function saveMembers(database: Database, members: Member[]): Promise<void> {
+    if (members.length === 0) return;
+    // A newer server can send fields that this table has no column for.
+    const rows = members.map(({ directoryVersion, displayName, email, id, role, status }) => ({
+        directoryVersion,
+        displayName,
+        email,
+        id,
+        role,
+        status,
+    }));
+    await database.replaceInto("members").values(rows).execute();
+}
