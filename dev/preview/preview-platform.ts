@@ -3,6 +3,7 @@ import type { AppPlatform } from "@kontor/mobile/src/platform";
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
 
 import { createBackButton } from "./stand-ins/back-button";
+import { csvExport } from "./stand-ins/csv-export";
 import { lifecycle } from "./stand-ins/lifecycle";
 import { links } from "./stand-ins/links";
 import { localDatabase } from "./stand-ins/local-database";
@@ -20,6 +21,7 @@ export function createPreviewPlatform(): PreviewPlatform {
         backButton: createBackButton(),
         clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
         deviceName: "Browser preview",
+        csvExport,
         haptics: { play: () => undefined },
         lifecycle,
         links,

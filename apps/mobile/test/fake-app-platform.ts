@@ -10,6 +10,7 @@ export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlat
         ...clientPlatform,
         backButton: { intercept: jest.fn(() => jest.fn()) },
         clipboard: { writeText: jest.fn(() => Promise.resolve()) },
+        csvExport: { shareFile: jest.fn(() => Promise.resolve()) },
         haptics: { play: jest.fn() },
         links: {
             openSettings: jest.fn(() => Promise.resolve()),

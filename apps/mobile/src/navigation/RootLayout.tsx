@@ -1,8 +1,20 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useSessionState } from "@kontor/client/session";
+
 import { ConfirmProvider } from "../components";
+import { PasswordResetNotice } from "../features/settings";
 
 /** Wraps the root stack inside the navigation container: the parent of app-wide overlays. */
 export function RootLayout({ children }: { children: ReactNode }): ReactElement {
-    return <ConfirmProvider>{children}</ConfirmProvider>;
+    return (
+        <ConfirmProvider>
+            {children}
+            <SessionOverlays />
+        </ConfirmProvider>
+    );
+}
+
+function SessionOverlays(): ReactNode {
+    return useSessionState().status === "signed-in" && <PasswordResetNotice />;
 }

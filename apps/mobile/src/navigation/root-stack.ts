@@ -1,6 +1,8 @@
 import { useSessionState } from "@kontor/client/session";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { adminScreens } from "../features/admin";
+import { settingsScreens } from "../features/settings";
 import { authScreens } from "../features/auth";
 import { chatScreens } from "../features/chat";
 import { RootLayout } from "./RootLayout";
@@ -14,6 +16,8 @@ export const rootStack = createNativeStackNavigator({
             screens: {
                 Tabs: tabs,
                 ...chatScreens,
+                ...settingsScreens,
+                ...adminScreens,
             },
         },
         SignedOut: {

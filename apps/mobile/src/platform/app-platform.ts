@@ -6,6 +6,7 @@ import type { ColorScheme } from "../theme";
 export interface AppPlatform extends Platform {
     backButton: BackButton;
     clipboard: Clipboard;
+    csvExport: CsvExport;
     haptics: Haptics;
     links: Links;
     localization: Localization;
@@ -19,6 +20,11 @@ export interface BackButton {
 
 export interface Clipboard {
     writeText(text: string): Promise<void>;
+}
+
+export interface CsvExport {
+    /** Opens the system share sheet with a file that contains `csv`. */
+    shareFile: (fileName: string, csv: string) => Promise<void>;
 }
 
 export type HapticName = "error" | "longPress" | "selection" | "success" | "tap" | "warning";

@@ -3,6 +3,7 @@ import type { AppPlatform } from "./app-platform";
 import { backButton } from "./back-button";
 import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";
+import { createCsvExport } from "./csv-export";
 import { createHaptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
@@ -14,6 +15,7 @@ export function createNativePlatform(): AppPlatform {
         ...clientPlatform,
         backButton,
         clipboard,
+        csvExport: createCsvExport(),
         haptics: createHaptics(clientPlatform.logger),
         links,
         localization,

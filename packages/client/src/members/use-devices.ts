@@ -14,6 +14,8 @@ export function useDevices(userId: string): PagedList<Device> {
     return usePagedList({
         queryKey: [...DEVICES_KEY, userId],
         fetchPage: (cursor) => api.listDevices(userId, { cursor }),
+        // Only the devices' owner receives a socket event when they change.
+        staleTime: 0,
     });
 }
 

@@ -12,6 +12,7 @@ interface PagedListOptions<Item> {
     queryKey: QueryKey;
     fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>;
     enabled?: boolean;
+    staleTime?: number;
     /** Shows the items of the previous key while a new key loads, as a search field needs. */
     keepsPreviousItems?: boolean;
 }
@@ -23,14 +24,12 @@ export type PagedList<Item> = UseInfiniteQueryResult<Item[]> & {
 
 /** Loads a `{items, nextCursor}` list. `data` holds the items of all loaded pages. */
 export function usePagedList<Item>({
-    queryKey,
     fetchPage,
-    enabled,
     keepsPreviousItems,
+    ...queryOptions
 }: PagedListOptions<Item>): PagedList<Item> {
     const query = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
-        queryKey,
-        enabled,
+        ...queryOptions,
         queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
         // `undefined` would not survive the cache's JSON encoding.
         initialPageParam: null,

@@ -1,13 +1,26 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useAccount } from "@kontor/client/members";
 
-import { BarHeader, Screen } from "../../components";
+import { BarHeader, OfflineBanner, Screen, ScrollBody, Section } from "../../components";
+import { AuditLogRow } from "./audit/AuditLogRow";
+import { MembersRow } from "./members/MembersRow";
 
 export function AdminScreen(): ReactNode {
     const { t } = useTranslation("admin");
+    const org = useAccount().data?.org;
     return (
         <Screen>
-            <BarHeader title={t("title")} />
+            <BarHeader subtitle={org && `${org.name} · ${org.domain}`} title={t("title")} />
+            <OfflineBanner />
+            <ScrollBody>
+                <Section label={t("sections.people")}>
+                    <MembersRow />
+                </Section>
+                <Section label={t("sections.policy")}>
+                    <AuditLogRow />
+                </Section>
+            </ScrollBody>
         </Screen>
     );
 }

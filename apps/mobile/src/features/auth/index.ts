@@ -1,5 +1,20 @@
+import { modalScreenOptions } from "../../components";
+import { AcceptInvitationScreen } from "./AcceptInvitationScreen";
+import { ChangeServerScreen } from "./ChangeServerScreen";
+import { PasswordScreen } from "./PasswordScreen";
+import { PasteInvitationScreen } from "./PasteInvitationScreen";
+import { ResetPasswordScreen } from "./ResetPasswordScreen";
 import { SignInScreen } from "./SignInScreen";
+
+export { formatServerUrl } from "./format-server-url";
+export { NameField } from "./NameField";
+export { PasswordField } from "./PasswordField";
 
 export const authScreens = {
     SignIn: { linking: "sign-in", screen: SignInScreen },
+    Password: { screen: PasswordScreen },
+    ResetPassword: { screen: ResetPasswordScreen },
+    ChangeServer: { options: modalScreenOptions, screen: ChangeServerScreen },
+    PasteInvitation: { screen: PasteInvitationScreen },
+    AcceptInvitation: { linking: "invite", screen: AcceptInvitationScreen },
 };

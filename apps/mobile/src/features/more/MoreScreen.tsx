@@ -1,31 +1,47 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useMember } from "@kontor/client/members";
+import { useSession } from "@kontor/client/session";
 
 import {
     MenuRow,
+    OfflineBanner,
     Screen,
     ScrollBody,
     Section,
     TitleHeader,
     useOpenMoreScreen,
 } from "../../components";
+import { ProfileRow } from "../settings";
 
 export function MoreScreen(): ReactNode {
-    const { t } = useTranslation(["more", "settings"]);
+    const { t } = useTranslation(["more", "settings", "admin"]);
     const openMoreScreen = useOpenMoreScreen();
+    const member = useMember(useSession().userId);
     return (
         <Screen>
             <TitleHeader title={t("title")} />
-            <ScrollBody>
-                <Section>
+            <OfflineBanner />
+            <ScrollBody className="pt-1">
+                <ProfileRow />
+                <Section label={t("account")}>
                     <MenuRow
                         icon="settings-outline"
-                        onPress={() => {
-                            openMoreScreen({ screen: "Settings" });
-                        }}
+                        onPress={() => openMoreScreen({ screen: "Settings" })}
+                        subtitle={t("settingsSummary")}
                         title={t("settings:title")}
                     />
                 </Section>
+                {member?.role === "admin" && (
+                    <Section label={t("organisation")}>
+                        <MenuRow
+                            icon="shield-checkmark-outline"
+                            onPress={() => openMoreScreen({ screen: "Admin" })}
+                            subtitle={t("adminSummary")}
+                            title={t("admin:title")}
+                        />
+                    </Section>
+                )}
             </ScrollBody>
         </Screen>
     );

@@ -1,13 +1,24 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BarHeader, Screen } from "../../components";
+import { BarHeader, OfflineBanner, Screen, ScrollBody } from "../../components";
+import { AppearanceSection } from "./AppearanceSection";
+import { ProfileRow } from "./ProfileRow";
+import { SecuritySection } from "./SecuritySection";
+import { SignOutSection } from "./SignOutSection";
 
 export function SettingsScreen(): ReactNode {
     const { t } = useTranslation("settings");
     return (
         <Screen>
             <BarHeader title={t("title")} />
+            <OfflineBanner />
+            <ScrollBody>
+                <ProfileRow />
+                <AppearanceSection />
+                <SecuritySection />
+                <SignOutSection />
+            </ScrollBody>
         </Screen>
     );
 }

@@ -1,5 +1,22 @@
+import { modalScreenOptions } from "../../components";
+import { ChangePasswordScreen } from "./ChangePasswordScreen";
+import { DevicesScreen } from "./DevicesScreen";
+import { ProfileScreen } from "./ProfileScreen";
 import { SettingsScreen } from "./SettingsScreen";
+
+export { PasswordResetNotice } from "./PasswordResetNotice";
+export { ProfileRow } from "./ProfileRow";
 
 export const settingsMoreScreens = {
     Settings: { linking: "settings", screen: SettingsScreen },
+    Devices: { linking: "members/:userId/devices", screen: DevicesScreen },
+};
+
+export const settingsScreens = {
+    Profile: { linking: "settings/profile", options: modalScreenOptions, screen: ProfileScreen },
+    ChangePassword: {
+        linking: "settings/password",
+        options: modalScreenOptions,
+        screen: ChangePasswordScreen,
+    },
 };

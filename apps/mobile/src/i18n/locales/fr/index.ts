@@ -1,4 +1,5 @@
 import admin from "./admin.json";
+import audit from "./audit.json";
 import auth from "./auth.json";
 import calendar from "./calendar.json";
 import calls from "./calls.json";
@@ -12,6 +13,7 @@ import settings from "./settings.json";
 
 export const fr = {
     admin,
+    audit,
     auth,
     calendar,
     calls,

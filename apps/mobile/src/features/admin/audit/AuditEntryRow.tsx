@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { AuditEntry } from "@kontor/client/api";
+
+import { isAuditAction } from "@kontor/client/admin";
+import { useMember } from "@kontor/client/members";
+
+import { MenuRow, Text } from "../../../components";
+import { useFormats } from "../../../i18n";
+import { ACTION_ICONS } from "./action-icons";
+
+export function AuditEntryRow({
+    entry: { action, actorId, at, ip, subjectId },
+}: {
+    entry: AuditEntry;
+}): ReactNode {
+    const { t } = useTranslation("audit");
+    const { formatTime } = useFormats();
+    const names = {
+        actor:
+            useMember(actorId)?.displayName ?? t(actorId === null ? "operator" : "unknownMember"),
+        subject: useMember(subjectId)?.displayName ?? t("unknownMember"),
+    };
+    const isKnown = isAuditAction(action);
+    return (
+        <MenuRow
+            accessible
+            icon={isKnown ? ACTION_ICONS[action] : "ellipsis-horizontal"}
+            iconTone={action === "auth.sign_in_failed" ? "warning" : undefined}
+            numberOfLines={0}
+            title={isKnown ? t(`actions.${action}.sentence`, names) : t("unknownAction", names)}
+            trailing={<Text variant="metadata">{formatTime(at)}</Text>}
+        >
+            <Text tone="muted" variant="mono">
+                {ip === null ? action : `${action} · ${ip}`}
+            </Text>
+        </MenuRow>
+    );
+}

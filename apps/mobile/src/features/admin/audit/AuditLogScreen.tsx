@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { AuditEntry } from "@kontor/client/api";
+import type { AuditFilter } from "@kontor/client/admin";
+
+import { useAuditEntries, useExportAuditLog } from "@kontor/client/admin";
+import dayjs from "dayjs";
+import { useState } from "react";
+
+import {
+    BarHeader,
+    EmptyState,
+    IconButton,
+    List,
+    OfflineBanner,
+    Screen,
+    SectionLabel,
+} from "../../../components";
+import { useFormats } from "../../../i18n";
+import { usePlatform } from "../../../platform";
+import { AuditEntryRow } from "./AuditEntryRow";
+import { AuditFilterBar } from "./AuditFilterBar";
+import { VerificationStatus } from "./VerificationStatus";
+
+export function AuditLogScreen(): ReactNode {
+    const { t } = useTranslation("audit");
+    const { formatDay } = useFormats();
+    const { csvExport } = usePlatform();
+    const [filter, setFilter] = useState<AuditFilter>({});
+    const entries = useAuditEntries(filter);
+    const exportAuditLog = useExportAuditLog();
+
+    async function shareExport(): Promise<void> {
+        const csv = await exportAuditLog.mutateAsync(filter);
+        await csvExport.shareFile(`audit-log-${dayjs().format("YYYY-MM-DD")}.csv`, csv);
+    }
+
+    function renderEntry(entry: AuditEntry, index: number): ReactNode {
+        const previousEntry = entries.data?.[index - 1];
+        const startsDay = !previousEntry || !dayjs(entry.at).isSame(previousEntry.at, "day");
+        return (
+            <>
+                {startsDay && <SectionLabel className="pb-2" label={formatDay(entry.at)} />}
+                <AuditEntryRow entry={entry} />
+            </>
+        );
+    }
+
+    return (
+        <Screen>
+            <BarHeader
+                actions={
+                    <IconButton icon="download-outline" label={t("export")} onPress={shareExport} />
+                }
+                title={t("title")}
+            />
+            <OfflineBanner />
+            <AuditFilterBar onChange={setFilter} value={filter} />
+            <List
+                empty={
+                    <EmptyState
+                        icon="receipt-outline"
+                        message={t("empty.message")}
+                        title={t("empty.title")}
+                    />
+                }
+                getKey={(entry) => entry.id}
+                header={<VerificationStatus />}
+                isFiltered={Object.values(filter).some(Boolean)}
+                items={entries.data}
+                query={entries}
+                renderItem={renderEntry}
+            />
+        </Screen>
+    );
+}

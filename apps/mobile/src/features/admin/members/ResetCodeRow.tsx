@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Member } from "@kontor/client/api";
+
+import { useIssueResetCode } from "@kontor/client/admin";
+
+import { SecretRow } from "./SecretRow";
+
+export function ResetCodeRow({ member }: { member: Member }): ReactNode {
+    const { t } = useTranslation("admin");
+    const issueResetCode = useIssueResetCode();
+    return (
+        <SecretRow
+            createSecret={async () => {
+                const { code, expiresAt } = await issueResetCode.mutateAsync(member.id);
+                return { expiresAt, value: code };
+            }}
+            icon="key-outline"
+            recipient={member.displayName}
+            subtitle={t("resetCode.summary")}
+            title={t("resetCode.title")}
+        />
+    );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { InvitationPreview } from "@kontor/client/api";
+import type { AppLink } from "@kontor/client/auth";
+import type { StaticScreenProps } from "@react-navigation/native";
+
+import { previewInvitation } from "@kontor/client/auth";
+import { normalizeServerUrl } from "@kontor/client/session";
+import { useState } from "react";
+
+import { BarHeader, EmptyState, Screen } from "../../components";
+import { AccountSetup } from "./AccountSetup";
+import { ServerConfirmation } from "./ServerConfirmation";
+
+/** The parameters come from a deep link, so either can be missing or malformed. */
+export function AcceptInvitationScreen({
+    route,
+}: StaticScreenProps<{ server?: string; token?: string } | undefined>): ReactNode {
+    const { t } = useTranslation("auth");
+    const serverUrl = normalizeServerUrl(route.params?.server ?? "");
+    const token = route.params?.token;
+    if (serverUrl === null || !token) {
+        return (
+            <Screen>
+                <BarHeader />
+                <EmptyState
+                    icon="link-outline"
+                    message={t("invitation.invalidLink")}
+                    title={t("invitation.invalidTitle")}
+                />
+            </Screen>
+        );
+    }
+    // The key makes a second link start again at the server confirmation.
+    return <InvitationSteps key={`${serverUrl}#${token}`} link={{ serverUrl, token }} />;
+}
+
+function InvitationSteps({ link }: { link: AppLink }): ReactNode {
+    const { t } = useTranslation("auth");
+    const [invitation, setInvitation] = useState<InvitationPreview>();
+    if (invitation === undefined) {
+        return (
+            <ServerConfirmation
+                onConfirm={async () => setInvitation(await previewInvitation(link))}
+                overline={t("invitation.overline")}
+                serverUrl={link.serverUrl}
+            />
+        );
+    }
+    return <AccountSetup invitation={invitation} link={link} />;
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { selectServer } from "@kontor/client/auth";
+import { normalizeServerUrl, useClient, useServerUrl } from "@kontor/client/session";
+import { useNavigation } from "@react-navigation/native";
+import { z } from "zod";
+
+import {
+    FormScreen,
+    FormTextField,
+    useDiscardGuard,
+    useFormSubmit,
+    useZodForm,
+} from "../../components";
+import { formatServerUrl } from "./format-server-url";
+
+export function ChangeServerScreen(): ReactNode {
+    const { t } = useTranslation(["auth", "common"]);
+    const client = useClient();
+    const navigation = useNavigation();
+    const form = useZodForm(
+        z.object({
+            serverUrl: z
+                .string()
+                .transform(normalizeServerUrl)
+                .pipe(z.string(t("server.invalid"))),
+        }),
+        { serverUrl: formatServerUrl(useServerUrl()) },
+    );
+    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+    const submit = useFormSubmit(
+        form,
+        async ({ serverUrl }) => {
+            await selectServer(client, serverUrl);
+            disableGuard();
+            navigation.goBack();
+        },
+        { network_error: "serverUrl", timeout: "serverUrl" },
+    );
+    return (
+        <FormScreen submit={{ label: t("common:save"), ...submit }} title={t("server.title")}>
+            <FormTextField
+                autoCapitalize="none"
+                autoCorrect={false}
+                autoFocus
+                control={form.control}
+                hint={t("server.hint")}
+                inputMode="url"
+                label={t("server.address")}
+                name="serverUrl"
+                onSubmitEditing={submit.onPress}
+                returnKeyType="done"
+                selectTextOnFocus
+            />
+        </FormScreen>
+    );
+}

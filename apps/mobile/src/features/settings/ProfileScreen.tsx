@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Account } from "@kontor/client/api";
+
+import { profileFormSchema } from "@kontor/client/auth";
+import { useAccount, useUpdateProfile } from "@kontor/client/members";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import {
+    FormScreen,
+    MenuRow,
+    QueryFallback,
+    Section,
+    useDiscardGuard,
+    useFormSubmit,
+    useZodForm,
+} from "../../components";
+import { NameField } from "../auth";
+import { MemberAvatar } from "../people";
+
+export function ProfileScreen(): ReactNode {
+    const { t } = useTranslation("settings");
+    const query = useAccount();
+    if (query.data === undefined) {
+        return (
+            <FormScreen title={t("profile.title")}>
+                <QueryFallback query={query} />
+            </FormScreen>
+        );
+    }
+    return <ProfileForm account={query.data} />;
+}
+
+function ProfileForm({ account: { member, org } }: { account: Account }): ReactNode {
+    const { t } = useTranslation(["settings", "common", "auth", "people"]);
+    const navigation = useNavigation();
+    const updateProfile = useUpdateProfile();
+    const form = useZodForm(profileFormSchema, { displayName: member.displayName });
+    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+    const submit = useFormSubmit(form, async (profile) => {
+        await updateProfile.mutateAsync(profile);
+        disableGuard();
+        navigation.goBack();
+    });
+    return (
+        <FormScreen submit={{ label: t("common:save"), ...submit }} title={t("profile.title")}>
+            <View className="items-center pt-2">
+                <MemberAvatar id={member.id} size={88} />
+            </View>
+            <NameField
+                control={form.control}
+                name="displayName"
+                onSubmitEditing={submit.onPress}
+                returnKeyType="done"
+            />
+            <Section label={t("profile.account")}>
+                <MenuRow
+                    icon="mail-outline"
+                    subtitle={member.email}
+                    title={t("auth:email.label")}
+                />
+                <MenuRow
+                    icon="business-outline"
+                    subtitle={t(`people:role.${member.role}`)}
+                    title={org.name}
+                />
+            </Section>
+        </FormScreen>
+    );
+}

@@ -1,0 +1,17 @@
+export { parseAddressList } from "./address-list";
+export { type DayRange, getRecentDays, listRecentMonths } from "./day-range";
+export { formatInvitationsCsv } from "./invitations-csv";
+export {
+    type AuditFilter,
+    isAuditAction,
+    useAuditEntries,
+    useAuditVerification,
+    useExportAuditLog,
+} from "./use-audit-log";
+export {
+    useChangeMemberRole,
+    useDeactivateMember,
+    useInviteMembers,
+    useIssueResetCode,
+    useReactivateMember,
+} from "./use-member-administration";

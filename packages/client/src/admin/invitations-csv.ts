@@ -1,0 +1,13 @@
+import Papa from "papaparse";
+
+import type { Invitation } from "../api";
+
+export function formatInvitationsCsv(invitations: Invitation[]): string {
+    return Papa.unparse(
+        {
+            fields: ["email", "link", "expires_at"],
+            data: invitations.map(({ email, expiresAt, link }) => [email, link, expiresAt]),
+        },
+        { escapeFormulae: true },
+    );
+}

@@ -1,0 +1,9 @@
+export {
+    acceptanceFormSchema,
+    emailFormSchema,
+    passwordFormSchema,
+    profileFormSchema,
+    resetFormSchema,
+} from "./form-schemas";
+export { type AppLink, parseAppLink } from "./app-link";
+export { joinOrg, previewInvitation, resetPassword, selectServer } from "./sign-in-flows";
