@@ -4,6 +4,7 @@ module.exports = {
     slug: "kontor",
     scheme: "kontor",
     platforms: ["ios", "android"],
+    userInterfaceStyle: "automatic",
     extra: { serverPort: process.env.KONTOR_SERVER_PORT ?? "4000" },
     plugins: [],
 };

@@ -30,7 +30,7 @@ export const tabs = createBottomTabNavigator({
         Calls: { linking: "calls", screen: CallsScreen },
         Chat: { linking: "chat", screen: ChatListScreen },
         Drive: { linking: "drive", screen: DriveScreen },
-        More: moreStack,
+        More: { linking: { initialRouteName: "MoreMenu" }, screen: moreStack },
     },
     tabBar: (props) => <TabBar {...props} />,
 });
