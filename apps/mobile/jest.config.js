@@ -21,7 +21,7 @@ module.exports = {
         preset: `jest-expo/${platform}`,
         resolver: "react-native-worklets/jest/resolver",
         setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/network-setup.js"],
-        setupFilesAfterEnv: ["<rootDir>/test/native-mocks.js"],
+        setupFilesAfterEnv: ["<rootDir>/test/native-mocks.ts"],
         transformIgnorePatterns: [
             `/node_modules/(?!${transformedPackages.join("|")})`,
             "/node_modules/@react-native/babel-preset/",

@@ -1,6 +1,6 @@
-import axios from "axios";
-
 import type { TestServer } from "./server";
+
+import axios from "axios";
 
 /** Affects every org, so `server` must not be the one that the test run shares. */
 export async function advanceServerClock(server: TestServer, milliseconds: number): Promise<void> {

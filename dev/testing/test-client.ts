@@ -1,10 +1,10 @@
 import type { ClientOptions } from "@kontor/client/core";
 import type { Client, Session } from "@kontor/client/session";
 
-import { createClient } from "@kontor/client/core";
-
 import type { FakePlatform } from "./fake-platform";
 import type { TestMember } from "./test-org";
+
+import { createClient } from "@kontor/client/core";
 
 import { createFakePlatform } from "./fake-platform";
 import { getTestServerUrl } from "./server";

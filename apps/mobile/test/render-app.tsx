@@ -1,10 +1,10 @@
 import type { TestClient } from "@kontor/testing/test-client";
 import type { TestMember } from "@kontor/testing/test-org";
 
+import type { FakeAppPlatform } from "./fake-app-platform";
+
 import { createTestClient, signInTestClient } from "@kontor/testing/test-client";
 import { act, cleanup, configure, render } from "@testing-library/react-native";
-
-import type { FakeAppPlatform } from "./fake-app-platform";
 
 import { App } from "../src/App";
 import { createFakeAppPlatform } from "./fake-app-platform";

@@ -1,7 +1,7 @@
+import type { DatabaseHandle, Migration } from "../src/database";
+
 import { createFakePlatform } from "@kontor/testing/fake-platform";
 import { onTestFinished } from "vitest";
-
-import type { DatabaseHandle, Migration } from "../src/database";
 
 import { openDatabase } from "../src/database";
 

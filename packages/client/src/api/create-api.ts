@@ -1,9 +1,10 @@
 import type { AxiosInstance } from "axios";
 
+import type { Credentials } from "./credentials";
+
 import axios, { isAxiosError } from "axios";
 
 import { convertAxiosError, getErrorCode } from "./api-error";
-import type { Credentials } from "./credentials";
 import { getEndpoints } from "./generated/endpoints";
 
 const REQUEST_TIMEOUT_MS = 20_000;

@@ -1,6 +1,6 @@
-import { z } from "zod";
-
 import type { Platform } from "../platform";
+
+import { z } from "zod";
 
 const ACCOUNT_KEY = "account";
 const INSTALLATION_KEY = "hasStoredAccount";

@@ -1,5 +1,3 @@
-import { createStore } from "zustand/vanilla";
-
 import type { Platform } from "../platform";
 import type { CreateSocket } from "../realtime";
 import type { Client } from "../session";

@@ -1,8 +1,8 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import { createStore } from "zustand/vanilla";
-
 import type { KeyValueStorage } from "../platform";
+
+import { createStore } from "zustand/vanilla";
 
 import { normalizeServerUrl } from "../session";
 

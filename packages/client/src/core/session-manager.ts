@@ -1,6 +1,3 @@
-import { Mutex } from "async-mutex";
-import { createStore } from "zustand/vanilla";
-
 import type { Api, SessionTokens } from "../api";
 import type { Platform } from "../platform";
 import type { CreateSocket } from "../realtime";
@@ -8,6 +5,9 @@ import type { Client, SessionEndReason, SessionState } from "../session";
 import type { Account } from "./account-storage";
 import type { SessionHandle } from "./open-session";
 import type { ServerAddress } from "./server-address";
+
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand/vanilla";
 
 import { createPublicApi } from "../api";
 import { eraseAccount, loadAccount, saveAccount } from "./account-storage";

@@ -1,9 +1,9 @@
 import type { CompiledQuery, DatabaseConnection, Dialect, Driver } from "kysely";
 
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-
 import type { LocalDatabaseConnection, SqlValue } from "../platform";
 import type { TableChangeListener } from "./table-changes";
+
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 
 import { getWrittenTableName } from "./table-changes";
 

@@ -1,6 +1,6 @@
-import { sql } from "kysely";
-
 import type { Database } from "./tables";
+
+import { sql } from "kysely";
 
 export interface Migration {
     /** Unique and permanent, in the form `<feature>-<number>-<subject>`. */

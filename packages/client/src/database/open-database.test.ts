@@ -1,6 +1,6 @@
-import { describe, expect, it, vi } from "vitest";
-
 import type { Database } from "./tables";
+
+import { describe, expect, it, vi } from "vitest";
 
 import { openTestDatabase } from "../../test/local-database";
 import { applyMigrations } from "./migrate";

@@ -1,9 +1,9 @@
-import { CamelCasePlugin, Kysely, sql } from "kysely";
-
 import type { LocalDatabase, Unsubscribe } from "../platform";
 import type { Migration } from "./migrate";
 import type { TableChangeListener } from "./table-changes";
 import type { Database, LocalTables } from "./tables";
+
+import { CamelCasePlugin, Kysely, sql } from "kysely";
 
 import { createDialect } from "./dialect";
 import { applyMigrations } from "./migrate";

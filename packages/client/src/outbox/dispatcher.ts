@@ -1,8 +1,8 @@
-import { Mutex } from "async-mutex";
-
 import type { Database } from "../database";
 import type { Platform } from "../platform";
 import type { OutboxRow } from "./outbox-repository";
+
+import { Mutex } from "async-mutex";
 
 import { ApiError, getErrorCode, getRetryDelayMs, isTransientError } from "../api";
 import { deleteEntry, listRows, setErrorCode } from "./outbox-repository";
@@ -83,6 +83,10 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
         backoffsById.delete(entry.id);
     }
 
+    async function waitForAttempt(id: string): Promise<void> {
+        await [...attemptsByQueueKey.values()].find((attempt) => attempt.id === id)?.completion;
+    }
+
     function increaseBackoff(id: string): void {
         const failureCount = (backoffsById.get(id)?.failureCount ?? 0) + 1;
         backoffsById.set(id, { failureCount, retryAt: Date.now() + getRetryDelayMs(failureCount) });
@@ -108,11 +112,13 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
             backoffsById.clear();
             dispatch();
         },
-        runWhileIdle: (id, action) =>
-            mutex.runExclusive(async () => {
-                await [...attemptsByQueueKey.values()].find((attempt) => attempt.id === id)
-                    ?.completion;
+        async runWhileIdle(id, action) {
+            // The first wait is outside the mutex, so that a slow send does not hold other queues.
+            await waitForAttempt(id);
+            return mutex.runExclusive(async () => {
+                await waitForAttempt(id);
                 return action();
-            }),
+            });
+        },
     };
 }

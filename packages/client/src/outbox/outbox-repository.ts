@@ -1,10 +1,10 @@
 import type { Selectable } from "kysely";
 
-import { v4 as createUuid } from "uuid";
-
 import type { ClientErrorCode } from "../api";
 import type { Database, LocalTables } from "../database";
 import type { NewOutboxEntry, OperationKind, OutboxEntry } from "./operations";
+
+import { v4 as createUuid } from "uuid";
 
 export type OutboxRow = Selectable<LocalTables["outbox"]>;
 

@@ -1,8 +1,8 @@
+import type { TestHandler } from "../../test/test-operation";
+
 import { createFakePlatform } from "@kontor/testing/fake-platform";
 import { waitUntil } from "@kontor/testing/wait-until";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
-
-import type { TestHandler } from "../../test/test-operation";
 
 import { signInDevice } from "../../test/clients";
 import { openTestDatabase } from "../../test/local-database";

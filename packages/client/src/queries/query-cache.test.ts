@@ -1,10 +1,10 @@
 import type { QueryObserverOptions } from "@tanstack/react-query";
 
+import type { Session } from "../session";
+
 import { waitUntil } from "@kontor/testing/wait-until";
 import { QueryObserver } from "@tanstack/react-query";
 import { expect, it, onTestFinished, vi } from "vitest";
-
-import type { Session } from "../session";
 
 import { createMember, signInDevice } from "../../test/clients";
 import { createEntry } from "../../test/test-operation";

@@ -1,9 +1,9 @@
 import type { Query } from "@tanstack/react-query";
 
-import { QueryClient } from "@tanstack/react-query";
-
 import type { TableName } from "../database";
 import type { NetworkMonitor } from "../platform";
+
+import { QueryClient } from "@tanstack/react-query";
 
 import { isTransientError } from "../api";
 

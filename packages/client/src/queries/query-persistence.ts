@@ -3,8 +3,6 @@ import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 import type { Database, Migration } from "../database";
 import type { Platform, Unsubscribe } from "../platform";
 
-import { isServerQuery } from "./query-client";
-
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 declare module "../database/tables" {
@@ -44,7 +42,10 @@ export async function restoreQueries({ database, queryClient }: PersistenceOptio
     }
 }
 
-/** Stores each server query in a row of its own, so that one change writes one row. */
+/**
+ * Stores each query in a row of its own, so that one change writes one row. A query that sets a
+ * `gcTime`, as local queries and searches do, is not stored.
+ */
 export function startQueryPersistence({
     database,
     queryClient,
@@ -56,7 +57,7 @@ export function startQueryPersistence({
 
     return queryClient.getQueryCache().subscribe((event) => {
         const query = event.query as Query;
-        if (!isServerQuery(query)) return;
+        if (query.gcTime !== Infinity) return;
         if (event.type === "removed") {
             deleteQuery(database, query).catch(logFailure);
         } else if (event.type === "updated" && event.action.type === "success") {

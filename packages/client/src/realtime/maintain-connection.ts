@@ -3,6 +3,7 @@ import type { Platform, Unsubscribe } from "../platform";
 import type { RealtimeSocket } from "./socket";
 
 import { z } from "zod";
+
 import { ErrorCode, getRetryDelayMs } from "../api";
 
 /** `offline`: the device has no network. `connecting`: it has one, but the socket is not open. */

@@ -1,12 +1,12 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import { createStore } from "zustand/vanilla";
-
 import type { ClientEvents, ServerEvents } from "../api";
 import type { Unsubscribe } from "../platform";
 import type { ConnectionOptions, ConnectionState } from "./maintain-connection";
 import type { Acceptance } from "./send-request";
 import type { RequestName } from "./socket";
+
+import { createStore } from "zustand/vanilla";
 
 import { getErrorCode } from "../api";
 import { maintainConnection } from "./maintain-connection";

@@ -1,10 +1,10 @@
-import { io } from "socket.io-client";
-
 import type { Acknowledgements, ClientEvents, ServerEvents } from "../api";
+
+import { io } from "socket.io-client";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
-export type RequestName = keyof ClientEvents & keyof Acknowledgements;
+export type RequestName = keyof ClientEvents;
 
 /** The part of a Socket.IO client socket that the client uses. */
 export interface RealtimeSocket {
@@ -17,10 +17,7 @@ export interface RealtimeSocket {
         name: Name,
         listener: (payload: ServerEvents[Name]) => void,
     ): unknown;
-    off<Name extends keyof ServerEvents>(
-        name: string,
-        listener: (payload: ServerEvents[Name]) => void,
-    ): unknown;
+    off(name: string, listener: unknown): unknown;
     emit<Name extends keyof ClientEvents>(name: Name, payload: ClientEvents[Name]): unknown;
     /** Rejects on timeout and on disconnection. */
     emitWithAck<Name extends RequestName>(

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import type { Client } from "./client";
+import type { Session } from "./session-context";
+
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
-
-import type { Client } from "./client";
-import type { Session } from "./session-context";
 
 import { createQueryClient } from "../queries";
 import { ClientContext } from "./client-context";

@@ -1,7 +1,7 @@
-import { createContext } from "react";
-
 import type { Client, SessionState } from "./client";
 import type { Session } from "./session-context";
+
+import { createContext } from "react";
 
 interface ClientContextValue {
     client: Client;

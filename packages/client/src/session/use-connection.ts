@@ -1,7 +1,7 @@
+import type { ConnectionState } from "../realtime";
+
 import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
-
-import type { ConnectionState } from "../realtime";
 
 import { useClient, useSession } from "./use-session";
 

@@ -1,8 +1,8 @@
 import type { UseQueryOptions, UseQueryResult } from "@tanstack/react-query";
 
-import { useQuery } from "@tanstack/react-query";
-
 import type { Database, TableName } from "../database";
+
+import { useQuery } from "@tanstack/react-query";
 
 import { useSession } from "./use-session";
 

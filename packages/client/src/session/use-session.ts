@@ -1,8 +1,8 @@
-import { use } from "react";
-import { useStore } from "zustand";
-
 import type { Client, SessionState } from "./client";
 import type { Session } from "./session-context";
+
+import { use } from "react";
+import { useStore } from "zustand";
 
 import { ClientContext } from "./client-context";
 

@@ -4,11 +4,12 @@ jest.mock("@gorhom/bottom-sheet", () => ({
     ...require("@gorhom/bottom-sheet/mock"),
 }));
 jest.mock("react-native-keyboard-controller", () =>
-    require("react-native-keyboard-controller/jest"),
+    jest.requireActual<object>("react-native-keyboard-controller/jest"),
 );
 jest.mock(
     "react-native-safe-area-context",
-    () => require("react-native-safe-area-context/jest/mock").default,
+    () =>
+        jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,
 );
 
 // There is no layout engine, and FlashList renders no items without sizes.
