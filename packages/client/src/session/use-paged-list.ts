@@ -12,12 +12,9 @@ interface PagedListOptions<Item> {
     queryKey: QueryKey;
     fetchPage: (cursor: string | undefined) => Promise<{ data: Page<Item> }>;
     enabled?: boolean;
-<<<<<<< HEAD
     staleTime?: number;
-=======
     /** Set it for results that must not stay in the offline cache, such as those of a search. */
     gcTime?: number;
->>>>>>> 8902bec (Keep searches out of the offline cache, and lint the client core)
     /** Shows the items of the previous key while a new key loads, as a search field needs. */
     keepsPreviousItems?: boolean;
 }
@@ -31,18 +28,10 @@ export type PagedList<Item> = UseInfiniteQueryResult<Item[]> & {
 export function usePagedList<Item>({
     fetchPage,
     keepsPreviousItems,
-<<<<<<< HEAD
     ...queryOptions
 }: PagedListOptions<Item>): PagedList<Item> {
     const query = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
         ...queryOptions,
-=======
-    ...options
-}: PagedListOptions<Item>): PagedList<Item> {
-    const query = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
-        queryKey,
-        ...options,
->>>>>>> 8902bec (Keep searches out of the offline cache, and lint the client core)
         queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
         // `undefined` would not survive the cache's JSON encoding.
         initialPageParam: null,
