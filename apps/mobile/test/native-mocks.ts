@@ -1,7 +1,7 @@
 jest.mock("../global.css", () => ({}));
 jest.mock("@gorhom/bottom-sheet", () => ({
     __esModule: true,
-    ...require("@gorhom/bottom-sheet/mock"),
+    ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
 }));
 jest.mock("react-native-keyboard-controller", () =>
     jest.requireActual<object>("react-native-keyboard-controller/jest"),

@@ -1,4 +1,5 @@
 const { Agent } = require("node:http");
+
 const XMLHttpRequest = require("xhr2");
 
 // Babel can block the process for long enough that the server closes a kept-alive socket unnoticed.

@@ -18,8 +18,8 @@ interface Dispatcher {
     start: () => void;
     stop: () => void;
     /** Sends the next due entry of every idle queue. */
-    dispatch: () => void;
-    /** Like `dispatch`, but also sends the entries that are waiting for a retry. */
+    dispatchEntries: () => void;
+    /** Like `dispatchEntries`, but also sends the entries that are waiting for a retry. */
     resetBackoff: () => void;
     /** Runs `action` once no send of entry `id` is in flight, and starts no send meanwhile. */
     runWhileIdle<Result>(id: string, action: () => Promise<Result>): Promise<Result>;
@@ -32,7 +32,7 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isRunning = false;
 
-    function dispatch(): void {
+    function dispatchEntries(): void {
         if (!isRunning) return;
         mutex.runExclusive(startDueAttempts).catch((error: unknown) => {
             if (isRunning) platform.logger.error("Reading the outbox failed", error);
@@ -53,7 +53,7 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
             else startAttempt(entry);
         }
         clearTimeout(timer);
-        if (delaysMs.length > 0) timer = setTimeout(dispatch, Math.min(...delaysMs));
+        if (delaysMs.length > 0) timer = setTimeout(dispatchEntries, Math.min(...delaysMs));
     }
 
     function startAttempt(entry: OutboxRow): void {
@@ -64,7 +64,7 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
             })
             .finally(() => {
                 attemptsByQueueKey.delete(entry.queueKey);
-                dispatch();
+                dispatchEntries();
             });
         attemptsByQueueKey.set(entry.queueKey, { id: entry.id, completion });
     }
@@ -99,10 +99,10 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
     }
 
     return {
-        dispatch,
+        dispatchEntries,
         start() {
             isRunning = true;
-            dispatch();
+            dispatchEntries();
         },
         stop() {
             isRunning = false;
@@ -110,7 +110,7 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
         },
         resetBackoff() {
             backoffsById.clear();
-            dispatch();
+            dispatchEntries();
         },
         async runWhileIdle(id, action) {
             // The first wait is outside the mutex, so that a slow send does not hold other queues.

@@ -68,7 +68,7 @@ export function createOutbox({ database, onCommit, platform, realtime }: OutboxO
             return combineSubscriptions([
                 dispatcher.stop,
                 onCommit((tableNames) => {
-                    if (tableNames.has("outbox")) dispatcher.dispatch();
+                    if (tableNames.has("outbox")) dispatcher.dispatchEntries();
                 }),
                 realtime.onConnect(dispatcher.resetBackoff),
                 platform.network.subscribe(dispatcher.resetBackoff),
