@@ -2,6 +2,7 @@ import type { ServerContext } from "../../src/context.ts";
 
 import { seedAccounts } from "./accounts.ts";
 import { seedAdministration } from "./administration.ts";
+import { seedChat } from "./chat.ts";
 
 /** Fills a database that has no org yet. Drop the database to seed it again. */
 export async function seedDatabase(context: ServerContext): Promise<void> {
@@ -10,4 +11,5 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     }
     const org = await seedAccounts(context);
     await seedAdministration(context, org);
+    await seedChat(context, org);
 }

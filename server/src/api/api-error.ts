@@ -25,9 +25,22 @@ const STATUS_BY_CODE = {
     org_not_found: 404,
     last_admin: 409,
     member_not_active: 409,
+
+    // Chat
+    channel_name_too_long: 400,
+    message_too_long: 400,
+    channel_full: 409,
+    id_conflict: 409,
+    message_deleted: 409,
+    too_many_pins: 409,
+    too_many_reactions: 409,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
+
+export function isErrorCode(value: string): value is ErrorCode {
+    return Object.hasOwn(STATUS_BY_CODE, value);
+}
 
 export const errorCodeSchema = z.enum(Object.keys(STATUS_BY_CODE)).meta({ id: "ErrorCode" });
 

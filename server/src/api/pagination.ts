@@ -37,8 +37,11 @@ export function createPage<Row>(
     if (rows.length <= limit || lastItem === undefined) {
         return { items, nextCursor: null };
     }
-    const nextCursor = Buffer.from(JSON.stringify(getSortKey(lastItem))).toString("base64url");
-    return { items, nextCursor };
+    return { items, nextCursor: encodeCursor(getSortKey(lastItem)) };
+}
+
+export function encodeCursor(sortKey: unknown): string {
+    return Buffer.from(JSON.stringify(sortKey)).toString("base64url");
 }
 
 /** Returns the sort key that `createPage` encoded, or null for the first page. */

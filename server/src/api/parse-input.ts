@@ -1,9 +1,16 @@
 import type { z } from "zod";
 
-import { ApiError } from "./api-error.ts";
+import type { ErrorCode } from "./api-error.ts";
+
+import { ApiError, isErrorCode } from "./api-error.ts";
 
 // PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+/** Options for a zod check whose failure is refused with `code` instead of `invalid_request`. */
+export function refuseWith(code: ErrorCode): { error: ErrorCode } {
+    return { error: code };
+}
 
 export function parseInput<Schema extends z.ZodType>(
     schema: Schema,
@@ -14,7 +21,8 @@ export function parseInput<Schema extends z.ZodType>(
         const descriptions = result.error.issues
             .slice(0, 5)
             .map((issue) => `${issue.path.join(".") || "payload"}: ${issue.message}`);
-        throw new ApiError("invalid_request", descriptions.join("; "));
+        const code = result.error.issues.map((issue) => issue.message).find(isErrorCode);
+        throw new ApiError(code ?? "invalid_request", descriptions.join("; "));
     }
     assertStorable(result.data, "payload");
     return result.data;

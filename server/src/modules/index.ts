@@ -1,14 +1,16 @@
 import type { ServerContext } from "../context.ts";
 import type { ServerModule } from "../server-module.ts";
 
-import { createHealthModule } from "./health/index.ts";
 import { createAuditModule } from "./audit/index.ts";
+import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
+import { createHealthModule } from "./health/index.ts";
 import { createInvitationsModule } from "./invitations/index.ts";
 import { createMembersModule } from "./members/index.ts";
 import { createNotificationsModule } from "./notifications/index.ts";
 import { createOrgsModule } from "./orgs/index.ts";
 import { createPasswordsModule } from "./passwords/index.ts";
+import { createPresenceModule } from "./presence/index.ts";
 import { createRateLimitsModule } from "./rate-limits/index.ts";
 import { createSessionsModule } from "./sessions/index.ts";
 
@@ -17,12 +19,14 @@ export function createModules(context: ServerContext): ServerModule[] {
         // Modules are independent of their order in this list.
         createHealthModule(context),
         createAuditModule(context),
+        createChatModule(context),
         createDevicesModule(context),
         createInvitationsModule(context),
         createMembersModule(context),
         createNotificationsModule(),
         createOrgsModule(context),
         createPasswordsModule(context),
+        createPresenceModule(context),
         createRateLimitsModule(context),
         createSessionsModule(context),
     ];

@@ -14,10 +14,18 @@ export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, DefaultEve
 export type MemberSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
 export function createSocketServer(): SocketServer {
-    return new Server({
+    const io: SocketServer = new Server({
         maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
         serveClient: false,
         // Without long polling, a load balancer needs no session affinity.
         transports: ["websocket"],
     });
+    io.on("connection", corkDuringFlush);
+    return io;
+}
+
+/** Engine.IO writes each buffered packet separately. Corking joins them in one system call. */
+function corkDuringFlush({ conn, request }: MemberSocket): void {
+    conn.on("flush", () => request.socket.cork());
+    conn.on("drain", () => request.socket.uncork());
 }

@@ -30,3 +30,14 @@ export function recordEvents<Payload = unknown>(socket: Socket, eventName: strin
     socket.on(eventName, (payload: Payload) => payloads.push(payload));
     return payloads;
 }
+
+/** Resolves when `socket` has received every event that the server emitted before the call. */
+export async function waitForDelivery({
+    accessToken,
+    socket,
+}: {
+    accessToken: string;
+    socket: Socket;
+}): Promise<void> {
+    await socket.emitWithAck("session:renew", { accessToken });
+}

@@ -1,5 +1,6 @@
 import type { Migration } from "../database";
 
+import { chatMigrations } from "../chat";
 import { memberMigrations } from "../members";
 import { outboxMigrations } from "../outbox";
 import { queryMigrations } from "../queries";
@@ -9,4 +10,5 @@ export const migrations: Migration[] = [
     ...outboxMigrations,
     ...queryMigrations,
     ...memberMigrations,
+    ...chatMigrations,
 ];

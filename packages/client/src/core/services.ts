@@ -1,10 +1,12 @@
 import type { Services, SessionContext, SessionService } from "../session";
 
+import { createChatService } from "../chat";
 import { createDirectoryService } from "../members";
 
 /** One line per feature. Services start in this order and stop in reverse. */
 export function createServices(context: SessionContext): Services & Record<string, SessionService> {
     return {
         members: createDirectoryService(context),
+        chat: createChatService(context),
     };
 }

@@ -6,9 +6,9 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useSession } from "./use-session";
 
-interface LocalQueryOptions<Data> extends Pick<
-    UseQueryOptions<Data>,
-    "queryKey" | "enabled" | "placeholderData"
+interface LocalQueryOptions<Data, Selection> extends Pick<
+    UseQueryOptions<Data, Error, Selection>,
+    "queryKey" | "enabled" | "placeholderData" | "select" | "structuralSharing"
 > {
     /** Every table that `query` reads, and those whose deletes cascade into them. */
     tables: readonly TableName[];
@@ -17,14 +17,14 @@ interface LocalQueryOptions<Data> extends Pick<
 }
 
 /** Reads the local database, and again after each commit that changes one of `tables`. */
-export function useLocalQuery<Data>({
+export function useLocalQuery<Data, Selection = Data>({
     queryKey,
     tables,
     query,
     ...options
-}: LocalQueryOptions<Data>): UseQueryResult<Data> {
+}: LocalQueryOptions<Data, Selection>): UseQueryResult<Selection> {
     const { database } = useSession();
-    return useQuery<Data>({
+    return useQuery<Data, Error, Selection>({
         ...options,
         queryKey: ["local", ...queryKey],
         queryFn: () => query(database),

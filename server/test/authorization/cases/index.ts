@@ -1,21 +1,25 @@
 import type { AuthorizationCases } from "../authorization-case.ts";
 
 import { auditCases } from "./audit.ts";
+import { chatCases } from "./chat.ts";
 import { deviceCases } from "./devices.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
 import { memberCases } from "./members.ts";
 import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
+import { presenceCases } from "./presence.ts";
 import { sessionCases } from "./sessions.ts";
 
 export const authorizationCases: AuthorizationCases = {
     ...auditCases,
+    ...chatCases,
     ...deviceCases,
     ...healthCases,
     ...invitationCases,
     ...memberCases,
     ...orgCases,
     ...passwordCases,
+    ...presenceCases,
     ...sessionCases,
 };

@@ -1,0 +1,128 @@
+import type { ExpressionBuilder } from "kysely";
+
+import type { Database, LocalTables, TableName } from "../../database";
+import type { OutboxEntry } from "../../outbox";
+import type { SessionContext } from "../../session";
+import type { ChannelRow } from "../storage/tables";
+
+import { sql } from "kysely";
+
+import { listOutboxEntries } from "../../outbox";
+import { MAX_UNREAD_COUNT } from "../storage/read-state";
+
+export const OVERVIEW_TABLES: TableName[] = [
+    "channels",
+    "messages",
+    "unreadMessages",
+    "messageDrafts",
+    "outbox",
+];
+
+export interface ChannelOverview extends Pick<
+    ChannelRow,
+    "creatorId" | "id" | "kind" | "memberCount" | "name" | "peerId"
+> {
+    isMember: boolean;
+    isMuted: boolean;
+    /** At most `MAX_UNREAD_COUNT`. */
+    unreadCount: number;
+    mentionCount: number;
+    lastActivityAt: string;
+    /** The newest message, queued or sent. `body` is null if it was deleted. */
+    lastMessage: { senderId: string; body: string | null } | null;
+    draft: string | null;
+    hasFailedSend: boolean;
+}
+
+/** Lists all channels, or only `channelId`, with the most recently active first. */
+export async function listChannelOverviews(
+    { database, userId }: SessionContext,
+    channelId?: string,
+): Promise<ChannelOverview[]> {
+    const sends = (await listOutboxEntries(database)).filter(
+        (entry): entry is OutboxEntry<"message.send"> => entry.kind === "message.send",
+    );
+    const query = selectOverviews(database);
+    const rows = await (channelId ? query.where("channels.id", "=", channelId) : query).execute();
+
+    const overviews = rows.map(({ body, senderId, ...row }) => {
+        const channelSends = sends.filter((send) => send.payload.channelId === row.id);
+        const lastSend = channelSends.filter((send) => send.payload.parentId === null).at(-1);
+        const storedMessage = senderId === null ? null : { senderId, body };
+        return {
+            ...row,
+            isMember: row.isMember === 1,
+            isMuted: row.isMuted === 1,
+            unreadCount: row.unreadCount ?? 0,
+            mentionCount: row.mentionCount ?? 0,
+            lastActivityAt: lastSend?.createdAt ?? row.lastActivityAt,
+            lastMessage: lastSend
+                ? { senderId: userId, body: lastSend.payload.body }
+                : storedMessage,
+            hasFailedSend: channelSends.some((send) => send.errorCode !== null),
+        };
+    });
+    return overviews.sort(
+        (left, right) => Date.parse(right.lastActivityAt) - Date.parse(left.lastActivityAt),
+    );
+}
+
+/** In a muted channel, only mentions count. */
+export async function countUnreadMessages(database: Database): Promise<number> {
+    const rows = await database
+        .selectFrom("channels")
+        .select("isMuted")
+        .select(selectUnreadCounts)
+        .execute();
+    return rows.reduce(
+        (sum, row) => sum + ((row.isMuted ? row.mentionCount : row.unreadCount) ?? 0),
+        0,
+    );
+}
+
+function selectOverviews(database: Database) {
+    const newestIndex = sql<number>`(select max(timeline_index) from messages where timeline_id = channels.id)`;
+    return database
+        .selectFrom("channels")
+        .select([
+            "channels.id",
+            "kind",
+            "name",
+            "creatorId",
+            "peerId",
+            "memberCount",
+            "isMember",
+            "isMuted",
+        ])
+        .select(selectUnreadCounts)
+        .leftJoin("messageDrafts", "messageDrafts.timelineId", "channels.id")
+        .leftJoin("messages as newest", (join) =>
+            join
+                .onRef("newest.timelineId", "=", "channels.id")
+                .on("newest.timelineIndex", "=", newestIndex),
+        )
+        .select([
+            "messageDrafts.body as draft",
+            sql<string | null>`newest.json ->> 'senderId'`.as("senderId"),
+            sql<string | null>`newest.json ->> 'body'`.as("body"),
+            sql<string>`coalesce(newest.json ->> 'createdAt', channels.created_at)`.as(
+                "lastActivityAt",
+            ),
+        ]);
+}
+
+function selectUnreadCounts(builder: ExpressionBuilder<LocalTables, "channels">) {
+    const newestUnreadMessages = builder
+        .selectFrom("unreadMessages")
+        .select("isMention")
+        .whereRef("unreadMessages.channelId", "=", "channels.id")
+        .orderBy("sequenceNumber", "desc")
+        .limit(MAX_UNREAD_COUNT);
+    const unread = builder.selectFrom(newestUnreadMessages.as("unread"));
+    return [
+        unread.select(({ fn }) => fn.countAll<number>().as("count")).as("unreadCount"),
+        unread
+            .select(({ fn }) => fn.sum<number>("unread.isMention").as("count"))
+            .as("mentionCount"),
+    ];
+}

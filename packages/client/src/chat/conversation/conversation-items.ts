@@ -1,0 +1,68 @@
+import type { SessionContext } from "../../session";
+import type { ChatMessage } from "../messages/chat-message";
+import type { IndexRange } from "../storage/messages";
+import type { Timeline } from "../timeline";
+
+import dayjs from "dayjs";
+
+import { createUnsentMessage, presentMessage } from "../messages/chat-message";
+import { listChannelOperations } from "../messages/outbox-queue";
+import { findMessage, listMessages } from "../storage/messages";
+import { getTimelineId } from "../timeline";
+
+const GROUP_INTERVAL_MINUTES = 10;
+
+export interface ConversationItem {
+    message: ChatMessage;
+    startsDay: boolean;
+    /** The first message that was unread when the conversation was opened. */
+    startsUnread: boolean;
+    /** Whether the row shows its sender. */
+    startsGroup: boolean;
+}
+
+/** Reads the messages in `range`. A range without an end also has the unsent ones, last. */
+export async function readTimeline(
+    { database, userId }: SessionContext,
+    timeline: Timeline,
+    range: IndexRange,
+): Promise<{ messages: ChatMessage[]; parent: ChatMessage | null }> {
+    // The outbox is read first: a send that is acknowledged meanwhile is then in both results.
+    const operations = await listChannelOperations(database, timeline.channelId);
+    const storedMessages = await listMessages(database, timeline, range);
+    const parent = timeline.parentId ? await findMessage(database, timeline.parentId) : undefined;
+
+    const storedIds = new Set(storedMessages.map((message) => message.id));
+    const unsentMessages = (range.lastIndex === null ? operations : [])
+        .filter((operation) => operation.kind === "message.send")
+        .filter((send) => getTimelineId(send.payload) === getTimelineId(timeline))
+        .filter((send) => !storedIds.has(send.id))
+        .map((send) => createUnsentMessage(send, userId));
+    return {
+        messages: [...storedMessages, ...unsentMessages].map((message) =>
+            presentMessage(message, operations, userId),
+        ),
+        parent: parent ? presentMessage(parent, operations, userId) : null,
+    };
+}
+
+export function createConversationItems(
+    messages: ChatMessage[],
+    firstUnreadSequenceNumber: number | undefined,
+): ConversationItem[] {
+    return messages.map((message, index) => {
+        const previous = messages[index - 1];
+        const createdAt = dayjs(message.createdAt);
+        const startsDay = !previous || !createdAt.isSame(previous.createdAt, "day");
+        const startsUnread = message.sequenceNumber === firstUnreadSequenceNumber;
+        const continuesGroup =
+            previous?.senderId === message.senderId &&
+            createdAt.diff(previous.createdAt, "minute") < GROUP_INTERVAL_MINUTES;
+        return {
+            message,
+            startsDay,
+            startsUnread,
+            startsGroup: startsDay || startsUnread || !continuesGroup,
+        };
+    });
+}

@@ -1,0 +1,41 @@
+export { decodeMentions, encodeMentions, listMentionedUserIds } from "./body/mentions";
+export { type BlockNode, type InlineNode, parseMessageBody } from "./body/parse-message-body";
+export { getPlainText } from "./body/plain-text";
+export {
+    canManageChannel,
+    type ChannelFilter,
+    type ChannelSummary,
+} from "./channels/channel-summary";
+export {
+    useAddChannelMembers,
+    useCreateChannel,
+    useLeaveChannel,
+    useMuteChannel,
+    useOpenDirectMessage,
+    useRefreshChannels,
+    useRemoveChannelMember,
+    useRenameChannel,
+} from "./channels/use-channel-mutations";
+export {
+    useChannel,
+    useChannelMemberIds,
+    useChannels,
+    useChannelSyncState,
+    useTotalUnreadCount,
+} from "./channels/use-channels";
+export type { ConversationItem } from "./conversation/conversation-items";
+export { type ConversationState, useConversation } from "./conversation/use-conversation";
+export { useDraft, useSaveDraft } from "./drafts/use-draft";
+export type { ChatMessage } from "./messages/chat-message";
+export { MAX_MESSAGE_LENGTH } from "./messages/message-actions";
+export {
+    MIN_SEARCH_LENGTH,
+    useMessageActions,
+    useMessageSearch,
+    usePinnedMessages,
+} from "./messages/use-messages";
+export { useIsPresent } from "./presence/use-is-present";
+export { createChatService } from "./service";
+export { chatMigrations } from "./storage/tables";
+export type { Timeline } from "./timeline";
+export { useReportTyping, useTypingUserIds } from "./typing/use-typing";

@@ -1,0 +1,83 @@
+import type { SessionContext } from "../../session";
+import type { Drafts } from "../drafts/drafts";
+import type { Timeline } from "../timeline";
+
+import { listMentionedUserIds } from "../body/mentions";
+import { writeDraft } from "../storage/drafts";
+import { findMessage } from "../storage/messages";
+import { getChannelQueueKey } from "./outbox-queue";
+
+/** In Unicode code points. A test compares it with openapi.json, from which orval omits it. */
+export const MAX_MESSAGE_LENGTH = 16_000;
+
+interface MessageKey {
+    id: string;
+    channelId: string;
+}
+
+/** Each action resolves when it is in the outbox, so all of them work offline. */
+export interface MessageActions {
+    /** Also clears the timeline's draft. Resolves the message's id. */
+    sendMessage: (message: Timeline & { body: string }) => Promise<string>;
+    editMessage: (message: MessageKey, body: string) => Promise<void>;
+    deleteMessage: (message: MessageKey) => Promise<void>;
+    setReaction: (message: MessageKey, emoji: string, isActive: boolean) => Promise<void>;
+    setPinned: (message: MessageKey, isPinned: boolean) => Promise<void>;
+    retryOperation: (operationId: string) => Promise<void>;
+    discardOperation: (operationId: string) => Promise<void>;
+}
+
+export function createMessageActions(
+    { database, outbox }: SessionContext,
+    drafts: Drafts,
+): MessageActions {
+    return {
+        sendMessage({ body, channelId, parentId = null }) {
+            const timeline = { channelId, parentId };
+            const payload = { ...timeline, ...createContent(body) };
+            const queueKey = getChannelQueueKey(channelId);
+            drafts.cancelSave(timeline);
+            return database.transaction().execute(async (transaction) => {
+                await writeDraft(transaction, timeline, "");
+                return outbox.enqueue({ kind: "message.send", queueKey, payload }, transaction);
+            });
+        },
+        async editMessage(message, body) {
+            await outbox.enqueue({
+                kind: "message.edit",
+                ...createChange(message, createContent(body)),
+            });
+        },
+        async deleteMessage(message) {
+            const wasUnsent = await outbox.discard(message.id);
+            if (wasUnsent && !(await findMessage(database, message.id))) return;
+            await outbox.enqueue({ kind: "message.delete", ...createChange(message, {}) });
+        },
+        async setReaction(message, emoji, isActive) {
+            await outbox.enqueue({
+                kind: "message.react",
+                ...createChange(message, { emoji, isActive }),
+            });
+        },
+        async setPinned(message, isPinned) {
+            await outbox.enqueue({ kind: "message.pin", ...createChange(message, { isPinned }) });
+        },
+        retryOperation: (operationId) => outbox.retry(operationId),
+        async discardOperation(operationId) {
+            await outbox.discard(operationId);
+        },
+    };
+}
+
+function createContent(body: string) {
+    return { body: body.trim(), mentionedUserIds: listMentionedUserIds(body) };
+}
+
+/** The dependency holds the change back while the message itself is unsent. */
+function createChange<Fields>({ channelId, id }: MessageKey, fields: Fields) {
+    return {
+        queueKey: getChannelQueueKey(channelId),
+        dependsOnId: id,
+        payload: { ...fields, channelId, messageId: id },
+    };
+}

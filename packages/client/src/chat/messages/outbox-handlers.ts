@@ -1,0 +1,41 @@
+import type { OutboxEntry } from "../../outbox";
+import type { SessionContext } from "../../session";
+import type { ChannelSync } from "../sync/channel-sync";
+import type { ChatOperations } from "./outbox-queue";
+
+export function registerOutboxHandlers(
+    { outbox, realtime }: SessionContext,
+    sync: ChannelSync,
+): void {
+    /** An entry leaves the outbox only when its event is stored, so the change never flickers. */
+    async function applyResult(
+        { payload }: OutboxEntry<keyof ChatOperations>,
+        request: Promise<{ sequenceNumber: number }>,
+    ): Promise<void> {
+        await sync.syncChannel(payload.channelId, (await request).sequenceNumber);
+    }
+
+    outbox.registerHandler("message.send", {
+        send: (entry) =>
+            applyResult(
+                entry,
+                realtime.request("message:send", { ...entry.payload, id: entry.id }),
+            ),
+    });
+    outbox.registerHandler("message.edit", {
+        send: (entry) => applyResult(entry, realtime.request("message:edit", toRequest(entry))),
+    });
+    outbox.registerHandler("message.delete", {
+        send: (entry) => applyResult(entry, realtime.request("message:delete", toRequest(entry))),
+    });
+    outbox.registerHandler("message.react", {
+        send: (entry) => applyResult(entry, realtime.request("reaction:toggle", toRequest(entry))),
+    });
+    outbox.registerHandler("message.pin", {
+        send: (entry) => applyResult(entry, realtime.request("message:pin", toRequest(entry))),
+    });
+}
+
+function toRequest<Payload>({ id, payload }: { id: string; payload: Payload }) {
+    return { ...payload, operationId: id };
+}

@@ -1,0 +1,58 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import type { Api, Message, MessagePage, SearchMessagesParams } from "../../api";
+import type { PagedList } from "../../session";
+import type { ChatMessage } from "./chat-message";
+import type { MessageActions } from "./message-actions";
+
+import { useLocalQuery, usePagedList, useSession } from "../../session";
+import { fetchPins, readPins } from "./pins";
+
+export const MIN_SEARCH_LENGTH = 2;
+
+export function useMessageActions(): MessageActions {
+    return useSession().services.chat.messages;
+}
+
+/** Shows the stored pins at once. Without any, it shows the state of the request for them. */
+export function usePinnedMessages(channelId: string): UseQueryResult<ChatMessage[]> {
+    const session = useSession();
+    const fetchedPins = useLocalQuery({
+        queryKey: ["fetched-pins", channelId],
+        tables: [],
+        query: () => fetchPins(session, channelId).then(() => readPins(session, channelId)),
+    });
+    const storedPins = useLocalQuery({
+        queryKey: ["stored-pins", channelId],
+        tables: ["messages", "outbox"],
+        query: () => readPins(session, channelId),
+    });
+    return fetchedPins.isSuccess || storedPins.data?.length ? storedPins : fetchedPins;
+}
+
+export function useMessageSearch(search: {
+    query: string;
+    channelId?: string;
+}): PagedList<Message> {
+    const { api } = useSession();
+    const parameters = { channelId: search.channelId, query: search.query.trim() };
+    return usePagedList({
+        queryKey: ["message-search", parameters],
+        fetchPage: (cursor) => fetchSearchPage(api, { ...parameters, cursor }),
+        enabled: parameters.query.length >= MIN_SEARCH_LENGTH,
+        keepsPreviousItems: true,
+        // A cached result would keep the text of a message that is deleted later.
+        gcTime: 0,
+    });
+}
+
+/** The server bounds its work per request, so a page before the last one can be empty. */
+async function fetchSearchPage(
+    api: Api,
+    parameters: SearchMessagesParams,
+): Promise<{ data: MessagePage }> {
+    const response = await api.searchMessages(parameters);
+    const { items, nextCursor } = response.data;
+    if (items.length > 0 || nextCursor === null) return response;
+    return fetchSearchPage(api, { ...parameters, cursor: nextCursor });
+}

@@ -1,0 +1,118 @@
+import type { ChannelEvent } from "../api";
+import type { Unsubscribe } from "../platform";
+import type { SessionContext, SessionService } from "../session";
+import type { ChannelActions } from "./channels/channel-actions";
+import type { Drafts } from "./drafts/drafts";
+import type { MessageActions } from "./messages/message-actions";
+import type { Presence } from "./presence/presence";
+import type { CatchUp } from "./sync/catch-up";
+import type { ChannelSync } from "./sync/channel-sync";
+import type { Typing } from "./typing/typing";
+
+import { combineSubscriptions } from "../platform";
+import { createChannelActions } from "./channels/channel-actions";
+import { createDrafts } from "./drafts/drafts";
+import { createMessageActions } from "./messages/message-actions";
+import { registerOutboxHandlers } from "./messages/outbox-handlers";
+import { createPresence } from "./presence/presence";
+import { runInBackground } from "./run-in-background";
+import { updateChannel } from "./storage/channels";
+import { advanceReadState } from "./storage/read-state";
+import { createCatchUp } from "./sync/catch-up";
+import { createChannelSync } from "./sync/channel-sync";
+import { createTyping } from "./typing/typing";
+
+/** A lost final event leaves no gap, so only a periodic request reveals it. */
+const REFRESH_INTERVAL_MS = 60_000;
+
+declare module "../session/session-context" {
+    interface Services {
+        chat: ChatService;
+    }
+}
+
+interface ChatService extends SessionService {
+    catchUp: CatchUp;
+    channels: ChannelActions;
+    drafts: Drafts;
+    messages: MessageActions;
+    presence: Presence;
+    sync: ChannelSync;
+    typing: Typing;
+}
+
+export function createChatService(context: SessionContext): ChatService {
+    const { platform, realtime } = context;
+    const sync = createChannelSync(context);
+    const catchUp = createCatchUp(context, sync);
+    const drafts = createDrafts(context);
+    const presence = createPresence(context);
+    const typing = createTyping(context);
+    let unsubscribe: Unsubscribe | undefined;
+    registerOutboxHandlers(context, sync);
+
+    function refreshState(): void {
+        // An acknowledgement proves that the socket has joined its rooms, so no event can fall
+        // between the catch-up and the live events.
+        runInBackground(platform, "Refreshing chat", presence.refresh().finally(catchUp.run));
+    }
+
+    function handleLifecycleChange(isForeground: boolean): void {
+        if (isForeground) refreshState();
+        else runInBackground(platform, "Suspending chat", drafts.flush().then(presence.refresh));
+    }
+
+    return {
+        catchUp,
+        channels: createChannelActions(context, sync),
+        drafts,
+        messages: createMessageActions(context, drafts),
+        presence,
+        sync,
+        typing,
+        start() {
+            const refreshTimer = setInterval(refreshState, REFRESH_INTERVAL_MS);
+            unsubscribe = combineSubscriptions([
+                () => clearInterval(refreshTimer),
+                realtime.onConnect(refreshState),
+                platform.lifecycle.subscribe(handleLifecycleChange),
+                subscribeToChannelEvents(context, sync),
+                presence.start(),
+                typing.start(),
+            ]);
+            refreshState();
+        },
+        async stop() {
+            unsubscribe?.();
+            await drafts.flush();
+        },
+    };
+}
+
+function subscribeToChannelEvents(
+    { database, platform, realtime }: SessionContext,
+    sync: ChannelSync,
+): Unsubscribe {
+    function runHandler(task: Promise<unknown>): void {
+        runInBackground(platform, "Applying a chat event", task);
+    }
+
+    function handleChannelEvent(event: ChannelEvent): void {
+        runHandler(sync.receiveEvent(event));
+    }
+
+    return combineSubscriptions([
+        realtime.on("message:new", handleChannelEvent),
+        realtime.on("message:update", handleChannelEvent),
+        realtime.on("channel:update", handleChannelEvent),
+        realtime.on("channel:membership", ({ channelId }) =>
+            runHandler(sync.syncChannel(channelId)),
+        ),
+        realtime.on("channel:read", ({ channelId, lastReadSequenceNumber }) =>
+            runHandler(advanceReadState(database, channelId, lastReadSequenceNumber)),
+        ),
+        realtime.on("channel:mute", ({ channelId, isMuted }) =>
+            runHandler(updateChannel(database, channelId, { isMuted: Number(isMuted) })),
+        ),
+    ]);
+}

@@ -1,0 +1,80 @@
+import type { Channel } from "../../api";
+import type { Database } from "../../database";
+import type { ChannelRow } from "./tables";
+
+const CHANNEL_CONTENT_TABLES = [
+    "channelMembers",
+    "messages",
+    "unreadMessages",
+    "messageDrafts",
+] as const;
+
+export function findMemberChannel(
+    database: Database,
+    channelId: string,
+): Promise<ChannelRow | undefined> {
+    return database
+        .selectFrom("channels")
+        .selectAll()
+        .where("id", "=", channelId)
+        .where("isMember", "=", 1)
+        .executeTakeFirst();
+}
+
+export async function findDirectMessageId(
+    database: Database,
+    peerId: string,
+): Promise<string | undefined> {
+    const row = await database
+        .selectFrom("channels")
+        .select("id")
+        .where("peerId", "=", peerId)
+        .executeTakeFirst();
+    return row?.id;
+}
+
+export function listChannelRows(database: Database): Promise<ChannelRow[]> {
+    return database.selectFrom("channels").selectAll().execute();
+}
+
+export async function replaceChannel(
+    database: Database,
+    userId: string,
+    channel: Channel,
+): Promise<void> {
+    const peerId = channel.memberIds.find((id) => id !== userId) ?? userId;
+    await database
+        .replaceInto("channels")
+        .values({
+            id: channel.id,
+            kind: channel.kind,
+            name: channel.name,
+            creatorId: channel.creatorId,
+            peerId: channel.kind === "dm" ? peerId : null,
+            memberCount: channel.memberIds.length,
+            isMember: 1,
+            isMuted: Number(channel.isMuted),
+            lastSequenceNumber: channel.lastSequenceNumber,
+            lastReadSequenceNumber: channel.lastReadSequenceNumber,
+            createdAt: channel.createdAt,
+        })
+        .execute();
+}
+
+export async function updateChannel(
+    database: Database,
+    channelId: string,
+    values: Partial<ChannelRow>,
+): Promise<void> {
+    await database.updateTable("channels").set(values).where("id", "=", channelId).execute();
+}
+
+export async function deleteChannelContent(database: Database, channelId: string): Promise<void> {
+    for (const tableName of CHANNEL_CONTENT_TABLES) {
+        await database.deleteFrom(tableName).where("channelId", "=", channelId).execute();
+    }
+}
+
+export async function deleteChannel(database: Database, channelId: string): Promise<void> {
+    await database.deleteFrom("channels").where("id", "=", channelId).execute();
+}

@@ -1,0 +1,113 @@
+import type { ChannelEvent, ChannelReactionEvent, Message } from "../../api";
+import type { Database } from "../../database";
+
+import { updateReactions } from "../messages/reactions";
+import { findMemberChannel, updateChannel } from "../storage/channels";
+import { deleteMembers, insertMembers } from "../storage/members";
+import { findMessage, upsertMessages } from "../storage/messages";
+import { deleteUnreadMessage, replaceUnreadMessages } from "../storage/read-state";
+
+interface Reader {
+    userId: string;
+    lastReadSequenceNumber: number;
+}
+
+/** Applies those of `events` that continue the channel's cursor, and advances the cursor. */
+export async function applyChannelEvents(
+    transaction: Database,
+    { channelId, userId }: { channelId: string; userId: string },
+    events: ChannelEvent[],
+): Promise<void> {
+    const channel = await findMemberChannel(transaction, channelId);
+    if (!channel) return;
+    const reader = { userId, lastReadSequenceNumber: channel.lastReadSequenceNumber };
+    let { lastSequenceNumber } = channel;
+    for (const event of events) {
+        if (event.sequenceNumber !== lastSequenceNumber + 1) continue;
+        await applyChannelEvent(transaction, reader, event);
+        lastSequenceNumber = event.sequenceNumber;
+    }
+    if (lastSequenceNumber > channel.lastSequenceNumber) {
+        await updateChannel(transaction, channelId, { lastSequenceNumber });
+    }
+}
+
+async function applyChannelEvent(
+    transaction: Database,
+    reader: Reader,
+    event: ChannelEvent,
+): Promise<void> {
+    switch (event.type) {
+        case "message.created":
+            await storeMessage(transaction, reader, event.message);
+            await addReplyToParent(transaction, event.message);
+            break;
+        case "message.edited":
+        case "message.deleted":
+        case "message.pinned":
+        case "message.unpinned":
+            await storeMessage(transaction, reader, event.message);
+            break;
+        case "reaction.added":
+        case "reaction.removed":
+            await applyReaction(transaction, event);
+            break;
+        case "members.added":
+            await insertMembers(transaction, event.channelId, event.userIds);
+            break;
+        case "members.removed":
+            await deleteMembers(transaction, event.channelId, event.userIds);
+            break;
+        case "channel.renamed":
+            await updateChannel(transaction, event.channelId, { name: event.name });
+            break;
+    }
+}
+
+async function storeMessage(
+    transaction: Database,
+    reader: Reader,
+    message: Message,
+): Promise<void> {
+    await upsertMessages(transaction, [message]);
+
+    const { channelId, parentId, senderId, sequenceNumber } = message;
+    const canBeUnread = parentId === null && senderId !== reader.userId;
+    if (!canBeUnread || sequenceNumber <= reader.lastReadSequenceNumber) return;
+    if (message.deleted) {
+        await deleteUnreadMessage(transaction, channelId, sequenceNumber);
+    } else {
+        const isMention = message.mentionedUserIds.includes(reader.userId);
+        await replaceUnreadMessages(transaction, channelId, [{ isMention, sequenceNumber }]);
+    }
+}
+
+async function addReplyToParent(transaction: Database, reply: Message): Promise<void> {
+    if (reply.parentId === null) return;
+    await patchMessage(transaction, reply.parentId, reply.sequenceNumber, ({ replierIds }) => ({
+        replyCount: reply.timelineIndex,
+        replierIds: [...new Set([...replierIds, reply.senderId])].sort(),
+        lastReplyAt: reply.createdAt,
+    }));
+}
+
+async function applyReaction(transaction: Database, event: ChannelReactionEvent): Promise<void> {
+    if (event.emoji === null) return;
+    const reaction = { emoji: event.emoji, isActive: event.type === "reaction.added" };
+    await patchMessage(transaction, event.messageId, event.sequenceNumber, ({ reactions }) => ({
+        reactions: updateReactions(reactions, event.actorId, reaction),
+    }));
+}
+
+/** Skips a message that is not stored, or that was fetched with this change already in it. */
+async function patchMessage(
+    transaction: Database,
+    messageId: string,
+    version: number,
+    getChanges: (message: Message) => Partial<Message>,
+): Promise<void> {
+    const message = await findMessage(transaction, messageId);
+    if (message && message.version < version) {
+        await upsertMessages(transaction, [{ ...message, ...getChanges(message), version }]);
+    }
+}

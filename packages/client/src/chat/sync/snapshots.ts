@@ -1,0 +1,53 @@
+import type { Channel } from "../../api";
+import type { SessionContext } from "../../session";
+
+import { listChannelOperations } from "../messages/outbox-queue";
+import {
+    deleteChannel,
+    deleteChannelContent,
+    findMemberChannel,
+    replaceChannel,
+    updateChannel,
+} from "../storage/channels";
+import { insertMembers } from "../storage/members";
+import { upsertMessages } from "../storage/messages";
+import { replaceUnreadMessages } from "../storage/read-state";
+
+/** Skips channels that are stored: moving their cursor would skip events for stored messages. */
+export function storeNewChannels(
+    { database, userId }: SessionContext,
+    channels: Channel[],
+): Promise<void> {
+    return database.transaction().execute(async (transaction) => {
+        for (const channel of channels) {
+            if (await findMemberChannel(transaction, channel.id)) continue;
+            await replaceChannel(transaction, userId, channel);
+            await insertMembers(transaction, channel.id, channel.memberIds);
+            await replaceUnreadMessages(transaction, channel.id, channel.unreadMessages);
+            if (channel.lastMessage) await upsertMessages(transaction, [channel.lastMessage]);
+        }
+    });
+}
+
+/** Erases a channel. Its row stays while it has unsent messages, so that their text can be seen. */
+export function evictChannel({ database }: SessionContext, channelId: string): Promise<void> {
+    return database.transaction().execute(async (transaction) => {
+        await deleteChannelContent(transaction, channelId);
+        const operations = await listChannelOperations(transaction, channelId);
+        if (operations.length === 0) await deleteChannel(transaction, channelId);
+        else await updateChannel(transaction, channelId, { isMember: 0 });
+    });
+}
+
+/** Discards the operations on the messages of an evicted channel, which no screen can show. */
+export async function discardOrphanedOperations(
+    { database, outbox }: SessionContext,
+    channelId: string,
+): Promise<void> {
+    if (await findMemberChannel(database, channelId)) return;
+    const operations = await listChannelOperations(database, channelId);
+    const operationIds = new Set(operations.map((operation) => operation.id));
+    for (const { dependsOnId, id } of operations) {
+        if (dependsOnId !== null && !operationIds.has(dependsOnId)) await outbox.discard(id);
+    }
+}

@@ -1,0 +1,6 @@
+export { createChannel, openDirectMessage } from "./channels/service.ts";
+export { markChannelRead } from "./member-state/service.ts";
+export { deleteMessage, editMessage, pinMessage } from "./messages/service.ts";
+export { createChatModule } from "./module.ts";
+export { setReaction } from "./reactions/service.ts";
+export { createMessageSender } from "./sending/service.ts";

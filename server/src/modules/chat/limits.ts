@@ -1,0 +1,9 @@
+export const MAX_MESSAGE_LENGTH = 16_000;
+export const MAX_CHANNEL_NAME_LENGTH = 80;
+export const MAX_CHANNEL_MEMBER_COUNT = 5000;
+export const MAX_MENTIONS_PER_MESSAGE = 500;
+export const MAX_EMOJI_LENGTH = 16;
+export const MAX_REACTIONS_PER_MEMBER_AND_MESSAGE = 20;
+export const MAX_PINS_PER_CHANNEL = 100;
+/** Only this many of a channel's newest messages can count as unread. */
+export const MAX_UNREAD_COUNT = 100;

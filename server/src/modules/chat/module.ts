@@ -1,0 +1,48 @@
+import type { ServerContext } from "../../context.ts";
+import type { ServerModule } from "../../server-module.ts";
+
+import { createBacklogWorker } from "./backlog/worker.ts";
+import { createChannelRoutes } from "./channels/routes.ts";
+import { createEventRoutes } from "./events/routes.ts";
+import { channelUpdateEvent, messageNewEvent, messageUpdateEvent } from "./events/schemas.ts";
+import { createMemberStateRoutes } from "./member-state/routes.ts";
+import { channelMuteEvent, channelReadEvent } from "./member-state/schemas.ts";
+import { createMemberRoutes } from "./members/routes.ts";
+import { channelMembershipEvent } from "./members/schemas.ts";
+import { joinChannelRooms } from "./members/subscriptions.ts";
+import { createMessageRoutes } from "./messages/routes.ts";
+import { createMessageHandlers } from "./messages/socket-handlers.ts";
+import { createReactionHandler } from "./reactions/socket-handlers.ts";
+import { createSearchRoute } from "./search/routes.ts";
+import { createSendHandler } from "./sending/socket-handlers.ts";
+import { createTypingHandler, typingUpdateEvent } from "./typing.ts";
+
+export function createChatModule(context: ServerContext): ServerModule {
+    return {
+        routes: [
+            ...createChannelRoutes(context),
+            ...createMemberRoutes(context),
+            ...createMemberStateRoutes(context),
+            ...createEventRoutes(context),
+            ...createMessageRoutes(context),
+            createSearchRoute(context),
+        ],
+        socketHandlers: [
+            createSendHandler(context),
+            ...createMessageHandlers(context),
+            createReactionHandler(context),
+            createTypingHandler(context),
+        ],
+        serverEvents: [
+            messageNewEvent,
+            messageUpdateEvent,
+            channelUpdateEvent,
+            channelMembershipEvent,
+            channelReadEvent,
+            channelMuteEvent,
+            typingUpdateEvent,
+        ],
+        onConnection: (socket) => joinChannelRooms(context, socket),
+        ...createBacklogWorker(context),
+    };
+}

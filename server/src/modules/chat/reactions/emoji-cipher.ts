@@ -1,0 +1,30 @@
+import type { RecordCipher } from "../../keys/index.ts";
+
+import { MAX_EMOJI_LENGTH } from "../limits.ts";
+
+/** Without padding, the length of a ciphertext would tell common emoji apart. */
+const PADDED_EMOJI_BYTES = 4 * MAX_EMOJI_LENGTH;
+
+interface ReactionKey {
+    messageId: string;
+    userId: string;
+}
+
+export function encryptEmoji(
+    cipher: RecordCipher,
+    reaction: ReactionKey & { emoji: string },
+): Buffer {
+    const padding = " ".repeat(PADDED_EMOJI_BYTES - Buffer.byteLength(reaction.emoji));
+    return cipher.encryptText(getRecordId(reaction), reaction.emoji + padding);
+}
+
+export function decryptEmoji(
+    cipher: RecordCipher,
+    reaction: ReactionKey & { encryptedEmoji: Buffer },
+): string {
+    return cipher.decryptText(getRecordId(reaction), reaction.encryptedEmoji).trimEnd();
+}
+
+function getRecordId({ messageId, userId }: ReactionKey): string {
+    return `${messageId}:${userId}:emoji`;
+}

@@ -1,0 +1,3 @@
+export function getChannelRoom(channelId: string): string {
+    return `channel:${channelId}`;
+}

@@ -1,0 +1,62 @@
+import type { Caller } from "../../../api/caller.ts";
+import type { ServerContext } from "../../../context.ts";
+import type { ChangeResult } from "../events/schemas.ts";
+import type { NewMessage } from "./schemas.ts";
+
+import { ApiError } from "../../../api/api-error.ts";
+import { publishEvent } from "../events/publish-event.ts";
+import { createMessageWriter } from "./message-writer.ts";
+
+const INITIAL_MESSAGE_STATE = {
+    reactions: {},
+    replyCount: 0,
+    replierIds: [],
+    lastReplyAt: null,
+    isPinned: false,
+    deleted: false,
+    editedAt: null,
+};
+
+type MessageSender = (caller: Caller, message: NewMessage) => Promise<ChangeResult>;
+
+/** The statement behind `writeMessage` checks the session and the membership. */
+export function createMessageSender({
+    clock,
+    keyRing,
+    pool,
+    realtime,
+}: ServerContext): MessageSender {
+    const writeMessage = createMessageWriter(pool);
+
+    return async ({ orgId, sessionId, userId }, { body, ...fields }) => {
+        const cipher = await keyRing.getRecordCipher(orgId);
+        const encryptedBody = cipher.encryptText(fields.id, body).toString("base64");
+        const createdAt = clock.now().toISOString();
+        const result = await writeMessage({ ...fields, createdAt, encryptedBody, sessionId });
+        if (result.outcome === "duplicate") {
+            return { sequenceNumber: result.sequenceNumber };
+        }
+        if (result.outcome !== "inserted") {
+            throw new ApiError(result.outcome, `Message id ${fields.id} was refused`);
+        }
+
+        const { sequenceNumber, timelineIndex } = result;
+        publishEvent(realtime, {
+            type: "message.created",
+            channelId: fields.channelId,
+            sequenceNumber,
+            actorId: userId,
+            message: {
+                ...INITIAL_MESSAGE_STATE,
+                ...fields,
+                body,
+                createdAt,
+                senderId: userId,
+                sequenceNumber,
+                timelineIndex,
+                version: sequenceNumber,
+            },
+        });
+        return { sequenceNumber };
+    };
+}

@@ -1,0 +1,1 @@
+export { createPresenceModule } from "./module.ts";
