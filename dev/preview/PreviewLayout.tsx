@@ -16,7 +16,7 @@ export function PreviewLayout({ children, panel }: PreviewLayoutProps): ReactNod
     const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
     const [isPanelOpen, setIsPanelOpen] = useState(false);
     const frameClassName = isWide
-        ? "box-content h-[780px] max-h-[calc(100vh-112px)] w-[390px] rounded-[48px] border-8 border-solid border-black pb-6 pt-10 ring-1 ring-border-strong"
+        ? "box-content h-[844px] max-h-[calc(100vh-48px)] w-[390px] rounded-[30px] border-8 border-solid border-black ring-1 ring-border-strong"
         : "h-full w-full";
     return (
         <div
@@ -26,7 +26,7 @@ export function PreviewLayout({ children, panel }: PreviewLayoutProps): ReactNod
             <main
                 className={`isolate flex overflow-clip bg-[var(--device-background)] ${frameClassName}`}
             >
-                <div className="flex min-w-0 flex-1 overflow-clip">{children}</div>
+                {children}
             </main>
             {isWide && <aside className="max-h-full w-[380px] overflow-y-auto py-6">{panel}</aside>}
             {!isWide && isPanelOpen && (

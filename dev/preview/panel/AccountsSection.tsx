@@ -6,7 +6,7 @@ import { PanelSection } from "./controls";
 export function AccountsSection(): ReactNode {
     return (
         <PanelSection hint="Click an address or a password to copy it." title="Test logins">
-            <ul className="max-h-[290px] divide-y divide-border overflow-y-auto rounded-row border border-border bg-surface">
+            <ul className="max-h-80 divide-y divide-border overflow-y-auto rounded-row border border-border bg-surface">
                 {accounts.map((account) => (
                     <li className="flex flex-col items-start px-3 py-2" key={account.email}>
                         <p className="font-semibold text-primary">

@@ -8,10 +8,7 @@ import { PanelButton, PanelSection, PanelSwitch } from "./controls";
 export function DeviceSection({ serverUrl }: { serverUrl: string }): ReactNode {
     const airplaneMode = useStore(airplaneModeStore);
     return (
-        <PanelSection
-            hint="Each browser tab is its own device. Reloading restarts the app."
-            title="Device"
-        >
+        <PanelSection hint="Each tab is its own device. Reloading restarts the app." title="Device">
             <PanelSwitch
                 label="Airplane mode"
                 onChange={(isEnabled) => {

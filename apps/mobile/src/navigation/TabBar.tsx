@@ -1,4 +1,4 @@
-import { TabBarLayoutCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { type BottomTabBarProps, TabBarLayoutCallbackContext } from "@react-navigation/bottom-tabs";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";

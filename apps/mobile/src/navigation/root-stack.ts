@@ -2,9 +2,9 @@ import { useSessionState } from "@kontor/client/session";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { adminScreens } from "../features/admin";
-import { settingsScreens } from "../features/settings";
 import { authScreens } from "../features/auth";
 import { chatScreens } from "../features/chat";
+import { settingsScreens } from "../features/settings";
 import { RootLayout } from "./RootLayout";
 import { tabs } from "./tabs";
 

@@ -1,7 +1,7 @@
+import type { CsvExport } from "./app-platform";
+
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-
-import type { CsvExport } from "./app-platform";
 
 export function createCsvExport(): CsvExport {
     const directory = new Directory(Paths.cache, "csv-exports");

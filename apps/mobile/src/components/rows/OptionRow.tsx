@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
-import { useState } from "react";
-
 import type { IconName } from "../Icon";
+
+import { useState } from "react";
 
 import { OptionSheet } from "../overlays/OptionSheet";
 import { MenuRow } from "./MenuRow";
