@@ -34,6 +34,20 @@ const STATUS_BY_CODE = {
     message_deleted: 409,
     too_many_pins: 409,
     too_many_reactions: 409,
+
+    // Calls
+    joined_elsewhere: 403,
+    removed_from_call: 403,
+    invalid_call_link: 404,
+    call_link_inactive: 409,
+    full: 409,
+    screen_in_use: 409,
+    call_declined: 410,
+    call_ended: 410,
+    call_link_expired: 410,
+    call_link_revoked: 410,
+    call_unanswered: 410,
+    media_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;

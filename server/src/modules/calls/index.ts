@@ -1,0 +1,2 @@
+export { MAX_MEETING_OCCURRENCE_COUNT } from "./limits.ts";
+export { announceMeetingChange, cancelMeetingCall, saveMeetingCall } from "./meetings.ts";
