@@ -22,6 +22,7 @@ export interface ChannelOverview extends Pick<
     ChannelRow,
     "creatorId" | "id" | "kind" | "memberCount" | "name" | "peerId"
 > {
+    e2e: boolean;
     isMember: boolean;
     isMuted: boolean;
     /** At most `MAX_UNREAD_COUNT`. */
@@ -51,6 +52,7 @@ export async function listChannelOverviews(
         const storedMessage = senderId === null ? null : { senderId, body };
         return {
             ...row,
+            e2e: row.e2e === 1,
             isMember: row.isMember === 1,
             isMuted: row.isMuted === 1,
             unreadCount: row.unreadCount ?? 0,
@@ -88,6 +90,7 @@ function selectOverviews(database: Database) {
             "channels.id",
             "kind",
             "name",
+            "e2e",
             "creatorId",
             "peerId",
             "memberCount",

@@ -49,6 +49,7 @@ export async function replaceChannel(
             id: channel.id,
             kind: channel.kind,
             name: channel.name,
+            e2e: Number(channel.e2e),
             creatorId: channel.creatorId,
             peerId: channel.kind === "dm" ? peerId : null,
             memberCount: channel.memberIds.length,

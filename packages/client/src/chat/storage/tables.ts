@@ -5,6 +5,7 @@ export interface ChannelRow {
     id: string;
     kind: ChannelKind;
     name: string | null;
+    e2e: number;
     creatorId: string;
     /** The other member of a DM. */
     peerId: string | null;
@@ -45,6 +46,7 @@ export const chatMigrations: Migration[] = [
                 id text primary key,
                 kind text not null,
                 name text,
+                e2e integer not null,
                 creator_id text not null,
                 peer_id text,
                 member_count integer not null,

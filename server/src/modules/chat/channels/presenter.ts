@@ -16,6 +16,7 @@ export async function presentChannels(
         id: row.id,
         kind: row.kind,
         name: decryptChannelName(cipher, row),
+        e2e: row.e2e,
         creatorId: row.creatorId,
         memberIds: row.memberIds,
         lastSequenceNumber: row.lastSequenceNumber,

@@ -16,6 +16,7 @@ export const channelSchema = channelStateSchema
     .extend({
         kind: z.enum(["channel", "dm"]),
         name: z.string().nullable(),
+        e2e: z.boolean(),
         creatorId: idSchema,
         memberIds: z.array(idSchema),
         lastMessage: messageSchema.nullable(),
