@@ -5,7 +5,9 @@ body {
 /* Inter is the closest match to the phones' system fonts. Icons set their font inline. */
 body,
 #root :is([dir="auto"], input, textarea):not(.font-mono) {
-    font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, "Segoe UI", sans-serif;
+    font-family:
+        -apple-system, BlinkMacSystemFont, Inter, Roboto, "Segoe UI", Arial, "Noto Color Emoji",
+        sans-serif;
 }
 
 /* The app's `font-mono` uses `platformSelect`, which only NativeWind's native compiler resolves. */
@@ -20,4 +22,9 @@ body,
 
 #root main * {
     scrollbar-width: none;
+}
+
+/* A multiline input on a phone grows with its text. */
+#root textarea {
+    field-sizing: content;
 }

@@ -3,11 +3,17 @@ import type { ReactNode } from "react";
 import type { Tone } from "../theme";
 
 import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
 const MAX_DISPLAYED_COUNT = 99;
+
+interface CountBadgeProps {
+    count: number;
+    isMuted?: boolean;
+}
 
 interface StatusBadgeProps {
     icon?: IconName;
@@ -16,16 +22,21 @@ interface StatusBadgeProps {
 }
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({ count }: { count: number }): ReactNode {
+export function CountBadge({ count, isMuted = false }: CountBadgeProps): ReactNode {
     if (count === 0) {
         return null;
     }
     return (
-        <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1.5">
+        <View
+            className={twMerge(
+                "min-h-5 min-w-5 items-center justify-center rounded-full px-1.5",
+                isMuted ? "bg-border" : "bg-accent",
+            )}
+        >
             <Text
                 className="font-bold"
                 maxFontSizeMultiplier={1.3}
-                tone="onAccent"
+                tone={isMuted ? "body" : "onAccent"}
                 variant="metadata"
             >
                 {count > MAX_DISPLAYED_COUNT ? `${String(MAX_DISPLAYED_COUNT)}+` : count}

@@ -1,6 +1,5 @@
+import { useTotalUnreadCount } from "@kontor/client/chat";
 import { useTranslation } from "react-i18next";
-
-import { useChatBadgeCount } from "../features/chat";
 
 interface TabItem {
     badgeCount?: number;
@@ -11,7 +10,7 @@ interface TabItem {
 
 export function useTabItems(): TabItem[] {
     const { t } = useTranslation();
-    const chatBadgeCount = useChatBadgeCount();
+    const chatBadgeCount = useTotalUnreadCount();
     return [
         { badgeCount: chatBadgeCount, icon: "chatbubbles", label: t("tabs.chat"), name: "Chat" },
         { icon: "videocam", label: t("tabs.calls"), name: "Calls" },

@@ -1,6 +1,7 @@
 import type { Migration } from "../database";
 
 import { chatMigrations } from "../chat";
+import { emojiMigrations } from "../emoji";
 import { memberMigrations } from "../members";
 import { outboxMigrations } from "../outbox";
 import { queryMigrations } from "../queries";
@@ -11,4 +12,5 @@ export const migrations: Migration[] = [
     ...queryMigrations,
     ...memberMigrations,
     ...chatMigrations,
+    ...emojiMigrations,
 ];

@@ -1,5 +1,7 @@
 import type { Member } from "../api";
 
+import { foldText } from "../text";
+
 export interface SearchEntry {
     member: Member;
     searchText: string;
@@ -19,8 +21,4 @@ export function searchMembers(entries: readonly SearchEntry[], text: string): Me
     return entries
         .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
         .map(({ member }) => member);
-}
-
-function foldText(text: string): string {
-    return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 }

@@ -1,1 +1,2 @@
+export { createExcerpt } from "./excerpt";
 export { foldText } from "./fold-text";

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+
+import { type ChannelSummary, useIsPresent } from "@kontor/client/chat";
+import { useMember } from "@kontor/client/members";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { BarHeader, IconButton } from "../../../components";
+import { ChannelLoader } from "../ChannelLoader";
+import { ChannelStatusIcons } from "../ChannelStatusIcons";
+import { ConversationView } from "./ConversationView";
+
+type ConversationScreenProps = StaticScreenProps<{ channelId: string; messageId?: string }>;
+
+export function ConversationScreen({ route }: ConversationScreenProps): ReactNode {
+    const { channelId, messageId } = route.params;
+    return (
+        <ChannelLoader channelId={channelId} key={messageId ?? channelId}>
+            {(channel) => (
+                <>
+                    <ConversationHeader channel={channel} />
+                    <ConversationView anchorMessageId={messageId} channel={channel} />
+                </>
+            )}
+        </ChannelLoader>
+    );
+}
+
+function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode {
+    const { t } = useTranslation(["chat", "common"]);
+    const navigation = useNavigation();
+    const peer = useMember(channel.peerId);
+    const isPeerPresent = useIsPresent(channel.peerId);
+
+    function getSubtitle(): string {
+        if (channel.peerId === null) return t("members.count", { count: channel.memberCount });
+        if (peer?.status === "deactivated") return t("conversation.deactivated");
+        return t(isPeerPresent ? "common:online" : "create.directMessage");
+    }
+
+    return (
+        <BarHeader
+            actions={
+                channel.isMember && (
+                    <IconButton
+                        icon="ellipsis-horizontal"
+                        label={t("details.title")}
+                        onPress={() =>
+                            navigation.navigate("ChannelDetails", { channelId: channel.id })
+                        }
+                    />
+                )
+            }
+            subtitle={getSubtitle()}
+            title={channel.title}
+            titleAccessory={<ChannelStatusIcons channel={channel} />}
+        />
+    );
+}

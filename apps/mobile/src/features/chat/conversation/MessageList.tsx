@@ -1,0 +1,132 @@
+import type { ChannelSummary, ConversationItem, ConversationState } from "@kontor/client/chat";
+
+import type { MessageSheetRequest } from "../message/MessageSheet";
+
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import {
+    type ReactNode,
+    type Ref,
+    useCallback,
+    useImperativeHandle,
+    useRef,
+    useState,
+} from "react";
+import { View } from "react-native";
+
+import { MessageRow } from "../message/MessageRow";
+import { ItemDividers } from "./Divider";
+import { HistoryStart } from "./HistoryStart";
+import { JumpToLatestButton } from "./JumpToLatestButton";
+import { PageStatus } from "./PageStatus";
+import { useEndAnchor } from "./use-end-anchor";
+import { useReadMarker } from "./use-read-marker";
+
+/** A preceding message up to this length stays visible above the row that the list opens at. */
+const MAX_CONTEXT_LENGTH = 200;
+
+export interface MessageListHandle {
+    scrollToLatest: () => void;
+}
+
+export interface MessageListProps {
+    anchorMessageId?: string;
+    channel: ChannelSummary;
+    conversation: ConversationState;
+    editedMessageId?: string;
+    onOpenSheet: (request: MessageSheetRequest) => void;
+    ref: Ref<MessageListHandle>;
+}
+
+export function MessageList({
+    anchorMessageId,
+    channel,
+    conversation,
+    editedMessageId,
+    onOpenSheet,
+    ref,
+}: MessageListProps): ReactNode {
+    const { hasNewer, items, parent } = conversation;
+    const listRef = useRef<FlashListRef<ConversationItem>>(null);
+    const [initialIndex] = useState(() => findInitialIndex(items, anchorMessageId));
+    const { isAtEnd, listProps, scrollToEnd } = useEndAnchor(listRef, { hasNewer, initialIndex });
+    const highlightedId = editedMessageId ?? anchorMessageId;
+
+    function scrollToLatest(): void {
+        if (hasNewer) conversation.jumpToLatest();
+        scrollToEnd();
+    }
+
+    useImperativeHandle(ref, () => ({ scrollToLatest }));
+    useReadMarker(conversation, isAtEnd);
+
+    // FlashList re-renders a row only when its item or this function changes.
+    const renderItem = useCallback<ListRenderItem<ConversationItem>>(
+        ({ item }) => (
+            <>
+                <ItemDividers item={item} />
+                <MessageRow
+                    hasHeader={item.startsGroup}
+                    isHighlighted={item.message.id === highlightedId}
+                    message={item.message}
+                    onOpenSheet={onOpenSheet}
+                />
+            </>
+        ),
+        [highlightedId, onOpenSheet],
+    );
+
+    return (
+        <View className="flex-1">
+            <FlashList
+                data={items}
+                keyboardDismissMode="interactive"
+                keyboardShouldPersistTaps="handled"
+                keyExtractor={(item) => item.message.id}
+                ListFooterComponent={
+                    hasNewer ? (
+                        <PageStatus
+                            hasFailed={
+                                conversation.errorCode !== null && !conversation.isLoadingNewer
+                            }
+                            onRetry={conversation.loadNewer}
+                        />
+                    ) : null
+                }
+                ListHeaderComponent={
+                    <HistoryStart
+                        channel={channel}
+                        conversation={conversation}
+                        onOpenSheet={onOpenSheet}
+                    />
+                }
+                maintainVisibleContentPosition={{ startRenderingFromBottom: parent === null }}
+                onEndReached={conversation.loadNewer}
+                onStartReached={conversation.loadOlder}
+                onStartReachedThreshold={1}
+                ref={listRef}
+                renderItem={renderItem}
+                testID={parent ? "thread-messages" : "conversation-messages"}
+                {...listProps}
+            />
+            {!isAtEnd && (
+                <JumpToLatestButton
+                    onPress={scrollToLatest}
+                    unreadCount={parent ? 0 : channel.unreadCount}
+                />
+            )}
+        </View>
+    );
+}
+
+/** Locates the anchor, or else the first unread message. Undefined opens at the end. */
+function findInitialIndex(
+    items: readonly ConversationItem[],
+    anchorMessageId: string | undefined,
+): number | undefined {
+    const index = items.findIndex((item) =>
+        anchorMessageId ? item.message.id === anchorMessageId : item.startsUnread,
+    );
+    if (index === -1) return undefined;
+    const previousBody = items[index - 1]?.message.body;
+    return previousBody && previousBody.length <= MAX_CONTEXT_LENGTH ? index - 1 : index;
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+
+import { useCreateChannel } from "@kontor/client/chat";
+import { useSession } from "@kontor/client/session";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+    FieldError,
+    FormHeader,
+    OfflineBanner,
+    Screen,
+    SectionLabel,
+    useDiscardGuard,
+    useFormSubmit,
+    useZodForm,
+} from "../../../components";
+import { PeoplePicker } from "../../people";
+import { newChannelSchema } from "../channel-form-schemas";
+import { ChannelNameField } from "../ChannelNameField";
+import { useShowNewConversation } from "./use-show-new-conversation";
+
+export function NewChannelScreen(): ReactNode {
+    const { t } = useTranslation(["chat", "common"]);
+    const { userId } = useSession();
+    const createChannel = useCreateChannel();
+    const showConversation = useShowNewConversation();
+    const form = useZodForm(newChannelSchema, { memberIds: [], name: "" });
+    const members = useController({ control: form.control, name: "memberIds" });
+    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
+
+    const submit = useFormSubmit(form, async (values) => {
+        const channelId = await createChannel.mutateAsync(values);
+        disableGuard();
+        showConversation(channelId);
+    });
+
+    return (
+        <Screen>
+            <FormHeader
+                submit={{ label: t("common:create"), ...submit }}
+                title={t("create.channel")}
+            />
+            <OfflineBanner message={t("create.offline")} />
+            <PeoplePicker
+                excludedIds={[userId]}
+                header={
+                    <View className="gap-2 px-4 pt-4">
+                        <ChannelNameField control={form.control} name="name" />
+                        <SectionLabel
+                            count={members.field.value.length}
+                            label={t("members.title")}
+                        />
+                        <FieldError message={members.fieldState.error?.message} />
+                    </View>
+                }
+                onChange={members.field.onChange}
+                selectedIds={members.field.value}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+
+import { useOpenDirectMessage } from "@kontor/client/chat";
+import { useSession } from "@kontor/client/session";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { FormHeader, MenuRow, OfflineBanner, Screen, SectionLabel } from "../../../components";
+import { PersonPicker } from "../../people";
+import { useShowNewConversation } from "./use-show-new-conversation";
+
+export function NewConversationScreen(): ReactNode {
+    const { t } = useTranslation("chat");
+    const navigation = useNavigation();
+    const { userId } = useSession();
+    const openDirectMessage = useOpenDirectMessage();
+    const showConversation = useShowNewConversation();
+
+    return (
+        <Screen>
+            <FormHeader title={t("create.conversation")} />
+            <OfflineBanner message={t("create.offline")} />
+            <PersonPicker
+                excludedIds={[userId]}
+                header={
+                    <View className="gap-2 px-4 pt-4">
+                        <MenuRow
+                            icon="people-outline"
+                            iconTone="accent"
+                            onPress={() => navigation.navigate("NewChannel")}
+                            subtitle={t("create.channelHint")}
+                            title={t("create.channel")}
+                        />
+                        <SectionLabel label={t("create.directMessage")} />
+                    </View>
+                }
+                onSelect={async (member) =>
+                    showConversation(await openDirectMessage.mutateAsync(member.id))
+                }
+            />
+        </Screen>
+    );
+}

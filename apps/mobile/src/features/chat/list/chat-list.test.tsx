@@ -1,0 +1,61 @@
+import { createTestOrg } from "@kontor/testing/test-org";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createTestChannel, pressButton, renderConversation } from "../../../../test/chat-fixtures";
+import { renderApp } from "../../../../test/render-app";
+
+async function renderWithUnreadMessage(body: string) {
+    const { anna, sendAsMarek } = await createTestChannel();
+    await sendAsMarek(body);
+    await renderApp(anna);
+    await screen.findByRole("tab", { name: "Chat, 1 unread" });
+}
+
+it("shows No conversations yet to a new member", async () => {
+    const org = await createTestOrg();
+
+    await renderApp(await org.createMember());
+
+    expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+});
+
+it("previews the last message without its Markdown", async () => {
+    await renderWithUnreadMessage("Notes are **in**");
+
+    expect(await screen.findByText("Marek: Notes are in")).toBeOnTheScreen();
+});
+
+it("clears the tab badge once the conversation was read", async () => {
+    await renderWithUnreadMessage("Notes are in");
+
+    await pressButton(/handover/);
+
+    expect(await screen.findByLabelText("Chat", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it("hides channels under the Direct filter", async () => {
+    await renderWithUnreadMessage("Notes are in");
+
+    await fireEvent.press(screen.getByRole("radio", { name: "Direct" }));
+
+    expect(await screen.findByText("No direct messages yet")).toBeOnTheScreen();
+});
+
+it("opens a search hit highlighted in its conversation", async () => {
+    await renderWithUnreadMessage("The rota is ready");
+    await fireEvent.changeText(screen.getByLabelText("Search"), "rota");
+
+    await pressButton(/The rota is ready/);
+
+    expect(await screen.findByTestId("highlighted-message")).toHaveTextContent(/The rota is ready/);
+});
+
+it("no longer lists a channel that the member left", async () => {
+    await renderConversation((await createTestChannel()).anna);
+    await pressButton("Details");
+    await pressButton("Leave channel");
+
+    await pressButton("Leave");
+
+    expect(await screen.findByText("No conversations yet")).toBeOnTheScreen();
+});

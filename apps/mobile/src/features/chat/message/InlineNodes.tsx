@@ -1,0 +1,79 @@
+import type { InlineNode } from "@kontor/client/chat";
+import type { ReactNode } from "react";
+
+import { useSession } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
+
+import { Span, useConfirm, useToast } from "../../../components";
+import { usePlatform } from "../../../platform";
+import { useMemberNames } from "../use-member-names";
+
+const styleClassNames = { emphasis: "italic", strikethrough: "line-through", strong: "font-bold" };
+
+/** Must be a child of `Text`. */
+export function InlineNodes({ nodes }: { nodes: InlineNode[] }): ReactNode {
+    return nodes.map((node, index) => {
+        switch (node.type) {
+            case "code":
+                return (
+                    <Span className="bg-border font-mono text-[13px]" key={index}>
+                        {node.text}
+                    </Span>
+                );
+            case "emphasis":
+            case "strikethrough":
+            case "strong":
+                return (
+                    <Span className={styleClassNames[node.type]} key={index}>
+                        <InlineNodes nodes={node.children} />
+                    </Span>
+                );
+            case "link":
+                return <Link key={index} nodes={node.children} url={node.url} />;
+            case "mention":
+                return <Mention key={index} userId={node.userId} />;
+            case "text":
+                return node.text;
+        }
+    });
+}
+
+function Mention({ userId }: { userId: string }): ReactNode {
+    const isSelf = useSession().userId === userId;
+    const getName = useMemberNames();
+    return (
+        <Span
+            className={isSelf ? "bg-accent-tint font-semibold" : "font-semibold"}
+            tone={isSelf ? "accent" : "link"}
+        >
+            @{getName(userId)}
+        </Span>
+    );
+}
+
+/** A link whose label differs from its address shows the address before it opens. */
+function Link({ nodes, url }: { nodes: InlineNode[]; url: string }): ReactNode {
+    const { t } = useTranslation("chat");
+    const { links } = usePlatform();
+    const confirm = useConfirm();
+    const { showError } = useToast();
+    const isLabelUrl = nodes.every((node) => node.type === "text" && node.text === url);
+
+    async function openLink(): Promise<void> {
+        const isConfirmed =
+            isLabelUrl ||
+            (await confirm({ confirmLabel: t("link.open"), message: url, title: t("link.title") }));
+        if (isConfirmed) await links.openUrl(url);
+    }
+
+    return (
+        <Span
+            className="underline"
+            onPress={() => void openLink().catch(showError)}
+            role="link"
+            tone="link"
+        >
+            <InlineNodes nodes={nodes} />
+        </Span>
+    );
+}

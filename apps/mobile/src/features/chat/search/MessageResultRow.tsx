@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+
+import { type ChatMessage, getPlainText, useChannel } from "@kontor/client/chat";
+import { createExcerpt } from "@kontor/client/text";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { Avatar, ListRow, Span, Text } from "../../../components";
+import { useFormats } from "../../../i18n";
+import { getChannelLabel } from "../channel-label";
+import { useMemberNames } from "../use-member-names";
+
+export type MessageResult = Pick<
+    ChatMessage,
+    "body" | "channelId" | "createdAt" | "id" | "parentId" | "senderId"
+>;
+
+interface MessageResultRowProps {
+    action?: ReactNode;
+    message: MessageResult;
+    searchText?: string;
+}
+
+/** A search hit or a pin, which opens the message in its conversation or thread. */
+export function MessageResultRow({
+    action,
+    message,
+    searchText = "",
+}: MessageResultRowProps): ReactNode {
+    const { t } = useTranslation("chat");
+    const navigation = useNavigation();
+    const { formatTimestamp } = useFormats();
+    const getName = useMemberNames();
+    const { channelId, id: messageId, parentId, senderId } = message;
+    const channel = useChannel(channelId).data;
+    const excerpt = createExcerpt(getPlainText(message.body ?? "", getName), searchText);
+    const details = [
+        channel && getChannelLabel(channel),
+        parentId !== null && t("thread.title"),
+        formatTimestamp(message.createdAt),
+    ];
+
+    function openMessage(): void {
+        if (parentId === null) navigation.navigate("Conversation", { channelId, messageId });
+        else navigation.navigate("Thread", { channelId, messageId, parentId });
+    }
+
+    return (
+        <ListRow
+            action={action}
+            leading={<Avatar id={senderId} name={getName(senderId)} />}
+            onPress={openMessage}
+            subtitle={details.filter(Boolean).join(" · ")}
+            title={getName(senderId)}
+        >
+            <Text numberOfLines={2}>
+                {excerpt.map(({ isMatch, text }, index) =>
+                    isMatch ? (
+                        <Span className="font-semibold" key={index} tone="accent">
+                            {text}
+                        </Span>
+                    ) : (
+                        text
+                    ),
+                )}
+            </Text>
+        </ListRow>
+    );
+}

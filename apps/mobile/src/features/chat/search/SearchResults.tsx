@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+
+import { type ChannelSummary, MIN_SEARCH_LENGTH, useMessageSearch } from "@kontor/client/chat";
+import { useIsOnline } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useDebounce } from "use-debounce";
+
+import { Banner, EmptyState, List, OfflineBanner, SectionLabel } from "../../../components";
+import { ChannelRow } from "../list/ChannelRow";
+import { type MessageResult, MessageResultRow } from "./MessageResultRow";
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+type ResultItem =
+    | { channel: ChannelSummary; key: string; type: "channel" }
+    | { key: "conversations" | "messages"; type: "label" }
+    | { key: string; message: MessageResult; type: "message" };
+
+interface SearchResultsProps {
+    /** Restricts the message search to one channel. */
+    channelId?: string;
+    /** Conversations whose title matches, listed above the messages. */
+    channels?: ChannelSummary[];
+    searchText: string;
+}
+
+export function SearchResults({
+    channelId,
+    channels = [],
+    searchText,
+}: SearchResultsProps): ReactNode {
+    const { t } = useTranslation(["chat", "common"]);
+    const isOnline = useIsOnline();
+    const query = searchText.trim();
+    const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+    const search = useMessageSearch({ channelId, query: debouncedQuery });
+    const hasQuery = query.length >= MIN_SEARCH_LENGTH;
+    const messages = hasQuery && isOnline ? search.data : [];
+    const items = createItems(channels, messages ?? []);
+
+    function renderItem(item: ResultItem): ReactNode {
+        switch (item.type) {
+            case "channel":
+                return <ChannelRow channel={item.channel} />;
+            case "label":
+                return <SectionLabel label={t(`search.${item.key}`)} />;
+            case "message":
+                return <MessageResultRow message={item.message} searchText={debouncedQuery} />;
+        }
+    }
+
+    return (
+        <View className="flex-1 pt-2">
+            <OfflineBanner message={t("search.offline")} />
+            {search.isError && isOnline && channels.length > 0 && (
+                <Banner
+                    action={{ label: t("common:retry"), onPress: () => search.refetch() }}
+                    icon="alert-circle-outline"
+                    message={t("search.failed")}
+                />
+            )}
+            <List
+                empty={
+                    <EmptyState
+                        icon="search-outline"
+                        message={t("search.hint", { limit: MIN_SEARCH_LENGTH })}
+                        title={t("search.title")}
+                    />
+                }
+                getItemType={(item) => item.type}
+                getKey={(item) => item.key}
+                isFiltered={hasQuery}
+                items={messages === undefined && items.length === 0 ? undefined : items}
+                query={hasQuery && isOnline ? search : undefined}
+                renderItem={renderItem}
+            />
+        </View>
+    );
+}
+
+function createItems(channels: ChannelSummary[], messages: MessageResult[]): ResultItem[] {
+    const items: ResultItem[] = [];
+    if (channels.length > 0) items.push({ key: "conversations", type: "label" });
+    for (const channel of channels) items.push({ channel, key: channel.id, type: "channel" });
+    if (messages.length > 0) items.push({ key: "messages", type: "label" });
+    for (const message of messages) items.push({ key: message.id, message, type: "message" });
+    return items;
+}
