@@ -1,13 +1,14 @@
 import type { Pool } from "pg";
 
 import { randomBytes } from "node:crypto";
+import { rm } from "node:fs/promises";
 
 import { escapeIdentifier } from "pg";
 import { pino } from "pino";
 
 import { connectPool, createDatabase } from "../src/database/database.ts";
 import { migrateDatabase } from "../src/database/migrations.ts";
-import { createDevConfig } from "./config.ts";
+import { createDevConfig, getStorageDirectory } from "./config.ts";
 
 /** Returns an unused database name on the PostgreSQL server at DATABASE_URL. */
 export function generateTestDatabaseUrl(): string {
@@ -38,6 +39,7 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
     await runWithPool(replaceDatabaseName(databaseUrl, "postgres"), (pool) =>
         pool.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`),
     );
+    await rm(getStorageDirectory(databaseUrl), { force: true, recursive: true });
 }
 
 async function runWithPool(

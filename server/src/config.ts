@@ -36,6 +36,14 @@ const configSchema = z.object({
             error: "must be the address that phones use, such as https://kontor.example.org",
         })
         .transform((url) => url.replace(/\/+$/, "")),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: z
+        .url({ protocol: /^https?$/, error: "must be an address such as https://s3.example.org" })
+        .optional(),
+    S3_REGION: z.string().default("eu-central-1"),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    STORAGE_DIRECTORY: z.string().default("storage"),
     TRUSTED_PROXY_COUNT: z.coerce
         .number("must be the number of reverse proxies in front of the server")
         .int()

@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 
+import type { FileAccessPolicy } from "./api/file-access.ts";
 import type { RevocationListener } from "./api/revocation.ts";
 import type { Clock } from "./clock.ts";
 import type { Config } from "./config.ts";
@@ -8,17 +9,21 @@ import type { Database } from "./database/database.ts";
 import type { JobQueue } from "./jobs/job-queue.ts";
 import type { KeyRing } from "./modules/keys/index.ts";
 import type { Realtime } from "./realtime/realtime.ts";
+import type { ObjectStorage } from "./storage/object-storage.ts";
 
 /** What an entry point hands to `createServer`. The dev entry passes its stand-ins here. */
 export interface ServerDependencies {
     clock: Clock;
     config: Config;
     logger: Logger;
+    storage: ObjectStorage;
 }
 
 /** The first parameter of every module factory and service function. */
 export interface ServerContext extends ServerDependencies {
     database: Database;
+    /** Collected from the modules' `fileAccessPolicy`. */
+    fileAccessPolicies: FileAccessPolicy[];
     jobs: JobQueue;
     keyRing: KeyRing;
     /** The pool behind `database`, for named prepared statements and libraries that take one. */

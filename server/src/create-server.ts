@@ -41,6 +41,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     const context: ServerContext = {
         ...dependencies,
         database,
+        fileAccessPolicies: [],
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
         keyRing: createKeyRing({ ...dependencies, database }),
         pool,
@@ -52,6 +53,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     context.revocationListeners.push(
         ...modules.flatMap((module) => module.revocationListener ?? []),
     );
+    context.fileAccessPolicies.push(...modules.flatMap((module) => module.fileAccessPolicy ?? []));
     const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);
     await context.jobs.createQueues(jobHandlers);
 

@@ -4,6 +4,7 @@ import type { ServerDependencies } from "./context.ts";
 import { pino } from "pino";
 
 import { systemClock } from "./clock.ts";
+import { createStorage } from "./storage/create-storage.ts";
 
 export function createDependencies(config: Config): ServerDependencies {
     return {
@@ -11,5 +12,6 @@ export function createDependencies(config: Config): ServerDependencies {
         config,
         // PostgreSQL quotes row values in these fields of an error.
         logger: pino({ level: config.LOG_LEVEL, redact: ["err.detail", "err.where"] }),
+        storage: createStorage(config),
     };
 }

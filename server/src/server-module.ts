@@ -1,3 +1,4 @@
+import type { FileAccessPolicy } from "./api/file-access.ts";
 import type { RevocationListener } from "./api/revocation.ts";
 import type { Route } from "./http/route.ts";
 import type { JobHandler } from "./jobs/job.ts";
@@ -13,6 +14,8 @@ export interface ServerModule {
     jobHandlers?: JobHandler[];
     /** Runs for each authenticated socket, before its first event is handled. */
     onConnection?: ConnectionListener;
+    /** Decides who may read the files that the module's records reference. */
+    fileAccessPolicy?: FileAccessPolicy;
     /** Takes part in every sign-out, device revocation and deactivation. */
     revocationListener?: RevocationListener;
     /** Starts timers and listeners. Operator commands create modules without starting them. */

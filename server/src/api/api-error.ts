@@ -17,6 +17,13 @@ const STATUS_BY_CODE = {
     device_revoked: 401,
     deactivated: 401,
 
+    // Files
+    checksum_mismatch: 400,
+    file_name_too_long: 400,
+    upload_incomplete: 409,
+    file_too_large: 413,
+    range_not_satisfiable: 416,
+
     // Accounts
     invalid_credentials: 401,
     invalid_reset_code: 403,

@@ -48,13 +48,13 @@ export function createOpenApiDocument(modules: ServerModule[]): ReturnType<typeo
 }
 
 function describeOperation(route: Route): ZodOpenApiOperationObject {
-    const { params = z.object({}), query = z.object({}) } = route.input;
+    const { headers = z.object({}), params = z.object({}), query = z.object({}) } = route.input;
     const operation: ZodOpenApiOperationObject = {
         operationId: route.operationId,
         summary: route.summary,
         "x-access": route.access,
         security: route.access === "public" ? [] : [{ accessToken: [] }],
-        requestParams: { path: params, query },
+        requestParams: { header: headers, path: params, query },
         responses: {
             ...describeSuccess(route),
             default: {

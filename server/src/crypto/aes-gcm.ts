@@ -5,6 +5,9 @@ const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** How much longer the result of `encryptBytes` is than its plaintext. */
+export const ENCRYPTION_OVERHEAD_BYTES = NONCE_BYTES + TAG_BYTES;
+
 export function generateKey(): Buffer {
     return randomBytes(KEY_BYTES);
 }

@@ -9,9 +9,17 @@ import { reportError } from "../api/report-error.ts";
 // Express and its body parser signal malformed requests with a 4xx `status` property.
 const parserErrorSchema = z.object({ status: z.number().min(400).max(499) });
 
+// The errors of a request or response stream whose client has closed the connection.
+const disconnectErrorSchema = z.object({
+    code: z.enum(["ECONNRESET", "ERR_STREAM_PREMATURE_CLOSE", "ERR_STREAM_UNABLE_TO_PIPE"]),
+});
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     // Express identifies an error handler by its four parameters.
     return (error: unknown, _request, response, _next) => {
+        if (response.destroyed && disconnectErrorSchema.safeParse(error).success) {
+            return;
+        }
         const { code, message, status } = reportError(logger, translateParserError(error));
         if (response.headersSent) {
             // Only a closed connection can tell the client that a streamed body is incomplete.

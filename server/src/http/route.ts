@@ -7,7 +7,9 @@ import { z } from "zod";
 import { ApiError } from "../api/api-error.ts";
 import { parseInput } from "../api/parse-input.ts";
 
-type InputShape = Partial<Record<"params" | "query", z.ZodObject> & Record<"body", z.ZodType>>;
+type InputShape = Partial<
+    Record<"headers" | "params" | "query", z.ZodObject> & Record<"body", z.ZodType>
+>;
 
 type ParsedInput<Shape extends InputShape> = z.output<ReturnType<typeof z.object<Shape>>>;
 

@@ -4,6 +4,7 @@ import type { ServerModule } from "../server-module.ts";
 import { createAuditModule } from "./audit/index.ts";
 import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
+import { createFilesModule } from "./files/index.ts";
 import { createHealthModule } from "./health/index.ts";
 import { createInvitationsModule } from "./invitations/index.ts";
 import { createMembersModule } from "./members/index.ts";
@@ -21,6 +22,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createAuditModule(context),
         createChatModule(context),
         createDevicesModule(context),
+        createFilesModule(context),
         createInvitationsModule(context),
         createMembersModule(context),
         createNotificationsModule(),

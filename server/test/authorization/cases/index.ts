@@ -3,6 +3,7 @@ import type { AuthorizationCases } from "../authorization-case.ts";
 import { auditCases } from "./audit.ts";
 import { chatCases } from "./chat.ts";
 import { deviceCases } from "./devices.ts";
+import { fileCases } from "./files.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
 import { memberCases } from "./members.ts";
@@ -15,6 +16,7 @@ export const authorizationCases: AuthorizationCases = {
     ...auditCases,
     ...chatCases,
     ...deviceCases,
+    ...fileCases,
     ...healthCases,
     ...invitationCases,
     ...memberCases,

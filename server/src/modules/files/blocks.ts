@@ -1,0 +1,46 @@
+import type { ByteRange } from "../../storage/object-storage.ts";
+
+export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+/** Regroups `source` into blocks of `blockBytes`. Only the last one can be shorter. */
+export async function* splitIntoBlocks(
+    source: ByteSource,
+    blockBytes: number,
+): AsyncGenerator<Buffer> {
+    let block = Buffer.allocUnsafe(blockBytes);
+    let filledBytes = 0;
+    for await (const chunk of source) {
+        for (let offset = 0; offset < chunk.length;) {
+            const slice = chunk.subarray(offset, offset + blockBytes - filledBytes);
+            block.set(slice, filledBytes);
+            filledBytes += slice.length;
+            offset += slice.length;
+            if (filledBytes === blockBytes) {
+                yield block;
+                block = Buffer.allocUnsafe(blockBytes);
+                filledBytes = 0;
+            }
+        }
+    }
+    if (filledBytes > 0) {
+        yield block.subarray(0, filledBytes);
+    }
+}
+
+/** Returns the indexes of the first and the last block that `range` touches. */
+export function getBlockRange({ end, start }: ByteRange, blockBytes: number): [number, number] {
+    return [Math.floor(start / blockBytes), Math.floor(end / blockBytes)];
+}
+
+/** Returns the section of `range` that lies in one block, relative to the start of that block. */
+export function clampToBlock(
+    { end, start }: ByteRange,
+    blockBytes: number,
+    blockIndex: number,
+): ByteRange {
+    const blockStart = blockIndex * blockBytes;
+    return {
+        start: Math.max(start - blockStart, 0),
+        end: Math.min(end - blockStart, blockBytes - 1),
+    };
+}
