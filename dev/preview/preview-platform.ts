@@ -4,6 +4,7 @@ import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fak
 
 import { createBackButton } from "./stand-ins/back-button";
 import { csvExport } from "./stand-ins/csv-export";
+import { dateTimePicker } from "./stand-ins/date-time-picker";
 import { lifecycle } from "./stand-ins/lifecycle";
 import { links } from "./stand-ins/links";
 import { localDatabase } from "./stand-ins/local-database";
@@ -22,6 +23,7 @@ export function createPreviewPlatform(): PreviewPlatform {
         clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
         deviceName: "Browser preview",
         csvExport,
+        dateTimePicker,
         haptics: { play: () => undefined },
         lifecycle,
         links,

@@ -11,6 +11,7 @@ export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlat
         backButton: { intercept: jest.fn(() => jest.fn()) },
         clipboard: { writeText: jest.fn(() => Promise.resolve()) },
         csvExport: { shareFile: jest.fn(() => Promise.resolve()) },
+        dateTimePicker: { kind: "dialog", open: jest.fn() },
         haptics: { play: jest.fn() },
         links: {
             openSettings: jest.fn(() => Promise.resolve()),

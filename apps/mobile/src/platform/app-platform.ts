@@ -1,4 +1,5 @@
 import type { Platform, Unsubscribe } from "@kontor/client/platform";
+import type { ComponentType } from "react";
 
 import type { ColorScheme } from "../theme";
 
@@ -7,6 +8,7 @@ export interface AppPlatform extends Platform {
     backButton: BackButton;
     clipboard: Clipboard;
     csvExport: CsvExport;
+    dateTimePicker: DateTimePicker;
     haptics: Haptics;
     links: Links;
     localization: Localization;
@@ -25,6 +27,20 @@ export interface Clipboard {
 export interface CsvExport {
     /** Opens the system share sheet with a file that contains `csv`. */
     shareFile: (fileName: string, csv: string) => Promise<void>;
+}
+
+/** Android shows its picker as a dialog, and iOS as a view. */
+export type DateTimePicker =
+    | { kind: "dialog"; open: (props: DateTimePickerProps) => void }
+    | { kind: "inline"; View: ComponentType<DateTimePickerProps> };
+
+export interface DateTimePickerProps {
+    label: string;
+    maximumDate?: Date;
+    minimumDate?: Date;
+    mode: "date" | "time";
+    onChange: (value: Date) => void;
+    value: Date;
 }
 
 export type HapticName = "error" | "longPress" | "selection" | "success" | "tap" | "warning";

@@ -1,3 +1,3 @@
 // Exports no native adapter: only an entry point may import one.
-export type { AppPlatform } from "./app-platform";
+export type { AppPlatform, DateTimePickerProps } from "./app-platform";
 export { PlatformContext, usePlatform } from "./platform-context";

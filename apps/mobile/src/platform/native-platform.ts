@@ -4,6 +4,7 @@ import { backButton } from "./back-button";
 import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";
 import { createCsvExport } from "./csv-export";
+import { createDateTimePicker } from "./date-time-picker";
 import { createHaptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
@@ -16,6 +17,7 @@ export function createNativePlatform(): AppPlatform {
         backButton,
         clipboard,
         csvExport: createCsvExport(),
+        dateTimePicker: createDateTimePicker(),
         haptics: createHaptics(clientPlatform.logger),
         links,
         localization,

@@ -2,11 +2,15 @@ import { createContext, type ReactNode, useEffect, useMemo, useState } from "rea
 
 import { useErrorText } from "../../i18n";
 import { usePlatform } from "../../platform";
+import { TRANSITION_DURATION_MS } from "../../theme";
 import { useRequiredContext } from "../../use-required-context";
 import { Toast, type ToastContent } from "./Toast";
 
 const TOAST_DURATION_MS = 3500;
 const LONG_TOAST_DURATION_MS = 7000;
+
+/** The time for which a toast offers its action. Delay an undoable operation by this much. */
+export const UNDO_DURATION_MS = LONG_TOAST_DURATION_MS + TRANSITION_DURATION_MS;
 
 interface ToastControls {
     /** Shows the translated text of `error`. */
