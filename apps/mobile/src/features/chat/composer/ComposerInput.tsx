@@ -10,12 +10,14 @@ import { MentionSuggestions } from "./MentionSuggestions";
 
 /** The counter appears when fewer characters than this remain. */
 const COUNTER_THRESHOLD = 500;
+/** A longer placeholder would wrap on a narrow screen and double the height of the empty input. */
+const MAX_PLACEHOLDER_LENGTH = 26;
 
 interface ComposerInputProps {
     autoFocus?: boolean;
     channelId: string;
     composerText: ComposerText;
-    placeholder: string;
+    label: string;
     submit: { icon: IconName; label: string; onPress: () => unknown };
 }
 
@@ -23,9 +25,10 @@ export function ComposerInput({
     autoFocus,
     channelId,
     composerText,
-    placeholder,
+    label,
     submit,
 }: ComposerInputProps): ReactNode {
+    const { t } = useTranslation("chat");
     const inputRef = useRef<TextInput>(null);
     const { body, insertMention, mentionQuery, setCaretIndex, setText, text } = composerText;
     // The first focus puts the caret after the existing text.
@@ -54,13 +57,15 @@ export function ComposerInput({
                     className="flex-1"
                     inputClassName="max-h-32 min-h-[42px] py-[11px]"
                     isLabelHidden
-                    label={placeholder}
+                    label={label}
                     multiline
                     onChangeText={setText}
                     onSelectionChange={(event) => setCaretIndex(event.nativeEvent.selection.end)}
                     selection={hasFocused ? undefined : { end: text.length, start: text.length }}
                     onFocus={() => setHasFocused(true)}
-                    placeholder={placeholder}
+                    placeholder={
+                        label.length > MAX_PLACEHOLDER_LENGTH ? t("composer.shortLabel") : label
+                    }
                     ref={inputRef}
                     value={text}
                 />

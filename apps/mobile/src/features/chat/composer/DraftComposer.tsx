@@ -17,7 +17,7 @@ import { useComposerText } from "./use-composer-text";
 
 interface DraftComposerProps {
     onSend: () => void;
-    placeholder: string;
+    label: string;
     timeline: Timeline;
 }
 
@@ -31,7 +31,7 @@ export function DraftComposer(props: DraftComposerProps): ReactNode {
 function LoadedDraftComposer({
     initialBody,
     onSend,
-    placeholder,
+    label,
     timeline,
 }: DraftComposerProps & { initialBody: string }): ReactNode {
     const { t } = useTranslation("chat");
@@ -64,7 +64,7 @@ function LoadedDraftComposer({
         <ComposerInput
             channelId={timeline.channelId}
             composerText={composerText}
-            placeholder={placeholder}
+            label={label}
             submit={{ icon: "arrow-up", label: t("composer.send"), onPress: sendDraft }}
         />
     );

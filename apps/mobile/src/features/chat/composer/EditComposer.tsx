@@ -38,7 +38,7 @@ export function EditComposer({ message, onClose }: EditComposerProps): ReactNode
                 autoFocus
                 channelId={message.channelId}
                 composerText={composerText}
-                placeholder={t("composer.editing")}
+                label={t("composer.editing")}
                 submit={{ icon: "checkmark", label: t("common:save"), onPress: saveEdit }}
             />
         </>

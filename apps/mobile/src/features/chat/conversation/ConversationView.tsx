@@ -56,7 +56,7 @@ export function ConversationView({
         return (
             <DraftComposer
                 onSend={() => listRef.current?.scrollToLatest()}
-                placeholder={
+                label={
                     parentId
                         ? t("actions.reply")
                         : t("composer.placeholder", { name: getChannelLabel(channel) })
@@ -83,8 +83,8 @@ export function ConversationView({
                     parentId={parentId}
                     ref={listRef}
                 />
+                <TypingIndicator timeline={timeline} />
             </KeyboardGestureArea>
-            <TypingIndicator timeline={timeline} />
             <View
                 className="border-t border-border bg-surface"
                 style={{ paddingBottom: bottomInset }}

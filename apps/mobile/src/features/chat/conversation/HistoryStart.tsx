@@ -25,6 +25,7 @@ export function HistoryStart({ channel, conversation, onOpenSheet }: HistoryStar
         <PageStatus hasFailed={errorCode !== null && !isLoadingOlder} onRetry={loadOlder} />
     );
 
+    if (!channel.isMember) return null;
     if (parent) {
         return (
             <>
@@ -51,12 +52,14 @@ export function HistoryStart({ channel, conversation, onOpenSheet }: HistoryStar
             {hasOlder ? (
                 pageStatus
             ) : (
-                <View className="items-start gap-1 px-4 pb-2 pt-4">
+                <View className="items-center gap-1 px-6 pb-2 pt-4">
                     <ChannelAvatar channel={channel} size={52} />
-                    <Text className="pt-2" variant="heading">
+                    <Text className="pt-2 text-center" variant="heading">
                         {channel.title}
                     </Text>
-                    <Text tone="muted">{t(`conversation.start.${channel.kind}`)}</Text>
+                    <Text className="text-center" variant="caption">
+                        {t(`conversation.start.${channel.kind}`)}
+                    </Text>
                 </View>
             )}
         </View>

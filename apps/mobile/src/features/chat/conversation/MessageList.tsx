@@ -78,6 +78,7 @@ export function MessageList({
     return (
         <View className="flex-1">
             <FlashList
+                contentContainerStyle={{ paddingBottom: 20 }}
                 data={items}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
@@ -101,7 +102,7 @@ export function MessageList({
                 }
                 maintainVisibleContentPosition={{ startRenderingFromBottom: parent === null }}
                 onEndReached={conversation.loadNewer}
-                onStartReached={conversation.loadOlder}
+                onStartReached={channel.isMember ? conversation.loadOlder : undefined}
                 onStartReachedThreshold={1}
                 ref={listRef}
                 renderItem={renderItem}

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Skeleton, Text } from "../../../components";
 import { useMemberNames } from "../use-member-names";
 
-/** Keeps its height while nobody types, so that the messages do not move. */
+/** Overlays the list's bottom padding, so that the messages do not move. */
 export function TypingIndicator({ timeline }: { timeline: Timeline }): ReactNode {
     const { t } = useTranslation("chat");
     const getName = useMemberNames();
@@ -18,16 +18,13 @@ export function TypingIndicator({ timeline }: { timeline: Timeline }): ReactNode
         return second ? t("typing.pair", { first, second }) : t("typing.single", { first });
     }
 
+    if (first === undefined) return null;
     return (
-        <View className="min-h-5 flex-row items-center gap-2 px-4 pb-0.5">
-            {first !== undefined && (
-                <>
-                    <Skeleton className="h-1.5 w-1.5 rounded-full bg-accent-text" />
-                    <Text className="flex-1" numberOfLines={1} variant="metadata">
-                        {getLabel()}
-                    </Text>
-                </>
-            )}
+        <View className="absolute bottom-0 left-0 max-w-[80%] flex-row items-center gap-2 rounded-tr-row bg-background py-0.5 pl-4 pr-3">
+            <Skeleton className="h-1.5 w-1.5 rounded-full bg-accent-text" />
+            <Text className="shrink" numberOfLines={1} variant="metadata">
+                {getLabel()}
+            </Text>
         </View>
     );
 }

@@ -4,7 +4,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { type RefObject, useRef, useState } from "react";
 
 /** Within this distance of the content's end, in points, the list counts as at the end. */
-const END_THRESHOLD = 64;
+const END_THRESHOLD = 32;
 
 interface EndAnchorOptions {
     /** True while the last loaded row is not the newest one. */

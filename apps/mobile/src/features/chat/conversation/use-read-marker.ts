@@ -6,16 +6,19 @@ import { useEffect } from "react";
 import { usePlatform } from "../../../platform";
 
 /** Marks `conversation` read whenever its newest message is on a screen that the member sees. */
-export function useReadMarker({ items, markRead }: ConversationState, isAtEnd: boolean): void {
+export function useReadMarker(
+    { isSettled, items, markRead }: ConversationState,
+    isAtEnd: boolean,
+): void {
     const { lifecycle } = usePlatform();
     const isFocused = useIsFocused();
     const newestId = items.findLast(({ message }) => message.sendState === "sent")?.message.id;
 
     useEffect(() => {
-        if (!isFocused || !isAtEnd) return undefined;
+        if (!isFocused || !isAtEnd || !isSettled) return undefined;
         if (lifecycle.isForeground()) markRead();
         return lifecycle.subscribe((isForeground) => {
             if (isForeground) markRead();
         });
-    }, [isAtEnd, isFocused, lifecycle, markRead, newestId]);
+    }, [isAtEnd, isFocused, isSettled, lifecycle, markRead, newestId]);
 }

@@ -53,7 +53,7 @@ it("opens a search hit highlighted in its conversation", async () => {
 it("no longer lists a channel that the member left", async () => {
     await renderConversation((await createTestChannel()).anna);
     await pressButton("Details");
-    await pressButton("Leave channel");
+    await pressButton(/Leave channel/);
 
     await pressButton("Leave");
 

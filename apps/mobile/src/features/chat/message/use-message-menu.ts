@@ -41,11 +41,12 @@ export function useMessageMenu(
     if (message.sendState === "failed") return [copyAction];
 
     return [
-        !isInThread && {
-            icon: "chatbubble-outline",
-            label: t("actions.reply"),
-            onPress: () => navigation.navigate("Thread", { channelId, parentId: message.id }),
-        },
+        !isInThread &&
+            message.sendState === "sent" && {
+                icon: "chatbubble-outline",
+                label: t("actions.reply"),
+                onPress: () => navigation.navigate("Thread", { channelId, parentId: message.id }),
+            },
         isOwn && { icon: "create-outline", label: t("common:edit"), onPress: onEdit },
         copyAction,
         message.reactions.length > 0 && {

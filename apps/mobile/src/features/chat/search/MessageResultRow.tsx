@@ -35,7 +35,11 @@ export function MessageResultRow({
     const channel = useChannel(channelId).data;
     const excerpt = createExcerpt(getPlainText(message.body ?? "", getName), searchText);
     const details = [
-        channel && getChannelLabel(channel),
+        channel?.kind === "channel" && getChannelLabel(channel),
+        channel?.kind === "dm" &&
+            (channel.peerId === senderId
+                ? t("create.directMessage")
+                : t("search.recipient", { name: channel.title })),
         parentId !== null && t("thread.title"),
         formatTimestamp(message.createdAt),
     ];
