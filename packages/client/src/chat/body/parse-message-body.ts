@@ -41,7 +41,12 @@ const markdown = new MarkdownIt("zero", { linkify: true }).enable([
 markdown.validateLink = (url) => SAFE_URL_PATTERN.test(url);
 
 export function parseMessageBody(body: string): BlockNode[] {
-    return nestTokens(markdown.parse(body, {})).map(createBlockNode);
+    const tokens = markdown.parse(body, {});
+    // A marker without content, as in "+" or "12.", is not meant as Markdown. markdown-it also
+    // leaves a block empty when it exceeds the nesting limit.
+    const hasEmptyBlock = tokens.some((token, index) => token.nesting === 1 && tokens[index + 1]?.nesting === -1);
+    if (hasEmptyBlock) return [{ type: "paragraph", children: splitMentions(body) }];
+    return nestTokens(tokens).map(createBlockNode);
 }
 
 /** markdown-it returns a flat list in which `nesting` is 1 for an opening and -1 for a closing. */

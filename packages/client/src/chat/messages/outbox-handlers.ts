@@ -3,6 +3,8 @@ import type { SessionContext } from "../../session";
 import type { ChannelSync } from "../sync/channel-sync";
 import type { ChatOperations } from "./outbox-queue";
 
+import { getErrorCode } from "../../api";
+
 export function registerOutboxHandlers(
     { outbox, realtime }: SessionContext,
     sync: ChannelSync,
@@ -12,7 +14,12 @@ export function registerOutboxHandlers(
         { payload }: OutboxEntry<keyof ChatOperations>,
         request: Promise<{ sequenceNumber: number }>,
     ): Promise<void> {
-        await sync.syncChannel(payload.channelId, (await request).sequenceNumber);
+        try {
+            await sync.syncChannel(payload.channelId, (await request).sequenceNumber);
+        } catch (error) {
+            // A change to a deleted message leaves the member nothing to retry.
+            if (getErrorCode(error) !== "message_deleted") throw error;
+        }
     }
 
     outbox.registerHandler("message.send", {

@@ -34,8 +34,9 @@ export function evictChannel({ database }: SessionContext, channelId: string): P
     return database.transaction().execute(async (transaction) => {
         await deleteChannelContent(transaction, channelId);
         const operations = await listChannelOperations(transaction, channelId);
-        if (operations.length === 0) await deleteChannel(transaction, channelId);
-        else await updateChannel(transaction, channelId, { isMember: 0 });
+        const hasUnsentMessage = operations.some(({ kind }) => kind === "message.send");
+        if (hasUnsentMessage) await updateChannel(transaction, channelId, { isMember: 0 });
+        else await deleteChannel(transaction, channelId);
     });
 }
 
