@@ -67,9 +67,19 @@ export async function sendMessage(device: TestClient, message: Timeline & { body
 }
 
 /** Sends the bodies "1" to `messageCount` at once, and resolves a function from body to message. */
-export async function sendNumberedMessages(device: TestClient, timeline: Timeline, messageCount: number) {
-    const messages = listNumbers(1, messageCount).map((body) => ({ ...timeline, body, id: randomUUID() }));
-    await Promise.all(messages.map((message) => device.session.realtime.request("message:send", message)));
+export async function sendNumberedMessages(
+    device: TestClient,
+    timeline: Timeline,
+    messageCount: number,
+) {
+    const messages = listNumbers(1, messageCount).map((body) => ({
+        ...timeline,
+        body,
+        id: randomUUID(),
+    }));
+    await Promise.all(
+        messages.map((message) => device.session.realtime.request("message:send", message)),
+    );
     return (messageNumber: number) => {
         const message = messages[messageNumber - 1];
         assert(message, `messageNumber ${messageNumber} exceeds messageCount ${messageCount}`);

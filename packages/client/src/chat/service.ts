@@ -59,7 +59,12 @@ export function createChatService(context: SessionContext): ChatService {
 
     function handleLifecycleChange(isForeground: boolean): void {
         if (isForeground) refreshState();
-        else runInBackground(platform, "Suspending chat", drafts.flush().then(presence.refresh));
+        else
+            runInBackground(
+                platform,
+                "Suspending chat",
+                drafts.flushDrafts().then(presence.refresh),
+            );
     }
 
     return {
@@ -84,7 +89,7 @@ export function createChatService(context: SessionContext): ChatService {
         },
         async stop() {
             unsubscribe?.();
-            await drafts.flush();
+            await drafts.flushDrafts();
         },
     };
 }

@@ -44,7 +44,9 @@ export function parseMessageBody(body: string): BlockNode[] {
     const tokens = markdown.parse(body, {});
     // A marker without content, as in "+" or "12.", is not meant as Markdown. markdown-it also
     // leaves a block empty when it exceeds the nesting limit.
-    const hasEmptyBlock = tokens.some((token, index) => token.nesting === 1 && tokens[index + 1]?.nesting === -1);
+    const hasEmptyBlock = tokens.some(
+        (token, index) => token.nesting === 1 && tokens[index + 1]?.nesting === -1,
+    );
     if (hasEmptyBlock) return [{ type: "paragraph", children: splitMentions(body) }];
     return nestTokens(tokens).map(createBlockNode);
 }

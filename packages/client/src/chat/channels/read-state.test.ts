@@ -1,6 +1,12 @@
 import { expect, it } from "vitest";
 
-import { createChat, getChat, readOverview, sendMessage, sendNumberedMessages } from "../../../test/chat";
+import {
+    createChat,
+    getChat,
+    readOverview,
+    sendMessage,
+    sendNumberedMessages,
+} from "../../../test/chat";
 import { signInDevice } from "../../../test/clients";
 import { countUnreadMessages } from "./channel-overviews";
 
@@ -17,7 +23,9 @@ it("lowers the count and blanks the preview when the newest unread message is de
 
     await getChat(anna).messages.deleteMessage(newestMessage);
 
-    await expect.poll(() => readOverview(marek, channelId)).toMatchObject({ lastMessage: { body: null }, unreadCount: 1 });
+    await expect
+        .poll(() => readOverview(marek, channelId))
+        .toMatchObject({ lastMessage: { body: null }, unreadCount: 1 });
 });
 
 it("clears the count on the member's other device", async () => {
@@ -47,7 +55,9 @@ it("sends an offline read state after a restart", async () => {
     await marek.restart();
     marek.setOnline(true);
 
-    await expect.poll(async () => (await marek.session.api.getChannel(channelId)).data.unreadMessages).toEqual([]);
+    await expect
+        .poll(async () => (await marek.session.api.getChannel(channelId)).data.unreadMessages)
+        .toEqual([]);
 });
 
 it("counts only the mentions of a muted channel in the total", async () => {

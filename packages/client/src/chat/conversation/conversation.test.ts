@@ -1,6 +1,15 @@
 import { describe, expect, it } from "vitest";
 
-import { createChat, getChat, listNumbers, openConversation, readBodies, readOverview, sendMessage, sendNumberedMessages } from "../../../test/chat";
+import {
+    createChat,
+    getChat,
+    listNumbers,
+    openConversation,
+    readBodies,
+    readOverview,
+    sendMessage,
+    sendNumberedMessages,
+} from "../../../test/chat";
 import { signInDevice } from "../../../test/clients";
 
 /** `device` is new, so it has stored only the newest of the `messageCount` messages. */
@@ -18,7 +27,11 @@ describe("paging", () => {
 
         const conversation = await openConversation(device, { channelId });
 
-        expect(await conversation.readContent()).toMatchObject({ bodies: listNumbers(71, 120), hasNewer: false, hasOlder: true });
+        expect(await conversation.readContent()).toMatchObject({
+            bodies: listNumbers(71, 120),
+            hasNewer: false,
+            hasOlder: true,
+        });
     });
 
     it("pages backwards to the first message", async () => {
@@ -28,7 +41,10 @@ describe("paging", () => {
         await conversation.loadOlder();
         await conversation.loadOlder();
 
-        expect(await conversation.readContent()).toMatchObject({ bodies: listNumbers(1, 120), hasOlder: false });
+        expect(await conversation.readContent()).toMatchObject({
+            bodies: listNumbers(1, 120),
+            hasOlder: false,
+        });
     });
 
     it("opens what was seen before without a network, after a restart", async () => {
@@ -50,6 +66,7 @@ describe("paging", () => {
         await conversation.loadOlder();
         expect(conversation.store.getState().errorCode).toBe("network_error");
         device.setOnline(true);
+        await device.waitUntilConnected();
 
         await conversation.retry();
 
@@ -63,7 +80,11 @@ describe("opening at a message", () => {
 
         const conversation = await openConversation(device, { channelId }, getMessage(40).id);
 
-        expect(await conversation.readContent()).toMatchObject({ bodies: listNumbers(15, 65), hasNewer: true, hasOlder: true });
+        expect(await conversation.readContent()).toMatchObject({
+            bodies: listNumbers(15, 65),
+            hasNewer: true,
+            hasOlder: true,
+        });
     });
 
     it("follows new messages after paging forwards to the newest", async () => {
@@ -73,7 +94,10 @@ describe("opening at a message", () => {
         await conversation.loadNewer();
         await sendMessage(device, { body: "101", channelId });
 
-        expect(await conversation.readContent()).toMatchObject({ bodies: listNumbers(15, 101), hasNewer: false });
+        expect(await conversation.readContent()).toMatchObject({
+            bodies: listNumbers(15, 101),
+            hasNewer: false,
+        });
     });
 
     it("does not join stored messages across missing ones", async () => {
@@ -94,7 +118,10 @@ describe("opening at a message", () => {
 
         const thread = await openConversation(device, { channelId, parentId }, getReply(3).id);
 
-        expect(await thread.readContent()).toMatchObject({ bodies: listNumbers(1, 5), parent: { id: parentId, replyCount: 5 } });
+        expect(await thread.readContent()).toMatchObject({
+            bodies: listNumbers(1, 5),
+            parent: { id: parentId, replyCount: 5 },
+        });
     });
 });
 
@@ -107,7 +134,9 @@ describe("items", () => {
         await sendMessage(device, { body: "new", channelId });
 
         const { items } = await conversation.readContent();
-        expect(items.filter((item) => !previousItems.has(item))).toMatchObject([{ message: { body: "new" } }]);
+        expect(items.filter((item) => !previousItems.has(item))).toMatchObject([
+            { message: { body: "new" } },
+        ]);
     });
 
     it("keep their identity when an older page loads", async () => {

@@ -16,20 +16,23 @@ it("clears the stored and the scheduled draft on send", async () => {
     const { anna, channelId } = await createChat();
     const { drafts } = getChat(anna);
     drafts.scheduleSave({ channelId }, "hel");
-    await drafts.flush();
+    await drafts.flushDrafts();
     drafts.scheduleSave({ channelId }, "hello");
 
     await sendMessage(anna, { body: "hello", channelId });
 
-    await drafts.flush();
+    await drafts.flushDrafts();
     expect(await readDraft(anna.session.database, { channelId })).toBe("");
 });
 
 it("keeps a thread's draft when a message is sent to its channel", async () => {
     const { anna, channelId } = await createChat();
-    const thread = { channelId, parentId: (await sendMessage(anna, { body: "parent", channelId })).id };
+    const thread = {
+        channelId,
+        parentId: (await sendMessage(anna, { body: "parent", channelId })).id,
+    };
     getChat(anna).drafts.scheduleSave(thread, "reply");
-    await getChat(anna).drafts.flush();
+    await getChat(anna).drafts.flushDrafts();
 
     await sendMessage(anna, { body: "hello", channelId });
 

@@ -11,14 +11,14 @@ export interface Drafts {
     scheduleSave: (timeline: Timeline, body: string) => void;
     cancelSave: (timeline: Timeline) => void;
     /** Writes the scheduled drafts now. It logs a failure and does not reject. */
-    flush: () => Promise<void>;
+    flushDrafts: () => Promise<void>;
 }
 
 export function createDrafts({ database, platform }: SessionContext): Drafts {
     const scheduledDrafts = new Map<string, { timeline: Timeline; body: string }>();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    async function flush(): Promise<void> {
+    async function flushDrafts(): Promise<void> {
         clearTimeout(timer);
         timer = undefined;
         const drafts = [...scheduledDrafts.values()];
@@ -35,11 +35,11 @@ export function createDrafts({ database, platform }: SessionContext): Drafts {
     return {
         scheduleSave(timeline, body) {
             scheduledDrafts.set(getTimelineId(timeline), { timeline, body });
-            timer ??= setTimeout(() => void flush(), SAVE_DELAY_MS);
+            timer ??= setTimeout(() => void flushDrafts(), SAVE_DELAY_MS);
         },
         cancelSave(timeline) {
             scheduledDrafts.delete(getTimelineId(timeline));
         },
-        flush,
+        flushDrafts,
     };
 }

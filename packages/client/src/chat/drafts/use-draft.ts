@@ -19,7 +19,7 @@ export function useDraft(timeline: Timeline): UseQueryResult<string> {
 
 export function useSaveDraft({ channelId, parentId }: Timeline): (body: string) => void {
     const { drafts } = useSession().services.chat;
-    useEffect(() => () => void drafts.flush(), [drafts]);
+    useEffect(() => () => void drafts.flushDrafts(), [drafts]);
     return useCallback(
         (body) => drafts.scheduleSave({ channelId, parentId }, body),
         [channelId, drafts, parentId],

@@ -1,13 +1,26 @@
 import { startServer } from "@kontor/testing/server";
 import { expect, it, onTestFinished, vi } from "vitest";
 
-import { createChat, getChat, listNumbers, readBodies, readMessages, readOverview, sendMessage, waitForOutbox } from "../../../test/chat";
+import {
+    createChat,
+    getChat,
+    listNumbers,
+    readBodies,
+    readMessages,
+    readOverview,
+    sendMessage,
+    waitForOutbox,
+} from "../../../test/chat";
 import { MAX_MESSAGE_LENGTH } from "./message-actions";
 
 const OVERSIZED_BODY = "a".repeat(MAX_MESSAGE_LENGTH + 1);
 
 /** The server stores "once", and `anna` receives neither the event nor the acknowledgement. */
-async function loseAcknowledgement({ anna, channelId, marek }: Awaited<ReturnType<typeof createChat>>) {
+async function loseAcknowledgement({
+    anna,
+    channelId,
+    marek,
+}: Awaited<ReturnType<typeof createChat>>) {
     anna.dropResponses();
     await getChat(anna).messages.sendMessage({ body: "once", channelId });
     await expect.poll(() => readBodies(marek, channelId)).toEqual(["once"]);
@@ -20,7 +33,9 @@ it("shows a message that is sent offline as queued", async () => {
 
     await getChat(anna).messages.sendMessage({ body: "hello", channelId });
 
-    expect(await readMessages(anna, { channelId })).toMatchObject([{ body: "hello", isOwn: true, sendState: "queued" }]);
+    expect(await readMessages(anna, { channelId })).toMatchObject([
+        { body: "hello", isOwn: true, sendState: "queued" },
+    ]);
 });
 
 it("delivers queued messages once and in order after an app restart", async () => {
@@ -43,7 +58,9 @@ it("stores a message once when its acknowledgement is lost", async () => {
     chat.anna.setOnline(true);
 
     await waitForOutbox(chat.anna);
-    expect(await readMessages(chat.anna, chat)).toMatchObject([{ body: "once", sendState: "sent" }]);
+    expect(await readMessages(chat.anna, chat)).toMatchObject([
+        { body: "once", sendState: "sent" },
+    ]);
 });
 
 it("stores a message once when it is resent after both sides restart", async () => {
@@ -65,10 +82,15 @@ it("delivers the messages that both sides send during a reconnect", async () => 
     anna.setOnline(false);
 
     anna.setOnline(true);
-    await Promise.all([sendMessage(anna, { body: "a", channelId }), sendMessage(marek, { body: "b", channelId })]);
+    await Promise.all([
+        sendMessage(anna, { body: "a", channelId }),
+        sendMessage(marek, { body: "b", channelId }),
+    ]);
 
     await expect.poll(async () => (await readBodies(anna, channelId)).sort()).toEqual(["a", "b"]);
-    await expect.poll(() => readBodies(marek, channelId)).toEqual(await readBodies(anna, channelId));
+    await expect
+        .poll(() => readBodies(marek, channelId))
+        .toEqual(await readBodies(anna, channelId));
 });
 
 it("takes order and time from the server when the device clock is wrong", async () => {
@@ -114,7 +136,9 @@ async function sendAfterRemoval() {
     const messageId = await getChat(marek).messages.sendMessage({ body: "unsent", channelId });
     await getChat(anna).channels.removeMember(channelId, members.marek.id);
     marek.setOnline(true);
-    await expect.poll(() => readOverview(marek, channelId)).toMatchObject({ hasFailedSend: true, isMember: false });
+    await expect
+        .poll(() => readOverview(marek, channelId))
+        .toMatchObject({ hasFailedSend: true, isMember: false });
     return { ...chat, messageId };
 }
 

@@ -1,6 +1,15 @@
 import { expect, it } from "vitest";
 
-import { createChat, getChat, readBodies, readMessages, readOverview, sendMessage, sendNumberedMessages, waitForOutbox } from "../../../test/chat";
+import {
+    createChat,
+    getChat,
+    readBodies,
+    readMessages,
+    readOverview,
+    sendMessage,
+    sendNumberedMessages,
+    waitForOutbox,
+} from "../../../test/chat";
 import { signInDevice } from "../../../test/clients";
 import { countOutboxEntries } from "../../outbox";
 import { MAX_MESSAGE_LENGTH } from "./message-actions";
@@ -13,7 +22,9 @@ it("shows the reply count and the reaction on a thread's parent", async () => {
     await sendMessage(marek, { body: "reply", channelId, parentId: parent.id });
     await getChat(marek).messages.setReaction(parent, "👍", true);
 
-    await expect.poll(() => readMessages(anna, { channelId })).toMatchObject([{ reactions: [{ count: 1, emoji: "👍", isOwn: false }], replyCount: 1 }]);
+    await expect
+        .poll(() => readMessages(anna, { channelId }))
+        .toMatchObject([{ reactions: [{ count: 1, emoji: "👍", isOwn: false }], replyCount: 1 }]);
 });
 
 it("shows an edit, a reaction and a pin while they are queued", async () => {
@@ -25,7 +36,9 @@ it("shows an edit, a reaction and a pin while they are queued", async () => {
     await getChat(anna).messages.setReaction(message, "👍", true);
     await getChat(anna).messages.setPinned(message, true);
 
-    expect(await readMessages(anna, { channelId })).toMatchObject([{ body: "edited", isPinned: true, reactions: [{ emoji: "👍", isOwn: true }] }]);
+    expect(await readMessages(anna, { channelId })).toMatchObject([
+        { body: "edited", isPinned: true, reactions: [{ emoji: "👍", isOwn: true }] },
+    ]);
 });
 
 it("applies an edit of a message that was still queued", async () => {
@@ -56,7 +69,9 @@ it("keeps the text of a refused edit", async () => {
 
     await getChat(anna).messages.editMessage(message, body);
 
-    await expect.poll(() => readMessages(anna, { channelId })).toMatchObject([{ body, failure: { action: "edit", code: "message_too_long" } }]);
+    await expect
+        .poll(() => readMessages(anna, { channelId }))
+        .toMatchObject([{ body, failure: { action: "edit", code: "message_too_long" } }]);
 });
 
 it("drops a queued reaction to a message that was deleted meanwhile", async () => {

@@ -1,6 +1,17 @@
 import { expect, it, onTestFinished, vi } from "vitest";
 
-import { createChat, getChat, listNumbers, readBodies, readOverview, sendMessage, sendNumberedMessages, signInBufferedDevice, waitForOutbox } from "../../../test/chat";
+import {
+    createChat,
+    getChat,
+    listNumbers,
+    readBodies,
+    readOverview,
+    sendMessage,
+    sendNumberedMessages,
+    signInBufferedDevice,
+    waitForOutbox,
+} from "../../../test/chat";
+import { signInDevice } from "../../../test/clients";
 import { listChannelEventsQueryLimitMax } from "../../schemas";
 
 it("catches up on more than a page of messages, edits and deletes", async () => {
@@ -16,7 +27,9 @@ it("catches up on more than a page of messages, edits and deletes", async () => 
 
     marek.setOnline(true);
 
-    await expect.poll(() => readBodies(marek, channelId)).toEqual(["edited", null, ...listNumbers(2, messageCount)]);
+    await expect
+        .poll(() => readBodies(marek, channelId))
+        .toEqual(["edited", null, ...listNumbers(2, messageCount)]);
 });
 
 it("fetches the missing events when a later one arrives", async () => {
@@ -60,7 +73,9 @@ it("stores a channel when the member is added to it", async () => {
 
     await getChat(anna).channels.addMembers(channelId, [sofia.session.userId]);
 
-    await expect.poll(() => readOverview(sofia, channelId)).toMatchObject({ memberCount: 3, name: "ward-4" });
+    await expect
+        .poll(() => readOverview(sofia, channelId))
+        .toMatchObject({ memberCount: 3, name: "ward-4" });
 });
 
 it("erases a channel when the member is removed from it", async () => {
@@ -82,5 +97,7 @@ it("keeps a channel from which the member was removed and added again while offl
 
     marek.setOnline(true);
 
-    await expect.poll(() => readOverview(marek, channelId)).toMatchObject({ isMember: true, memberCount: 2, name: "ward-5" });
+    await expect
+        .poll(() => readOverview(marek, channelId))
+        .toMatchObject({ isMember: true, memberCount: 2, name: "ward-5" });
 });

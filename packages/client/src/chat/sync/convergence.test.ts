@@ -4,7 +4,16 @@ import { createTestOrg } from "@kontor/testing/test-org";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { createChannel, createChat, getChat, openConversation, readOverview, signInBufferedDevice, waitForOutbox, WHOLE_TIMELINE } from "../../../test/chat";
+import {
+    createChannel,
+    createChat,
+    getChat,
+    openConversation,
+    readOverview,
+    signInBufferedDevice,
+    waitForOutbox,
+    WHOLE_TIMELINE,
+} from "../../../test/chat";
 import { signInDevice } from "../../../test/clients";
 import { listMessages } from "../storage/messages";
 
@@ -12,7 +21,17 @@ const PROPERTY_OPTIONS = { endOnFailure: true, numRuns: 8, seed: 20_270_109 };
 
 const actionArbitrary = fc.record({
     actor: fc.constantFrom("anna", "marek"),
-    kind: fc.constantFrom("send", "mention", "reply", "edit", "delete", "react", "pin", "read", "rename"),
+    kind: fc.constantFrom(
+        "send",
+        "mention",
+        "reply",
+        "edit",
+        "delete",
+        "react",
+        "pin",
+        "read",
+        "rename",
+    ),
     emoji: fc.constantFrom("👍", "🙏"),
     isActive: fc.boolean(),
     targetIndex: fc.nat(100),
@@ -45,13 +64,21 @@ async function performAction(
         case "mention":
             return messages.sendMessage({ body: `<@${devices.marek.session.userId}>`, channelId });
         case "reply":
-            return messages.sendMessage({ body, channelId, parentId: target.parentId ?? target.id });
+            return messages.sendMessage({
+                body,
+                channelId,
+                parentId: target.parentId ?? target.id,
+            });
         case "edit":
             return messages.editMessage(target, body);
         case "delete":
             return messages.deleteMessage(target);
         case "react":
-            return messages.setReaction(target, emoji, !target.reactions[emoji]?.includes(session.userId));
+            return messages.setReaction(
+                target,
+                emoji,
+                !target.reactions[emoji]?.includes(session.userId),
+            );
         case "pin":
             return messages.setPinned(target, isActive);
         case "read":
@@ -61,7 +88,10 @@ async function performAction(
     }
 }
 
-function injectFault(events: { deliver: () => void }[], { eventIndex, kind }: Generated<typeof faultArbitrary>): void {
+function injectFault(
+    events: { deliver: () => void }[],
+    { eventIndex, kind }: Generated<typeof faultArbitrary>,
+): void {
     const index = eventIndex % Math.max(events.length, 1);
     if (kind !== "drop") events[index]?.deliver();
     if (kind !== "repeat") events.splice(index, 1);
@@ -69,12 +99,15 @@ function injectFault(events: { deliver: () => void }[], { eventIndex, kind }: Ge
 
 async function readStoredHistory({ session }: TestClient, channelId: string) {
     const roots = await listMessages(session.database, { channelId }, WHOLE_TIMELINE);
-    const threads = roots.map(({ id }) => listMessages(session.database, { channelId, parentId: id }, WHOLE_TIMELINE));
+    const threads = roots.map(({ id }) =>
+        listMessages(session.database, { channelId, parentId: id }, WHOLE_TIMELINE),
+    );
     return [roots, ...(await Promise.all(threads))].flat();
 }
 
 async function fetchServerHistory({ session }: TestClient, channelId: string) {
-    const fetchTimeline = async (parentId?: string) => (await session.api.listMessages(channelId, { parentId })).data.items.reverse();
+    const fetchTimeline = async (parentId?: string) =>
+        (await session.api.listMessages(channelId, { parentId })).data.items.reverse();
     const roots = await fetchTimeline();
     return [roots, ...(await Promise.all(roots.map(({ id }) => fetchTimeline(id))))].flat();
 }
@@ -90,21 +123,28 @@ it("converges on the server's history under dropped, repeated and reordered even
     const devices = { anna: clients.anna.device, marek: clients.marek.device };
     const stepArbitrary = fc.tuple(actionArbitrary, fc.array(faultArbitrary, { maxLength: 5 }));
 
-    const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 35, minLength: 20 }), async (steps) => {
-        const channelId = await createChannel(devices.anna, [devices.marek, clients.observer.device]);
-        for (const [action, faults] of steps) {
-            await performAction(devices, channelId, action);
-            await waitForOutbox(devices[action.actor]);
-            for (const fault of faults) injectFault(clients[fault.receiver].bufferedEvents, fault);
-        }
+    const property = fc.asyncProperty(
+        fc.array(stepArbitrary, { maxLength: 35, minLength: 20 }),
+        async (steps) => {
+            const channelId = await createChannel(devices.anna, [
+                devices.marek,
+                clients.observer.device,
+            ]);
+            for (const [action, faults] of steps) {
+                await performAction(devices, channelId, action);
+                await waitForOutbox(devices[action.actor]);
+                for (const fault of faults)
+                    injectFault(clients[fault.receiver].bufferedEvents, fault);
+            }
 
-        const expectedHistory = await fetchServerHistory(devices.anna, channelId);
-        for (const { bufferedEvents, device } of Object.values(clients)) {
-            bufferedEvents.length = 0;
-            await getChat(device).catchUp.run();
-            expect(await readStoredHistory(device, channelId)).toEqual(expectedHistory);
-        }
-    });
+            const expectedHistory = await fetchServerHistory(devices.anna, channelId);
+            for (const { bufferedEvents, device } of Object.values(clients)) {
+                bufferedEvents.length = 0;
+                await getChat(device).catchUp.run();
+                expect(await readStoredHistory(device, channelId)).toEqual(expectedHistory);
+            }
+        },
+    );
 
     await fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -122,6 +162,10 @@ it("has the same state after live events as a device that fetches it afresh", as
         await openConversation(newDevice, { channelId, parentId: message.id });
     }
 
-    await expect.poll(() => readStoredHistory(marek, channelId)).toEqual(await readStoredHistory(newDevice, channelId));
-    await expect.poll(() => readOverview(marek, channelId)).toEqual(await readOverview(newDevice, channelId));
+    await expect
+        .poll(() => readStoredHistory(marek, channelId))
+        .toEqual(await readStoredHistory(newDevice, channelId));
+    await expect
+        .poll(() => readOverview(marek, channelId))
+        .toEqual(await readOverview(newDevice, channelId));
 });

@@ -18,8 +18,7 @@ export type InsertResult =
     | { outcome: "inserted"; sequenceNumber: number; timelineIndex: number }
     | { outcome: ErrorCode };
 
-// Each LIMIT 1 keeps its subquery an index lookup per send, whatever the table's statistics were
-// when the statement was planned.
+// Each LIMIT 1 keeps its subquery a lookup per send, which the planner cannot turn into a hash join.
 const INSERT_MESSAGES = `
 WITH sends AS (
     SELECT *
