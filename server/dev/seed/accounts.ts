@@ -1,5 +1,6 @@
 import type { Caller } from "../../src/api/caller.ts";
 import type { ServerContext } from "../../src/context.ts";
+import type { MemberOptions } from "../fixtures/accounts.ts";
 import type { SeededOrg } from "./seeded-org.ts";
 
 import { readFile } from "node:fs/promises";
@@ -16,6 +17,10 @@ const ACCOUNTS_FILE = new URL("../../../dev/accounts.json", import.meta.url);
 
 const accountsSchema = memberOptionsSchema.required().array();
 
+export async function readDevAccounts(): Promise<Required<MemberOptions>[]> {
+    return accountsSchema.parse(JSON.parse(await readFile(ACCOUNTS_FILE, "utf8")));
+}
+
 /** Creates the orgs of dev/accounts.json, and returns the one that the other seed files fill. */
 export async function seedAccounts(context: ServerContext): Promise<SeededOrg> {
     await seedOrg(context, { domain: "stadtwerke.example", name: "Stadtwerke Süd" });
@@ -26,7 +31,7 @@ async function seedOrg(
     context: ServerContext,
     values: { domain: string; name: string },
 ): Promise<SeededOrg> {
-    const accounts = accountsSchema.parse(JSON.parse(await readFile(ACCOUNTS_FILE, "utf8")));
+    const accounts = await readDevAccounts();
     const org = await createOrgFixture(context, values);
     const callers = new Map<string, Caller>();
     for (const account of accounts.filter(({ email }) => getEmailDomain(email) === org.domain)) {

@@ -10,9 +10,8 @@ import { pipeline } from "node:stream/promises";
 import { stringify } from "csv-stringify";
 
 import { appendAuditEntry } from "./append.ts";
-import { listAuditEntries } from "./repository.ts";
+import { listAuditEntries, SCAN_BATCH_SIZE } from "./repository.ts";
 
-const BATCH_SIZE = 2000;
 const COLUMNS = {
     sequenceNumber: "sequence_number",
     at: "at",
@@ -34,14 +33,12 @@ export async function exportAuditLog(
     filter: AuditFilter,
     output: Writable,
 ): Promise<void> {
-    await context.database
-        .transaction()
-        .execute((transaction) =>
-            appendAuditEntry(context, transaction, caller, {
-                action: "audit.export",
-                targetId: caller.orgId,
-            }),
-        );
+    await context.database.transaction().execute((transaction) =>
+        appendAuditEntry(context, transaction, caller, {
+            action: "audit.export",
+            targetId: caller.orgId,
+        }),
+    );
     await pipeline(
         readRecords(context.database, caller.orgId, filter),
         stringify({ bom: true, columns: COLUMNS, escape_formulas: true, header: true }),
@@ -67,7 +64,7 @@ async function* readRecords(
         const page = await listAuditEntries(database, orgId, {
             ...filter,
             cursor,
-            limit: BATCH_SIZE,
+            limit: SCAN_BATCH_SIZE,
         });
         yield* page.items.map((entry) => ({
             ...entry,

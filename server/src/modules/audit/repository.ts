@@ -6,6 +6,9 @@ import { z } from "zod";
 
 import { createPage, parseCursor } from "../../api/pagination.ts";
 
+/** The number of entries that an export or verification holds in memory. */
+export const SCAN_BATCH_SIZE = 1000;
+
 /** Lists the newest entries first. */
 export async function listAuditEntries(
     database: Database,

@@ -5,8 +5,7 @@ import type { AuditEntries } from "../../database/schema.generated.ts";
 import type { AuditVerification } from "./schemas.ts";
 
 import { computeEntryHash, computeLink, unwrapAuditKey } from "./chain.ts";
-
-const BATCH_SIZE = 2000;
+import { SCAN_BATCH_SIZE } from "./repository.ts";
 
 interface ChainCheck {
     faultKind: "altered" | "missing" | null;
@@ -67,8 +66,8 @@ async function* readEntries(transaction: Transaction, orgId: string): AsyncGener
             .where("orgId", "=", orgId)
             .where("sequenceNumber", ">", batch.at(-1)?.sequenceNumber ?? Number.MIN_SAFE_INTEGER)
             .orderBy("sequenceNumber")
-            .limit(BATCH_SIZE)
+            .limit(SCAN_BATCH_SIZE)
             .execute();
         yield* batch;
-    } while (batch.length === BATCH_SIZE);
+    } while (batch.length === SCAN_BATCH_SIZE);
 }

@@ -52,7 +52,7 @@ export function createInvitationsModule(context: ServerContext): ServerModule {
                 path: INVITATION_PAGE_PATH,
                 title: {
                     en: "Join your organisation",
-                    de: "Treten Sie Ihrer Organisation bei",
+                    de: "Ihrer Organisation beitreten",
                     fr: "Rejoignez votre organisation",
                 },
             }),
