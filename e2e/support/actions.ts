@@ -17,3 +17,15 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<v
     await page.getByRole("switch", { name: "Airplane mode" }).setChecked(isEnabled);
     await page.getByRole("button", { name: "Back to the app" }).click();
 }
+
+/** Opens the More tab, then presses the rows that start with each of `rowTitles`. */
+export async function openMoreRows(page: Page, ...rowTitles: string[]): Promise<void> {
+    await page.getByRole("tab", { name: /^More/ }).click();
+    for (const title of rowTitles) {
+        await page.getByRole("button", { name: new RegExp(`^${title}`) }).click();
+    }
+}
+
+export async function confirmDialog(page: Page, buttonLabel: string): Promise<void> {
+    await page.getByRole("alertdialog").getByRole("button", { name: buttonLabel }).click();
+}

@@ -122,3 +122,12 @@ test("refuses a deactivated member", async () => {
         body: { code: "deactivated" },
     });
 });
+
+test("audits a deactivated member's attempt as a failed sign-in", async () => {
+    const { admin, member } = await createAdminAndMember(server);
+    await admin.http.post(`/members/${member.id}/deactivate`);
+
+    await signIn(server, member);
+
+    expect(await listAuditActions(server, member.orgId)).toContain("auth.sign_in_failed");
+});

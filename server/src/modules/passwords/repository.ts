@@ -1,9 +1,11 @@
 import type { Database, Transaction } from "../../database/database.ts";
+import type { UserStatus } from "../../database/schema.generated.ts";
 
 interface Credentials {
     id: string;
     orgId: string;
     passwordHash: string | null;
+    status: UserStatus;
 }
 
 export function findCredentials(
@@ -12,7 +14,7 @@ export function findCredentials(
 ): Promise<Credentials | undefined> {
     return database
         .selectFrom("users")
-        .select(["id", "orgId", "passwordHash"])
+        .select(["id", "orgId", "passwordHash", "status"])
         .where("email", "=", email)
         .executeTakeFirst();
 }

@@ -25,18 +25,22 @@ export async function signInWithPassword(
     }
 
     const { id: userId, orgId } = member;
-    const tokens = await context.database.transaction().execute(async (transaction) => {
+    // A refusal is returned, not thrown, so that its audit entry commits.
+    const result = await context.database.transaction().execute(async (transaction) => {
         await lockOrgAccounts(transaction, orgId);
         // The password can change while its hash is being verified.
         const currentCredentials = await findCredentials(transaction, email);
-        if (!isValid || currentCredentials?.passwordHash !== member.passwordHash) {
+        const isVerified = isValid && currentCredentials?.passwordHash === member.passwordHash;
+        if (!isVerified || currentCredentials.status !== "active") {
             const anonymousActor = { ipAddress, orgId, userId: null };
             await appendAuditEntry(context, transaction, anonymousActor, {
                 action: "auth.sign_in_failed",
                 subjectId: userId,
                 targetId: userId,
             });
-            return null;
+            return isVerified
+                ? new ApiError("deactivated", `Member ${userId} is deactivated`)
+                : createCredentialsError();
         }
         const session = await startSession(context, transaction, member, device);
         const actor = { ipAddress, orgId, userId };
@@ -46,11 +50,11 @@ export async function signInWithPassword(
         });
         return session;
     });
-    if (tokens === null) {
-        throw createCredentialsError();
+    if (result instanceof ApiError) {
+        throw result;
     }
     context.realtime.invalidateResource(getUserRoom(userId), "devices");
-    return tokens;
+    return result;
 }
 
 function createCredentialsError(): ApiError {

@@ -38,7 +38,7 @@ export function AuthBackdrop(): ReactNode {
                         />
                     </Pattern>
                     <LinearGradient id={`${id}fade`} x1="0" x2="0" y1="0" y2="1">
-                        <Stop offset="0" stopColor={colors.background} stopOpacity={0.1} />
+                        <Stop offset="0" stopColor={colors.background} stopOpacity={0.3} />
                         <Stop offset="1" stopColor={colors.background} />
                     </LinearGradient>
                     <RadialGradient id={`${id}glow`}>

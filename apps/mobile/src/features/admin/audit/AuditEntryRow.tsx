@@ -9,11 +9,13 @@ import { MenuRow, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
 import { ACTION_ICONS } from "./action-icons";
 
-export function AuditEntryRow({
-    entry: { action, actorId, at, ip, subjectId },
-}: {
+interface AuditEntryRowProps {
     entry: AuditEntry;
-}): ReactNode {
+    onPress: () => void;
+}
+
+export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactNode {
+    const { action, actorId, at, ip, subjectId } = entry;
     const { t } = useTranslation("audit");
     const { formatTime } = useFormats();
     const names = {
@@ -24,10 +26,11 @@ export function AuditEntryRow({
     const isKnown = isAuditAction(action);
     return (
         <MenuRow
-            accessible
+            hasChevron={false}
             icon={isKnown ? ACTION_ICONS[action] : "ellipsis-horizontal"}
             iconTone={action === "auth.sign_in_failed" ? "warning" : undefined}
             numberOfLines={0}
+            onPress={onPress}
             title={isKnown ? t(`actions.${action}.sentence`, names) : t("unknownAction", names)}
             trailing={<Text variant="metadata">{formatTime(at)}</Text>}
         >

@@ -19,6 +19,7 @@ import {
 import { useFormats } from "../../../i18n";
 import { usePlatform } from "../../../platform";
 import { AuditEntryRow } from "./AuditEntryRow";
+import { AuditEntrySheet } from "./AuditEntrySheet";
 import { AuditFilterBar } from "./AuditFilterBar";
 import { VerificationStatus } from "./VerificationStatus";
 
@@ -27,6 +28,7 @@ export function AuditLogScreen(): ReactNode {
     const { formatDay } = useFormats();
     const { csvExport } = usePlatform();
     const [filter, setFilter] = useState<AuditFilter>({});
+    const [selectedEntry, setSelectedEntry] = useState<AuditEntry>();
     const entries = useAuditEntries(filter);
     const exportAuditLog = useExportAuditLog();
 
@@ -41,7 +43,7 @@ export function AuditLogScreen(): ReactNode {
         return (
             <>
                 {startsDay && <SectionLabel className="pb-2" label={formatDay(entry.at)} />}
-                <AuditEntryRow entry={entry} />
+                <AuditEntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />
             </>
         );
     }
@@ -71,6 +73,12 @@ export function AuditLogScreen(): ReactNode {
                 query={entries}
                 renderItem={renderEntry}
             />
+            {selectedEntry && (
+                <AuditEntrySheet
+                    entry={selectedEntry}
+                    onClose={() => setSelectedEntry(undefined)}
+                />
+            )}
         </Screen>
     );
 }

@@ -16,6 +16,7 @@ export function ResetCodeRow({ member }: { member: Member }): ReactNode {
                 return { expiresAt, value: code };
             }}
             icon="key-outline"
+            isCode
             recipient={member.displayName}
             subtitle={t("resetCode.summary")}
             title={t("resetCode.title")}

@@ -17,13 +17,19 @@ interface Secret {
 interface SecretRowProps {
     createSecret: () => Promise<Secret | undefined>;
     icon: IconName;
+    isCode?: boolean;
     recipient: string;
     subtitle: string;
     title: string;
 }
 
 /** A menu row that creates a one-time link or code and shows it for handing over. */
-export function SecretRow({ createSecret, recipient, ...props }: SecretRowProps): ReactNode {
+export function SecretRow({
+    createSecret,
+    isCode,
+    recipient,
+    ...props
+}: SecretRowProps): ReactNode {
     const { t } = useTranslation("admin");
     const { formatDateTime } = useFormats();
     const { links } = usePlatform();
@@ -40,7 +46,11 @@ export function SecretRow({ createSecret, recipient, ...props }: SecretRowProps)
                                 time: formatDateTime(secret.expiresAt),
                             })}
                         </Text>
-                        <KeyRow copyLabel={t("secret.copy")} value={secret.value} />
+                        <KeyRow
+                            copyLabel={t("secret.copy")}
+                            isLarge={isCode}
+                            value={secret.value}
+                        />
                         <Button
                             icon="share-outline"
                             label={t("secret.share")}
