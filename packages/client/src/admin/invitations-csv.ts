@@ -1,6 +1,6 @@
-import Papa from "papaparse";
-
 import type { Invitation } from "../api";
+
+import Papa from "papaparse";
 
 export function formatInvitationsCsv(invitations: Invitation[]): string {
     return Papa.unparse(

@@ -1,11 +1,11 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
-import { useMutation, useQuery } from "@tanstack/react-query";
-import { z } from "zod";
-
 import type { AuditEntry, AuditVerification, ExportAuditLogParams } from "../api";
 import type { PagedList } from "../session";
 import type { DayRange } from "./day-range";
+
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { z } from "zod";
 
 import { AuditAction } from "../api";
 import { usePagedList, useSession } from "../session";

@@ -1,8 +1,8 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
-import { useMutation } from "@tanstack/react-query";
-
 import type { Api, InvitationBatch, InviteMembersBody, MemberRole, ResetCode } from "../api";
+
+import { useMutation } from "@tanstack/react-query";
 
 import { useSession } from "../session";
 

@@ -1,3 +1,4 @@
+export { type AppLink, parseAppLink } from "./app-link";
 export {
     acceptanceFormSchema,
     emailFormSchema,
@@ -5,5 +6,4 @@ export {
     profileFormSchema,
     resetFormSchema,
 } from "./form-schemas";
-export { type AppLink, parseAppLink } from "./app-link";
 export { joinOrg, previewInvitation, resetPassword, selectServer } from "./sign-in-flows";

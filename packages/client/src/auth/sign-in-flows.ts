@@ -1,8 +1,8 @@
-import { z } from "zod";
-
 import type { InvitationPreview, ResetPasswordBody } from "../api";
 import type { Client } from "../session";
 import type { AppLink } from "./app-link";
+
+import { z } from "zod";
 
 import { ApiError, createPublicApi } from "../api";
 

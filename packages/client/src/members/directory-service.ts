@@ -1,12 +1,12 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import { Mutex } from "async-mutex";
-import { createStore } from "zustand/vanilla";
-
 import type { Member } from "../api";
 import type { Unsubscribe } from "../platform";
 import type { SessionContext, SessionService } from "../session";
 import type { SearchEntry } from "./member-search";
+
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand/vanilla";
 
 import { getRetryDelayMs } from "../api";
 import { combineSubscriptions } from "../platform";

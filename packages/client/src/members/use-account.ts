@@ -1,8 +1,8 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
-import { useMutation, useQuery } from "@tanstack/react-query";
-
 import type { Account, ChangePasswordBody, UpdateProfileBody } from "../api";
+
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useSession } from "../session";
 

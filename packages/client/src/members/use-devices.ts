@@ -1,9 +1,9 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
-import { useMutation } from "@tanstack/react-query";
-
 import type { Device } from "../api";
 import type { PagedList } from "../session";
+
+import { useMutation } from "@tanstack/react-query";
 
 import { usePagedList, useSession } from "../session";
 

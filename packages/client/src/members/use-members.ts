@@ -1,7 +1,7 @@
+import type { Member, MemberStatus } from "../api";
+
 import { useMemo } from "react";
 import { useStore } from "zustand";
-
-import type { Member, MemberStatus } from "../api";
 
 import { ApiError } from "../api";
 import { useIsOnline, useSession } from "../session";

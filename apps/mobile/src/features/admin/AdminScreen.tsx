@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useAccount } from "@kontor/client/members";
+import { useTranslation } from "react-i18next";
 
 import { BarHeader, OfflineBanner, Screen, ScrollBody, Section } from "../../components";
 import { AuditLogRow } from "./audit/AuditLogRow";

@@ -1,12 +1,12 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { InvitationPreview } from "@kontor/client/api";
 import type { AppLink } from "@kontor/client/auth";
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { previewInvitation } from "@kontor/client/auth";
 import { normalizeServerUrl } from "@kontor/client/session";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { BarHeader, EmptyState, Screen } from "../../components";
 import { AccountSetup } from "./AccountSetup";

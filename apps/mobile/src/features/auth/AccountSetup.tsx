@@ -1,10 +1,10 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { InvitationPreview } from "@kontor/client/api";
 import type { AppLink } from "@kontor/client/auth";
+import type { ReactNode } from "react";
 
 import { acceptanceFormSchema, joinOrg } from "@kontor/client/auth";
 import { useClient } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
 import { Button, useDiscardGuard, useFormSubmit, useZodForm } from "../../components";
 import { AuthLayout } from "./AuthLayout";

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton, Logo, Screen, ScrollBody, Text } from "../../components";

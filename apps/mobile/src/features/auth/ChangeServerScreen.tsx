@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { selectServer } from "@kontor/client/auth";
 import { normalizeServerUrl, useClient, useServerUrl } from "@kontor/client/session";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import {

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { FieldValues } from "react-hook-form";
+
+import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "../../components";
 

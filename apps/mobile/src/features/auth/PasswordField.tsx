@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { FieldValues } from "react-hook-form";
 
 import { changePasswordBodyNewPasswordMin } from "@kontor/client/schemas";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { FormTextField, IconButton } from "../../components";
 

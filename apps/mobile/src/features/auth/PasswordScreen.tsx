@@ -1,10 +1,10 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { passwordFormSchema } from "@kontor/client/auth";
 import { useClient } from "@kontor/client/session";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import { Button, useFormSubmit, useZodForm } from "../../components";
 import { AuthLayout } from "./AuthLayout";

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { parseAppLink } from "@kontor/client/auth";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Button, FormTextField, useFormSubmit, useZodForm } from "../../components";

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { resetFormSchema, resetPassword } from "@kontor/client/auth";
 import { useClient } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
 import {
     Button,

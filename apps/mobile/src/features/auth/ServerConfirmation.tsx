@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { Button, FieldError, MenuRow } from "../../components";
 import { useErrorText } from "../../i18n";

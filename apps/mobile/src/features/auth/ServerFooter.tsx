@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useServerUrl } from "@kontor/client/session";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
 import { Icon, Span, Text } from "../../components";

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { emailFormSchema } from "@kontor/client/auth";
 import { useClient } from "@kontor/client/session";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import { Button, FormTextField, useFormSubmit, useZodForm } from "../../components";
 import { AuthLayout } from "./AuthLayout";

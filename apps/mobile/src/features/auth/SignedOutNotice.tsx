@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useSessionState } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../components";
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useMember } from "@kontor/client/members";
 import { useSession } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
 import {
     MenuRow,

@@ -1,9 +1,9 @@
 import type { Member } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
-import { useTranslation } from "react-i18next";
-
 import type { PeopleListOptions } from "./PeopleList";
+
+import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow } from "../../components";
 import { MemberAvatar } from "./MemberAvatar";

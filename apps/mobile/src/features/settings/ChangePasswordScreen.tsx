@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useChangePassword } from "@kontor/client/members";
 import { ChangePasswordBody } from "@kontor/client/schemas";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import {
     FormScreen,

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Device } from "@kontor/client/api";
+import type { ReactNode } from "react";
 
 import { useRevokeDevice } from "@kontor/client/members";
 import { useSession } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
 import { IconButton, MenuRow, Text, useConfirm, useToast } from "../../components";
 import { useFormats } from "../../i18n";

@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { useDevices, useMember } from "@kontor/client/members";
+import { useTranslation } from "react-i18next";
 
 import { BarHeader, EmptyState, List, OfflineBanner, Screen, Text } from "../../components";
 import { DeviceRow } from "./DeviceRow";

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useAccount, useAcknowledgePasswordReset } from "@kontor/client/members";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Sheet, Text, useOpenMoreScreen } from "../../components";

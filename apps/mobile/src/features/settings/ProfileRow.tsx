@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useAccount } from "@kontor/client/members";
 import { useConnectionState, useSession } from "@kontor/client/session";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import { MenuRow } from "../../components";
 import { MemberAvatar } from "../people";

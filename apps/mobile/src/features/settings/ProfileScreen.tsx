@@ -1,10 +1,10 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Account } from "@kontor/client/api";
+import type { ReactNode } from "react";
 
 import { profileFormSchema } from "@kontor/client/auth";
 import { useAccount, useUpdateProfile } from "@kontor/client/members";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useClient, useSession, useUnsentCount } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
 import { Button, Section, Text, useConfirm } from "../../components";
 import { formatServerUrl } from "../auth";

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { AuditEntry } from "@kontor/client/api";
+import type { ReactNode } from "react";
 
 import { isAuditAction } from "@kontor/client/admin";
 import { useMember } from "@kontor/client/members";
+import { useTranslation } from "react-i18next";
 
 import { MenuRow, Text } from "../../../components";
 import { useFormats } from "../../../i18n";

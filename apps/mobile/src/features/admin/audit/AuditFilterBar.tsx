@@ -1,10 +1,10 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { AuditFilter } from "@kontor/client/admin";
+import type { ReactNode } from "react";
 
 import { AuditAction } from "@kontor/client/api";
 import { useMember } from "@kontor/client/members";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { Button, Chip, ChipRow, OptionSheet, Sheet } from "../../../components";
 import { PersonPicker } from "../../people";

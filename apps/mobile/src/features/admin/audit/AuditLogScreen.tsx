@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import type { AuditEntry } from "@kontor/client/api";
 import type { AuditFilter } from "@kontor/client/admin";
+import type { AuditEntry } from "@kontor/client/api";
+import type { ReactNode } from "react";
 
 import { useAuditEntries, useExportAuditLog } from "@kontor/client/admin";
 import dayjs from "dayjs";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import {
     BarHeader,

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { DayRange } from "@kontor/client/admin";
+import type { ReactNode } from "react";
 
 import { getRecentDays, listRecentMonths } from "@kontor/client/admin";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { Chip, OptionSheet } from "../../../components";
 import { useFormats } from "../../../i18n";

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import type { IconName } from "../../../components";
 import type { Tone } from "../../../theme";
 
 import { useAuditVerification } from "@kontor/client/admin";
 import dayjs from "dayjs";
+import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
 import { Icon, Text } from "../../../components";

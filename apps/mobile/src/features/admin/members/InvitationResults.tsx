@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Invitation, InvitationBatch } from "@kontor/client/api";
+import type { ReactNode } from "react";
 
 import { formatInvitationsCsv } from "@kontor/client/admin";
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {

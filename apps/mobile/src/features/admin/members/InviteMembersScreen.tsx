@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { parseAddressList, useInviteMembers } from "@kontor/client/admin";
 import { useAccount } from "@kontor/client/members";
 import { InviteMembersBody, inviteMembersBodyEmailsMax } from "@kontor/client/schemas";
 import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import {

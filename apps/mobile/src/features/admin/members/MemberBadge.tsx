@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Member } from "@kontor/client/api";
+import type { ReactNode } from "react";
+
+import { useTranslation } from "react-i18next";
 
 import { StatusBadge } from "../../../components";
 

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Member } from "@kontor/client/api";
 import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { useDirectorySync, useMember } from "@kontor/client/members";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+
 import { useMemberSearch } from "@kontor/client/members";
+import { useTranslation } from "react-i18next";
 
 import { MenuRow, useOpenMoreScreen } from "../../../components";
 

@@ -1,8 +1,8 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import type { Member } from "@kontor/client/api";
+import type { ReactNode } from "react";
 
 import { useInviteMembers } from "@kontor/client/admin";
+import { useTranslation } from "react-i18next";
 
 import { SecretRow } from "./SecretRow";
 

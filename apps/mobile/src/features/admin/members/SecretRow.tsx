@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { useState } from "react";
-import { View } from "react-native";
 
 import type { IconName } from "../../../components";
+
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button, KeyRow, MenuRow, Sheet, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
