@@ -18,7 +18,7 @@ test("refuses a handshake with an unknown token", async () => {
     );
 });
 
-test.each([null, 7, "text", [], { accessToken: {} }, { accessToken: "a\0b" }])(
+test.for<unknown>([null, 7, "text", [], { accessToken: {} }, { accessToken: "a\0b" }])(
     "acknowledges the malformed payload %j with an error",
     async (payload) => {
         const socket = await connectSocket(server, await createMember(server));
