@@ -55,6 +55,10 @@ const config: ExpoConfig = {
         // The manifest of the debug variant overrides `usesCleartextTraffic`.
         ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
         ["expo-dev-client", { addGeneratedScheme: false }],
+        [
+            "expo-image-picker",
+            { photosPermission: "Kontor uploads only the photos and videos that you choose." },
+        ],
         ["expo-localization", { supportedLocales: ["en", "de", "fr"] }],
         ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
         [

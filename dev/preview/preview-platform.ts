@@ -5,6 +5,10 @@ import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fak
 import { createBackButton } from "./stand-ins/back-button";
 import { csvExport } from "./stand-ins/csv-export";
 import { dateTimePicker } from "./stand-ins/date-time-picker";
+import { fileOpener } from "./stand-ins/file-opener";
+import { filePicker } from "./stand-ins/file-picker";
+import { createFileSystem } from "./stand-ins/file-system";
+import { imageEncoder } from "./stand-ins/image-encoder";
 import { lifecycle } from "./stand-ins/lifecycle";
 import { links } from "./stand-ins/links";
 import { localDatabase } from "./stand-ins/local-database";
@@ -24,7 +28,11 @@ export function createPreviewPlatform(): PreviewPlatform {
         deviceName: "Browser preview",
         csvExport,
         dateTimePicker,
+        fileOpener,
+        filePicker,
+        fileSystem: createFileSystem(),
         haptics: { play: () => undefined },
+        imageEncoder,
         lifecycle,
         links,
         localDatabase,

@@ -12,10 +12,16 @@ import { debuglog } from "node:util";
 
 import { createStore } from "zustand/vanilla";
 
+import {
+    createFakeFileSystem,
+    createFakeImageEncoder,
+    type FakeFileSystem,
+} from "./fake-file-system";
 import { createFakePushGateway, type FakePushGateway } from "./fake-push-gateway";
 import { createFileDatabase } from "./file-database";
 
 export interface FakePlatform extends Platform {
+    fileSystem: FakeFileSystem;
     lifecycle: AppLifecycle & { setForeground: (isForeground: boolean) => void };
     network: NetworkMonitor & { setOnline: (isOnline: boolean) => void };
     pushGateway: FakePushGateway;
@@ -23,10 +29,13 @@ export interface FakePlatform extends Platform {
 
 /** One device. `localDatabase.erase` removes its only file. */
 export function createFakePlatform(): FakePlatform {
+    const fileSystem = createFakeFileSystem();
     const foregroundStore = createStore(() => true);
     const onlineStore = createStore(() => true);
     return {
         deviceName: "Test phone",
+        fileSystem,
+        imageEncoder: createFakeImageEncoder(fileSystem),
         lifecycle: {
             isForeground: foregroundStore.getState,
             setForeground: foregroundStore.setState,

@@ -12,6 +12,12 @@ export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlat
         clipboard: { writeText: jest.fn(() => Promise.resolve()) },
         csvExport: { shareFile: jest.fn(() => Promise.resolve()) },
         dateTimePicker: { kind: "dialog", open: jest.fn() },
+        fileOpener: { openWith: jest.fn(() => Promise.resolve()) },
+        filePicker: {
+            pickDocuments: jest.fn(() => Promise.resolve([])),
+            pickPhotos: jest.fn(() => Promise.resolve([])),
+            takePhoto: jest.fn(() => Promise.resolve([])),
+        },
         haptics: { play: jest.fn() },
         links: {
             openSettings: jest.fn(() => Promise.resolve()),

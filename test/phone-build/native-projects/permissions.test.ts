@@ -14,6 +14,7 @@ const ANDROID_PERMISSIONS = [
 
 const IOS_USAGE_DESCRIPTIONS = [
     "NSLocalNetworkUsageDescription", // expo-dev-client, which removes it from release builds
+    "NSPhotoLibraryUsageDescription", // App Review requires it of every app that links the photo picker
 ];
 
 test("Android requests exactly the listed permissions", async () => {

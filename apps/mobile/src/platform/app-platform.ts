@@ -1,5 +1,5 @@
-import type { Platform, Unsubscribe } from "@kontor/client/platform";
 import type { ComponentType } from "react";
+import type { FileOpener, FilePicker, Platform, Unsubscribe } from "@kontor/client/platform";
 
 import type { ColorScheme } from "../theme";
 
@@ -9,6 +9,8 @@ export interface AppPlatform extends Platform {
     clipboard: Clipboard;
     csvExport: CsvExport;
     dateTimePicker: DateTimePicker;
+    fileOpener: FileOpener;
+    filePicker: FilePicker;
     haptics: Haptics;
     links: Links;
     localization: Localization;

@@ -4,6 +4,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { modelName, osName } from "expo-device";
 
 import { createAppLifecycle } from "./app-lifecycle";
+import { fileSystem } from "./file-system";
+import { imageEncoder } from "./image-encoder";
 import { createLocalDatabase } from "./local-database";
 import { createNetworkMonitor } from "./network-monitor";
 import { installRandomValues } from "./random-values";
@@ -20,6 +22,8 @@ export function createClientPlatform(): Platform {
     installRandomValues();
     return {
         deviceName: modelName ?? osName ?? "Kontor",
+        fileSystem,
+        imageEncoder,
         lifecycle: createAppLifecycle(),
         localDatabase: createLocalDatabase(secureStorage),
         logger: console,

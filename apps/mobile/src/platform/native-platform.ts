@@ -5,6 +5,8 @@ import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";
 import { createCsvExport } from "./csv-export";
 import { createDateTimePicker } from "./date-time-picker";
+import { createFileOpener } from "./file-opener";
+import { filePicker } from "./file-picker";
 import { createHaptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
@@ -18,6 +20,8 @@ export function createNativePlatform(): AppPlatform {
         clipboard,
         csvExport: createCsvExport(),
         dateTimePicker: createDateTimePicker(),
+        fileOpener: createFileOpener(clientPlatform.logger),
+        filePicker,
         haptics: createHaptics(clientPlatform.logger),
         links,
         localization,

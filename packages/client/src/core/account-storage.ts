@@ -44,7 +44,12 @@ export async function saveAccount(
 }
 
 /** The account goes first, because a start without an account completes an interrupted erasure. */
-export async function eraseAccount({ localDatabase, secureStorage }: Platform): Promise<void> {
+export async function eraseAccount({
+    fileSystem,
+    localDatabase,
+    secureStorage,
+}: Platform): Promise<void> {
     await secureStorage.removeItem(ACCOUNT_KEY);
     await localDatabase.erase();
+    await fileSystem.erase();
 }

@@ -1,11 +1,14 @@
 import type { Services, SessionContext, SessionService } from "../session";
 
 import { createChatService } from "../chat";
+import { createFileService } from "../files";
 import { createDirectoryService } from "../members";
 
 /** One line per feature. Services start in this order and stop in reverse. */
 export function createServices(context: SessionContext): Services & Record<string, SessionService> {
+    const files = createFileService(context);
     return {
+        files,
         members: createDirectoryService(context),
         chat: createChatService(context),
     };

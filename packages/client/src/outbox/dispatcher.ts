@@ -11,7 +11,13 @@ import { selectQueueHeads } from "./queue-order";
 interface DispatcherOptions {
     database: Database;
     platform: Pick<Platform, "logger" | "network">;
-    send: (entry: OutboxRow) => Promise<unknown>;
+    send: (entry: OutboxRow, signal: AbortSignal) => Promise<unknown>;
+}
+
+interface Attempt {
+    id: string;
+    completion: Promise<void>;
+    controller: AbortController;
 }
 
 interface Dispatcher {
@@ -21,13 +27,13 @@ interface Dispatcher {
     dispatchEntries: () => void;
     /** Like `dispatchEntries`, but also sends the entries that are waiting for a retry. */
     resetBackoff: () => void;
-    /** Runs `action` once no send of entry `id` is in flight, and starts no send meanwhile. */
+    /** Aborts a send of entry `id`, runs `action` once it has ended, and starts none meanwhile. */
     runWhileIdle<Result>(id: string, action: () => Promise<Result>): Promise<Result>;
 }
 
 export function createDispatcher({ database, platform, send }: DispatcherOptions): Dispatcher {
     const mutex = new Mutex();
-    const attemptsByQueueKey = new Map<string, { id: string; completion: Promise<void> }>();
+    const attemptsByQueueKey = new Map<string, Attempt>();
     const backoffsById = new Map<string, { failureCount: number; retryAt: number }>();
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isRunning = false;
@@ -57,7 +63,8 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
     }
 
     function startAttempt(entry: OutboxRow): void {
-        const completion = sendEntry(entry)
+        const controller = new AbortController();
+        const completion = sendEntry(entry, controller.signal)
             .catch((error: unknown) => {
                 logUnexpectedError(entry, error);
                 increaseBackoff(entry.id);
@@ -66,15 +73,15 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
                 attemptsByQueueKey.delete(entry.queueKey);
                 dispatchEntries();
             });
-        attemptsByQueueKey.set(entry.queueKey, { id: entry.id, completion });
+        attemptsByQueueKey.set(entry.queueKey, { id: entry.id, completion, controller });
     }
 
     /** Records acceptance or refusal. Rejects if the entry must be sent again. */
-    async function sendEntry(entry: OutboxRow): Promise<void> {
+    async function sendEntry(entry: OutboxRow, signal: AbortSignal): Promise<void> {
         try {
-            await send(entry);
+            await send(entry, signal);
         } catch (error) {
-            if (!isRunning || isTransientError(error)) throw error;
+            if (signal.aborted || isTransientError(error)) throw error;
             logUnexpectedError(entry, error);
             await setErrorCode(database, entry.id, getErrorCode(error));
             return;
@@ -83,8 +90,10 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
         backoffsById.delete(entry.id);
     }
 
-    async function waitForAttempt(id: string): Promise<void> {
-        await [...attemptsByQueueKey.values()].find((attempt) => attempt.id === id)?.completion;
+    async function abortAttempt(id: string): Promise<void> {
+        const attempt = [...attemptsByQueueKey.values()].find((candidate) => candidate.id === id);
+        attempt?.controller.abort();
+        await attempt?.completion;
     }
 
     function increaseBackoff(id: string): void {
@@ -107,6 +116,7 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
         stop() {
             isRunning = false;
             clearTimeout(timer);
+            for (const { controller } of attemptsByQueueKey.values()) controller.abort();
         },
         resetBackoff() {
             backoffsById.clear();
@@ -114,9 +124,9 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
         },
         async runWhileIdle(id, action) {
             // The first wait is outside the mutex, so that a slow send does not hold other queues.
-            await waitForAttempt(id);
+            await abortAttempt(id);
             return mutex.runExclusive(async () => {
-                await waitForAttempt(id);
+                await abortAttempt(id);
                 return action();
             });
         },

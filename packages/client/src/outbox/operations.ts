@@ -38,8 +38,11 @@ export interface NewOutboxEntry<Kind extends OperationKind> {
 }
 
 export interface OutboxHandler<Kind extends OperationKind> {
-    /** Must be idempotent: an entry is sent again if the acknowledgement is lost. */
-    send(entry: OutboxEntry<Kind>): Promise<unknown>;
+    /**
+     * Must be idempotent: an entry is sent again if the acknowledgement is lost.
+     * `signal` aborts when the entry is discarded or the outbox stops.
+     */
+    send(entry: OutboxEntry<Kind>, signal: AbortSignal): Promise<unknown>;
     /** Reverts the entry's local effects, in the transaction that deletes it. */
     discard?(entry: OutboxEntry<Kind>, transaction: Database): Promise<unknown>;
 }

@@ -35,7 +35,7 @@ export function createOutbox({ database, onCommit, platform, realtime }: OutboxO
     const dispatcher = createDispatcher({
         database,
         platform,
-        send: (entry) => getHandler(entry).send(parseEntry(entry)),
+        send: (entry, signal) => getHandler(entry).send(parseEntry(entry), signal),
     });
 
     function getHandler({ kind }: OutboxRow): OutboxHandler<OperationKind> {

@@ -1,4 +1,14 @@
 export type { AppLifecycle } from "./app-lifecycle";
+export type {
+    DeviceFile,
+    FileArea,
+    FileEntry,
+    FileOpener,
+    FilePath,
+    FilePicker,
+    FileSystem,
+    ImageEncoder,
+} from "./files";
 export type { KeyValueStorage, SecureStorage } from "./key-value-storage";
 export type { LocalDatabase, LocalDatabaseConnection, SqlResult, SqlValue } from "./local-database";
 export type { Logger } from "./logger";

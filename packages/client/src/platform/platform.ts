@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "./app-lifecycle";
+import type { FileSystem, ImageEncoder } from "./files";
 import type { KeyValueStorage, SecureStorage } from "./key-value-storage";
 import type { LocalDatabase } from "./local-database";
 import type { Logger } from "./logger";
@@ -9,6 +10,8 @@ import type { PushGateway } from "./push-gateway";
 export interface Platform {
     /** Identifies this device in the member's device list. */
     deviceName: string;
+    fileSystem: FileSystem;
+    imageEncoder: ImageEncoder;
     lifecycle: AppLifecycle;
     localDatabase: LocalDatabase;
     logger: Logger;

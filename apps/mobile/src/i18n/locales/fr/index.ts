@@ -7,6 +7,7 @@ import chat from "./chat.json";
 import common from "./common.json";
 import drive from "./drive.json";
 import errors from "./errors.json";
+import files from "./files.json";
 import more from "./more.json";
 import people from "./people.json";
 import settings from "./settings.json";
@@ -21,6 +22,7 @@ export const fr = {
     common,
     drive,
     errors,
+    files,
     more,
     people,
     settings,

@@ -1,0 +1,4 @@
+export { AttachmentCard } from "./AttachmentCard";
+export { FileIcon } from "./FileIcon";
+export { FileSourceSheet } from "./FileSourceSheet";
+export { UploadProgress } from "./UploadProgress";

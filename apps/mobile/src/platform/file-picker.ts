@@ -1,0 +1,52 @@
+import type { DeviceFile, FilePicker } from "@kontor/client/platform";
+import type { ImagePickerResult } from "expo-image-picker";
+
+import dayjs from "dayjs";
+import { getDocumentAsync } from "expo-document-picker";
+import {
+    launchCameraAsync,
+    launchImageLibraryAsync,
+    requestCameraPermissionsAsync,
+} from "expo-image-picker";
+
+export const filePicker: FilePicker = {
+    async pickDocuments({ isMultiple }) {
+        const { assets } = await getDocumentAsync({
+            copyToCacheDirectory: true,
+            multiple: isMultiple,
+        });
+        return (assets ?? []).map(({ mimeType, name, uri }) => ({
+            mimeType: mimeType ?? "",
+            name,
+            uri,
+        }));
+    },
+    // The system's photo picker needs no permission.
+    pickPhotos: async ({ isMultiple }) =>
+        toDeviceFiles(
+            await launchImageLibraryAsync({
+                allowsMultipleSelection: isMultiple,
+                mediaTypes: ["images", "videos"],
+            }),
+        ),
+    async takePhoto() {
+        if (!(await requestCameraPermissionsAsync()).granted) {
+            return "denied";
+        }
+        const files = toDeviceFiles(await launchCameraAsync({ mediaTypes: ["images"] }));
+        // The camera names its file with a uuid.
+        return files.map((file) => ({ ...file, name: createTimestampName("jpg") }));
+    },
+};
+
+function toDeviceFiles({ assets }: ImagePickerResult): DeviceFile[] {
+    return (assets ?? []).map(({ fileName, mimeType, type, uri }) => ({
+        mimeType: mimeType ?? (type === "video" ? "video/mp4" : "image/jpeg"),
+        name: fileName ?? createTimestampName(type === "video" ? "mp4" : "jpg"),
+        uri,
+    }));
+}
+
+function createTimestampName(extension: string): string {
+    return `IMG_${dayjs().format("YYYYMMDD_HHmmss")}.${extension}`;
+}

@@ -1,0 +1,4 @@
+export { type FileKind, getFileKind } from "./file-kind";
+export { getFileExtension } from "./file-name";
+export { createFileService, type FileService } from "./service";
+export { useLocalFile, useTransfer } from "./use-files";

@@ -1,0 +1,42 @@
+import type { FileInfo } from "../api";
+import type { FileEntry, FileSystem } from "../platform";
+import type { SessionContext } from "../session";
+
+import { listOutboxEntries } from "../outbox";
+import { getFilePath } from "./file-name";
+
+const MAX_FILE_CACHE_BYTES = 500 * 1024 * 1024;
+
+/** Returns the complete copy of `file` on this device. A shorter one is an interrupted download. */
+export async function findLocalFile(
+    fileSystem: FileSystem,
+    file: FileInfo,
+): Promise<FileEntry | null> {
+    const entry =
+        (await fileSystem.findFile(getFilePath("outbox", file))) ??
+        (await fileSystem.findFile(getFilePath("cache", file)));
+    return entry?.sizeBytes === file.sizeBytes ? entry : null;
+}
+
+/** Moves the imported files that no outbox entry mentions to the cache. */
+export async function releaseImportedFiles({
+    database,
+    platform: { fileSystem },
+}: SessionContext): Promise<void> {
+    const outboxJson = JSON.stringify(await listOutboxEntries(database));
+    for (const entry of await fileSystem.listFiles("outbox")) {
+        if (!outboxJson.includes(entry.id)) {
+            await fileSystem.moveFile(entry.uri, { ...entry, area: "cache" });
+        }
+    }
+}
+
+/** Deletes the oldest cached files that exceed `MAX_FILE_CACHE_BYTES`. */
+export async function trimCache(fileSystem: FileSystem): Promise<void> {
+    const entries = await fileSystem.listFiles("cache");
+    let totalBytes = 0;
+    for (const entry of entries.sort((left, right) => right.modifiedAt - left.modifiedAt)) {
+        totalBytes += entry.sizeBytes;
+        if (totalBytes > MAX_FILE_CACHE_BYTES) await fileSystem.deleteFile(entry);
+    }
+}

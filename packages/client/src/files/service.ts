@@ -1,0 +1,70 @@
+import type { FileInfo } from "../api";
+import type { DeviceFile, FileEntry } from "../platform";
+import type { SessionContext, SessionService } from "../session";
+import type { Transfers } from "./transfers";
+
+import { downloadFile } from "./download";
+import { importFile, importPhoto } from "./import-file";
+import { findLocalFile, releaseImportedFiles, trimCache } from "./local-files";
+import { createTransfers } from "./transfers";
+import { uploadFile } from "./upload";
+
+declare module "../session/session-context" {
+    interface Services {
+        files: FileService;
+    }
+}
+
+export interface FileService extends SessionService {
+    /** The file stays in app storage until the app restarts, and while an outbox payload has its id. */
+    importFile: (source: DeviceFile) => Promise<FileInfo>;
+    /** `importFile` without the photo's location and other metadata. */
+    importPhoto: (source: DeviceFile) => Promise<FileInfo>;
+    /** Idempotent and resumable. An outbox handler calls it before the request that attaches `files`. */
+    uploadFiles: (files: readonly FileInfo[], signal?: AbortSignal) => Promise<void>;
+    /** Resolves the URI of a local copy. It uses the network only if the device has none. */
+    downloadFile: (file: FileInfo, signal?: AbortSignal) => Promise<string>;
+    readFile: (file: FileInfo, offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
+    downloadStore: Transfers["store"];
+    uploadStore: Transfers["store"];
+}
+
+export function createFileService(context: SessionContext): FileService {
+    const { platform } = context;
+    const downloads = createTransfers();
+    const uploads = createTransfers();
+
+    async function loadEntry(file: FileInfo, signal?: AbortSignal): Promise<FileEntry> {
+        return (
+            (await findLocalFile(platform.fileSystem, file)) ??
+            downloads.runTransfer(file.id, signal, (control) =>
+                downloadFile(context, file, control),
+            )
+        );
+    }
+
+    return {
+        importFile: (source) => importFile(platform, source),
+        importPhoto: (source) => importPhoto(platform, source),
+        async uploadFiles(files, signal) {
+            for (const file of files) {
+                await uploads.runTransfer(file.id, signal, (control) =>
+                    uploadFile(context, file, control),
+                );
+            }
+        },
+        downloadFile: async (file, signal) => (await loadEntry(file, signal)).uri,
+        readFile: async (file, offset, length) =>
+            platform.fileSystem.readBytes(await loadEntry(file), offset, length),
+        downloadStore: downloads.store,
+        uploadStore: uploads.store,
+        // No screen holds a URI yet, so files can move.
+        async start() {
+            await releaseImportedFiles(context);
+            await trimCache(platform.fileSystem);
+        },
+        async stop() {
+            await Promise.all([downloads.abortTransfers(), uploads.abortTransfers()]);
+        },
+    };
+}
