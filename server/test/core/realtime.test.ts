@@ -33,7 +33,10 @@ test.for<unknown>([null, 7, "text", [], { accessToken: {} }, { accessToken: "a\0
 test("acknowledges an unknown event with an error", async () => {
     const socket = await connectSocket(server, await createMember(server));
 
-    expect(await socket.emitWithAck("constructor")).toEqual({ ok: false, code: "invalid_request" });
+    expect(await socket.emitWithAck("constructor", {})).toEqual({
+        ok: false,
+        code: "invalid_request",
+    });
 });
 
 test("closes a socket whose token expires unrenewed", async () => {

@@ -18,7 +18,7 @@ export interface RealtimeSocket {
         listener: (payload: ServerEvents[Name]) => void,
     ): unknown;
     off(name: string, listener: unknown): unknown;
-    emit(name: RequestName, payload: ClientEvents[RequestName]): unknown;
+    emit<Name extends keyof ClientEvents>(name: Name, payload: ClientEvents[Name]): unknown;
     /** Rejects on timeout and on disconnection. */
     emitWithAck<Name extends RequestName>(
         name: Name,
