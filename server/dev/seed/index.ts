@@ -2,7 +2,9 @@ import type { ServerContext } from "../../src/context.ts";
 
 import { seedAccounts } from "./accounts.ts";
 import { seedAdministration } from "./administration.ts";
+import { seedCalendar } from "./calendar.ts";
 import { seedChat } from "./chat.ts";
+import { seedTasks } from "./tasks.ts";
 
 /** Fills a database that has no org yet. Drop the database to seed it again. */
 export async function seedDatabase(context: ServerContext): Promise<void> {
@@ -12,4 +14,6 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     const org = await seedAccounts(context);
     await seedAdministration(context, org);
     await seedChat(context, org);
+    await seedCalendar(context, org);
+    await seedTasks(context, org);
 }

@@ -33,6 +33,14 @@ const STATUS_BY_CODE = {
     last_admin: 409,
     member_not_active: 409,
 
+    // Calendar and tasks
+    end_not_after_start: 400,
+    invalid_recurrence: 400,
+    too_many_attendees: 400,
+    assignee_not_in_channel: 409,
+    invalid_status_change: 409,
+    too_many_exceptions: 409,
+
     // Chat
     channel_name_too_long: 400,
     message_too_long: 400,

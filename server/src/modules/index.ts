@@ -2,6 +2,7 @@ import type { ServerContext } from "../context.ts";
 import type { ServerModule } from "../server-module.ts";
 
 import { createAuditModule } from "./audit/index.ts";
+import { createCalendarModule } from "./calendar/index.ts";
 import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
 import { createFilesModule } from "./files/index.ts";
@@ -14,12 +15,14 @@ import { createPasswordsModule } from "./passwords/index.ts";
 import { createPresenceModule } from "./presence/index.ts";
 import { createRateLimitsModule } from "./rate-limits/index.ts";
 import { createSessionsModule } from "./sessions/index.ts";
+import { createTasksModule } from "./tasks/index.ts";
 
 export function createModules(context: ServerContext): ServerModule[] {
     return [
         // Modules are independent of their order in this list.
         createHealthModule(context),
         createAuditModule(context),
+        createCalendarModule(context),
         createChatModule(context),
         createDevicesModule(context),
         createFilesModule(context),
@@ -31,5 +34,6 @@ export function createModules(context: ServerContext): ServerModule[] {
         createPresenceModule(context),
         createRateLimitsModule(context),
         createSessionsModule(context),
+        createTasksModule(context),
     ];
 }

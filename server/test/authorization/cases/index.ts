@@ -1,6 +1,7 @@
 import type { AuthorizationCases } from "../authorization-case.ts";
 
 import { auditCases } from "./audit.ts";
+import { calendarCases } from "./calendar.ts";
 import { chatCases } from "./chat.ts";
 import { deviceCases } from "./devices.ts";
 import { fileCases } from "./files.ts";
@@ -11,9 +12,11 @@ import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
 import { presenceCases } from "./presence.ts";
 import { sessionCases } from "./sessions.ts";
+import { taskCases } from "./tasks.ts";
 
 export const authorizationCases: AuthorizationCases = {
     ...auditCases,
+    ...calendarCases,
     ...chatCases,
     ...deviceCases,
     ...fileCases,
@@ -24,4 +27,5 @@ export const authorizationCases: AuthorizationCases = {
     ...passwordCases,
     ...presenceCases,
     ...sessionCases,
+    ...taskCases,
 };

@@ -1,0 +1,19 @@
+import { DAY_MS } from "../../clock.ts";
+
+export const MAX_EVENT_TITLE_LENGTH = 200;
+export const MAX_EVENT_LOCATION_LENGTH = 300;
+export const MAX_EVENT_NOTES_LENGTH = 8000;
+export const MAX_ATTENDEE_COUNT = 500;
+export const MAX_REMINDER_MINUTES = 40_320;
+export const MAX_EXCEPTION_COUNT = 1000;
+export const MIN_EVENT_YEAR = 1971;
+export const MAX_EVENT_YEAR = 2100;
+
+/** Applies to the past and to the upcoming occurrences of a series separately. */
+export const MAX_OCCURRENCE_COUNT = 750;
+export const EXPANSION_HORIZON_MS = 3660 * DAY_MS;
+export const EXPANSION_INTERVAL_MS = 30 * DAY_MS;
+export const EXPANSION_TIMEOUT_MS = 2000;
+
+export const MAX_RANGE_MS = 460 * DAY_MS;
+export const OCCURRENCE_PAGE_SIZE = 500;
