@@ -18,6 +18,7 @@ export interface ChatMember extends TestMember {
 }
 
 interface MessageFields {
+    attachments?: Message["attachments"];
     body?: string;
     channelId: string;
     id?: string;

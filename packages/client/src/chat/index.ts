@@ -26,6 +26,7 @@ export {
 export type { ConversationItem } from "./conversation/conversation-items";
 export { type ConversationState, useConversation } from "./conversation/use-conversation";
 export { useDraft, useSaveDraft } from "./drafts/use-draft";
+export { getSummaryBody, MAX_ATTACHMENTS_PER_MESSAGE } from "./messages/attachments";
 export type { ChatMessage } from "./messages/chat-message";
 export { MAX_MESSAGE_LENGTH } from "./messages/message-actions";
 export {

@@ -1,4 +1,5 @@
 import type { ChannelEvent } from "../api";
+import type { FileService } from "../files";
 import type { Unsubscribe } from "../platform";
 import type { SessionContext, SessionService } from "../session";
 import type { ChannelActions } from "./channels/channel-actions";
@@ -41,7 +42,7 @@ interface ChatService extends SessionService {
     typing: Typing;
 }
 
-export function createChatService(context: SessionContext): ChatService {
+export function createChatService(context: SessionContext, files: FileService): ChatService {
     const { platform, realtime } = context;
     const sync = createChannelSync(context);
     const catchUp = createCatchUp(context, sync);
@@ -49,7 +50,7 @@ export function createChatService(context: SessionContext): ChatService {
     const presence = createPresence(context);
     const typing = createTyping(context);
     let unsubscribe: Unsubscribe | undefined;
-    registerOutboxHandlers(context, sync);
+    registerOutboxHandlers(context, sync, files);
 
     function refreshState(): void {
         // An acknowledgement proves that the socket has joined its rooms, so no event can fall
@@ -71,7 +72,7 @@ export function createChatService(context: SessionContext): ChatService {
         catchUp,
         channels: createChannelActions(context, sync),
         drafts,
-        messages: createMessageActions(context, drafts),
+        messages: createMessageActions(context, drafts, files),
         presence,
         sync,
         typing,

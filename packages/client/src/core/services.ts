@@ -10,6 +10,6 @@ export function createServices(context: SessionContext): Services & Record<strin
     return {
         files,
         members: createDirectoryService(context),
-        chat: createChatService(context),
+        chat: createChatService(context, files),
     };
 }

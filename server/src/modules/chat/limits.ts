@@ -7,3 +7,6 @@ export const MAX_REACTIONS_PER_MEMBER_AND_MESSAGE = 20;
 export const MAX_PINS_PER_CHANNEL = 100;
 /** Only this many of a channel's newest messages can count as unread. */
 export const MAX_UNREAD_COUNT = 100;
+export const MAX_ATTACHMENTS_PER_MESSAGE = 10;
+/** Clients download a thumbnail without being asked. */
+export const MAX_THUMBNAIL_BYTES = 2 * 1024 * 1024;

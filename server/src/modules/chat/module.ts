@@ -1,6 +1,7 @@
 import type { ServerContext } from "../../context.ts";
 import type { ServerModule } from "../../server-module.ts";
 
+import { createAttachmentPolicy } from "./attachments/service.ts";
 import { createBacklogWorker } from "./backlog/worker.ts";
 import { createChannelRoutes } from "./channels/routes.ts";
 import { createEventRoutes } from "./events/routes.ts";
@@ -42,6 +43,7 @@ export function createChatModule(context: ServerContext): ServerModule {
             channelMuteEvent,
             typingUpdateEvent,
         ],
+        fileAccessPolicy: createAttachmentPolicy(context),
         onConnection: (socket) => joinChannelRooms(context, socket),
         ...createBacklogWorker(context),
     };

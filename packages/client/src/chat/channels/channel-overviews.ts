@@ -8,6 +8,8 @@ import type { ChannelRow } from "../storage/tables";
 import { sql } from "kysely";
 
 import { listOutboxEntries } from "../../outbox";
+import { getSummaryBody } from "../messages/attachments";
+import { parseMessage } from "../storage/messages";
 import { MAX_UNREAD_COUNT } from "../storage/read-state";
 
 export const OVERVIEW_TABLES: TableName[] = [
@@ -46,10 +48,11 @@ export async function listChannelOverviews(
     const query = selectOverviews(database);
     const rows = await (channelId ? query.where("channels.id", "=", channelId) : query).execute();
 
-    const overviews = rows.map(({ body, senderId, ...row }) => {
+    const overviews = rows.map(({ json, ...row }) => {
         const channelSends = sends.filter((send) => send.payload.channelId === row.id);
         const lastSend = channelSends.filter((send) => send.payload.parentId === null).at(-1);
-        const storedMessage = senderId === null ? null : { senderId, body };
+        const newest = json === null ? null : parseMessage({ json });
+        const storedMessage = newest && { senderId: newest.senderId, body: getSummaryBody(newest) };
         return {
             ...row,
             e2e: row.e2e === 1,
@@ -59,7 +62,7 @@ export async function listChannelOverviews(
             mentionCount: row.mentionCount ?? 0,
             lastActivityAt: lastSend?.createdAt ?? row.lastActivityAt,
             lastMessage: lastSend
-                ? { senderId: userId, body: lastSend.payload.body }
+                ? { senderId: userId, body: getSummaryBody(lastSend.payload) }
                 : storedMessage,
             hasFailedSend: channelSends.some((send) => send.errorCode !== null),
         };
@@ -106,8 +109,7 @@ function selectOverviews(database: Database) {
         )
         .select([
             "messageDrafts.body as draft",
-            sql<string | null>`newest.json ->> 'senderId'`.as("senderId"),
-            sql<string | null>`newest.json ->> 'body'`.as("body"),
+            "newest.json",
             sql<string>`coalesce(newest.json ->> 'createdAt', channels.created_at)`.as(
                 "lastActivityAt",
             ),

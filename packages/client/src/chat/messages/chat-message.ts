@@ -107,6 +107,7 @@ function applyOperation(
                 ...message,
                 deleted: true,
                 body: null,
+                attachments: [],
                 isPinned: false,
                 mentionedUserIds: [],
                 reactions: {},

@@ -1,3 +1,5 @@
+import type { FileInfo, MessageAttachment } from "../../api";
+import type { FileService } from "../../files";
 import type { SessionContext } from "../../session";
 import type { Drafts } from "../drafts/drafts";
 import type { Timeline } from "../timeline";
@@ -5,6 +7,7 @@ import type { Timeline } from "../timeline";
 import { listMentionedUserIds } from "../body/mentions";
 import { writeDraft } from "../storage/drafts";
 import { findMessage } from "../storage/messages";
+import { createAttachment } from "./attachments";
 import { getChannelQueueKey } from "./outbox-queue";
 
 /** In Unicode code points. A test compares it with openapi.json, from which orval omits it. */
@@ -18,7 +21,11 @@ interface MessageKey {
 /** Each action resolves when it is in the outbox, so all of them work offline. */
 export interface MessageActions {
     /** Also clears the timeline's draft. Resolves the message's id. */
-    sendMessage: (message: Timeline & { body: string }) => Promise<string>;
+    sendMessage: (
+        message: Timeline & { attachments?: MessageAttachment[]; body: string },
+    ) => Promise<string>;
+    /** Prepares an imported or stored file for `sendMessage`. */
+    createAttachment: (file: FileInfo) => Promise<MessageAttachment>;
     editMessage: (message: MessageKey, body: string) => Promise<void>;
     deleteMessage: (message: MessageKey) => Promise<void>;
     setReaction: (message: MessageKey, emoji: string, isActive: boolean) => Promise<void>;
@@ -28,13 +35,15 @@ export interface MessageActions {
 }
 
 export function createMessageActions(
-    { database, outbox }: SessionContext,
+    { database, outbox, platform }: SessionContext,
     drafts: Drafts,
+    files: FileService,
 ): MessageActions {
     return {
-        sendMessage({ body, channelId, parentId = null }) {
+        createAttachment: (file) => createAttachment(platform, files, file),
+        sendMessage({ attachments = [], body, channelId, parentId = null }) {
             const timeline = { channelId, parentId };
-            const payload = { ...timeline, ...createContent(body) };
+            const payload = { ...timeline, ...createContent(body), attachments };
             const queueKey = getChannelQueueKey(channelId);
             drafts.cancelSave(timeline);
             return database.transaction().execute(async (transaction) => {

@@ -1,13 +1,16 @@
+import type { FileService } from "../../files";
 import type { OutboxEntry } from "../../outbox";
 import type { SessionContext } from "../../session";
 import type { ChannelSync } from "../sync/channel-sync";
 import type { ChatOperations } from "./outbox-queue";
 
 import { getErrorCode } from "../../api";
+import { listAttachmentFiles } from "./attachments";
 
 export function registerOutboxHandlers(
     { outbox, realtime }: SessionContext,
     sync: ChannelSync,
+    files: FileService,
 ): void {
     /** An entry leaves the outbox only when its event is stored, so the change never flickers. */
     async function applyResult(
@@ -23,11 +26,13 @@ export function registerOutboxHandlers(
     }
 
     outbox.registerHandler("message.send", {
-        send: (entry) =>
-            applyResult(
+        async send(entry, signal) {
+            await files.uploadFiles(listAttachmentFiles(entry.payload.attachments), signal);
+            await applyResult(
                 entry,
                 realtime.request("message:send", { ...entry.payload, id: entry.id }),
-            ),
+            );
+        },
     });
     outbox.registerHandler("message.edit", {
         send: (entry) => applyResult(entry, realtime.request("message:edit", toRequest(entry))),

@@ -113,6 +113,6 @@ function selectRange(
 }
 
 /** `upsertMessages` is the only writer of `json`. */
-function parseMessage({ json }: { json: string }): Message {
+export function parseMessage({ json }: { json: string }): Message {
     return JSON.parse(json) as Message;
 }

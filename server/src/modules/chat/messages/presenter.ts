@@ -3,6 +3,7 @@ import type { RecordCipher } from "../../keys/index.ts";
 import type { MessageRow } from "./repository.ts";
 import type { Message } from "./schemas.ts";
 
+import { decryptAttachments } from "../attachments/service.ts";
 import { decryptEmoji } from "../reactions/emoji-cipher.ts";
 import { listReactionRows } from "../reactions/repository.ts";
 import { listMessageRows } from "./repository.ts";
@@ -30,6 +31,7 @@ export async function presentMessages(
         version: row.version,
         timelineIndex: row.timelineIndex,
         body: decryptBody(cipher, row),
+        attachments: decryptAttachments(cipher, row),
         mentionedUserIds: row.mentionedUserIds,
         reactions: reactionsByMessageId.get(row.id) ?? {},
         replyCount: row.replyCount,

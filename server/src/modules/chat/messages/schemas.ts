@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../../api/pagination.ts";
 import { refuseWith } from "../../../api/parse-input.ts";
 import { idSchema, textSchema, timestampSchema } from "../../../api/schemas.ts";
+import { attachmentListSchema } from "../attachments/schemas.ts";
 import { MAX_MENTIONS_PER_MESSAGE, MAX_MESSAGE_LENGTH } from "../limits.ts";
 
 export const messageSchema = z
@@ -15,6 +16,7 @@ export const messageSchema = z
         version: z.int32().describe("The last event that changed the message"),
         timelineIndex: z.int32().describe("Gapless from 1 in the thread, or else in the channel"),
         body: z.string().nullable(),
+        attachments: attachmentListSchema,
         mentionedUserIds: z.array(idSchema),
         reactions: z.record(z.string(), z.array(idSchema)),
         replyCount: z.int32(),
@@ -38,9 +40,11 @@ export const historyQuerySchema = pageQuerySchema.extend({
         .describe("Starts below this timelineIndex, which allows a page around any message"),
 });
 
+export const messageBodySchema = textSchema.max(MAX_MESSAGE_LENGTH, refuseWith("message_too_long"));
+
 /** The sender lists the mentions, so that notifying does not depend on reading the body. */
 export const messageContentSchema = z.object({
-    body: textSchema.min(1).max(MAX_MESSAGE_LENGTH, refuseWith("message_too_long")),
+    body: messageBodySchema.min(1),
     mentionedUserIds: z.array(idSchema).max(MAX_MENTIONS_PER_MESSAGE).default([]),
 });
 

@@ -4,6 +4,7 @@ import type { ChangeResult } from "../events/schemas.ts";
 import type { MessageEdit, MessageOperation, MessagePin } from "./schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
+import { removeFileReferences } from "../../files/index.ts";
 import { enqueueReindexing } from "../backlog/repository.ts";
 import { MAX_PINS_PER_CHANNEL } from "../limits.ts";
 import { listRecipients, notifyRecipients } from "../notifications.ts";
@@ -57,9 +58,16 @@ export function deleteMessage(
         }
         await saveChange(
             { type: "message.deleted" },
-            { deleted: true, encryptedBody: null, isPinned: false, mentionedUserIds: [] },
+            {
+                deleted: true,
+                encryptedAttachments: null,
+                encryptedBody: null,
+                isPinned: false,
+                mentionedUserIds: [],
+            },
         );
         await eraseReactions(transaction, message.id);
+        await removeFileReferences(transaction, "message", [message.id]);
         await enqueueReindexing(transaction, caller.orgId, [message.id]);
     });
 }

@@ -8,6 +8,7 @@ import type { MessageRow } from "../messages/repository.ts";
 import type { Message } from "../messages/schemas.ts";
 
 import { indexRecords, removeRecords, searchRecords } from "../../search/index.ts";
+import { decryptAttachments } from "../attachments/service.ts";
 import { authorizeChannelAccess } from "../channels/policy.ts";
 import { listChannelIds } from "../members/repository.ts";
 import { decryptBody, presentMessages } from "../messages/presenter.ts";
@@ -30,7 +31,7 @@ export async function searchMessages(
         scopeIds,
         loadItems: async (ids) =>
             presentMessages(database, cipher, await listMessageRows(database, ids)),
-        getText: (message) => getSearchText(message.body),
+        getText: (message) => getSearchText(message),
     });
 }
 
@@ -47,7 +48,10 @@ export async function indexMessages(
             id: message.id,
             scopeId: message.channelId,
             sortTime: message.createdAt,
-            text: getSearchText(decryptBody(org.cipher, message)),
+            text: getSearchText({
+                attachments: decryptAttachments(org.cipher, message),
+                body: decryptBody(org.cipher, message),
+            }),
         }));
     const blankIds = messages
         .filter((message) => message.encryptedBody === null)
@@ -56,6 +60,6 @@ export async function indexMessages(
     await removeRecords(transaction, index, blankIds);
 }
 
-function getSearchText(body: string | null): string {
-    return body?.replace(MENTION_PATTERN, " ") ?? "";
+function getSearchText({ attachments, body }: Pick<Message, "attachments" | "body">): string {
+    return [body?.replace(MENTION_PATTERN, " "), ...attachments.map(({ name }) => name)].join(" ");
 }

@@ -6,7 +6,11 @@ export interface MessageInsert {
     channelId: string;
     createdAt: string;
     /** Base64. */
+    encryptedAttachments?: string;
+    /** Base64. */
     encryptedBody: string;
+    /** The distinct files that the message references. `authorizeFiles` must have accepted them. */
+    fileIds?: string[];
     id: string;
     mentionedUserIds: string[];
     parentId: string | null;
@@ -24,10 +28,12 @@ WITH sends AS (
     SELECT *
     FROM ROWS FROM (json_to_recordset($1) AS (
         id uuid, "sessionId" uuid, "channelId" uuid, "parentId" uuid,
-        "encryptedBody" text, "mentionedUserIds" uuid[], "createdAt" timestamptz
+        "encryptedBody" text, "mentionedUserIds" uuid[], "createdAt" timestamptz,
+        "encryptedAttachments" text, "fileIds" uuid[]
     )) WITH ORDINALITY AS sends (
         id, session_id, channel_id, parent_id,
-        encrypted_body, mentioned_user_ids, created_at, batch_index
+        encrypted_body, mentioned_user_ids, created_at,
+        encrypted_attachments, file_ids, batch_index
     )
 ),
 checked AS MATERIALIZED (
@@ -94,12 +100,21 @@ numbered AS (
 inserted_messages AS (
     INSERT INTO messages (
         id, org_id, channel_id, sender_id, parent_id, sequence_number, version, timeline_index,
-        encrypted_body, mentioned_user_ids, created_at
+        encrypted_body, mentioned_user_ids, created_at, encrypted_attachments
     )
     SELECT
         id, org_id, channel_id, sender_id, parent_id, sequence_number, sequence_number,
-        timeline_index, decode(encrypted_body, 'base64'), mentioned_user_ids, created_at
+        timeline_index, decode(encrypted_body, 'base64'), mentioned_user_ids, created_at,
+        decode(encrypted_attachments, 'base64')
     FROM numbered
+),
+inserted_references AS (
+    INSERT INTO file_references (org_id, referrer_id, referrer_type, file_id)
+    SELECT org_id, id, 'message', unnest(file_ids) FROM numbered
+    RETURNING file_id
+),
+updated_files AS (
+    UPDATE files SET expires_at = NULL WHERE id = ANY (ARRAY(SELECT file_id FROM inserted_references))
 ),
 inserted_events AS (
     INSERT INTO channel_events (org_id, channel_id, sequence_number, type, actor_id, message_id)

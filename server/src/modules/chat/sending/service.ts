@@ -4,6 +4,7 @@ import type { ChangeResult } from "../events/schemas.ts";
 import type { NewMessage } from "./schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
+import { prepareAttachments } from "../attachments/service.ts";
 import { publishEvent } from "../events/publish-event.ts";
 import { createMessageWriter } from "./message-writer.ts";
 
@@ -20,19 +21,22 @@ const INITIAL_MESSAGE_STATE = {
 type MessageSender = (caller: Caller, message: NewMessage) => Promise<ChangeResult>;
 
 /** The statement behind `writeMessage` checks the session and the membership. */
-export function createMessageSender({
-    clock,
-    keyRing,
-    pool,
-    realtime,
-}: ServerContext): MessageSender {
+export function createMessageSender(context: ServerContext): MessageSender {
+    const { clock, keyRing, pool, realtime } = context;
     const writeMessage = createMessageWriter(pool);
 
-    return async ({ orgId, sessionId, userId }, { body, ...fields }) => {
+    return async (caller, { attachments = [], body, ...fields }) => {
+        const { orgId, sessionId, userId } = caller;
         const cipher = await keyRing.getRecordCipher(orgId);
         const encryptedBody = cipher.encryptText(fields.id, body).toString("base64");
         const createdAt = clock.now().toISOString();
-        const result = await writeMessage({ ...fields, createdAt, encryptedBody, sessionId });
+        const result = await writeMessage({
+            ...fields,
+            ...(await prepareAttachments(context, caller, cipher, { attachments, id: fields.id })),
+            createdAt,
+            encryptedBody,
+            sessionId,
+        });
         if (result.outcome === "duplicate") {
             return { sequenceNumber: result.sequenceNumber };
         }
@@ -49,6 +53,7 @@ export function createMessageSender({
             message: {
                 ...INITIAL_MESSAGE_STATE,
                 ...fields,
+                attachments,
                 body,
                 createdAt,
                 senderId: userId,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { type ChatMessage, getPlainText, useChannel } from "@kontor/client/chat";
+import { type ChatMessage, getPlainText, getSummaryBody, useChannel } from "@kontor/client/chat";
 import { createExcerpt } from "@kontor/client/text";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,7 @@ import { useMemberNames } from "../use-member-names";
 
 export type MessageResult = Pick<
     ChatMessage,
-    "body" | "channelId" | "createdAt" | "id" | "parentId" | "senderId"
+    "attachments" | "body" | "channelId" | "createdAt" | "id" | "parentId" | "senderId"
 >;
 
 interface MessageResultRowProps {
@@ -33,7 +33,7 @@ export function MessageResultRow({
     const getName = useMemberNames();
     const { channelId, id: messageId, parentId, senderId } = message;
     const channel = useChannel(channelId).data;
-    const excerpt = createExcerpt(getPlainText(message.body ?? "", getName), searchText);
+    const excerpt = createExcerpt(getPlainText(getSummaryBody(message) ?? "", getName), searchText);
     const details = [
         channel?.kind === "channel" && getChannelLabel(channel),
         channel?.kind === "dm" &&

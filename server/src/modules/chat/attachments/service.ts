@@ -1,0 +1,66 @@
+import type { Caller } from "../../../api/caller.ts";
+import type { FileAccessPolicy } from "../../../api/file-access.ts";
+import type { ServerContext } from "../../../context.ts";
+import type { RecordCipher } from "../../keys/index.ts";
+import type { MessageRow } from "../messages/repository.ts";
+import type { MessageInsert } from "../sending/repository.ts";
+import type { Attachment } from "./schemas.ts";
+
+import { sql } from "kysely";
+
+import { authorizeFiles } from "../../files/index.ts";
+import { attachmentListSchema } from "./schemas.ts";
+
+/** Authorizes the files of a new message, and returns the fields that store its attachments. */
+export async function prepareAttachments(
+    context: ServerContext,
+    caller: Caller,
+    cipher: RecordCipher,
+    { attachments, id }: { attachments: Attachment[]; id: string },
+): Promise<Pick<MessageInsert, "encryptedAttachments" | "fileIds">> {
+    if (attachments.length === 0) {
+        return {};
+    }
+    const files = attachments.flatMap(({ thumbnail, ...file }) =>
+        thumbnail ? [file, thumbnail] : [file],
+    );
+    await authorizeFiles(context, caller, files);
+    const ciphertext = cipher.encryptText(getRecordId(id), JSON.stringify(attachments));
+    return {
+        encryptedAttachments: ciphertext.toString("base64"),
+        fileIds: [...new Set(files.map((file) => file.id))],
+    };
+}
+
+export function decryptAttachments(
+    cipher: RecordCipher,
+    { encryptedAttachments, id }: MessageRow,
+): Attachment[] {
+    return encryptedAttachments
+        ? attachmentListSchema.parse(
+              JSON.parse(cipher.decryptText(getRecordId(id), encryptedAttachments)),
+          )
+        : [];
+}
+
+/** The current members of a message's channel may read its files. */
+export function createAttachmentPolicy({ database }: ServerContext): FileAccessPolicy {
+    return {
+        referrerType: "message",
+        async findReadableReferrer({ userId }, messageIds) {
+            const message = await database
+                .selectFrom("messages")
+                .innerJoin("channelMembers", "channelMembers.channelId", "messages.channelId")
+                .select("id")
+                .where("id", "=", sql<string>`any(${messageIds})`)
+                .where("userId", "=", userId)
+                .limit(1)
+                .executeTakeFirst();
+            return message?.id;
+        },
+    };
+}
+
+function getRecordId(messageId: string): string {
+    return `${messageId}:attachments`;
+}
