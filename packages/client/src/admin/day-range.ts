@@ -8,27 +8,17 @@ export interface DayRange {
     lastDay: string;
 }
 
-/** The range of `dayCount` days that ends today. */
-export function getRecentDays(dayCount: number): DayRange {
+export function createDayRange(firstDay: Date, lastDay: Date): DayRange {
     return {
-        firstDay: dayjs()
-            .subtract(dayCount - 1, "day")
-            .format(DATE_FORMAT),
-        lastDay: dayjs().format(DATE_FORMAT),
+        firstDay: dayjs(firstDay).format(DATE_FORMAT),
+        lastDay: dayjs(lastDay).format(DATE_FORMAT),
     };
 }
 
-/** The `monthCount` calendar months before the current one, newest first. */
-export function listRecentMonths(monthCount: number): DayRange[] {
-    return Array.from({ length: monthCount }, (_, index) => {
-        const month = dayjs()
-            .startOf("month")
-            .subtract(index + 1, "month");
-        return {
-            firstDay: month.format(DATE_FORMAT),
-            lastDay: month.endOf("month").format(DATE_FORMAT),
-        };
-    });
+/** The range of `dayCount` days that ends today. */
+export function getRecentDays(dayCount: number): DayRange {
+    const today = dayjs();
+    return createDayRange(today.subtract(dayCount - 1, "day").toDate(), today.toDate());
 }
 
 export function toTimeRange({ firstDay, lastDay }: DayRange): { from: string; to: string } {

@@ -1,5 +1,5 @@
 export { parseAddressList } from "./address-list";
-export { type DayRange, getRecentDays, listRecentMonths } from "./day-range";
+export { createDayRange, type DayRange, getRecentDays } from "./day-range";
 export { formatInvitationsCsv } from "./invitations-csv";
 export {
     type AuditFilter,

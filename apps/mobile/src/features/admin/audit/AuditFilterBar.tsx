@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Chip, ChipRow, OptionSheet, Sheet } from "../../../components";
 import { PersonPicker } from "../../people";
 import { DateFilter } from "./DateFilter";
+import { DayRangeFields } from "./DayRangeFields";
 
 interface FilterProps<Value> {
     onChange: (value: Value) => void;
@@ -17,17 +18,25 @@ interface FilterProps<Value> {
 
 export function AuditFilterBar({ onChange, value }: FilterProps<AuditFilter>): ReactNode {
     return (
-        <ChipRow>
-            <UserFilter
-                onChange={(userId) => onChange({ ...value, userId })}
-                value={value.userId}
-            />
-            <ActionFilter
-                onChange={(action) => onChange({ ...value, action })}
-                value={value.action}
-            />
-            <DateFilter onChange={(days) => onChange({ ...value, days })} value={value.days} />
-        </ChipRow>
+        <>
+            <ChipRow>
+                <UserFilter
+                    onChange={(userId) => onChange({ ...value, userId })}
+                    value={value.userId}
+                />
+                <ActionFilter
+                    onChange={(action) => onChange({ ...value, action })}
+                    value={value.action}
+                />
+                <DateFilter onChange={(days) => onChange({ ...value, days })} value={value.days} />
+            </ChipRow>
+            {value.days && (
+                <DayRangeFields
+                    onChange={(days) => onChange({ ...value, days })}
+                    value={value.days}
+                />
+            )}
+        </>
     );
 }
 

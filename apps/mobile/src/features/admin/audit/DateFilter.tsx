@@ -1,15 +1,15 @@
 import type { DayRange } from "@kontor/client/admin";
 import type { ReactNode } from "react";
 
-import { getRecentDays, listRecentMonths } from "@kontor/client/admin";
+import { getRecentDays } from "@kontor/client/admin";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, OptionSheet } from "../../../components";
-import { useFormats } from "../../../i18n";
 
-const DAY_COUNTS = [7, 30, 90];
-const MONTH_COUNT = 12;
+const PRESET_DAY_COUNTS = [1, 7, 30, 90];
+/** The period with which "Other period" starts. */
+const CUSTOM_DAY_COUNT = 14;
 
 interface DateFilterProps {
     onChange: (days: DayRange | undefined) => void;
@@ -18,43 +18,48 @@ interface DateFilterProps {
 
 export function DateFilter({ onChange, value }: DateFilterProps): ReactNode {
     const { t } = useTranslation(["audit", "common"]);
-    const { formatDateFields } = useFormats();
     const [isOpen, setIsOpen] = useState(false);
-    const [selectedIndex, setSelectedIndex] = useState(0);
-    const periods = [
-        { days: undefined, label: t("filter.anyDate") },
-        { days: getRecentDays(1), label: t("common:today") },
-        ...DAY_COUNTS.map((dayCount) => ({
-            days: getRecentDays(dayCount),
-            label: t("filter.recentDays", { dayCount }),
-        })),
-        ...listRecentMonths(MONTH_COUNT).map((days) => ({
-            days,
-            label: formatDateFields(days.firstDay, { month: "long", year: "numeric" }),
-        })),
-    ];
+    const selectedDayCount = value && (findPresetDayCount(value) ?? CUSTOM_DAY_COUNT);
 
-    function selectPeriod(index: number): void {
-        setSelectedIndex(index);
-        onChange(periods[index]?.days);
+    function getLabel(dayCount: number | undefined): string {
+        switch (dayCount) {
+            case undefined:
+                return t("filter.anyDate");
+            case 1:
+                return t("common:today");
+            case CUSTOM_DAY_COUNT:
+                return t("filter.otherPeriod");
+            default:
+                return t("filter.recentDays", { dayCount });
+        }
     }
 
     return (
         <>
             <Chip
                 isSelected={value !== undefined}
-                label={periods[selectedIndex]?.label ?? t("filter.anyDate")}
+                label={getLabel(selectedDayCount)}
                 onPress={() => setIsOpen(true)}
                 trailingIcon="chevron-down"
             />
             <OptionSheet
                 isOpen={isOpen}
-                onChange={selectPeriod}
+                onChange={(dayCount) => onChange(dayCount ? getRecentDays(dayCount) : undefined)}
                 onClose={() => setIsOpen(false)}
-                options={periods.map(({ label }, index) => ({ label, value: index }))}
+                options={[undefined, ...PRESET_DAY_COUNTS, CUSTOM_DAY_COUNT].map((dayCount) => ({
+                    label: getLabel(dayCount),
+                    value: dayCount,
+                }))}
                 title={t("filter.date")}
-                value={selectedIndex}
+                value={selectedDayCount}
             />
         </>
     );
+}
+
+function findPresetDayCount({ firstDay, lastDay }: DayRange): number | undefined {
+    return PRESET_DAY_COUNTS.find((dayCount) => {
+        const preset = getRecentDays(dayCount);
+        return preset.firstDay === firstDay && preset.lastDay === lastDay;
+    });
 }
