@@ -12,7 +12,7 @@ interface DividerProps {
     label: string;
 }
 
-export function Divider({ isAccent = false, label }: DividerProps): ReactNode {
+function Divider({ isAccent = false, label }: DividerProps): ReactNode {
     const line = <View className={`h-px flex-1 ${isAccent ? "bg-accent-border" : "bg-border"}`} />;
     return (
         <View className="flex-row items-center gap-2.5 px-4 pb-0.5 pt-3">

@@ -9,6 +9,7 @@ async function renderWithUnreadMessage(body: string) {
     await sendAsMarek(body);
     await renderApp(anna);
     await screen.findByRole("tab", { name: "Chat, 1 unread" });
+    await screen.findByRole("button", { name: /handover/ });
 }
 
 it("shows No conversations yet to a new member", async () => {
