@@ -3,9 +3,14 @@ jest.mock("@gorhom/bottom-sheet", () => ({
     __esModule: true,
     ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
 }));
-jest.mock("react-native-keyboard-controller", () =>
-    jest.requireActual<object>("react-native-keyboard-controller/jest"),
-);
+jest.mock("react-native-keyboard-controller", () => {
+    const { memo } = jest.requireActual<{ memo: (component: unknown) => unknown }>("react");
+    const mock = jest.requireActual<Record<string, unknown>>(
+        "react-native-keyboard-controller/jest",
+    );
+    // The real export is a component object. FlashList would call the mock's class as a function.
+    return { ...mock, KeyboardAwareScrollView: memo(mock.KeyboardAwareScrollView) };
+});
 jest.mock(
     "react-native-safe-area-context",
     () =>
