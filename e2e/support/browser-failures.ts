@@ -1,6 +1,8 @@
 import type { BrowserContext, ConsoleMessage } from "@playwright/test";
 
 const OWN_HOSTNAMES = ["127.0.0.1", "localhost"];
+// An `expo export --dev` bundle opens Metro's reload sockets, which a static server lacks.
+const METRO_SOCKET_ERROR = /^WebSocket connection to 'ws:\/\/[^/]+\/(hot|message)' failed/;
 
 /** Reports each console error, uncaught exception and request to a foreign host in `context`. */
 export function watchBrowserFailures(
@@ -22,7 +24,11 @@ export function watchBrowserFailures(
         reportFailure(`Uncaught exception: ${webError.error().stack ?? webError.error().message}`);
     });
     context.on("console", (message) => {
-        if (message.type() === "error" && !isApiRefusal(message, serverUrl)) {
+        if (
+            message.type() === "error" &&
+            !isApiRefusal(message, serverUrl) &&
+            !METRO_SOCKET_ERROR.test(message.text())
+        ) {
             reportFailure(`Console error: ${message.text()} (${message.location().url})`);
         }
     });
