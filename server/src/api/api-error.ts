@@ -24,6 +24,12 @@ const STATUS_BY_CODE = {
     file_too_large: 413,
     range_not_satisfiable: 416,
 
+    // Drive
+    folder_too_deep: 409,
+    move_into_itself: 409,
+    name_taken: 409,
+    too_many_shares: 409,
+
     // Accounts
     invalid_credentials: 401,
     invalid_reset_code: 403,

@@ -5,6 +5,7 @@ import { createAuditModule } from "./audit/index.ts";
 import { createCalendarModule } from "./calendar/index.ts";
 import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
+import { createDriveModule } from "./drive/index.ts";
 import { createFilesModule } from "./files/index.ts";
 import { createHealthModule } from "./health/index.ts";
 import { createInvitationsModule } from "./invitations/index.ts";
@@ -25,6 +26,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createCalendarModule(context),
         createChatModule(context),
         createDevicesModule(context),
+        createDriveModule(context),
         createFilesModule(context),
         createInvitationsModule(context),
         createMembersModule(context),

@@ -4,6 +4,7 @@ import { auditCases } from "./audit.ts";
 import { calendarCases } from "./calendar.ts";
 import { chatCases } from "./chat.ts";
 import { deviceCases } from "./devices.ts";
+import { driveCases } from "./drive.ts";
 import { fileCases } from "./files.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
@@ -19,6 +20,7 @@ export const authorizationCases: AuthorizationCases = {
     ...calendarCases,
     ...chatCases,
     ...deviceCases,
+    ...driveCases,
     ...fileCases,
     ...healthCases,
     ...invitationCases,

@@ -1,0 +1,95 @@
+import type { Caller } from "../../api/caller.ts";
+import type { ServerContext } from "../../context.ts";
+import type { DriveChange } from "./change-drive.ts";
+import type { Location } from "./policy.ts";
+import type { ItemRow } from "./repository.ts";
+
+import { sql } from "kysely";
+
+import { ApiError } from "../../api/api-error.ts";
+import { changeDrive } from "./change-drive.ts";
+import { claimName, claimNumberedName } from "./names.ts";
+import { authorizeDestination, authorizeItem } from "./policy.ts";
+import { decryptName } from "./presenter.ts";
+import { selectSubtree, updateItem } from "./repository.ts";
+import { indexItems } from "./search.ts";
+
+const MAX_FOLDER_DEPTH = 20;
+
+export function assertFolderDepth(depth: number): void {
+    if (depth > MAX_FOLDER_DEPTH) {
+        throw new ApiError("folder_too_deep", `depth ${depth} exceeds ${MAX_FOLDER_DEPTH}`);
+    }
+}
+
+export function renameItem(
+    context: ServerContext,
+    caller: Caller,
+    itemId: string,
+    name: string,
+): Promise<void> {
+    return changeDrive(context, caller, itemId, async (change) => {
+        const item = await authorizeItem(change.transaction, caller, itemId, "canEdit");
+        await updateItem(change.transaction, itemId, await claimName(change, { ...item, name }));
+        await indexItems(change, [itemId]);
+    });
+}
+
+export function moveItem(
+    context: ServerContext,
+    caller: Caller,
+    itemId: string,
+    parentId: string | null,
+): Promise<void> {
+    return changeDrive(context, caller, itemId, async (change) => {
+        const item = await authorizeItem(change.transaction, caller, itemId, "canMove");
+        const location = await authorizeDestination(change.transaction, caller, parentId);
+        if (location.ancestorIds.includes(itemId)) {
+            throw new ApiError(
+                "move_into_itself",
+                `parentId ${String(parentId)} lies within id ${itemId}`,
+            );
+        }
+        if (location.driveId !== item.driveId) {
+            await authorizeItem(change.transaction, caller, itemId, "canManage");
+        }
+        await relocateItem(change, item, location);
+    });
+}
+
+/** Moves `item` and everything below it. A name that is taken at `location` gets a number. */
+export async function relocateItem(
+    change: DriveChange,
+    item: ItemRow,
+    location: Location,
+): Promise<void> {
+    const { cipher, transaction } = change;
+    const subtree = await selectSubtree(transaction, item.id)
+        .select(["ancestorIds", "id", "kind"])
+        .execute();
+    const depthChange = location.ancestorIds.length - item.ancestorIds.length;
+    for (const folder of subtree.filter(({ kind }) => kind === "folder")) {
+        assertFolderDepth(folder.ancestorIds.length + 1 + depthChange);
+    }
+
+    const nameColumns = await claimNumberedName(change, {
+        ...location,
+        id: item.id,
+        name: decryptName(cipher, item),
+    });
+    await updateItem(transaction, item.id, { ...location, ...nameColumns });
+    await transaction
+        .updateTable("driveItems")
+        .set({
+            ancestorIds: sql`${location.ancestorIds}::uuid[] || ancestor_ids[${item.ancestorIds.length + 1}::integer:]`,
+            driveId: location.driveId,
+        })
+        .where(sql<boolean>`ancestor_ids @> ${[item.id]}`)
+        .execute();
+    if (location.driveId !== item.driveId) {
+        await indexItems(
+            change,
+            subtree.map(({ id }) => id),
+        );
+    }
+}

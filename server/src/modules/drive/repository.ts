@@ -1,0 +1,99 @@
+import type { Selectable, SelectQueryBuilder, Updateable } from "kysely";
+
+import type { Caller } from "../../api/caller.ts";
+import type { Database, Transaction } from "../../database/database.ts";
+import type { DB, DriveAccess, DriveItems } from "../../database/schema.generated.ts";
+
+import { sql } from "kysely";
+
+import { MAX_ITEM_COUNT } from "./schemas.ts";
+
+/** An item with one member's access to it. */
+export interface ItemRow extends Selectable<DriveItems> {
+    /** The strongest share of the item or a folder above it. */
+    access: DriveAccess | null;
+    /** The strongest share of a folder above the item. */
+    inheritedAccess: DriveAccess | null;
+    isDriveOwner: boolean;
+    /** Whether the item or a folder above it was trashed. */
+    isInTrash: boolean;
+    isShared: boolean;
+    itemCount: number;
+}
+
+type ItemQuery = SelectQueryBuilder<DB, "driveItems", ItemRow>;
+
+const ANCESTOR_IDS = sql`drive_items.ancestor_ids`;
+const PATH_IDS = sql`drive_items.ancestor_ids || drive_items.id`;
+
+// An aggregate keeps this a lookup per row: the planner could turn EXISTS into a scan of the trash.
+const IS_IN_TRASH = sql<boolean>`(
+    SELECT count(path.trashed_at) > 0 FROM drive_items AS path WHERE path.id = ANY (${PATH_IDS})
+)`;
+
+/** Selects the org's items, whether or not `caller` may read them. */
+export function selectItems(database: Database, { orgId, userId }: Caller): ItemQuery {
+    return database
+        .selectFrom("driveItems")
+        .where("driveItems.orgId", "=", orgId)
+        .selectAll("driveItems")
+        .select([
+            selectAccess(userId, PATH_IDS).as("access"),
+            selectAccess(userId, ANCESTOR_IDS).as("inheritedAccess"),
+            sql<boolean>`drive_items.drive_id = ${userId}`.as("isDriveOwner"),
+            IS_IN_TRASH.as("isInTrash"),
+            sql<boolean>`(
+                SELECT true FROM drive_shares WHERE item_id = drive_items.id LIMIT 1
+            ) IS TRUE`.as("isShared"),
+            sql<number>`CASE WHEN drive_items.kind = 'file' THEN 0 ELSE (
+                SELECT count(*) FROM (
+                    SELECT FROM drive_items AS child
+                    WHERE child.container_id = drive_items.id AND child.trashed_at IS NULL
+                    ORDER BY child.name_rank LIMIT ${MAX_ITEM_COUNT}
+                ) AS children
+            ) END`.as("itemCount"),
+        ]);
+}
+
+/** Selects the items that `caller` may open: their own and shared ones, outside the trash. */
+export function selectReadableItems(database: Database, caller: Caller): ItemQuery {
+    return selectItems(database, caller)
+        .where(
+            sql<boolean>`(drive_items.drive_id = ${caller.userId} OR ${selectAccess(caller.userId, PATH_IDS)} IS NOT NULL)`,
+        )
+        .where(sql<boolean>`NOT ${IS_IN_TRASH}`);
+}
+
+export function listReadableItems(
+    database: Database,
+    caller: Caller,
+    itemIds: string[],
+): Promise<ItemRow[]> {
+    return selectReadableItems(database, caller)
+        .where("id", "=", sql<string>`any(${itemIds})`)
+        .execute();
+}
+
+/** Selects an item and everything below it. */
+export function selectSubtree(
+    database: Database,
+    itemId: string,
+): SelectQueryBuilder<DB, "driveItems", object> {
+    return database
+        .selectFrom("driveItems")
+        .where(sql<boolean>`(id = ${itemId} OR ancestor_ids @> ${[itemId]})`);
+}
+
+export async function updateItem(
+    transaction: Transaction,
+    itemId: string,
+    values: Updateable<DriveItems>,
+): Promise<void> {
+    await transaction.updateTable("driveItems").set(values).where("id", "=", itemId).execute();
+}
+
+function selectAccess(userId: string, itemIds: typeof PATH_IDS) {
+    return sql<DriveAccess | null>`(
+        SELECT max(access) FROM drive_shares WHERE user_id = ${userId} AND item_id = ANY (${itemIds})
+    )`;
+}
