@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { adminScreens } from "../features/admin";
 import { authScreens } from "../features/auth";
 import { chatScreens } from "../features/chat";
+import { driveScreens } from "../features/drive";
 import { settingsScreens } from "../features/settings";
 import { RootLayout } from "./RootLayout";
 import { tabs } from "./tabs";
@@ -16,6 +17,7 @@ export const rootStack = createNativeStackNavigator({
             screens: {
                 Tabs: tabs,
                 ...chatScreens,
+                ...driveScreens,
                 ...settingsScreens,
                 ...adminScreens,
             },

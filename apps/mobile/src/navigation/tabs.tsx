@@ -5,7 +5,7 @@ import { adminMoreScreens } from "../features/admin";
 import { CalendarScreen } from "../features/calendar";
 import { CallsScreen } from "../features/calls";
 import { ChatListScreen } from "../features/chat";
-import { DriveScreen } from "../features/drive";
+import { driveTabScreens } from "../features/drive";
 import { MoreScreen } from "../features/more";
 import { settingsMoreScreens } from "../features/settings";
 import { TabBar } from "./TabBar";
@@ -21,6 +21,18 @@ const moreStack = createNativeStackNavigator({
     },
 });
 
+const driveStack = createNativeStackNavigator({
+    initialRouteName: "DriveHome",
+    // All its screens have the same header, which a slide would move.
+    screenOptions: {
+        animation: "fade",
+        animationDuration: 150,
+        animationMatchesGesture: true,
+        headerShown: false,
+    },
+    screens: driveTabScreens,
+});
+
 export const tabs = createBottomTabNavigator({
     backBehavior: "initialRoute",
     initialRouteName: "Chat",
@@ -29,7 +41,7 @@ export const tabs = createBottomTabNavigator({
         Calendar: { linking: "calendar", screen: CalendarScreen },
         Calls: { linking: "calls", screen: CallsScreen },
         Chat: { linking: "chat", screen: ChatListScreen },
-        Drive: { linking: "drive", screen: DriveScreen },
+        Drive: { linking: { initialRouteName: "DriveHome" }, screen: driveStack },
         More: { linking: { initialRouteName: "MoreMenu" }, screen: moreStack },
     },
     tabBar: (props) => <TabBar {...props} />,

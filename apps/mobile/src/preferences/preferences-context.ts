@@ -13,6 +13,6 @@ interface PreferenceControls extends Preferences {
 
 export function usePreferences(): PreferenceControls {
     const store = useRequiredContext(PreferencesContext, "PreferencesProvider");
-    const { language, theme } = useStore(store);
-    return { language, setPreferences: store.setState, theme };
+    const { driveSort, language, theme } = useStore(store);
+    return { driveSort, language, setPreferences: store.setState, theme };
 }

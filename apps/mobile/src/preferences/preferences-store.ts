@@ -1,3 +1,4 @@
+import type { DriveSort } from "@kontor/client/drive";
 import type { Platform } from "@kontor/client/platform";
 
 import type { Language } from "../i18n";
@@ -7,6 +8,7 @@ import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 export interface Preferences {
+    driveSort: DriveSort;
     language: "system" | Language;
     theme: "system" | ColorScheme;
 }
@@ -17,7 +19,11 @@ interface PreferencesState extends Preferences {
 
 export type PreferencesStore = StoreApi<PreferencesState>;
 
-const DEFAULT_PREFERENCES: Preferences = { language: "system", theme: "dark" };
+const DEFAULT_PREFERENCES: Preferences = {
+    driveSort: "nameAscending",
+    language: "system",
+    theme: "dark",
+};
 
 export function createPreferencesStore({
     logger,
@@ -32,7 +38,7 @@ export function createPreferencesStore({
                 }
                 store.setState({ isLoaded: true });
             },
-            partialize: ({ language, theme }) => ({ language, theme }),
+            partialize: ({ driveSort, language, theme }) => ({ driveSort, language, theme }),
             storage: createJSONStorage(() => preferences),
         }),
     );

@@ -1,6 +1,7 @@
 import type { Services, SessionContext, SessionService } from "../session";
 
 import { createChatService } from "../chat";
+import { createDriveService } from "../drive";
 import { createFileService } from "../files";
 import { createDirectoryService } from "../members";
 
@@ -9,6 +10,7 @@ export function createServices(context: SessionContext): Services & Record<strin
     const files = createFileService(context);
     return {
         files,
+        drive: createDriveService(context, files),
         members: createDirectoryService(context),
         chat: createChatService(context, files),
     };

@@ -32,7 +32,7 @@ export function usePagedList<Item>({
 }: PagedListOptions<Item>): PagedList<Item> {
     const query = useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
         ...queryOptions,
-        queryFn: async ({ pageParam }) => (await fetchPage(pageParam ?? undefined)).data,
+        queryFn: ({ pageParam }) => fetchNonEmptyPage(fetchPage, pageParam),
         // `undefined` would not survive the cache's JSON encoding.
         initialPageParam: null,
         getNextPageParam: (page) => page.nextCursor,
@@ -45,6 +45,16 @@ export function usePagedList<Item>({
             if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
         },
     };
+}
+
+/** The server bounds its work per request, so a page before the last one can be empty. */
+async function fetchNonEmptyPage<Item>(
+    fetchPage: PagedListOptions<Item>["fetchPage"],
+    cursor: string | null,
+): Promise<Page<Item>> {
+    const { data: page } = await fetchPage(cursor ?? undefined);
+    if (page.items.length > 0 || page.nextCursor === null) return page;
+    return fetchNonEmptyPage(fetchPage, page.nextCursor);
 }
 
 function flattenPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {

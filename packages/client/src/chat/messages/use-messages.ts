@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
-import type { Api, Message, MessagePage, SearchMessagesParams } from "../../api";
+import type { Message } from "../../api";
 import type { PagedList } from "../../session";
 import type { ChatMessage } from "./chat-message";
 import type { MessageActions } from "./message-actions";
@@ -38,21 +38,10 @@ export function useMessageSearch(search: {
     const parameters = { channelId: search.channelId, query: search.query.trim() };
     return usePagedList({
         queryKey: ["message-search", parameters],
-        fetchPage: (cursor) => fetchSearchPage(api, { ...parameters, cursor }),
+        fetchPage: (cursor) => api.searchMessages({ ...parameters, cursor }),
         enabled: parameters.query.length >= MIN_SEARCH_LENGTH,
         keepsPreviousItems: true,
         // A cached result would keep the text of a message that is deleted later.
         gcTime: 0,
     });
-}
-
-/** The server bounds its work per request, so a page before the last one can be empty. */
-async function fetchSearchPage(
-    api: Api,
-    parameters: SearchMessagesParams,
-): Promise<{ data: MessagePage }> {
-    const response = await api.searchMessages(parameters);
-    const { items, nextCursor } = response.data;
-    if (items.length > 0 || nextCursor === null) return response;
-    return fetchSearchPage(api, { ...parameters, cursor: nextCursor });
 }

@@ -14,17 +14,21 @@ const COUNTER_THRESHOLD = 500;
 const MAX_PLACEHOLDER_LENGTH = 26;
 
 interface ComposerInputProps {
+    attachButton?: ReactNode;
     autoFocus?: boolean;
     channelId: string;
     composerText: ComposerText;
+    hasAttachments?: boolean;
     label: string;
-    submit: { icon: IconName; label: string; onPress: () => unknown };
+    submit: { icon: IconName; isLoading?: boolean; label: string; onPress: () => unknown };
 }
 
 export function ComposerInput({
+    attachButton,
     autoFocus,
     channelId,
     composerText,
+    hasAttachments = false,
     label,
     submit,
 }: ComposerInputProps): ReactNode {
@@ -51,7 +55,8 @@ export function ComposerInput({
             {remainingCount < COUNTER_THRESHOLD && (
                 <LengthCounter remainingCount={remainingCount} />
             )}
-            <View className="flex-row items-end gap-1 py-2 pl-4 pr-2">
+            <View className="flex-row items-end gap-1 p-2">
+                {attachButton ?? <View className="w-1" />}
                 <TextField
                     autoFocus={autoFocus}
                     className="flex-1"
@@ -70,7 +75,7 @@ export function ComposerInput({
                     value={text}
                 />
                 <IconButton
-                    isDisabled={bodyLength === 0 || remainingCount < 0}
+                    isDisabled={(bodyLength === 0 && !hasAttachments) || remainingCount < 0}
                     variant="accent"
                     {...submit}
                 />

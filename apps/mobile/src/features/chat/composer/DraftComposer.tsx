@@ -12,6 +12,9 @@ import { View } from "react-native";
 
 import { useToast } from "../../../components";
 import { usePlatform } from "../../../platform";
+import { AttachButton } from "../attachments/AttachButton";
+import { DraftAttachments } from "../attachments/DraftAttachments";
+import { useDraftAttachments } from "../attachments/use-draft-attachments";
 import { ComposerInput } from "./ComposerInput";
 import { useComposerText } from "./use-composer-text";
 
@@ -40,6 +43,7 @@ function LoadedDraftComposer({
     const { sendMessage } = useMessageActions();
     const saveDraft = useSaveDraft(timeline);
     const reportTyping = useReportTyping(timeline);
+    const { addFiles, attachments, isPreparing, setAttachments } = useDraftAttachments();
     const composerText = useComposerText({
         channelId: timeline.channelId,
         initialBody,
@@ -53,19 +57,31 @@ function LoadedDraftComposer({
         const { body, setText, text } = composerText;
         // Clearing after the write would erase the characters typed during it.
         setText("");
+        setAttachments([]);
         haptics.play("tap");
-        sendMessage({ ...timeline, body }).then(onSend, (error: unknown) => {
+        sendMessage({ ...timeline, attachments, body }).then(onSend, (error: unknown) => {
             setText(text);
+            setAttachments(attachments);
             showError(error);
         });
     }
 
     return (
-        <ComposerInput
-            channelId={timeline.channelId}
-            composerText={composerText}
-            label={label}
-            submit={{ icon: "arrow-up", label: t("composer.send"), onPress: sendDraft }}
-        />
+        <>
+            <DraftAttachments attachments={attachments} onChange={setAttachments} />
+            <ComposerInput
+                attachButton={<AttachButton isLoading={isPreparing} onPick={addFiles} />}
+                channelId={timeline.channelId}
+                composerText={composerText}
+                hasAttachments={attachments.length > 0}
+                label={label}
+                submit={{
+                    icon: "arrow-up",
+                    isLoading: isPreparing,
+                    label: t("composer.send"),
+                    onPress: sendDraft,
+                }}
+            />
+        </>
     );
 }

@@ -10,6 +10,7 @@ import { twMerge } from "tailwind-merge";
 import { Avatar, Icon, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
 import { usePlatform } from "../../../platform";
+import { MessageAttachments } from "../attachments/MessageAttachments";
 import { useMemberNames } from "../use-member-names";
 import { DeliveryStatus } from "./DeliveryStatus";
 import { MessageBody } from "./MessageBody";
@@ -75,6 +76,9 @@ export const MessageRow = memo(function MessageRow({
                 {hasHeader && <AuthorLine isOwn={message.isOwn} name={name} time={time} />}
                 {message.isPinned && <PinnedLabel />}
                 <MessageBody message={message} />
+                {message.attachments.length > 0 && (
+                    <MessageAttachments message={message} onLongPress={openActions} />
+                )}
                 {message.reactions.length > 0 && (
                     <ReactionPills message={message} onOpenSheet={onOpenSheet} />
                 )}

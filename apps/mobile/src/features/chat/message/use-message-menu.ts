@@ -48,7 +48,7 @@ export function useMessageMenu(
                 onPress: () => navigation.navigate("Thread", { channelId, parentId: message.id }),
             },
         isOwn && { icon: "create-outline", label: t("common:edit"), onPress: onEdit },
-        copyAction,
+        message.body !== "" && copyAction,
         message.reactions.length > 0 && {
             icon: "happy-outline",
             label: t("actions.showReactions"),

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+
+import { type DriveItem, getErrorCode } from "@kontor/client/api";
+import {
+    type DriveLocation,
+    type DriveUpload,
+    useDriveItems,
+    useDriveUploads,
+} from "@kontor/client/drive";
+
+import { ErrorState, List } from "../../../components";
+import { usePreferences } from "../../../preferences";
+import { UploadRow } from "../items/UploadRow";
+import { useItemRows } from "../items/use-item-rows";
+import { EmptyLocation } from "./EmptyLocation";
+import { TrashNotice } from "./TrashNotice";
+
+export function LocationList({
+    location,
+    onAdd,
+}: {
+    location: DriveLocation;
+    onAdd?: () => void;
+}): ReactNode {
+    const { folderId, view } = location;
+    const query = useDriveItems(location, usePreferences().driveSort);
+    const { menu, renderItem } = useItemRows();
+    // The top level lists every upload, including those whose folder no longer exists.
+    const uploads = useDriveUploads().filter(({ payload }) =>
+        folderId === null ? view !== "trash" : payload.parentId === folderId,
+    );
+
+    if (getErrorCode(query.error) === "not_found") {
+        return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return (
+        <>
+            <List
+                empty={<EmptyLocation location={location} onAdd={onAdd} />}
+                getItemType={(row) => ("payload" in row ? "upload" : "item")}
+                getKey={(row) => row.id}
+                header={view === "trash" && query.data?.length ? <TrashNotice /> : undefined}
+                items={uploads.length > 0 ? insertUploads(query.data ?? [], uploads) : query.data}
+                query={query}
+                renderItem={(row) =>
+                    "payload" in row ? <UploadRow upload={row} /> : renderItem(row)
+                }
+            />
+            {menu}
+        </>
+    );
+}
+
+/** Uploads come first, so that they are in view. A finished one has become the item with its id. */
+function insertUploads(items: DriveItem[], uploads: DriveUpload[]): (DriveItem | DriveUpload)[] {
+    const itemIds = new Set(items.map((item) => item.id));
+    return [...uploads.filter((upload) => !itemIds.has(upload.id)), ...items];
+}

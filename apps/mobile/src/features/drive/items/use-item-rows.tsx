@@ -1,0 +1,54 @@
+import type { DriveItem } from "@kontor/client/api";
+
+import { useSession } from "@kontor/client/session";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "../../../components";
+import { useOpenFile } from "../../viewer";
+import { getFolderLocation, useOpenLocation } from "../browser/locations";
+import { ItemMenu, type ItemMenuState } from "./ItemMenu";
+import { ItemRow } from "./ItemRow";
+
+interface ItemRows {
+    /** Render it beside the list, because the list recycles its rows. */
+    menu: ReactNode;
+    renderItem: (item: DriveItem) => ReactNode;
+}
+
+/** Rows that open their item, and share one menu. */
+export function useItemRows(): ItemRows {
+    const { t } = useTranslation("drive");
+    const { userId } = useSession();
+    const openFile = useOpenFile();
+    const openLocation = useOpenLocation();
+    const [menuState, setMenuState] = useState<ItemMenuState | null>(null);
+    const openMenu = (item: DriveItem) => setMenuState({ item, sheet: "actions" });
+
+    function openItem(item: DriveItem): unknown {
+        const { canManage, file, id, ownerId } = item;
+        if (item.trashedAt !== null) return openMenu(item);
+        if (file === null) return openLocation(getFolderLocation(item, userId));
+        return openFile({ file, ownerId, shareableItemId: canManage ? id : undefined });
+    }
+
+    return {
+        menu: menuState && <ItemMenu onChange={setMenuState} {...menuState} />,
+        renderItem: (item) => (
+            <ItemRow
+                action={
+                    <IconButton
+                        icon="ellipsis-horizontal"
+                        iconSize={18}
+                        label={t("actions.open", { name: item.name })}
+                        onPress={() => openMenu(item)}
+                        tone="muted"
+                    />
+                }
+                item={item}
+                onLongPress={() => openMenu(item)}
+                onPress={() => openItem(item)}
+            />
+        ),
+    };
+}
