@@ -1,3 +1,5 @@
+import type { SeedFile } from "./seed-files.ts";
+
 const HOUR = 60;
 const DAY = 24 * HOUR;
 const EVERYONE = ["anna", "marek", "sofia", "jonas", "elise", "tomas"];
@@ -7,6 +9,7 @@ export interface SeedMessage {
     ageMinutes: number;
     sender: string;
     body: string;
+    attachment?: SeedFile;
     editedBody?: string;
     isDeleted?: boolean;
     isPinned?: boolean;
@@ -54,6 +57,7 @@ export const SEED_CONVERSATIONS: SeedConversation[] = [
                 ageMinutes: 100,
                 sender: "marek",
                 body: "Night shift notes are in. Two discharges are planned before noon.",
+                attachment: { name: "Night shift handover.pdf", source: "handover.pdf" },
                 reactions: { "👍": ["anna", "sofia", "jonas", "elise"], "🙏": ["sofia"] },
                 replies: [
                     { ageMinutes: 92, sender: "sofia", body: "Is transport booked for both?" },

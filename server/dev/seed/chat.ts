@@ -16,6 +16,7 @@ import {
     setReaction,
 } from "../../src/modules/chat/index.ts";
 import { SEED_CONVERSATIONS } from "./chat-conversations.ts";
+import { uploadSeedFile } from "./seed-files.ts";
 import { backdateContext } from "./seeded-org.ts";
 
 export async function seedChat(context: ServerContext, org: SeededOrg): Promise<void> {
@@ -65,7 +66,9 @@ async function seedMessage(
     const createOperation = () => ({ messageId: id, operationId: randomUUID() });
 
     const sendMessage = createMessageSender(pastContext);
+    const file = message.attachment && (await uploadSeedFile(context, sender, message.attachment));
     const result = await sendMessage(sender, {
+        attachments: file && [{ ...file, thumbnail: null }],
         ...timeline,
         ...createContent(org, message.body),
         id,

@@ -4,6 +4,7 @@ import { seedAccounts } from "./accounts.ts";
 import { seedAdministration } from "./administration.ts";
 import { seedCalendar } from "./calendar.ts";
 import { seedChat } from "./chat.ts";
+import { seedDrive } from "./drive.ts";
 import { seedTasks } from "./tasks.ts";
 
 /** Fills a database that has no org yet. Drop the database to seed it again. */
@@ -14,6 +15,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     const org = await seedAccounts(context);
     await seedAdministration(context, org);
     await seedChat(context, org);
+    await seedDrive(context, org);
     await seedCalendar(context, org);
     await seedTasks(context, org);
 }

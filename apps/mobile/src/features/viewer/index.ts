@@ -1,0 +1,1 @@
+export { useOpenFile } from "./use-open-file";
