@@ -1,6 +1,7 @@
 import type { Environment } from "../src/config.ts";
 import type { KontorServer } from "../src/create-server.ts";
 import type { AdjustableClock } from "./adjustable-clock.ts";
+import type { RelaySink } from "./mail/relay-sink.ts";
 
 import cors from "cors";
 import express from "express";
@@ -10,27 +11,58 @@ import { createDependencies } from "../src/dependencies.ts";
 import { createAdjustableClock } from "./adjustable-clock.ts";
 import { createDevConfig } from "./config.ts";
 import { createControlRouter } from "./controls/index.ts";
+import { createMailControls } from "./controls/mail.ts";
 import { prepareDatabase } from "./databases.ts";
+import { createLocalResolver } from "./mail/dns.ts";
+import { startRelaySink } from "./mail/relay-sink.ts";
 
 export interface DevServer extends Pick<KontorServer, "context" | "modules" | "stop"> {
     clock: AdjustableClock;
+    /** The TXT records that the SPF, DKIM and DMARC checks see, by name. */
+    dnsRecords: Map<string, string>;
+    relaySink: RelaySink;
+    smtpPort: number;
     url: string;
 }
 
 /** Starts the real server with the development stand-ins. The dev entry and all tests use it. */
 export async function startDevServer(environment: Environment): Promise<DevServer> {
-    const config = createDevConfig(environment);
+    const relaySink = await startRelaySink();
+    const config = createDevConfig({ SMTP_PORT: "0", SMTP_URL: relaySink.url, ...environment });
     await prepareDatabase(config.DATABASE_URL);
 
     const clock = createAdjustableClock();
-    const server = await createServer({ ...createDependencies(config), clock });
+    const dnsRecords = new Map<string, string>();
+    const server = await createServer({
+        ...createDependencies(config),
+        clock,
+        resolveDns: createLocalResolver(dnsRecords),
+        // Without a key, smtp-server uses its own self-signed certificate.
+        smtpCertificate: {},
+    });
+    const getSmtpPort = (): number =>
+        server.modules.find((module) => module.getSmtpPort)?.getSmtpPort?.() ?? 0;
 
     const rootApp = express();
     // The browser preview is served from another origin. Phones do not apply CORS.
     rootApp.use(cors({ exposedHeaders: "*", maxAge: 600 }));
-    rootApp.use("/dev", createControlRouter(server.context, clock));
+    rootApp.use(
+        "/dev",
+        createControlRouter(server.context, clock).use(createMailControls(relaySink, getSmtpPort)),
+    );
     rootApp.use(server.app);
     const port = await server.start(rootApp);
 
-    return { ...server, clock, url: `http://127.0.0.1:${port}` };
+    return {
+        ...server,
+        clock,
+        dnsRecords,
+        relaySink,
+        smtpPort: getSmtpPort(),
+        async stop() {
+            await server.stop();
+            await relaySink.close();
+        },
+        url: `http://127.0.0.1:${port}`,
+    };
 }

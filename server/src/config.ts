@@ -5,6 +5,12 @@ import { OperatorError } from "./operator-error.ts";
 const MASTER_KEY_HINT = "must be 32 bytes in base64; generate it with `openssl rand -base64 32`";
 const PORT_HINT = "must be an integer from 0 to 65535";
 
+const portSchema = z.coerce
+    .number(PORT_HINT)
+    .int(PORT_HINT)
+    .min(0, PORT_HINT)
+    .max(65_535, PORT_HINT);
+
 const configSchema = z.object({
     DATABASE_URL: z
         .string("is required; use postgres://user:password@host:5432/database")
@@ -12,6 +18,8 @@ const configSchema = z.object({
             /^postgres(ql)?:\/\//,
             "must have the form postgres://user:password@host:5432/database",
         ),
+    DKIM_KEY_DIRECTORY: z.string().optional(),
+    DKIM_SELECTOR: z.string().default("kontor"),
     HOST: z.string().default("0.0.0.0"),
     LOG_LEVEL: z
         .enum(
@@ -24,12 +32,7 @@ const configSchema = z.object({
         .transform((value) => Buffer.from(value, "base64"))
         .refine((key) => key.length === 32, MASTER_KEY_HINT),
     MULTI_PROCESS: z.stringbool("must be true or false").default(false),
-    PORT: z.coerce
-        .number(PORT_HINT)
-        .int(PORT_HINT)
-        .min(0, PORT_HINT)
-        .max(65_535, PORT_HINT)
-        .default(4000),
+    PORT: portSchema.default(4000),
     PUBLIC_URL: z
         .url({
             protocol: /^https?$/,
@@ -43,6 +46,16 @@ const configSchema = z.object({
         .optional(),
     S3_REGION: z.string().default("eu-central-1"),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
+    SMTP_HOSTNAME: z.string().optional(),
+    SMTP_PORT: portSchema.optional(),
+    SMTP_TLS_CERT_FILE: z.string().optional(),
+    SMTP_TLS_KEY_FILE: z.string().optional(),
+    SMTP_URL: z
+        .url({
+            protocol: /^smtps?$/,
+            error: "must have the form smtps://user:password@relay.example.org",
+        })
+        .optional(),
     STORAGE_DIRECTORY: z.string().default("storage"),
     TRUSTED_PROXY_COUNT: z.coerce
         .number("must be the number of reverse proxies in front of the server")

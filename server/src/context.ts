@@ -7,12 +7,14 @@ import type { Clock } from "./clock.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/database.ts";
 import type { JobQueue } from "./jobs/job-queue.ts";
+import type { EventChangeListener } from "./modules/calendar/index.ts";
+import type { MailDependencies } from "./modules/mail/index.ts";
 import type { KeyRing } from "./modules/keys/index.ts";
 import type { Realtime } from "./realtime/realtime.ts";
 import type { ObjectStorage } from "./storage/object-storage.ts";
 
 /** What an entry point hands to `createServer`. The dev entry passes its stand-ins here. */
-export interface ServerDependencies {
+export interface ServerDependencies extends MailDependencies {
     clock: Clock;
     config: Config;
     logger: Logger;
@@ -22,6 +24,8 @@ export interface ServerDependencies {
 /** The first parameter of every module factory and service function. */
 export interface ServerContext extends ServerDependencies {
     database: Database;
+    /** Collected from the modules' `eventChangeListener`. */
+    eventChangeListeners: EventChangeListener[];
     /** Collected from the modules' `fileAccessPolicy`. */
     fileAccessPolicies: FileAccessPolicy[];
     jobs: JobQueue;

@@ -41,6 +41,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     const context: ServerContext = {
         ...dependencies,
         database,
+        eventChangeListeners: [],
         fileAccessPolicies: [],
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
         keyRing: createKeyRing({ ...dependencies, database }),
@@ -52,6 +53,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     const modules = createModules(context);
     context.revocationListeners.push(
         ...modules.flatMap((module) => module.revocationListener ?? []),
+    );
+    context.eventChangeListeners.push(
+        ...modules.flatMap((module) => module.eventChangeListener ?? []),
     );
     context.fileAccessPolicies.push(...modules.flatMap((module) => module.fileAccessPolicy ?? []));
     const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);

@@ -4,10 +4,12 @@ import type { ServerDependencies } from "./context.ts";
 import { pino } from "pino";
 
 import { systemClock } from "./clock.ts";
+import { createMailDependencies } from "./modules/mail/index.ts";
 import { createStorage } from "./storage/create-storage.ts";
 
 export function createDependencies(config: Config): ServerDependencies {
     return {
+        ...createMailDependencies(config),
         clock: systemClock,
         config,
         // PostgreSQL quotes row values in these fields of an error.

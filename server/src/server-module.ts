@@ -2,6 +2,7 @@ import type { FileAccessPolicy } from "./api/file-access.ts";
 import type { RevocationListener } from "./api/revocation.ts";
 import type { Route } from "./http/route.ts";
 import type { JobHandler } from "./jobs/job.ts";
+import type { EventChangeListener } from "./modules/calendar/index.ts";
 import type { ConnectionListener } from "./realtime/connections.ts";
 import type { ServerEvent } from "./realtime/events.ts";
 import type { SocketHandler } from "./realtime/socket-handler.ts";
@@ -14,6 +15,10 @@ export interface ServerModule {
     jobHandlers?: JobHandler[];
     /** Runs for each authenticated socket, before its first event is handled. */
     onConnection?: ConnectionListener;
+    /** Runs in the transaction of every change to a calendar event. */
+    eventChangeListener?: EventChangeListener;
+    /** The port on which `start` began to accept mail. */
+    getSmtpPort?: () => number | undefined;
     /** Decides who may read the files that the module's records reference. */
     fileAccessPolicy?: FileAccessPolicy;
     /** Takes part in every sign-out, device revocation and deactivation. */

@@ -5,6 +5,7 @@ import { seedAdministration } from "./administration.ts";
 import { seedCalendar } from "./calendar.ts";
 import { seedChat } from "./chat.ts";
 import { seedDrive } from "./drive.ts";
+import { seedMail } from "./mail.ts";
 import { seedTasks } from "./tasks.ts";
 
 /** Fills a database that has no org yet. Drop the database to seed it again. */
@@ -18,4 +19,5 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     await seedDrive(context, org);
     await seedCalendar(context, org);
     await seedTasks(context, org);
+    await seedMail(context, org);
 }

@@ -30,6 +30,12 @@ const STATUS_BY_CODE = {
     name_taken: 409,
     too_many_shares: 409,
 
+    // Mail
+    too_many_recipients: 400,
+    mail_already_sent: 409,
+    quoted_mail_deleted: 409,
+    mail_too_large: 413,
+
     // Accounts
     invalid_credentials: 401,
     invalid_reset_code: 403,

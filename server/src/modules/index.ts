@@ -9,6 +9,7 @@ import { createDriveModule } from "./drive/index.ts";
 import { createFilesModule } from "./files/index.ts";
 import { createHealthModule } from "./health/index.ts";
 import { createInvitationsModule } from "./invitations/index.ts";
+import { createMailModule } from "./mail/index.ts";
 import { createMembersModule } from "./members/index.ts";
 import { createNotificationsModule } from "./notifications/index.ts";
 import { createOrgsModule } from "./orgs/index.ts";
@@ -29,6 +30,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createDriveModule(context),
         createFilesModule(context),
         createInvitationsModule(context),
+        createMailModule(context),
         createMembersModule(context),
         createNotificationsModule(),
         createOrgsModule(context),

@@ -29,10 +29,16 @@ type ComputeChange = (
     transaction: Transaction,
 ) => EventRecord | Promise<EventRecord | null> | null;
 
-interface EventChange {
+export interface EventChange {
     next: EventRecord | null;
     previous: EventRecord | null;
 }
+
+export type EventChangeListener = (
+    transaction: Transaction,
+    cipher: RecordCipher,
+    change: EventChange,
+) => Promise<void>;
 
 /** The only write path. It keeps an event's occurrences, call and attendees' devices current. */
 export async function changeEvent(
@@ -53,9 +59,20 @@ export async function changeEvent(
         if (previous?.callId && !next?.callId) {
             await cancelMeetingCall(context, transaction, eventId);
         }
+        for (const listener of context.eventChangeListeners) {
+            await listener(transaction, cipher, { next, previous });
+        }
         return { next, previous };
     });
     announceChange(context, target, change);
+}
+
+/** A change of the attendees or their answers alone is no news to the others. */
+export function hasContentChanged({ next, previous }: EventChange): boolean {
+    return !isDeepStrictEqual(
+        { ...previous?.definition, externalAttendees: [], sequence: 0 },
+        { ...next?.definition, externalAttendees: [], sequence: 0 },
+    );
 }
 
 /** Returns the stored event, or null without writing if every occurrence is cancelled. */
@@ -97,7 +114,7 @@ function announceChange(
 ): void {
     const previousIds = new Set(previous?.attendees.map(({ userId }) => userId));
     const nextIds = new Set(next?.attendees.map(({ userId }) => userId));
-    const isRevised = !isDeepStrictEqual(previous?.definition, next?.definition);
+    const isRevised = hasContentChanged({ next, previous });
     const affectedIds = [...new Set([...previousIds, ...nextIds])].filter(
         (userId) => isRevised || previousIds.has(userId) !== nextIds.has(userId),
     );

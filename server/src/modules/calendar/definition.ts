@@ -10,6 +10,8 @@ export const responseSchema = z
 
 export const externalOrganizerSchema = z.object({ name: z.string(), email: z.string() });
 
+export const externalAttendeeSchema = z.object({ email: z.string(), response: responseSchema });
+
 /** An all-day event runs from UTC midnight of its first date to UTC midnight after its last. */
 const contentSchema = z.object({
     title: z.string(),
@@ -37,6 +39,14 @@ export const definitionSchema = contentSchema.extend({
     reminderMinutes: z.int().nullable(),
     hasCall: z.boolean(),
     externalOrganizer: externalOrganizerSchema.nullable(),
+    /** An answer counts only if it refers to `invitedSequence` or a later revision. */
+    externalAttendees: z
+        .array(externalAttendeeSchema.extend({ invitedSequence: z.int() }))
+        .default([]),
+    /** The UID under which `externalOrganizer` expects a reply. */
+    invitationUid: z.string().nullable().default(null),
+    /** Set when the invitation covers one occurrence of the organiser's series. */
+    invitationRecurrenceId: z.string().nullable().default(null),
 });
 
 export type EventContent = z.output<typeof contentSchema>;

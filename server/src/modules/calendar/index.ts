@@ -1,3 +1,25 @@
+export {
+    changeEvent,
+    type EventChange,
+    type EventChangeListener,
+    hasContentChanged,
+} from "./change-event.ts";
+export {
+    definitionSchema,
+    type EventContent,
+    type EventDefinition,
+    type EventRecord,
+    type EventResponse,
+    responseSchema,
+} from "./definition.ts";
+export { loadEvents } from "./event-repository.ts";
+export {
+    MAX_EVENT_LOCATION_LENGTH,
+    MAX_EVENT_NOTES_LENGTH,
+    MAX_EVENT_TITLE_LENGTH,
+    MAX_EXCEPTION_COUNT,
+} from "./limits.ts";
 export { createCalendarModule } from "./module.ts";
 export { type NewEvent, newEventSchema } from "./schemas.ts";
 export { createEvent, respondToEvent } from "./service.ts";
+export { getTimeZoneDefinition, isTimeZoneName, toZonedTime } from "./time-zones.ts";

@@ -4,6 +4,7 @@ export const MAX_EVENT_TITLE_LENGTH = 200;
 export const MAX_EVENT_LOCATION_LENGTH = 300;
 export const MAX_EVENT_NOTES_LENGTH = 8000;
 export const MAX_ATTENDEE_COUNT = 500;
+export const MAX_EXTERNAL_ATTENDEE_COUNT = 100;
 export const MAX_REMINDER_MINUTES = 40_320;
 export const MAX_EXCEPTION_COUNT = 1000;
 export const MIN_EVENT_YEAR = 1971;

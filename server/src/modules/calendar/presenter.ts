@@ -19,6 +19,10 @@ export function presentEvent({ definition, ...event }: EventRecord): CalendarEve
         repeatUntil: definition.repeatUntil,
         reminderMinutes: definition.reminderMinutes,
         attendees: event.attendees,
+        externalAttendees: definition.externalAttendees.map(({ email, response }) => ({
+            email,
+            response,
+        })),
         callId: event.callId,
     };
 }

@@ -2,15 +2,21 @@ import { z } from "zod";
 
 import { pageQuerySchema } from "../../api/pagination.ts";
 import { refuseWith } from "../../api/parse-input.ts";
-import { idSchema, textSchema, timestampSchema } from "../../api/schemas.ts";
+import { emailSchema, idSchema, textSchema, timestampSchema } from "../../api/schemas.ts";
 import { DAY_MS } from "../../clock.ts";
-import { externalOrganizerSchema, repeatSchema, responseSchema } from "./definition.ts";
+import {
+    externalAttendeeSchema,
+    externalOrganizerSchema,
+    repeatSchema,
+    responseSchema,
+} from "./definition.ts";
 import {
     MAX_ATTENDEE_COUNT,
     MAX_EVENT_LOCATION_LENGTH,
     MAX_EVENT_NOTES_LENGTH,
     MAX_EVENT_TITLE_LENGTH,
     MAX_EVENT_YEAR,
+    MAX_EXTERNAL_ATTENDEE_COUNT,
     MAX_RANGE_MS,
     MAX_REMINDER_MINUTES,
     MIN_EVENT_YEAR,
@@ -56,6 +62,11 @@ export const eventInputSchema = contentInputSchema.safeExtend({
     repeatUntil: z.iso.date().check(yearCheck).nullable().default(null),
     reminderMinutes: z.int().min(0).max(MAX_REMINDER_MINUTES).nullable().default(null),
     attendeeIds: attendeeIdsSchema.default([]),
+    externalEmails: z
+        .array(emailSchema)
+        .max(MAX_EXTERNAL_ATTENDEE_COUNT, refuseWith("too_many_recipients"))
+        .default([])
+        .describe("Addresses outside the org, which are invited by mail"),
     hasCall: z.boolean().default(false),
 });
 
@@ -100,6 +111,7 @@ export const eventSchema = z
         repeatUntil: z.iso.date().nullable(),
         reminderMinutes: z.int32().nullable(),
         attendees: z.array(z.object({ userId: idSchema, response: responseSchema })),
+        externalAttendees: z.array(externalAttendeeSchema),
         callId: idSchema.nullable(),
     })
     .meta({ id: "CalendarEvent" });

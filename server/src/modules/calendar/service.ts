@@ -121,17 +121,30 @@ async function applyInput(
 
 function buildDefinition(
     previous: EventDefinition | undefined,
-    fields: Omit<EventInput, "attendeeIds">,
+    { externalEmails, ...fields }: Omit<EventInput, "attendeeIds">,
     now: Date,
 ): EventDefinition {
+    const keepsTime = previous?.start === fields.start && previous.end === fields.end;
+    const invitedSequence = previous ? previous.sequence + 1 : 0;
+    const retainedAttendees = keepsTime ? previous.externalAttendees : [];
     const definition: EventDefinition = {
         exceptions: {},
         externalOrganizer: null,
+        invitationRecurrenceId: null,
+        invitationUid: null,
         recurrenceRule: null,
         sequence: 0,
         timeZoneDefinition: null,
         ...previous,
         ...fields,
+        externalAttendees: [...new Set(externalEmails)].map(
+            (email) =>
+                retainedAttendees.find((attendee) => attendee.email === email) ?? {
+                    email,
+                    invitedSequence,
+                    response: "pending",
+                },
+        ),
     };
     definition.recurrenceRule = buildRecurrenceRule(definition);
     if (previous === undefined) {

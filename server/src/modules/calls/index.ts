@@ -1,2 +1,3 @@
 export { MAX_MEETING_OCCURRENCE_COUNT } from "./limits.ts";
+export { getCallLink } from "./links.ts";
 export { announceMeetingChange, cancelMeetingCall, saveMeetingCall } from "./meetings.ts";

@@ -1,5 +1,5 @@
 import type { Caller } from "../../api/caller.ts";
-import type { Transaction } from "../../database/database.ts";
+import type { Database, Transaction } from "../../database/database.ts";
 
 /**
  * Records `operationId` in `transaction`. Returns false for a replay, which the caller must answer
@@ -17,4 +17,19 @@ export async function claimOperation(
         .returning("operationId")
         .executeTakeFirst();
     return insertedRow !== undefined;
+}
+
+/** Lets a handler skip, on a replay, the checks that precede its transaction. */
+export async function isOperationApplied(
+    database: Database,
+    { userId }: Caller,
+    operationId: string,
+): Promise<boolean> {
+    const row = await database
+        .selectFrom("appliedOperations")
+        .select("operationId")
+        .where("userId", "=", userId)
+        .where("operationId", "=", operationId)
+        .executeTakeFirst();
+    return row !== undefined;
 }

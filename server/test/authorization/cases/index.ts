@@ -8,6 +8,7 @@ import { driveCases } from "./drive.ts";
 import { fileCases } from "./files.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
+import { mailCases } from "./mail.ts";
 import { memberCases } from "./members.ts";
 import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
@@ -24,6 +25,7 @@ export const authorizationCases: AuthorizationCases = {
     ...fileCases,
     ...healthCases,
     ...invitationCases,
+    ...mailCases,
     ...memberCases,
     ...orgCases,
     ...passwordCases,

@@ -1,0 +1,32 @@
+import type { ServerContext } from "../../context.ts";
+import type { ServerModule } from "../../server-module.ts";
+import type { SmtpListener } from "./inbound/smtp-listener.ts";
+
+import { defineJobHandler } from "../../jobs/job.ts";
+import { startSmtpListener } from "./inbound/smtp-listener.ts";
+import { sendEventMail } from "./itip/send-event-mail.ts";
+import { findOwnMailId } from "./mailbox/policy.ts";
+import { relayJob } from "./outbound/queue.ts";
+import { relayOutgoingMail } from "./outbound/relay-worker.ts";
+import { createMailRoutes } from "./routes.ts";
+
+export function createMailModule(context: ServerContext): ServerModule {
+    let listener: SmtpListener | undefined;
+    return {
+        routes: createMailRoutes(context),
+        jobHandlers: [defineJobHandler(relayJob, ({ id }) => relayOutgoingMail(context, id))],
+        fileAccessPolicy: {
+            referrerType: "mail",
+            findReadableReferrer: (caller, ids) => findOwnMailId(context.database, caller, ids),
+        },
+        eventChangeListener: (transaction, cipher, change) =>
+            sendEventMail(context, transaction, cipher, change),
+        getSmtpPort: () => listener?.port,
+        async start() {
+            if (context.config.SMTP_PORT !== undefined) {
+                listener = await startSmtpListener(context, context.config.SMTP_PORT);
+            }
+        },
+        stop: () => listener?.close(),
+    };
+}

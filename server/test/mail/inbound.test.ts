@@ -1,0 +1,222 @@
+import { once } from "node:events";
+import { connect } from "node:net";
+import { text } from "node:stream/consumers";
+
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+
+import { ApiError } from "../../src/api/api-error.ts";
+import { MAX_INBOUND_MESSAGE_BYTES } from "../../src/modules/mail/limits.ts";
+import { findTextsInDump } from "../support/database-dump.ts";
+import {
+    deliverMail,
+    getNewestMail,
+    listMail,
+    receiveMail,
+    SENDER_EMAIL,
+} from "../support/mail.ts";
+import { createMember } from "../support/members.ts";
+import { connectSocket, recordEvents } from "../support/sockets.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const server = await startTestServer({ LOG_LEVEL: "silent" });
+
+describe("the SMTP session", () => {
+    test("offers STARTTLS and states the size limit", async () => {
+        const socket = connect(server.smtpPort, "127.0.0.1");
+        await once(socket, "data");
+        socket.write("EHLO sender.example\r\nQUIT\r\n");
+
+        const reply = await text(socket);
+
+        expect(reply).toContain("STARTTLS");
+        expect(reply).toContain(`SIZE ${MAX_INBOUND_MESSAGE_BYTES}`);
+    });
+
+    test("accepts a member's address in any letter case", async () => {
+        const member = await createMember(server);
+
+        await deliverMail(server, member.email.toUpperCase());
+
+        expect(await listMail(member)).toMatchObject([{ origin: "external", read: false }]);
+    });
+
+    test("accepts mail for an invited member", async () => {
+        const email = await createMemberWithStatus("invited");
+
+        await expect(deliverMail(server, email)).resolves.toBeUndefined();
+    });
+
+    test("refuses mail for a deactivated member", async () => {
+        const email = await createMemberWithStatus("deactivated");
+
+        await expect(deliverMail(server, email)).rejects.toMatchObject({ responseCode: 550 });
+    });
+
+    test("does not relay", async () => {
+        await expect(deliverMail(server, "someone@elsewhere.example")).rejects.toMatchObject({
+            responseCode: 550,
+        });
+    });
+
+    test("refuses a message over the size limit", async () => {
+        const member = await createMember(server);
+        const raw = Buffer.alloc(MAX_INBOUND_MESSAGE_BYTES + 1000, `${"x".repeat(998)}\r\n`);
+
+        await expect(deliverMail(server, member.email, { raw })).rejects.toMatchObject({
+            responseCode: 552,
+        });
+    });
+
+    test("defers mail while the org key is unavailable", async () => {
+        const member = await createMember(server);
+        const error = new ApiError("org_key_unavailable", "The key service refused the token");
+        const spy = vi.spyOn(server.context.keyRing, "getRecordCipher").mockRejectedValue(error);
+        onTestFinished(() => spy.mockRestore());
+
+        await expect(deliverMail(server, member.email)).rejects.toMatchObject({
+            responseCode: 451,
+        });
+    });
+
+    test("defers mail while the database is unavailable", async () => {
+        const member = await createMember(server);
+        const spy = vi
+            .spyOn(server.context.pool, "connect")
+            .mockRejectedValue(new Error("ECONNREFUSED"));
+        onTestFinished(() => spy.mockRestore());
+
+        await expect(deliverMail(server, member.email)).rejects.toMatchObject({
+            responseCode: 451,
+        });
+    });
+});
+
+describe("storing", () => {
+    const headers = `From: ${SENDER_EMAIL}\r\nMessage-ID: <1@outside.example>\r\n\r\n`;
+
+    test("keeps one copy of a message that is redelivered by another route", async () => {
+        const member = await createMember(server);
+        await deliverMail(server, member.email, { raw: `${headers}Hello` });
+
+        await deliverMail(server, member.email, {
+            raw: `Received: by backup.example\r\n${headers}Hello`,
+        });
+
+        expect(await listMail(member)).toHaveLength(1);
+    });
+
+    test("keeps two messages that share a Message-ID", async () => {
+        const member = await createMember(server);
+        await deliverMail(server, member.email, { raw: `${headers}First` });
+
+        await deliverMail(server, member.email, { raw: `${headers}Second` });
+
+        expect(await listMail(member)).toHaveLength(2);
+    });
+
+    test("gives recipients in two orgs their own copy of an attachment", async () => {
+        const members = [await createMember(server), await createMember(server)];
+
+        await deliverMail(server, members.map(({ email }) => email).join(), {
+            attachments: [{ filename: "notes.txt", content: "Findings" }],
+        });
+
+        for (const member of members) {
+            const { attachments } = await getNewestMail(member);
+            const response = await member.http.get(`/files/${String(attachments[0]?.id)}`);
+            expect(String(response.body).trim()).toBe("Findings");
+        }
+    });
+
+    test("hides an attachment from an admin of the same org", async () => {
+        const member = await createMember(server);
+        const admin = await createMember(server, { orgId: member.orgId, role: "admin" });
+        const { attachments } = await receiveMail(server, member, {
+            attachments: [{ filename: "a.txt", content: "Findings" }],
+        });
+
+        const response = await admin.http.get(`/files/${String(attachments[0]?.id)}`);
+
+        expect(response.status).toBe(404);
+    });
+
+    test("leaves no header, body or attachment name in a database dump", async () => {
+        const member = await createMember(server);
+
+        await deliverMail(server, member.email, {
+            from: "whistleblower@outside.example",
+            subject: "Biopsy",
+            text: "Carcinoma",
+            attachments: [{ filename: "Histology.txt", content: "Malignant" }],
+        });
+
+        const texts = ["whistleblower", "Biopsy", "Carcinoma", "Histology", "Malignant"];
+        expect(await findTextsInDump(server, texts)).toEqual([]);
+    });
+
+    test("notifies the member's devices", async () => {
+        const member = await createMember(server);
+        const notifications = recordEvents(await connectSocket(server, member), "notification:new");
+
+        const { id } = await receiveMail(server, member);
+
+        await expect
+            .poll(() => notifications)
+            .toEqual([{ actorId: null, kind: "mail", targetId: id }]);
+    });
+});
+
+describe("sender authentication", () => {
+    server.dnsRecords.set("_dmarc.bank.example", "v=DMARC1; p=reject");
+
+    test("files a message that fails DMARC under Junk", async () => {
+        const member = await createMember(server);
+
+        await deliverMail(server, member.email, { from: "service@bank.example" });
+
+        expect(await listMail(member, "junk")).toMatchObject([{ origin: "forged" }]);
+    });
+
+    test("files a message with two From headers under Junk", async () => {
+        const member = await createMember(server);
+
+        await deliverMail(server, member.email, {
+            raw: `From: service@bank.example\r\nFrom: ${SENDER_EMAIL}\r\n\r\nHello`,
+        });
+
+        expect(await listMail(member, "junk")).toHaveLength(1);
+    });
+
+    test("marks an unproven sender in the org's own domain as external", async () => {
+        const member = await createMember(server);
+
+        const mail = await receiveMail(server, member, { from: member.email });
+
+        expect(mail).toMatchObject({ origin: "external", senderId: null });
+    });
+
+    test("treats the org's own domain as internal when SPF aligns", async () => {
+        const member = await createMember(server);
+        const domain = member.email.replace(/.*@/, "");
+        server.dnsRecords.set(domain, "v=spf1 ip4:127.0.0.1 -all");
+        server.dnsRecords.set(`_dmarc.${domain}`, "v=DMARC1; p=reject");
+        const from = `scanner@${domain}`;
+
+        const mail = await receiveMail(server, member, {
+            from,
+            envelope: { from, to: member.email },
+        });
+
+        expect(mail.origin).toBe("internal");
+    });
+});
+
+async function createMemberWithStatus(status: "deactivated" | "invited"): Promise<string> {
+    const { email, id } = await createMember(server);
+    await server.context.database
+        .updateTable("users")
+        .set({ status })
+        .where("id", "=", id)
+        .execute();
+    return email;
+}
