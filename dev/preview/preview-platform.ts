@@ -12,9 +12,11 @@ import { imageEncoder } from "./stand-ins/image-encoder";
 import { lifecycle } from "./stand-ins/lifecycle";
 import { links } from "./stand-ins/links";
 import { localDatabase } from "./stand-ins/local-database";
+import { createAudioPlayer, VideoPlayer } from "./stand-ins/media-players";
 import { network } from "./stand-ins/network";
 import { systemUi } from "./stand-ins/system-ui";
 import { createTabStorage } from "./stand-ins/tab-storage";
+import { loadViewerPage, WebView } from "./stand-ins/web-view";
 
 /** A stand-in that the panel controls narrows its field here. */
 export interface PreviewPlatform extends AppPlatform {
@@ -43,5 +45,9 @@ export function createPreviewPlatform(): PreviewPlatform {
         pushGateway: createFakePushGateway(),
         secureStorage: createTabStorage("secure"),
         systemUi,
+        createAudioPlayer,
+        loadViewerPage,
+        VideoPlayer,
+        WebView,
     };
 }

@@ -2,12 +2,15 @@ import type { FakePlatform } from "@kontor/testing/fake-platform";
 
 import type { AppPlatform } from "../src/platform";
 
+import { createFakeViewerCapabilities } from "./fake-viewer-capabilities";
+
 export type FakeAppPlatform = FakePlatform & AppPlatform;
 
 /** Adds the view-level capabilities, as mock functions. */
 export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlatform {
     return {
         ...clientPlatform,
+        ...createFakeViewerCapabilities(),
         backButton: { intercept: jest.fn(() => jest.fn()) },
         clipboard: { writeText: jest.fn(() => Promise.resolve()) },
         csvExport: { shareFile: jest.fn(() => Promise.resolve()) },

@@ -6,6 +6,7 @@ import { authScreens } from "../features/auth";
 import { chatScreens } from "../features/chat";
 import { driveScreens } from "../features/drive";
 import { settingsScreens } from "../features/settings";
+import { viewerScreens } from "../features/viewer";
 import { RootLayout } from "./RootLayout";
 import { tabs } from "./tabs";
 
@@ -20,6 +21,7 @@ export const rootStack = createNativeStackNavigator({
                 ...driveScreens,
                 ...settingsScreens,
                 ...adminScreens,
+                ...viewerScreens,
             },
         },
         SignedOut: {

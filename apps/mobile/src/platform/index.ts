@@ -1,3 +1,10 @@
 // Exports no native adapter: only an entry point may import one.
 export type { AppPlatform, DateTimePickerProps } from "./app-platform";
 export { PlatformContext, usePlatform } from "./platform-context";
+export type {
+    AudioPlayer,
+    AudioStatus,
+    VideoPlayerProps,
+    WebViewHandle,
+    WebViewProps,
+} from "./viewer-capabilities";

@@ -1,5 +1,6 @@
 import type { AppPlatform } from "./app-platform";
 
+import { createAudioPlayer } from "./audio-player";
 import { backButton } from "./back-button";
 import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";
@@ -11,6 +12,9 @@ import { createHaptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
 import { createSystemUi } from "./system-ui";
+import { VideoPlayer } from "./video-player";
+import { loadViewerPage } from "./viewer-page";
+import { WebView } from "./web-view";
 
 export function createNativePlatform(): AppPlatform {
     const clientPlatform = createClientPlatform();
@@ -26,5 +30,9 @@ export function createNativePlatform(): AppPlatform {
         links,
         localization,
         systemUi: createSystemUi(),
+        createAudioPlayer,
+        loadViewerPage,
+        VideoPlayer,
+        WebView,
     };
 }

@@ -1,22 +1,9 @@
-import type { FileInfo } from "@kontor/client/api";
+import type { FileViewerParams } from "./FileViewerScreen";
 
-import { useSession } from "@kontor/client/session";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 
-import { useToast } from "../../components";
-import { usePlatform } from "../../platform";
-
-export function useOpenFile(): (target: {
-    file: FileInfo;
-    ownerId?: string;
-    shareableItemId?: string;
-}) => void {
-    const { files } = useSession().services;
-    const { fileOpener } = usePlatform();
-    const { showError } = useToast();
-    return ({ file }) => {
-        files
-            .downloadFile(file)
-            .then((uri) => fileOpener.openWith({ ...file, uri }))
-            .catch(showError);
-    };
+export function useOpenFile(): (params: FileViewerParams) => void {
+    const navigation = useNavigation();
+    return useCallback((params) => navigation.navigate("FileViewer", params), [navigation]);
 }

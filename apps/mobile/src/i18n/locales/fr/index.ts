@@ -11,6 +11,7 @@ import files from "./files.json";
 import more from "./more.json";
 import people from "./people.json";
 import settings from "./settings.json";
+import viewer from "./viewer.json";
 
 export const fr = {
     admin,
@@ -26,4 +27,5 @@ export const fr = {
     more,
     people,
     settings,
+    viewer,
 };

@@ -1,0 +1,4 @@
+declare module "*.html" {
+    const assetId: number;
+    export default assetId;
+}

@@ -1,0 +1,11 @@
+import type { FileInfo } from "@kontor/client/api";
+
+export type PreviewFailure = "damaged" | "outOfMemory" | "undecodable" | "unreadable";
+
+export interface PreviewProps {
+    file: FileInfo;
+    /** Must keep its identity between renders. */
+    onFailure: (failure: PreviewFailure) => void;
+    /** Of the complete copy on this device. */
+    uri: string;
+}

@@ -1,0 +1,117 @@
+import type JSZip from "jszip";
+
+import type { ListResolver } from "./lists";
+import type { StyleResolver } from "./styles";
+
+import { createElement } from "../dom";
+
+export interface ConversionContext {
+    archive: JSZip;
+    resolveList: ListResolver;
+    resolveStyle: StyleResolver;
+}
+
+type ElementFactory = (source: Element, context: ConversionContext) => HTMLElement;
+
+const HEADING_TAGS = ["h1", "h2", "h3", "h4", "h5", "h6"] as const;
+
+const OMITTED_TAGS = new Set([
+    "office:annotation",
+    "office:binary-data",
+    "office:forms",
+    "presentation:notes",
+    "svg:desc",
+    "svg:title",
+    "table:covered-table-cell",
+    "text:note-body",
+    "text:table-of-content-source",
+    "text:tracked-changes",
+]);
+
+/** An element without a factory is replaced by its children. */
+const FACTORIES_BY_TAG: Partial<Record<string, ElementFactory>> = {
+    "draw:frame": (source) =>
+        createElement(source.getAttribute("presentation:class") === "title" ? "h2" : "span"),
+    "draw:image": createImage,
+    "table:table": () => createElement("table"),
+    "table:table-cell": (source) =>
+        createElement("td", {
+            colSpan: readCount(source, "table:number-columns-spanned"),
+            rowSpan: readCount(source, "table:number-rows-spanned"),
+        }),
+    "table:table-row": () => createElement("tr"),
+    "text:a": (source) => createElement("a", { href: source.getAttribute("xlink:href") ?? "" }),
+    "text:bookmark": createBookmark,
+    "text:bookmark-start": createBookmark,
+    "text:h": (source) =>
+        createElement(HEADING_TAGS[readCount(source, "text:outline-level") - 1] ?? "h6"),
+    "text:line-break": () => createElement("br"),
+    "text:list": createList,
+    "text:list-item": () => createElement("li"),
+    "text:note-citation": () => createElement("sup"),
+    "text:p": () => createElement("p"),
+    "text:s": () => createElement("span", {}, [" "]),
+    "text:span": () => createElement("span"),
+    "text:tab": () => createElement("span", {}, ["\u2003"]),
+};
+
+export function convertChildren(parent: Element, context: ConversionContext): Node[] {
+    return [...parent.childNodes].flatMap((child) => {
+        if (child instanceof Text) return [new Text(child.data)];
+        return child instanceof Element ? convertElement(child, context) : [];
+    });
+}
+
+/** The footnotes and endnotes below `root`, of which the running text keeps only the citations. */
+export function convertNotes(root: Element, context: ConversionContext): Node[] {
+    return [...root.getElementsByTagName("text:note-body")].map((noteBody) =>
+        createElement("aside", {}, [
+            noteBody.previousElementSibling?.textContent ?? "",
+            createElement("div", {}, convertChildren(noteBody, context)),
+        ]),
+    );
+}
+
+function convertElement(source: Element, context: ConversionContext): Node[] {
+    if (OMITTED_TAGS.has(source.tagName)) return [];
+    const element = FACTORIES_BY_TAG[source.tagName]?.(source, context);
+    const children = convertChildren(source, context);
+    if (!element) return children;
+
+    const styleName =
+        source.getAttribute("text:style-name") ?? source.getAttribute("table:style-name");
+    for (const [property, value] of context.resolveStyle(styleName ?? "")) {
+        element.style.setProperty(property, value);
+    }
+    element.append(...children);
+    return element instanceof HTMLTableElement
+        ? [createElement("div", { className: "table-scroller" }, [element])]
+        : [element];
+}
+
+/** Only images inside the archive are shown. */
+function createImage(source: Element, { archive }: ConversionContext): HTMLElement {
+    const alt = source.parentElement?.querySelector("title, desc")?.textContent ?? "";
+    const image = createElement("img", { alt, hidden: true });
+    image.addEventListener("load", () => (image.hidden = false));
+    void archive
+        .file(source.getAttribute("xlink:href") ?? "")
+        ?.async("blob")
+        .then((blob) => (image.src = URL.createObjectURL(blob)));
+    return image;
+}
+
+function createList(source: Element, { resolveList }: ConversionContext): HTMLElement {
+    const { listStyleType, start } = resolveList(source);
+    const list = createElement("ol", { start });
+    list.style.listStyleType = listStyleType;
+    return list;
+}
+
+function createBookmark(source: Element): HTMLElement {
+    return createElement("span", { id: source.getAttribute("text:name") ?? "" });
+}
+
+function readCount(source: Element, attributeName: string): number {
+    return Number(source.getAttribute(attributeName) ?? 1);
+}

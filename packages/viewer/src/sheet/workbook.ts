@@ -1,0 +1,46 @@
+import type { WorkBook } from "@e965/xlsx";
+
+import type { FileSource } from "../file-source";
+
+import { read } from "@e965/xlsx";
+import JSZip from "jszip";
+
+import { addMessageListener, sendMessage } from "../bridge";
+import { createGrid, MAX_SHEET_ROW_COUNT } from "./grid";
+
+// One further row reveals that a sheet is truncated.
+const PARSING_OPTIONS = { dense: true, sheetRows: MAX_SHEET_ROW_COUNT + 1 };
+
+export async function renderWorkbook(source: FileSource, container: HTMLElement): Promise<void> {
+    const bytes = await source.readBytes();
+    // Rejects a damaged file, which SheetJS would parse as plain text.
+    await JSZip.loadAsync(bytes);
+    showWorkbook(
+        read(bytes, { ...PARSING_OPTIONS, cellStyles: true, dateNF: "yyyy-mm-dd" }),
+        container,
+    );
+}
+
+export async function renderCsv(source: FileSource, container: HTMLElement): Promise<void> {
+    const text = new TextDecoder().decode(await source.readBytes());
+    showWorkbook(read(text, { ...PARSING_OPTIONS, raw: true, type: "string" }), container);
+}
+
+function showWorkbook(workbook: WorkBook, container: HTMLElement): void {
+    const names = workbook.SheetNames.filter(
+        (_, index) => !workbook.Workbook?.Sheets?.[index]?.Hidden,
+    );
+
+    function showSheet(selectedName = ""): void {
+        const sheet = workbook.Sheets[selectedName];
+        if (!sheet) throw new Error("The workbook has no sheet with selectedName");
+        const { element, isTruncated } = createGrid(sheet);
+        container.replaceChildren(element);
+        scrollTo(0, 0);
+        sendMessage({ type: "sheets", names, selectedName });
+        sendMessage({ type: "truncation", isTruncated });
+    }
+
+    addMessageListener("selectSheet", ({ sheetName }) => showSheet(sheetName));
+    showSheet(names[0]);
+}
