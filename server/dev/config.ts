@@ -3,6 +3,7 @@ import type { Config, Environment } from "../src/config.ts";
 import path from "node:path";
 
 import { parseConfig } from "../src/config.ts";
+import { FAKE_SERVICE_ORIGINS } from "./services/index.ts";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/kontor";
 const DEV_MASTER_KEY = Buffer.alloc(32, "kontor development key").toString("base64");
@@ -16,6 +17,10 @@ export function createDevConfig(environment: Environment): Config {
         STORAGE_DIRECTORY: getStorageDirectory(databaseUrl),
         ...environment,
         DATABASE_URL: databaseUrl,
+        OUTBOUND_ALLOWED_ORIGINS: [
+            ...FAKE_SERVICE_ORIGINS,
+            environment.OUTBOUND_ALLOWED_ORIGINS,
+        ].join(),
     });
 }
 

@@ -2,6 +2,7 @@ import type { Environment } from "../src/config.ts";
 import type { KontorServer } from "../src/create-server.ts";
 import type { AdjustableClock } from "./adjustable-clock.ts";
 import type { RelaySink } from "./mail/relay-sink.ts";
+import type { FakeServices } from "./services/index.ts";
 
 import cors from "cors";
 import express from "express";
@@ -15,12 +16,14 @@ import { createMailControls } from "./controls/mail.ts";
 import { prepareDatabase } from "./databases.ts";
 import { createLocalResolver } from "./mail/dns.ts";
 import { startRelaySink } from "./mail/relay-sink.ts";
+import { createFakeServices } from "./services/index.ts";
 
 export interface DevServer extends Pick<KontorServer, "context" | "modules" | "stop"> {
     clock: AdjustableClock;
     /** The TXT records that the SPF, DKIM and DMARC checks see, by name. */
     dnsRecords: Map<string, string>;
     relaySink: RelaySink;
+    services: FakeServices;
     smtpPort: number;
     url: string;
 }
@@ -32,10 +35,12 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     await prepareDatabase(config.DATABASE_URL);
 
     const clock = createAdjustableClock();
+    const services = createFakeServices(() => urlPromise);
     const dnsRecords = new Map<string, string>();
     const server = await createServer({
         ...createDependencies(config),
         clock,
+        fetch: services.fetch,
         resolveDns: createLocalResolver(dnsRecords),
         // Without a key, smtp-server uses its own self-signed certificate.
         smtpCertificate: {},
@@ -48,21 +53,28 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     rootApp.use(cors({ exposedHeaders: "*", maxAge: 600 }));
     rootApp.use(
         "/dev",
-        createControlRouter(server.context, clock).use(createMailControls(relaySink, getSmtpPort)),
+        createControlRouter(server.context, clock, services).use(
+            createMailControls(relaySink, getSmtpPort),
+        ),
     );
+    rootApp.use(services.router);
     rootApp.use(server.app);
-    const port = await server.start(rootApp);
+    const urlPromise: Promise<string> = server
+        .start(rootApp)
+        .then((port) => `http://127.0.0.1:${port}`);
+    const url = await urlPromise;
 
     return {
         ...server,
         clock,
         dnsRecords,
         relaySink,
+        services,
         smtpPort: getSmtpPort(),
         async stop() {
             await server.stop();
             await relaySink.close();
         },
-        url: `http://127.0.0.1:${port}`,
+        url,
     };
 }

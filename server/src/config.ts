@@ -3,6 +3,7 @@ import { z } from "zod";
 import { OperatorError } from "./operator-error.ts";
 
 const MASTER_KEY_HINT = "must be 32 bytes in base64; generate it with `openssl rand -base64 32`";
+const ORIGINS_HINT = "must be a comma-separated list of origins such as https://login.example.org";
 const PORT_HINT = "must be an integer from 0 to 65535";
 
 const portSchema = z.coerce
@@ -32,6 +33,12 @@ const configSchema = z.object({
         .transform((value) => Buffer.from(value, "base64"))
         .refine((key) => key.length === 32, MASTER_KEY_HINT),
     MULTI_PROCESS: z.stringbool("must be true or false").default(false),
+    OUTBOUND_ALLOWED_ORIGINS: z
+        .string()
+        .default("")
+        .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+        .refine((entries) => entries.every(isOrigin), ORIGINS_HINT)
+        .transform((entries) => entries.map((entry) => new URL(entry).origin)),
     PORT: portSchema.default(4000),
     PUBLIC_URL: z
         .url({
@@ -80,4 +87,8 @@ export function parseConfig(environment: Environment): Config {
         throw new OperatorError(lines.join("\n"));
     }
     return result.data;
+}
+
+function isOrigin(text: string): boolean {
+    return /^https?:\/\/[^#*/?@]+\/?$/i.test(text) && URL.canParse(text);
 }

@@ -6,6 +6,7 @@ import type { RevocationListener } from "./api/revocation.ts";
 import type { Clock } from "./clock.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/database.ts";
+import type { Fetch } from "./http/outbound.ts";
 import type { JobQueue } from "./jobs/job-queue.ts";
 import type { EventChangeListener } from "./modules/calendar/index.ts";
 import type { MailDependencies } from "./modules/mail/index.ts";
@@ -17,6 +18,8 @@ import type { ObjectStorage } from "./storage/object-storage.ts";
 export interface ServerDependencies extends MailDependencies {
     clock: Clock;
     config: Config;
+    /** Call it through http/outbound.ts. */
+    fetch: Fetch;
     logger: Logger;
     storage: ObjectStorage;
 }

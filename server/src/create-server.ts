@@ -44,7 +44,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         eventChangeListeners: [],
         fileAccessPolicies: [],
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
-        keyRing: createKeyRing({ ...dependencies, database }),
+        keyRing: createKeyRing(() => context),
         pool,
         realtime: createRealtime(io, relayCommand),
         revocationListeners: [],

@@ -12,6 +12,7 @@ export function createDependencies(config: Config): ServerDependencies {
         ...createMailDependencies(config),
         clock: systemClock,
         config,
+        fetch,
         // PostgreSQL quotes row values in these fields of an error.
         logger: pino({ level: config.LOG_LEVEL, redact: ["err.detail", "err.where"] }),
         storage: createStorage(config),

@@ -1,15 +1,21 @@
 import type { ServerContext } from "../../src/context.ts";
 import type { AdjustableClock } from "../adjustable-clock.ts";
+import type { FakeServices } from "../services/index.ts";
 
 import express, { Router } from "express";
 
 import { createAccountControls } from "./accounts.ts";
 import { createClockControls } from "./clock.ts";
+import { createKeyServiceControls } from "./key-service.ts";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
 /** Routes under /dev, for tests in other processes and for the preview's panel. */
-export function createControlRouter(context: ServerContext, clock: AdjustableClock): Router {
+export function createControlRouter(
+    context: ServerContext,
+    clock: AdjustableClock,
+    services: FakeServices,
+): Router {
     const router = Router();
     router.use((request, response, next) => {
         // The dev server listens on the local network so that phones can reach it.
@@ -22,5 +28,6 @@ export function createControlRouter(context: ServerContext, clock: AdjustableClo
     router.use(express.json());
     router.use(createClockControls(clock));
     router.use(createAccountControls(context));
+    router.use(createKeyServiceControls(services.keyService));
     return router;
 }

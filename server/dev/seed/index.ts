@@ -6,6 +6,7 @@ import { seedCalendar } from "./calendar.ts";
 import { seedChat } from "./chat.ts";
 import { seedDrive } from "./drive.ts";
 import { seedMail } from "./mail.ts";
+import { seedOrgKey } from "./org-key.ts";
 import { seedTasks } from "./tasks.ts";
 
 /** Fills a database that has no org yet. Drop the database to seed it again. */
@@ -14,6 +15,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
         return;
     }
     const org = await seedAccounts(context);
+    await seedOrgKey(context, org);
     await seedAdministration(context, org);
     await seedChat(context, org);
     await seedDrive(context, org);

@@ -36,6 +36,13 @@ const STATUS_BY_CODE = {
     quoted_mail_deleted: 409,
     mail_too_large: 413,
 
+    // Org key
+    origin_not_allowed: 400,
+    key_access_denied: 424,
+    key_service_timeout: 424,
+    key_service_unreachable: 424,
+    key_unusable: 424,
+
     // Accounts
     invalid_credentials: 401,
     invalid_reset_code: 403,

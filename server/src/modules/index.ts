@@ -10,6 +10,7 @@ import { createFilesModule } from "./files/index.ts";
 import { createHealthModule } from "./health/index.ts";
 import { createInvitationsModule } from "./invitations/index.ts";
 import { createMailModule } from "./mail/index.ts";
+import { createKeysModule } from "./keys/index.ts";
 import { createMembersModule } from "./members/index.ts";
 import { createNotificationsModule } from "./notifications/index.ts";
 import { createOrgsModule } from "./orgs/index.ts";
@@ -31,6 +32,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createFilesModule(context),
         createInvitationsModule(context),
         createMailModule(context),
+        createKeysModule(context),
         createMembersModule(context),
         createNotificationsModule(),
         createOrgsModule(context),

@@ -12,6 +12,7 @@ test("has no default master key", () => {
 test.each([
     ["DATABASE_URL", "localhost"],
     ["MASTER_KEY", "c2hvcnQ="],
+    ["OUTBOUND_ALLOWED_ORIGINS", "https://login.example.org/realms/staff"],
     ["PORT", "http"],
     ["PUBLIC_URL", "kontor.example.org"],
 ])("names %s when it is %s", (name, value) => {
@@ -20,6 +21,17 @@ test.each([
 
 test("uses the default for an empty variable", () => {
     expect(createDevConfig({ PORT: "" }).PORT).toBe(4000);
+});
+
+test("normalises the allowed origins", () => {
+    const config = createDevConfig({
+        OUTBOUND_ALLOWED_ORIGINS: "https://Login.example.org:443/, https://keys.example.org:8200",
+    });
+
+    expect(config.OUTBOUND_ALLOWED_ORIGINS.slice(-2)).toEqual([
+        "https://login.example.org",
+        "https://keys.example.org:8200",
+    ]);
 });
 
 test("names DATABASE_URL when the database is unreachable", async () => {

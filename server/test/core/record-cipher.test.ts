@@ -34,9 +34,13 @@ test("rejects another org's ciphertext", async () => {
 
 test("decrypts text written under an earlier key version", () => {
     const firstKey = { key: generateKey(), version: 1 };
-    const ciphertext = createRecordCipher("org", [firstKey]).encryptText("row", "text");
+    const ciphertext = createRecordCipher("org", [firstKey], 1).encryptText("row", "text");
 
-    const rotatedCipher = createRecordCipher("org", [firstKey, { key: generateKey(), version: 2 }]);
+    const rotatedCipher = createRecordCipher(
+        "org",
+        [firstKey, { key: generateKey(), version: 2 }],
+        2,
+    );
 
     expect(rotatedCipher.decryptText("row", ciphertext)).toBe("text");
 });

@@ -1,8 +1,8 @@
 import type { Config } from "../../config.ts";
 import type { ServerContext } from "../../context.ts";
 
-import { ApiError } from "../../api/api-error.ts";
 import { decryptBytes, deriveKey, encryptBytes } from "../../crypto/aes-gcm.ts";
+import { isOrgKeyUnavailable } from "../keys/index.ts";
 
 type TitleDecryptor = (callId: string, encryptedTitle: Buffer | null) => string | null;
 
@@ -25,7 +25,7 @@ export async function createTitleDecryptor(
         return (callId, encryptedTitle) =>
             encryptedTitle && cipher.decryptText(callId, encryptedTitle);
     } catch (error) {
-        if (error instanceof ApiError && error.code === "org_key_unavailable") {
+        if (isOrgKeyUnavailable(error)) {
             return () => null;
         }
         throw error;

@@ -1,75 +1,58 @@
-import type { Clock } from "../../clock.ts";
+import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
-import type { OrgKeyDependencies, WrappedKey } from "./org-keys.ts";
 import type { RecordCipher } from "./record-cipher.ts";
 
-import { addMilliseconds, HOUR_MS } from "../../clock.ts";
-import { generateKey } from "../../crypto/aes-gcm.ts";
-import { createManagedOrgKey, unwrapKey, wrapKey } from "./org-keys.ts";
-import { createRecordCipher } from "./record-cipher.ts";
+import assert from "node:assert";
 
-const RECORD_KEY_CACHE_LIFETIME_MS = HOUR_MS;
+import { unwrapKeys, wrapKeys } from "./availability.ts";
+import { generateManagedSource, wrapInitialValues } from "./key-source.ts";
+import { createRecordKeyCache } from "./record-key-cache.ts";
+import { getOrgKey, insertOrgKey } from "./repository.ts";
+
+/** A record key or a file's data key, encrypted under one version of the org key. */
+interface WrappedKey {
+    orgKeyVersion: number;
+    wrappedKey: Buffer;
+}
 
 /**
- * Except for `createOrgKeys`, these functions use their own database connection. Call them before
- * opening a transaction, or concurrent transactions can exhaust the pool and deadlock.
+ * Except for `createOrgKeys`, these functions use their own database connection, can wait for the
+ * org's key service, and can throw `org_key_unavailable`. Call them before opening a transaction.
  */
 export interface KeyRing {
     createOrgKeys: (transaction: Transaction, orgId: string) => Promise<void>;
+    /** A cipher knows only the record keys that exist now: do not keep it beyond one unit of work. */
     getRecordCipher: (orgId: string) => Promise<RecordCipher>;
     wrapKey: (orgId: string, key: Buffer) => Promise<WrappedKey>;
     unwrapKey: (orgId: string, wrappedKey: WrappedKey) => Promise<Buffer>;
 }
 
-export function createKeyRing(dependencies: OrgKeyDependencies & { clock: Clock }): KeyRing {
-    const cache = new Map<string, { cipher: Promise<RecordCipher>; expiresAt: Date }>();
+/** The key ring is a part of the context that it uses, so it receives the context lazily. */
+export function createKeyRing(getContext: () => ServerContext): KeyRing {
+    const cipherGetters = new Map<string, () => Promise<RecordCipher>>();
 
     return {
         async createOrgKeys(transaction, orgId) {
-            const transactionDependencies = { ...dependencies, database: transaction };
-            await createManagedOrgKey(transactionDependencies, orgId, 1);
-            const recordKey = await wrapKey(transactionDependencies, orgId, generateKey());
-            await transaction
-                .insertInto("recordKeys")
-                .values({ ...recordKey, orgId, version: 1 })
-                .execute();
+            const source = generateManagedSource();
+            const key = await wrapInitialValues(getContext(), { orgId, source });
+            await insertOrgKey(getContext(), transaction, { ...key, version: 1 });
         },
         getRecordCipher(orgId) {
-            const now = dependencies.clock.now();
-            const entry = cache.get(orgId);
-            if (entry && entry.expiresAt > now) {
-                return entry.cipher;
-            }
-            const cipher = loadRecordCipher(dependencies, orgId).catch((error: unknown) => {
-                cache.delete(orgId);
-                throw error;
-            });
-            cache.set(orgId, {
-                cipher,
-                expiresAt: addMilliseconds(now, RECORD_KEY_CACHE_LIFETIME_MS),
-            });
-            return cipher;
+            const getCipher = cipherGetters.get(orgId) ?? createRecordKeyCache(getContext(), orgId);
+            cipherGetters.set(orgId, getCipher);
+            return getCipher();
         },
-        wrapKey: (orgId, key) => wrapKey(dependencies, orgId, key),
-        unwrapKey: (orgId, wrappedKey) => unwrapKey(dependencies, orgId, wrappedKey),
+        async wrapKey(orgId, key) {
+            const orgKey = await getOrgKey(getContext(), orgId);
+            const [wrappedKey] = await wrapKeys(getContext(), orgKey, [key]);
+            assert(wrappedKey);
+            return { orgKeyVersion: orgKey.version, wrappedKey };
+        },
+        async unwrapKey(orgId, wrappedKey) {
+            const orgKey = await getOrgKey(getContext(), orgId, wrappedKey.orgKeyVersion);
+            const [key] = await unwrapKeys(getContext(), orgKey, [wrappedKey]);
+            assert(key);
+            return key;
+        },
     };
-}
-
-async function loadRecordCipher(
-    dependencies: OrgKeyDependencies,
-    orgId: string,
-): Promise<RecordCipher> {
-    const rows = await dependencies.database
-        .selectFrom("recordKeys")
-        .selectAll()
-        .where("orgId", "=", orgId)
-        .orderBy("version")
-        .execute();
-    const recordKeys = await Promise.all(
-        rows.map(async (row) => ({
-            key: await unwrapKey(dependencies, orgId, row),
-            version: row.version,
-        })),
-    );
-    return createRecordCipher(orgId, recordKeys);
 }

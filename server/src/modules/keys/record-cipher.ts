@@ -20,16 +20,20 @@ export interface RecordCipher {
     indexKeys: Buffer[];
 }
 
-/** `recordKeys` is in ascending version order. The last one encrypts. */
-export function createRecordCipher(orgId: string, recordKeys: RecordKey[]): RecordCipher {
+/** `recordKeys` is in ascending version order. The one with `activeVersion` encrypts. */
+export function createRecordCipher(
+    orgId: string,
+    recordKeys: RecordKey[],
+    activeVersion: number,
+): RecordCipher {
     const keys = recordKeys.map(({ key, version }) => ({
         indexKey: deriveKey(key, "blind-index"),
         textKey: deriveKey(key, "record-text"),
         version,
     }));
-    const currentKey = keys.at(-1);
+    const currentKey = keys.find((key) => key.version === activeVersion);
     if (currentKey === undefined) {
-        throw new Error(`Org ${orgId} has no record key`);
+        throw new Error(`Org ${orgId} has no record key with activeVersion ${activeVersion}`);
     }
     const versionPrefix = Buffer.alloc(VERSION_BYTES);
     versionPrefix.writeUInt16BE(currentKey.version);

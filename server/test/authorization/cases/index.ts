@@ -9,6 +9,7 @@ import { fileCases } from "./files.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
 import { mailCases } from "./mail.ts";
+import { keyCases } from "./keys.ts";
 import { memberCases } from "./members.ts";
 import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
@@ -26,6 +27,7 @@ export const authorizationCases: AuthorizationCases = {
     ...healthCases,
     ...invitationCases,
     ...mailCases,
+    ...keyCases,
     ...memberCases,
     ...orgCases,
     ...passwordCases,
