@@ -20,6 +20,8 @@ const accountSchema = z.object({
     }),
     /** `null` after the session expired, when `identity` still owns the local data. */
     tokens: tokensSchema.nullable(),
+    /** Grants nothing. The server's refusal of it reveals a later revocation. */
+    expiredAccessToken: z.string().optional(),
 });
 
 export type StoredTokens = z.infer<typeof tokensSchema>;

@@ -1,5 +1,6 @@
 import { startServer } from "@kontor/testing/server";
 import { advanceServerClock } from "@kontor/testing/server-clock";
+import { createTestOrg } from "@kontor/testing/test-org";
 import { waitUntil } from "@kontor/testing/wait-until";
 import { afterAll, describe, expect, it, vi } from "vitest";
 
@@ -39,14 +40,16 @@ describe("an expired access token", () => {
 
 describe("an expired session", () => {
     async function expireSession() {
-        const member = await createMember(server);
+        const org = await createTestOrg(server.url);
+        const member = await org.createMember();
         const device = await signInDevice(member);
+        const { deviceId } = device.session;
         await writeMarker(device);
         device.setOnline(false);
         await advanceServerClock(server, YEAR_MS);
         device.setOnline(true);
         await waitUntil(() => device.client.store.getState().status === "signed-out");
-        return { member, device };
+        return { org, member, device, deviceId };
     }
 
     it("is still reported after a restart", async () => {
@@ -63,6 +66,28 @@ describe("an expired session", () => {
         await device.client.signIn({ email: member.email, password: member.password });
 
         expect(await hasMarker(device)).toBe(true);
+    });
+
+    it("erases local data on a restart after the device was revoked", async () => {
+        const { member, device, deviceId } = await expireSession();
+        await (await signInDevice(member)).session.api.revokeDevice(deviceId);
+
+        await device.restart();
+
+        await expect.poll(device.client.store.getState).toMatchObject({ reason: "device_revoked" });
+        expect(await hasMarker(device)).toBe(false);
+    });
+
+    it("erases local data in the foreground after the member was deactivated", async () => {
+        const { org, member, device } = await expireSession();
+        device.platform.lifecycle.setForeground(false);
+        const admin = await signInDevice(await org.createMember({ role: "admin" }));
+        await admin.session.api.deactivateMember(member.id);
+
+        device.platform.lifecycle.setForeground(true);
+
+        await expect.poll(device.client.store.getState).toMatchObject({ reason: "deactivated" });
+        expect(await hasMarker(device)).toBe(false);
     });
 
     it("erases local data for another member", async () => {

@@ -1,5 +1,5 @@
 import type { Api, SessionTokens } from "../api";
-import type { Platform } from "../platform";
+import type { Platform, Unsubscribe } from "../platform";
 import type { CreateSocket } from "../realtime";
 import type { Client, SessionEndReason, SessionState } from "../session";
 import type { Account } from "./account-storage";
@@ -12,6 +12,7 @@ import { createStore } from "zustand/vanilla";
 import { createPublicApi } from "../api";
 import { eraseAccount, loadAccount, saveAccount } from "./account-storage";
 import { openSession } from "./open-session";
+import { startRevocationChecks } from "./revocation-check";
 import { toStoredTokens } from "./session-credentials";
 
 const SIGN_OUT_TIMEOUT_MS = 5_000;
@@ -38,6 +39,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     const store = createStore<SessionState>(() => ({ status: "restoring" }));
     const mutex = new Mutex();
     let activeHandle: SessionHandle | undefined;
+    let stopRevocationChecks: Unsubscribe | undefined;
 
     /** Runs a transition that can fail only if the device's storage does. */
     async function runTransition(transition: () => Promise<void>): Promise<void> {
@@ -73,6 +75,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     async function closeSession(options: { eraseServices: boolean }): Promise<void> {
         const handle = activeHandle;
         activeHandle = undefined;
+        stopRevocationChecks?.();
+        stopRevocationChecks = undefined;
         await handle?.close(options);
     }
 
@@ -85,10 +89,26 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         store.setState({ status: "signed-out", reason }, true);
         if (reason === "session_expired") {
             await closeSession({ eraseServices: false });
-            await saveAccount(platform, { ...account, tokens: null });
+            const expiredAccessToken = (await loadAccount(platform))?.tokens?.accessToken;
+            const expiredAccount = { ...account, expiredAccessToken, tokens: null };
+            await saveAccount(platform, expiredAccount);
+            watchExpiredAccount(expiredAccount);
         } else {
             await eraseLocalData();
         }
+    }
+
+    function watchExpiredAccount(account: Account): void {
+        stopRevocationChecks?.();
+        const stopChecks = startRevocationChecks(platform, account, (reason) => {
+            void runTransition(async () => {
+                if (stopRevocationChecks !== stopChecks) return;
+                // Only open services can erase what they stored outside the database.
+                await openAccount(account);
+                await endSession(account, reason);
+            });
+        });
+        stopRevocationChecks = stopChecks;
     }
 
     async function restoreSession(): Promise<void> {
@@ -99,7 +119,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
             await startSession(account);
             return;
         }
-        if (!account) await eraseAccount(platform);
+        if (account) watchExpiredAccount(account);
+        else await eraseAccount(platform);
         store.setState({ status: "signed-out", reason: account ? "session_expired" : null }, true);
     }
 
