@@ -22,9 +22,10 @@ async function loseAcknowledgement({
     marek,
 }: Awaited<ReturnType<typeof createChat>>) {
     anna.dropResponses();
-    await getChat(anna).messages.sendMessage({ body: "once", channelId });
+    const id = await getChat(anna).messages.sendMessage({ body: "once", channelId });
     await expect.poll(() => readBodies(marek, channelId)).toEqual(["once"]);
     anna.setOnline(false);
+    return { channelId, id };
 }
 
 it("shows a message that is sent offline as queued", async () => {
@@ -61,6 +62,16 @@ it("stores a message once when its acknowledgement is lost", async () => {
     expect(await readMessages(chat.anna, chat)).toMatchObject([
         { body: "once", sendState: "sent" },
     ]);
+});
+
+it("deletes a message whose acknowledgement was lost", async () => {
+    const chat = await createChat();
+    const message = await loseAcknowledgement(chat);
+
+    await getChat(chat.anna).messages.deleteMessage(message);
+    chat.anna.setOnline(true);
+
+    await expect.poll(() => readMessages(chat.marek, chat)).toMatchObject([{ deleted: true }]);
 });
 
 it("stores a message once when it is resent after both sides restart", async () => {

@@ -58,8 +58,10 @@ it("never sends a queued message that is deleted", async () => {
     const id = await getChat(anna).messages.sendMessage({ body: "mistake", channelId });
 
     await getChat(anna).messages.deleteMessage({ channelId, id });
+    anna.setOnline(true);
 
-    expect(await countOutboxEntries(anna.session.database)).toBe(0);
+    await expect.poll(() => countOutboxEntries(anna.session.database)).toBe(0);
+    expect((await anna.session.api.listMessages(channelId)).data.items).toEqual([]);
 });
 
 it("keeps the text of a refused edit", async () => {

@@ -6,7 +6,6 @@ import type { Timeline } from "../timeline";
 
 import { listMentionedUserIds } from "../body/mentions";
 import { writeDraft } from "../storage/drafts";
-import { findMessage } from "../storage/messages";
 import { createAttachment } from "./attachments";
 import { getChannelQueueKey } from "./outbox-queue";
 
@@ -58,8 +57,8 @@ export function createMessageActions(
             });
         },
         async deleteMessage(message) {
-            const wasUnsent = await outbox.discard(message.id);
-            if (wasUnsent && !(await findMessage(database, message.id))) return;
+            await outbox.discard(message.id);
+            // The server has a discarded message too, if only its acknowledgement was lost.
             await outbox.enqueue({ kind: "message.delete", ...createChange(message, {}) });
         },
         async setReaction(message, emoji, isActive) {

@@ -14,14 +14,15 @@ export function registerOutboxHandlers(
 ): void {
     /** An entry leaves the outbox only when its event is stored, so the change never flickers. */
     async function applyResult(
-        { payload }: OutboxEntry<keyof ChatOperations>,
+        { kind, payload }: OutboxEntry<keyof ChatOperations>,
         request: Promise<{ sequenceNumber: number }>,
     ): Promise<void> {
         try {
             await sync.syncChannel(payload.channelId, (await request).sequenceNumber);
         } catch (error) {
-            // A change to a deleted message leaves the member nothing to retry.
-            if (getErrorCode(error) !== "message_deleted") throw error;
+            // Changing a deleted message, or deleting an unsent one, leaves nothing to retry.
+            const ignoredCode = kind === "message.delete" ? "not_found" : "message_deleted";
+            if (getErrorCode(error) !== ignoredCode) throw error;
         }
     }
 
