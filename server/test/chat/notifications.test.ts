@@ -2,6 +2,7 @@ import type { ChatMember } from "../support/chat.ts";
 
 import { expect, test } from "vitest";
 
+import { enqueueReindexing } from "../../src/modules/chat/backlog/repository.ts";
 import {
     connectMember,
     createChat,
@@ -86,4 +87,21 @@ test("notifies once of a mention that an edit adds", async () => {
     });
 
     expect(notifications).toMatchObject([{ kind: "mention", targetId: edit.messageId }]);
+});
+
+test("notifies of a message that follows an undecryptable one", async () => {
+    const { anna, channelId, marek } = await createDirectMessage({ isMuted: false });
+    const corruptId = await sendMessage(marek, { channelId });
+    await server.context.database.transaction().execute(async (transaction) => {
+        await transaction
+            .updateTable("messages")
+            .set({ encryptedBody: Buffer.alloc(64) })
+            .where("id", "=", corruptId)
+            .execute();
+        await enqueueReindexing(transaction, anna.orgId, [corruptId]);
+    });
+
+    const notifications = await collectNotifications(marek, () => sendMessage(anna, { channelId }));
+
+    expect(notifications).toMatchObject([{ kind: "message" }]);
 });

@@ -35,8 +35,12 @@ export async function searchMessages(
     });
 }
 
-/** Makes the index entries of `messages` match their current text. */
+/**
+ * Makes the index entries of `messages` match their current text. It logs and skips a message that
+ * does not decrypt, which would otherwise block the org's backlog.
+ */
 export async function indexMessages(
+    { logger }: ServerContext,
     transaction: Transaction,
     org: { cipher: RecordCipher; orgId: string },
     messages: MessageRow[],
@@ -44,15 +48,19 @@ export async function indexMessages(
     const index = { ...org, recordType: "message" } as const;
     const records = messages
         .filter((message) => message.encryptedBody !== null)
-        .map((message) => ({
-            id: message.id,
-            scopeId: message.channelId,
-            sortTime: message.createdAt,
-            text: getSearchText({
-                attachments: decryptAttachments(org.cipher, message),
-                body: decryptBody(org.cipher, message),
-            }),
-        }));
+        .flatMap((message) => {
+            const { channelId, createdAt, id } = message;
+            try {
+                const text = getSearchText({
+                    attachments: decryptAttachments(org.cipher, message),
+                    body: decryptBody(org.cipher, message),
+                });
+                return { id, scopeId: channelId, sortTime: createdAt, text };
+            } catch (error) {
+                logger.error({ err: error, messageId: id }, "Decrypting a message failed");
+                return [];
+            }
+        });
     const blankIds = messages
         .filter((message) => message.encryptedBody === null)
         .map(({ id }) => id);
