@@ -2,6 +2,7 @@ import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { createCsvExport } from "./csv-export";
+import { fileSystem } from "./file-system";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -19,6 +20,14 @@ it("deletes exported files at the next launch", async () => {
     await createCsvExport().shareFile("invitations.csv", "email,link");
 
     createCsvExport();
+
+    expect(getSharedFile().exists).toBe(false);
+});
+
+it("deletes exported files when local data is erased", async () => {
+    await createCsvExport().shareFile("invitations.csv", "email,link");
+
+    await fileSystem.erase();
 
     expect(getSharedFile().exists).toBe(false);
 });

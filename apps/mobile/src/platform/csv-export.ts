@@ -3,10 +3,14 @@ import type { CsvExport } from "./app-platform";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+export function getCsvExportDirectory(): Directory {
+    return new Directory(Paths.cache, "csv-exports");
+}
+
 export function createCsvExport(): CsvExport {
-    const directory = new Directory(Paths.cache, "csv-exports");
+    const directory = getCsvExportDirectory();
     // The receiving app can still be reading after the share sheet closes, so exported files are
-    // deleted at the next launch.
+    // deleted at the next launch, or by `fileSystem.erase`.
     if (directory.exists) {
         directory.delete();
     }

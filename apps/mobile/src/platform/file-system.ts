@@ -3,6 +3,8 @@ import type { FileArea, FileEntry, FilePath, FileSystem } from "@kontor/client/p
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
+import { getCsvExportDirectory } from "./csv-export";
+
 /** The directories of the cache in which Expo's modules leave their copies. */
 const PICKER_DIRECTORY_NAMES = ["DocumentPicker", "ImageManipulator", "ImagePicker"];
 
@@ -56,6 +58,7 @@ export const fileSystem: FileSystem = {
         const directories = [
             getAreaDirectory("cache"),
             getAreaDirectory("outbox"),
+            getCsvExportDirectory(),
             ...PICKER_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)),
         ];
         for (const directory of directories.filter(({ exists }) => exists)) {
