@@ -8,9 +8,14 @@ import { z } from "zod";
 import { version } from "./package.json";
 import { themeColors } from "./src/theme/tokens";
 
-const { KONTOR_APPLICATION_ID: applicationId, KONTOR_SERVER_URL: defaultServerUrl } = z
+const {
+    KONTOR_APPLICATION_ID: applicationId,
+    KONTOR_BUILD_VARIANT: buildVariant,
+    KONTOR_SERVER_URL: defaultServerUrl,
+} = z
     .object({
         KONTOR_APPLICATION_ID: z.string().default("eu.kontor.app"),
+        KONTOR_BUILD_VARIANT: z.enum(["development", "release"]).default("release"),
         KONTOR_SERVER_URL: z.url().default("https://kontor.example"),
     })
     .parse(process.env);
@@ -32,7 +37,7 @@ const config: ExpoConfig = {
             // A development build loads its bundle from Metro over the local network.
             NSAppTransportSecurity: {
                 NSAllowsArbitraryLoads: false,
-                NSAllowsLocalNetworking: true,
+                NSAllowsLocalNetworking: buildVariant === "development",
             },
         },
     },

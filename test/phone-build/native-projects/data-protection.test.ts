@@ -35,12 +35,12 @@ describe("the Android project", () => {
 });
 
 describe("the iOS project", () => {
-    test("allows cleartext traffic only on the local network", async () => {
+    test("allows no cleartext traffic", async () => {
         const { NSAppTransportSecurity } = await readPlist();
 
         expect(NSAppTransportSecurity).toEqual({
             NSAllowsArbitraryLoads: false,
-            NSAllowsLocalNetworking: true,
+            NSAllowsLocalNetworking: false,
         });
     });
 
