@@ -51,6 +51,15 @@ const GLOBALS_MISSING_ON_PHONES = [
     "window",
 ].map((name) => ({ name, message: "Phones run neither Node nor a browser." }));
 
+// Node and browsers have these, so no test would fail.
+const METHODS_MISSING_IN_HERMES = [
+    { property: "toSorted" },
+    ...["DisplayNames", "ListFormat", "RelativeTimeFormat", "Segmenter"].map((property) => ({
+        object: "Intl",
+        property,
+    })),
+].map((method) => ({ ...method, message: "Hermes does not implement it." }));
+
 const NETWORK_GLOBALS = ["fetch", "WebSocket", "XMLHttpRequest"].map((name) => ({
     name,
     message: "@kontor/client makes all network requests.",
@@ -111,6 +120,7 @@ export const boundaryConfigs = [
                 { name: "process", message: "Take settings as options of createClient." },
             ],
             "no-restricted-imports": ["error", { patterns: [NATIVE_IMPORTS, NODE_IMPORTS] }],
+            "no-restricted-properties": ["error", ...METHODS_MISSING_IN_HERMES],
         },
     },
     {
@@ -119,7 +129,11 @@ export const boundaryConfigs = [
         rules: {
             "no-restricted-globals": ["error", ...GLOBALS_MISSING_ON_PHONES, ...NETWORK_GLOBALS],
             "no-restricted-imports": ["error", { patterns: [DATA_ACCESS_IMPORTS, NODE_IMPORTS] }],
-            "no-restricted-properties": ["error", ...QUERY_BUILDER_METHODS],
+            "no-restricted-properties": [
+                "error",
+                ...METHODS_MISSING_IN_HERMES,
+                ...QUERY_BUILDER_METHODS,
+            ],
         },
     },
     {
