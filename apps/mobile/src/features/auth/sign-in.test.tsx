@@ -1,22 +1,9 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressButton } from "../../../test/chat-fixtures";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
-
-async function fillField(label: string, text: string) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function pressButton(name: RegExp | string) {
-    await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function submitCredentials(email: string, password: string) {
-    await fillField("Work e-mail", email);
-    await pressButton("Continue");
-    await fillField("Password", password);
-    await pressButton("Sign in");
-}
+import { fillField, submitCredentials } from "../../../test/sign-in";
 
 it("signs in with an address that has capitals and spaces", async () => {
     const member = await (await createTestOrg()).createMember();

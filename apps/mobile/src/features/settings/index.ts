@@ -3,6 +3,7 @@ import { ChangePasswordScreen } from "./ChangePasswordScreen";
 import { DevicesScreen } from "./DevicesScreen";
 import { ProfileScreen } from "./ProfileScreen";
 import { SettingsScreen } from "./SettingsScreen";
+import { SignOutRequiredScreen } from "./SignOutRequiredScreen";
 
 export { PasswordResetNotice } from "./PasswordResetNotice";
 export { ProfileRow } from "./ProfileRow";
@@ -13,6 +14,7 @@ export const settingsMoreScreens = {
 };
 
 export const settingsScreens = {
+    SignOutRequired: { screen: SignOutRequiredScreen },
     Profile: { linking: "settings/profile", options: modalScreenOptions, screen: ProfileScreen },
     ChangePassword: {
         linking: "settings/password",

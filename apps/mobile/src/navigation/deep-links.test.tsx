@@ -1,0 +1,35 @@
+import { createTestOrg } from "@kontor/testing/test-org";
+import { act, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { createTestChannel, pressButton } from "../../test/chat-fixtures";
+import { renderApp } from "../../test/render-app";
+import { submitCredentials } from "../../test/sign-in";
+
+async function openLink(url: string) {
+    const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+    await act(() => listener?.({ url }));
+}
+
+it("opens the link that launched the app after sign-in", async () => {
+    const { anna, channelId } = await createTestChannel();
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`kontor://channels/${channelId}`);
+    await renderApp();
+
+    await submitCredentials(anna.email, anna.password);
+
+    expect(await screen.findByLabelText("Message #handover")).toBeOnTheScreen();
+});
+
+it("asks for a sign-out before it opens an invitation link", async () => {
+    await renderApp(await (await createTestOrg()).createMember());
+    await screen.findByRole("tab", { name: "Chat" });
+
+    await openLink("kontor://invite?server=https%3A%2F%2Fclinic.example&token=abc");
+    await screen.findByText("You’re already signed in");
+    await pressButton(/Sign out/);
+    await screen.findByRole("button", { name: "Cancel" });
+    await pressButton("Sign out");
+
+    expect(await screen.findByText("clinic.example")).toBeOnTheScreen();
+});
