@@ -10,8 +10,6 @@ import { MentionSuggestions } from "./MentionSuggestions";
 
 /** The counter appears when fewer characters than this remain. */
 const COUNTER_THRESHOLD = 500;
-/** A longer placeholder would wrap on a narrow screen and double the height of the empty input. */
-const MAX_PLACEHOLDER_LENGTH = 26;
 
 interface ComposerInputProps {
     attachButton?: ReactNode;
@@ -63,14 +61,12 @@ export function ComposerInput({
                     inputClassName="max-h-32 min-h-[42px] py-[11px]"
                     isLabelHidden
                     label={label}
+                    leading={text === "" && <Placeholder text={label} />}
                     multiline
                     onChangeText={setText}
                     onSelectionChange={(event) => setCaretIndex(event.nativeEvent.selection.end)}
                     selection={hasFocused ? undefined : { end: text.length, start: text.length }}
                     onFocus={() => setHasFocused(true)}
-                    placeholder={
-                        label.length > MAX_PLACEHOLDER_LENGTH ? t("composer.shortLabel") : label
-                    }
                     ref={inputRef}
                     value={text}
                 />
@@ -81,6 +77,17 @@ export function ComposerInput({
                 />
             </View>
         </>
+    );
+}
+
+/** The `placeholder` of a multiline input wraps, which doubles the height of the empty input. */
+function Placeholder({ text }: { text: string }): ReactNode {
+    return (
+        <View aria-hidden className="pointer-events-none absolute inset-0 justify-center px-3">
+            <Text numberOfLines={1} tone="muted">
+                {text}
+            </Text>
+        </View>
     );
 }
 

@@ -80,6 +80,8 @@ export function MessageList({
             <FlashList
                 contentContainerStyle={{ paddingBottom: 20 }}
                 data={items}
+                // `startRenderingFromBottom` would leave a gap between the header and a few rows.
+                initialScrollIndex={initialIndex ?? (parent ? undefined : items.length - 1)}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={(item) => item.message.id}
@@ -100,7 +102,6 @@ export function MessageList({
                         onOpenSheet={onOpenSheet}
                     />
                 }
-                maintainVisibleContentPosition={{ startRenderingFromBottom: parent === null }}
                 onEndReached={conversation.loadNewer}
                 onStartReached={channel.isMember ? conversation.loadOlder : undefined}
                 onStartReachedThreshold={1}

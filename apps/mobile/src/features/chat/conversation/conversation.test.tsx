@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
     createTestChannel,
@@ -8,6 +8,7 @@ import {
     renderConversation,
     sendMessage,
 } from "../../../../test/chat-fixtures";
+import { en } from "../../../i18n/locales/en";
 import * as messageBodyModule from "../message/MessageBody";
 
 async function renderWithMessage(body: string) {
@@ -17,6 +18,52 @@ async function renderWithMessage(body: string) {
     await screen.findByRole("button", { name: /^Marek Kowalski/ });
     return { ...channel, ...app };
 }
+
+describe("a conversation", () => {
+    it("shows who is typing", async () => {
+        const { channelId, marekSession } = await renderWithMessage("Notes are in");
+
+        marekSession.services.chat.typing.reportTyping({ channelId });
+
+        expect(await screen.findByText(/^Marek Kowalski is typing/)).toBeOnTheScreen();
+    });
+
+    it("shows a mention inside code as the member's name", async () => {
+        const { anna, sendAsMarek } = await createTestChannel();
+        await sendAsMarek(`Type \`<@${anna.id}>\``);
+
+        await renderConversation(anna);
+
+        expect(await screen.findByText("@Anna Lindqvist")).toBeOnTheScreen();
+    });
+
+    it("replaces its messages with a notice when the member is removed", async () => {
+        const { anna, channelId, marekSession } = await renderWithMessage("Notes are in");
+
+        await Promise.all([
+            screen.findByText(en.chat.noAccess.title),
+            marekSession.api.removeChannelMember(channelId, anna.id),
+        ]);
+
+        expect(screen.queryByText("Notes are in")).not.toBeOnTheScreen();
+    });
+
+    it("shows a removed member only their unsent text", async () => {
+        const { anna, channelId, marekSession, setOnline } =
+            await renderWithMessage("Notes are in");
+        await setOnline(false);
+        await sendMessage("On my way");
+        await screen.findByText("Sending…");
+        await marekSession.api.removeChannelMember(channelId, anna.id);
+
+        await setOnline(true);
+
+        await screen.findByText(en.chat.composer.notMember);
+        await screen.findByRole("button", { name: "Discard" });
+        await waitFor(() => expect(screen.getByTestId("message")).toHaveTextContent(/On my way/));
+        expect(screen.queryByText(en.chat.conversation.start.channel)).not.toBeOnTheScreen();
+    });
+});
 
 describe("message actions", () => {
     it("marks an edited message", async () => {

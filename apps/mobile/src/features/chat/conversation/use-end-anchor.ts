@@ -17,7 +17,7 @@ interface EndAnchor<Item> {
     isAtEnd: boolean;
     listProps: Pick<
         FlashListProps<Item>,
-        "initialScrollIndex" | "onContentSizeChange" | "onLayout" | "onLoad" | "onScroll"
+        "onContentSizeChange" | "onLayout" | "onLoad" | "onScroll"
     >;
     scrollToEnd: () => void;
 }
@@ -62,7 +62,6 @@ export function useEndAnchor<Item>(
     return {
         isAtEnd,
         listProps: {
-            initialScrollIndex: initialIndex,
             onContentSizeChange: restoreEnd,
             onLayout: restoreEnd,
             onLoad: handleLoad,

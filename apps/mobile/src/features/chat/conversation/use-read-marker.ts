@@ -7,7 +7,7 @@ import { usePlatform } from "../../../platform";
 
 /** Marks `conversation` read whenever its newest message is on a screen that the member sees. */
 export function useReadMarker(
-    { isSettled, items, markRead }: ConversationState,
+    { isSettled, items, markRead }: Pick<ConversationState, "isSettled" | "items" | "markRead">,
     isAtEnd: boolean,
 ): void {
     const { lifecycle } = usePlatform();

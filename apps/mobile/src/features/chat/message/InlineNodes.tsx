@@ -1,6 +1,7 @@
 import type { InlineNode } from "@kontor/client/chat";
 import type { ReactNode } from "react";
 
+import { decodeMentions } from "@kontor/client/chat";
 import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
@@ -17,7 +18,7 @@ export function InlineNodes({ nodes }: { nodes: InlineNode[] }): ReactNode {
             case "code":
                 return (
                     <Span className="bg-border font-mono text-[13px]" key={index}>
-                        {node.text}
+                        <CodeText text={node.text} />
                     </Span>
                 );
             case "emphasis":
@@ -36,6 +37,11 @@ export function InlineNodes({ nodes }: { nodes: InlineNode[] }): ReactNode {
                 return node.text;
         }
     });
+}
+
+/** The composer encodes a mention inside code too, where it is shown as typed. */
+export function CodeText({ text }: { text: string }): ReactNode {
+    return decodeMentions(text, useMemberNames());
 }
 
 function Mention({ userId }: { userId: string }): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "../../../components";
-import { InlineNodes } from "./InlineNodes";
+import { CodeText, InlineNodes } from "./InlineNodes";
 
 export function MessageBody({ message }: { message: ChatMessage }): ReactNode {
     const { t } = useTranslation("chat");
@@ -49,7 +49,9 @@ function Block({ node }: { node: BlockNode }): ReactNode {
         case "codeBlock":
             return (
                 <View className="my-0.5 rounded-input border border-border bg-surface-elevated px-3 py-2">
-                    <Text variant="mono">{node.text}</Text>
+                    <Text variant="mono">
+                        <CodeText text={node.text} />
+                    </Text>
                 </View>
             );
         case "list":
