@@ -59,6 +59,14 @@ const config: ExpoConfig = {
     plugins: [
         // The manifest of the debug variant overrides `usesCleartextTraffic`.
         ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
+        [
+            "expo-calendar",
+            {
+                calendarPermission:
+                    "Kontor copies your meetings to its own calendar on this device.",
+                remindersPermission: false,
+            },
+        ],
         ["expo-dev-client", { addGeneratedScheme: false }],
         [
             "expo-image-picker",

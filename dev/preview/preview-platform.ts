@@ -1,5 +1,10 @@
 import type { AppPlatform } from "@kontor/mobile/src/platform";
 
+import {
+    createFakeDeviceCalendar,
+    type FakeDeviceCalendar,
+    INITIAL_CALENDAR_STATE,
+} from "@kontor/testing/fake-device-calendar";
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
 
 import { createBackButton } from "./stand-ins/back-button";
@@ -15,11 +20,12 @@ import { localDatabase } from "./stand-ins/local-database";
 import { createAudioPlayer, VideoPlayer } from "./stand-ins/media-players";
 import { network } from "./stand-ins/network";
 import { systemUi } from "./stand-ins/system-ui";
-import { createTabStorage } from "./stand-ins/tab-storage";
 import { loadViewerPage, WebView } from "./stand-ins/web-view";
+import { createTabStorage, createTabStore } from "./stand-ins/tab-storage";
 
 /** A stand-in that the panel controls narrows its field here. */
 export interface PreviewPlatform extends AppPlatform {
+    deviceCalendar: FakeDeviceCalendar;
     pushGateway: FakePushGateway;
 }
 
@@ -27,6 +33,9 @@ export function createPreviewPlatform(): PreviewPlatform {
     return {
         backButton: createBackButton(),
         clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
+        deviceCalendar: createFakeDeviceCalendar(
+            createTabStore("device-calendar", INITIAL_CALENDAR_STATE),
+        ),
         deviceName: "Browser preview",
         csvExport,
         dateTimePicker,

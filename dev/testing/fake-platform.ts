@@ -12,6 +12,7 @@ import { debuglog } from "node:util";
 
 import { createStore } from "zustand/vanilla";
 
+import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
 import {
     createFakeFileSystem,
     createFakeImageEncoder,
@@ -21,6 +22,7 @@ import { createFakePushGateway, type FakePushGateway } from "./fake-push-gateway
 import { createFileDatabase } from "./file-database";
 
 export interface FakePlatform extends Platform {
+    deviceCalendar: FakeDeviceCalendar;
     fileSystem: FakeFileSystem;
     lifecycle: AppLifecycle & { setForeground: (isForeground: boolean) => void };
     network: NetworkMonitor & { setOnline: (isOnline: boolean) => void };
@@ -33,6 +35,7 @@ export function createFakePlatform(): FakePlatform {
     const foregroundStore = createStore(() => true);
     const onlineStore = createStore(() => true);
     return {
+        deviceCalendar: createFakeDeviceCalendar(),
         deviceName: "Test phone",
         fileSystem,
         imageEncoder: createFakeImageEncoder(fileSystem),

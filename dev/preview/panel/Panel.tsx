@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { PreviewPlatform } from "../preview-platform";
 
 import { AccountsSection } from "./AccountsSection";
+import { CalendarSection } from "./CalendarSection";
 import { DeviceSection } from "./DeviceSection";
 import { PushSection } from "./PushSection";
 
@@ -17,6 +18,7 @@ export function Panel({ platform, serverUrl }: PanelProps): ReactNode {
             <h1 className="text-[20px] font-bold text-primary">Kontor preview</h1>
             <AccountsSection />
             <DeviceSection serverUrl={serverUrl} />
+            <CalendarSection calendar={platform.deviceCalendar} />
             <PushSection pushGateway={platform.pushGateway} />
         </div>
     );

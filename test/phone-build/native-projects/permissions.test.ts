@@ -9,10 +9,14 @@ const ANDROID_PERMISSIONS = [
     "android.permission.ACCESS_NETWORK_STATE", // Network monitor
     "android.permission.ACCESS_WIFI_STATE", // Network monitor
     "android.permission.INTERNET", // The server
+    "android.permission.READ_CALENDAR", // Device calendar sync
     "android.permission.VIBRATE", // Haptics
+    "android.permission.WRITE_CALENDAR", // Device calendar sync
 ];
 
 const IOS_USAGE_DESCRIPTIONS = [
+    "NSCalendarsFullAccessUsageDescription", // Device calendar sync
+    "NSCalendarsUsageDescription", // Device calendar sync before iOS 17
     "NSLocalNetworkUsageDescription", // expo-dev-client, which removes it from release builds
     "NSPhotoLibraryUsageDescription", // App Review requires it of every app that links the photo picker
 ];

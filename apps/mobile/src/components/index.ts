@@ -30,6 +30,7 @@ export { ToastProvider, UNDO_DURATION_MS, useToast } from "./overlays/ToastProvi
 export { ProgressBar } from "./ProgressBar";
 export { Card } from "./rows/Card";
 export { CheckboxRow } from "./rows/CheckboxRow";
+export { DateRow } from "./rows/DateRow";
 export { KeyRow } from "./rows/KeyRow";
 export { ListRow } from "./rows/ListRow";
 export { MenuRow } from "./rows/MenuRow";

@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { adminScreens } from "../features/admin";
 import { authScreens } from "../features/auth";
+import { calendarScreens } from "../features/calendar";
 import { chatScreens } from "../features/chat";
 import { driveScreens } from "../features/drive";
 import { settingsScreens } from "../features/settings";
 import { viewerScreens } from "../features/viewer";
+import { taskScreens } from "../features/tasks";
 import { RootLayout } from "./RootLayout";
 import { tabs } from "./tabs";
 
@@ -19,6 +21,8 @@ export const rootStack = createNativeStackNavigator({
                 Tabs: tabs,
                 ...chatScreens,
                 ...driveScreens,
+                ...calendarScreens,
+                ...taskScreens,
                 ...settingsScreens,
                 ...adminScreens,
                 ...viewerScreens,

@@ -8,6 +8,7 @@ import { ChatListScreen } from "../features/chat";
 import { driveTabScreens } from "../features/drive";
 import { MoreScreen } from "../features/more";
 import { settingsMoreScreens } from "../features/settings";
+import { taskMoreScreens } from "../features/tasks";
 import { TabBar } from "./TabBar";
 
 /** The screens that open from More and keep the tab bar. */
@@ -16,6 +17,7 @@ const moreStack = createNativeStackNavigator({
     screenOptions: { headerShown: false },
     screens: {
         MoreMenu: { linking: "more", screen: MoreScreen },
+        ...taskMoreScreens,
         ...settingsMoreScreens,
         ...adminMoreScreens,
     },

@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { modelName, osName } from "expo-device";
 
 import { createAppLifecycle } from "./app-lifecycle";
+import { createDeviceCalendar } from "./device-calendar";
 import { fileSystem } from "./file-system";
 import { imageEncoder } from "./image-encoder";
 import { createLocalDatabase } from "./local-database";
@@ -21,6 +22,7 @@ const pushGateway: PushGateway = {
 export function createClientPlatform(): Platform {
     installRandomValues();
     return {
+        deviceCalendar: createDeviceCalendar(secureStorage),
         deviceName: modelName ?? osName ?? "Kontor",
         fileSystem,
         imageEncoder,

@@ -1,5 +1,6 @@
 import type { Migration } from "../database";
 
+import { calendarMigrations } from "../calendar";
 import { chatMigrations } from "../chat";
 import { emojiMigrations } from "../emoji";
 import { memberMigrations } from "../members";
@@ -11,6 +12,7 @@ export const migrations: Migration[] = [
     ...outboxMigrations,
     ...queryMigrations,
     ...memberMigrations,
+    ...calendarMigrations,
     ...chatMigrations,
     ...emojiMigrations,
 ];

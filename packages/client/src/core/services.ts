@@ -1,9 +1,11 @@
 import type { Services, SessionContext, SessionService } from "../session";
 
+import { createCalendarService } from "../calendar";
 import { createChatService } from "../chat";
 import { createDriveService } from "../drive";
 import { createFileService } from "../files";
 import { createDirectoryService } from "../members";
+import { createTaskService } from "../tasks";
 
 /** One line per feature. Services start in this order and stop in reverse. */
 export function createServices(context: SessionContext): Services & Record<string, SessionService> {
@@ -13,5 +15,7 @@ export function createServices(context: SessionContext): Services & Record<strin
         drive: createDriveService(context, files),
         members: createDirectoryService(context),
         chat: createChatService(context, files),
+        calendar: createCalendarService(context),
+        tasks: createTaskService(context),
     };
 }

@@ -1,5 +1,11 @@
 export type { AppLifecycle } from "./app-lifecycle";
 export type {
+    DeviceCalendar,
+    DeviceEvent,
+    DeviceEventDetails,
+    LocalCalendar,
+} from "./device-calendar";
+export type {
     DeviceFile,
     FileArea,
     FileEntry,

@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "./app-lifecycle";
+import type { DeviceCalendar } from "./device-calendar";
 import type { FileSystem, ImageEncoder } from "./files";
 import type { KeyValueStorage, SecureStorage } from "./key-value-storage";
 import type { LocalDatabase } from "./local-database";
@@ -8,6 +9,7 @@ import type { PushGateway } from "./push-gateway";
 
 /** The device capabilities that the client depends on. An entry point provides them. */
 export interface Platform {
+    deviceCalendar: DeviceCalendar;
     /** Identifies this device in the member's device list. */
     deviceName: string;
     fileSystem: FileSystem;

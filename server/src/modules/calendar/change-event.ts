@@ -51,8 +51,12 @@ export async function changeEvent(
     const change = await context.database.transaction().execute(async (transaction) => {
         await lockEvent(transaction, eventId);
         const [previous = null] = await loadEvents(transaction, { cipher, orgId }, [eventId]);
-        const requested = await computeChange(previous, transaction);
-        const next = requested && (await writeEvent(context, transaction, cipher, requested));
+        let next = await computeChange(previous, transaction);
+        if (previous && next && isAnswerOnly(previous, next)) {
+            await saveAttendees(transaction, next);
+        } else if (next) {
+            next = await writeEvent(context, transaction, cipher, next);
+        }
         if (previous && !next) {
             await transaction.deleteFrom("events").where("id", "=", eventId).execute();
         }
@@ -72,6 +76,18 @@ export function hasContentChanged({ next, previous }: EventChange): boolean {
     return !isDeepStrictEqual(
         { ...previous?.definition, externalAttendees: [], sequence: 0 },
         { ...next?.definition, externalAttendees: [], sequence: 0 },
+    );
+}
+
+/** Such a change needs no expansion, which is most of the cost of writing a long series. */
+function isAnswerOnly(previous: EventRecord, next: EventRecord): boolean {
+    const omitAnswers = (event: EventRecord) => ({
+        ...event,
+        attendees: event.attendees.map(({ userId }) => userId),
+    });
+    return (
+        !isDeepStrictEqual(previous.attendees, next.attendees) &&
+        isDeepStrictEqual(omitAnswers(previous), omitAnswers(next))
     );
 }
 

@@ -16,7 +16,7 @@ interface OptionRowProps<Value> {
 }
 
 /** A menu row that shows the selected option and opens a sheet with the others. */
-export function OptionRow<Value extends string>({
+export function OptionRow<Value extends null | number | string>({
     icon,
     ...props
 }: OptionRowProps<Value>): ReactNode {

@@ -19,7 +19,7 @@ const TRIGGER_DISTANCE = 64;
 
 type RowProps = Pick<
     ListRowProps,
-    "accessibilityActions" | "onAccessibilityAction" | "onLongPress"
+    "accessibilityActions" | "onAccessibilityAction" | "onLongPress" | "onPress"
 >;
 
 interface SwipeRowProps {
@@ -29,6 +29,7 @@ interface SwipeRowProps {
     leadingAction?: SheetAction;
     /** Further actions, which have no swipe. */
     menuActions?: readonly SheetAction[];
+    onPress: () => unknown;
     /** The title of the long-press menu. */
     title: string;
     /** Runs on a swipe to the left. */
@@ -39,12 +40,15 @@ export function SwipeRow({
     children,
     leadingAction,
     menuActions = [],
+    onPress,
     title,
     trailingAction,
 }: SwipeRowProps): ReactNode {
     const { haptics } = usePlatform();
     const { showError } = useToast();
     const swipeableRef = useRef<SwipeableMethods>(null);
+    // The release that ends a swipe must not also press the row.
+    const [isSwiping, setIsSwiping] = useState(false);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const actions = [leadingAction, trailingAction, ...menuActions].filter(
         (action) => action !== undefined,
@@ -58,6 +62,8 @@ export function SwipeRow({
         <View className="overflow-hidden rounded-row">
             <Swipeable
                 leftThreshold={TRIGGER_DISTANCE}
+                onSwipeableClose={() => setIsSwiping(false)}
+                onSwipeableOpenStartDrag={() => setIsSwiping(true)}
                 onSwipeableWillOpen={(direction) => {
                     swipeableRef.current?.close();
                     haptics.play("success");
@@ -79,6 +85,7 @@ export function SwipeRow({
                     onAccessibilityAction: ({ nativeEvent }) =>
                         runAction(actions.find(({ label }) => label === nativeEvent.actionName)),
                     onLongPress: actions.length > 0 ? () => setIsMenuOpen(true) : undefined,
+                    onPress: () => (isSwiping ? undefined : onPress()),
                 })}
             </Swipeable>
             <ActionSheet

@@ -14,6 +14,7 @@ import {
     useOpenMoreScreen,
 } from "../../components";
 import { ProfileRow } from "../settings";
+import { TasksMenuRow } from "../tasks";
 
 export function MoreScreen(): ReactNode {
     const { t } = useTranslation(["more", "settings", "admin"]);
@@ -25,6 +26,9 @@ export function MoreScreen(): ReactNode {
             <OfflineBanner />
             <ScrollBody className="pt-1">
                 <ProfileRow />
+                <Section label={t("work")}>
+                    <TasksMenuRow />
+                </Section>
                 <Section label={t("account")}>
                     <MenuRow
                         icon="settings-outline"

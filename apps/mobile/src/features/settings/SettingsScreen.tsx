@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BarHeader, OfflineBanner, Screen, ScrollBody } from "../../components";
+import { DeviceSyncSection } from "../calendar";
 import { AppearanceSection } from "./AppearanceSection";
 import { ProfileRow } from "./ProfileRow";
 import { SecuritySection } from "./SecuritySection";
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
             <ScrollBody>
                 <ProfileRow />
                 <AppearanceSection />
+                <DeviceSyncSection />
                 <SecuritySection />
                 <SignOutSection />
             </ScrollBody>

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { type SheetAction, useConfirm, useCopyText } from "../../../components";
+import { useCreateTaskAction } from "../../tasks";
 import { useMemberNames } from "../use-member-names";
 
 interface MessageMenuOptions {
@@ -21,6 +22,7 @@ export function useMessageMenu(
     const confirm = useConfirm();
     const copyText = useCopyText();
     const getName = useMemberNames();
+    const createTaskAction = useCreateTaskAction(message, getName);
     const { deleteMessage, setPinned } = useMessageActions();
     const { channelId, isOwn, isPinned } = message;
 
@@ -59,6 +61,7 @@ export function useMessageMenu(
             label: t(isPinned ? "actions.unpin" : "actions.pin"),
             onPress: () => setPinned(message, !isPinned),
         },
+        createTaskAction,
         isOwn && {
             icon: "trash-outline",
             isDestructive: true,

@@ -11,6 +11,7 @@ import files from "./files.json";
 import more from "./more.json";
 import people from "./people.json";
 import settings from "./settings.json";
+import tasks from "./tasks.json";
 import viewer from "./viewer.json";
 
 export const de = {
@@ -27,5 +28,6 @@ export const de = {
     more,
     people,
     settings,
+    tasks,
     viewer,
 };

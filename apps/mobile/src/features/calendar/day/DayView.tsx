@@ -1,0 +1,79 @@
+import type { Occurrence } from "@kontor/client/calendar";
+import type { ReactNode } from "react";
+
+import { addDays, getMinuteOfDay, layOutDay, toDay } from "@kontor/client/calendar";
+import dayjs from "dayjs";
+import { useRef } from "react";
+import { ScrollView, View } from "react-native";
+
+import { SwipeArea } from "../SwipeArea";
+import { AllDayRow } from "./AllDayRow";
+import { EventBlock } from "./EventBlock";
+import { CurrentTimeLine, HourGrid } from "./HourGrid";
+import { getMinuteOffset, MIN_BLOCK_MINUTES } from "./scale";
+
+const EMPTY_DAY_START_MINUTE = 8 * 60;
+const VISIBLE_PAST_MINUTES = 120;
+
+interface DayViewProps {
+    day: string;
+    now: Date;
+    occurrences: Occurrence[];
+    onCreate: (start: Date) => void;
+    onSelectDay: (day: string) => void;
+}
+
+export function DayView({ onSelectDay, ...props }: DayViewProps): ReactNode {
+    const { day, now, occurrences } = props;
+    return (
+        <SwipeArea onSwipe={(step) => onSelectDay(addDays(day, step))}>
+            <View className="flex-1">
+                <AllDayRow now={now} occurrences={occurrences.filter(({ isAllDay }) => isAllDay)} />
+                <Timeline key={day} {...props} />
+            </View>
+        </SwipeArea>
+    );
+}
+
+function Timeline({
+    day,
+    now,
+    occurrences,
+    onCreate,
+}: Omit<DayViewProps, "onSelectDay">): ReactNode {
+    const scrollRef = useRef<ScrollView>(null);
+    const isPositionedRef = useRef(false);
+    const timedOccurrences = occurrences.filter(({ isAllDay }) => !isAllDay);
+    const blocks = layOutDay(timedOccurrences, day, MIN_BLOCK_MINUTES);
+    const currentMinute = toDay(now) === day ? getMinuteOfDay(now) : null;
+
+    function scrollToStart(): void {
+        if (isPositionedRef.current) return;
+        isPositionedRef.current = true;
+        const firstMinute = blocks[0]?.startMinute ?? EMPTY_DAY_START_MINUTE;
+        const minute = currentMinute === null ? firstMinute : currentMinute - VISIBLE_PAST_MINUTES;
+        const y = getMinuteOffset(Math.max(0, Math.floor(minute / 60) * 60));
+        scrollRef.current?.scrollTo({ animated: false, y });
+    }
+
+    return (
+        <ScrollView
+            contentContainerClassName="py-4"
+            onContentSizeChange={scrollToStart}
+            ref={scrollRef}
+        >
+            <View>
+                <HourGrid
+                    currentMinute={currentMinute}
+                    onSelectHour={(hour) => onCreate(dayjs(day).hour(hour).toDate())}
+                />
+                <View className="absolute bottom-0 left-16 right-2 top-0" pointerEvents="box-none">
+                    {blocks.map((block) => (
+                        <EventBlock block={block} key={block.item.key} now={now} />
+                    ))}
+                </View>
+                {currentMinute !== null && <CurrentTimeLine now={now} />}
+            </View>
+        </ScrollView>
+    );
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+
+import { TaskStatus } from "@kontor/client/api";
+import { listTasksQueryQueryMax } from "@kontor/client/schemas";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDebounce } from "use-debounce";
+
+import {
+    BarHeader,
+    Chip,
+    FilterChips,
+    IconButton,
+    OfflineBanner,
+    OptionSheet,
+    Screen,
+    SearchField,
+} from "../../components";
+import { TaskList } from "./TaskList";
+
+const SEARCH_DEBOUNCE_MS = 200;
+const FILTERS = ["mine", "team"] as const;
+const STATUSES = [undefined, ...Object.values(TaskStatus)];
+
+export function TasksScreen(): ReactNode {
+    const { t } = useTranslation(["tasks", "common"]);
+    const navigation = useNavigation();
+    const [filter, setFilter] = useState<(typeof FILTERS)[number]>("mine");
+    const [status, setStatus] = useState<TaskStatus>();
+    const [isStatusOpen, setIsStatusOpen] = useState(false);
+    // Null while the search field is hidden.
+    const [searchText, setSearchText] = useState<string | null>(null);
+    const [query] = useDebounce(searchText?.trim() ?? "", SEARCH_DEBOUNCE_MS);
+
+    return (
+        <Screen>
+            <BarHeader
+                actions={
+                    <>
+                        <IconButton
+                            icon={searchText === null ? "search-outline" : "close"}
+                            label={searchText === null ? t("common:search") : t("closeSearch")}
+                            onPress={() => setSearchText(searchText === null ? "" : null)}
+                        />
+                        <IconButton
+                            icon="add"
+                            label={t("newTask")}
+                            onPress={() => navigation.navigate("NewTask")}
+                            variant="accent"
+                        />
+                    </>
+                }
+                title={t("title")}
+            />
+            <OfflineBanner message={t("offline")} />
+            {searchText !== null && (
+                <SearchField
+                    autoFocus
+                    className="px-4 pt-2"
+                    maxLength={listTasksQueryQueryMax}
+                    onChangeText={setSearchText}
+                    placeholder={t("search")}
+                    value={searchText}
+                />
+            )}
+            <FilterChips
+                onChange={setFilter}
+                options={FILTERS.map((value) => ({ label: t(`filter.${value}`), value }))}
+                value={filter}
+            >
+                <Chip
+                    isSelected={status !== undefined}
+                    label={t(`status.${status ?? "any"}`)}
+                    onPress={() => setIsStatusOpen(true)}
+                    trailingIcon="chevron-down"
+                />
+            </FilterChips>
+            <TaskList
+                filter={filter}
+                key={filter}
+                query={query === "" ? undefined : query}
+                status={status}
+            />
+            <OptionSheet
+                isOpen={isStatusOpen}
+                onChange={setStatus}
+                onClose={() => setIsStatusOpen(false)}
+                options={STATUSES.map((value) => ({ label: t(`status.${value ?? "any"}`), value }))}
+                title={t("status.title")}
+                value={status}
+            />
+        </Screen>
+    );
+}
