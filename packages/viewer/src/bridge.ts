@@ -15,6 +15,8 @@ export function addMessageListener<Type extends MessageType>(
     listener: (message: MessageOfType<Type>) => void,
 ): () => void {
     function handleEvent(event: MessageEvent<string>): void {
+        // JSZip schedules its work with messages to the same window.
+        if (event.source === window) return;
         const message = JSON.parse(event.data) as AppMessage;
         if (hasType(message, type)) listener(message);
     }
