@@ -2,14 +2,19 @@
 const transformedPackages = [
     "@expo",
     "@gorhom",
+    "@noble",
+    "@panva/hpke-noble",
     "@react-native",
     "@react-navigation",
+    "@scure",
     "@shopify/flash-list",
     "expo",
+    "hpke",
     "kysely",
     "nativewind",
     "react-native",
     "standard-navigation",
+    "ts-mls",
     "uuid",
 ];
 
