@@ -22,6 +22,7 @@ import { network } from "./stand-ins/network";
 import { systemUi } from "./stand-ins/system-ui";
 import { loadViewerPage, WebView } from "./stand-ins/web-view";
 import { createTabStorage, createTabStore } from "./stand-ins/tab-storage";
+import { webCryptoFileCipher } from "@kontor/testing/web-crypto-file-cipher";
 
 /** A stand-in that the panel controls narrows its field here. */
 export interface PreviewPlatform extends AppPlatform {
@@ -37,6 +38,7 @@ export function createPreviewPlatform(): PreviewPlatform {
             createTabStore("device-calendar", INITIAL_CALENDAR_STATE),
         ),
         deviceName: "Browser preview",
+        fileCipher: webCryptoFileCipher,
         csvExport,
         dateTimePicker,
         fileOpener,

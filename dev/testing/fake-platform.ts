@@ -20,6 +20,7 @@ import {
 } from "./fake-file-system";
 import { createFakePushGateway, type FakePushGateway } from "./fake-push-gateway";
 import { createFileDatabase } from "./file-database";
+import { webCryptoFileCipher } from "./web-crypto-file-cipher";
 
 export interface FakePlatform extends Platform {
     deviceCalendar: FakeDeviceCalendar;
@@ -37,6 +38,7 @@ export function createFakePlatform(): FakePlatform {
     return {
         deviceCalendar: createFakeDeviceCalendar(),
         deviceName: "Test phone",
+        fileCipher: webCryptoFileCipher,
         fileSystem,
         imageEncoder: createFakeImageEncoder(fileSystem),
         lifecycle: {

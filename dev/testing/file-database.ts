@@ -15,6 +15,8 @@ export function createFileDatabase(filePath: string): LocalDatabase {
 function openConnection(filePath: string): LocalDatabaseConnection {
     const database = new sqlite.Database(filePath);
     database.exec("pragma synchronous = off");
+    // Otherwise node-sqlite3-wasm creates and removes a lock directory for each statement.
+    database.exec("pragma locking_mode = exclusive");
     return {
         execute<Row>(sql: string, parameters: SqlValue[]) {
             const rows = database.all(sql, parameters) as Row[];

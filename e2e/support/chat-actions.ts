@@ -8,10 +8,12 @@ export async function createChannel(
     page: Page,
     name: string,
     members: TestMember[],
+    { e2e = false } = {},
 ): Promise<void> {
     await page.getByRole("button", { name: "New conversation" }).first().click();
     await page.getByRole("button", { name: "New channel" }).click();
     await page.getByRole("textbox", { name: "Name" }).fill(name);
+    await page.getByRole("switch", { name: "End-to-end encryption" }).setChecked(e2e);
     for (const { displayName } of members) {
         await page.getByRole("checkbox", { name: displayName }).check();
     }

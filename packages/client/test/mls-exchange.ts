@@ -8,7 +8,12 @@ import { decryptMessage, encryptMessage } from "../src/mls/protocol/application-
 import { createCipherSuite } from "../src/mls/protocol/cipher-suite";
 import { createGroupInfo, createMemberCommit } from "../src/mls/protocol/create-commit";
 import { deserializeGroupState, serializeGroupState } from "../src/mls/protocol/group-state";
-import { createExternalCommit, createInitialState, joinByWelcome, parseGroupInfo } from "../src/mls/protocol/join-group";
+import {
+    createExternalCommit,
+    createInitialState,
+    joinByWelcome,
+    parseGroupInfo,
+} from "../src/mls/protocol/join-group";
 import { generateKeyPackage } from "../src/mls/protocol/key-packages";
 import { applyCommit, parseCommit } from "../src/mls/protocol/process-commit";
 
@@ -70,13 +75,18 @@ export async function createLocalGroup(creatorId: string) {
             const sender = getParticipant(senderId);
             const result = await createMemberCommit(sender.client, sender.state, {
                 keyPackages: joiners.map(({ keyPackage }) => keyPackage.publicPackage),
-                removedLeafIndexes: removedIds.map((id) => getParticipant(id).state.privatePath.leafIndex),
+                removedLeafIndexes: removedIds.map(
+                    (id) => getParticipant(id).state.privatePath.leafIndex,
+                ),
             });
             saveState(sender.client, result.nextState);
             await deliverCommit(senderId, result.commit);
             const groupInfo = parseGroupInfo(result.groupInfo);
             for (const { client, keyPackage } of joiners) {
-                saveState(client, await joinByWelcome(client, result.welcome ?? "", groupInfo, keyPackage));
+                saveState(
+                    client,
+                    await joinByWelcome(client, result.welcome ?? "", groupInfo, keyPackage),
+                );
             }
         },
         async joinExternally(userId: string, signerId: string) {
@@ -91,7 +101,11 @@ export async function createLocalGroup(creatorId: string) {
         async sendMessage(senderId: string, plaintext: string) {
             const sender = getParticipant(senderId);
             const message = { plaintext, authenticatedData: "" };
-            const { ciphertext, nextState } = await encryptMessage(sender.client, sender.state, message);
+            const { ciphertext, nextState } = await encryptMessage(
+                sender.client,
+                sender.state,
+                message,
+            );
             saveState(sender.client, nextState);
             const transcript: string[] = [];
             for (const { client, state } of listReceivers(senderId)) {

@@ -7,6 +7,7 @@ import express, { Router } from "express";
 import { createAccountControls } from "./accounts.ts";
 import { createClockControls } from "./clock.ts";
 import { createKeyServiceControls } from "./key-service.ts";
+import { createChatControls } from "./chat.ts";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
@@ -29,5 +30,6 @@ export function createControlRouter(
     router.use(createClockControls(clock));
     router.use(createAccountControls(context));
     router.use(createKeyServiceControls(services.keyService));
+    router.use(createChatControls(context));
     return router;
 }

@@ -23,6 +23,12 @@ export async function seedChat(context: ServerContext, org: SeededOrg): Promise<
     for (const conversation of SEED_CONVERSATIONS) {
         await seedConversation(context, org, conversation);
     }
+    // Only devices can encrypt, so it has no messages. The first one to sign in creates its group.
+    await createChannel(context, org.getCaller("anna"), {
+        e2e: true,
+        memberIds: ["marek", "sofia"].map((name) => org.getCaller(name).userId),
+        name: "tumour-board",
+    });
 }
 
 async function seedConversation(

@@ -69,6 +69,13 @@ const STATUS_BY_CODE = {
     too_many_pins: 409,
     too_many_reactions: 409,
 
+    // End-to-end encryption
+    device_key_changed: 409,
+    e2e_channel_full: 409,
+    encryption_mismatch: 409,
+    invalid_commit: 409,
+    stale_epoch: 409,
+
     // Calls
     joined_elsewhere: 403,
     removed_from_call: 403,

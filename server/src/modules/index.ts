@@ -12,6 +12,7 @@ import { createInvitationsModule } from "./invitations/index.ts";
 import { createMailModule } from "./mail/index.ts";
 import { createKeysModule } from "./keys/index.ts";
 import { createMembersModule } from "./members/index.ts";
+import { createMlsModule } from "./mls/index.ts";
 import { createNotificationsModule } from "./notifications/index.ts";
 import { createOrgsModule } from "./orgs/index.ts";
 import { createPasswordsModule } from "./passwords/index.ts";
@@ -34,6 +35,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createMailModule(context),
         createKeysModule(context),
         createMembersModule(context),
+        createMlsModule(context),
         createNotificationsModule(),
         createOrgsModule(context),
         createPasswordsModule(context),

@@ -21,6 +21,7 @@ interface MessageFields {
     attachments?: Message["attachments"];
     body?: string;
     channelId: string;
+    ciphertext?: string;
     id?: string;
     mentionedUserIds?: string[];
     parentId?: string;

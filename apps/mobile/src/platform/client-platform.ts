@@ -11,6 +11,7 @@ import { createLocalDatabase } from "./local-database";
 import { createNetworkMonitor } from "./network-monitor";
 import { installRandomValues } from "./random-values";
 import { secureStorage } from "./secure-storage";
+import { fileCipher } from "./file-cipher";
 
 /** The release contains no push vendor, so the device has no push token. */
 const pushGateway: PushGateway = {
@@ -24,6 +25,7 @@ export function createClientPlatform(): Platform {
     return {
         deviceCalendar: createDeviceCalendar(secureStorage),
         deviceName: modelName ?? osName ?? "Kontor",
+        fileCipher,
         fileSystem,
         imageEncoder,
         lifecycle: createAppLifecycle(),

@@ -15,3 +15,4 @@ export {
     useIssueResetCode,
     useReactivateMember,
 } from "./use-member-administration";
+export { useSetE2eDefault } from "./use-e2e-default";

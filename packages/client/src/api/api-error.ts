@@ -4,7 +4,13 @@ import { z } from "zod";
 import { ErrorCode } from "./generated/endpoints";
 
 /** The server's codes, plus those of failures in which the server sent none. */
-export type ClientErrorCode = ErrorCode | "network_error" | "timeout" | "unexpected_error";
+export type ClientErrorCode =
+    | ErrorCode
+    | "device_not_accepted"
+    | "group_broken"
+    | "network_error"
+    | "timeout"
+    | "unexpected_error";
 
 /** The one error that HTTP requests and socket requests reject with. */
 export class ApiError extends Error {

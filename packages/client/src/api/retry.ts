@@ -12,6 +12,7 @@ const TRANSIENT_CODES = new Set<ClientErrorCode>([
     "internal_error",
     "rate_limited",
     "org_key_unavailable",
+    "stale_epoch",
     "token_expired",
     "session_expired",
     "unauthenticated",

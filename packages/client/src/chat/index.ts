@@ -40,3 +40,13 @@ export { createChatService } from "./service";
 export { chatMigrations } from "./storage/tables";
 export type { Timeline } from "./timeline";
 export { useReportTyping, useTypingUserIds } from "./typing/use-typing";
+export type { ChannelDevice } from "./e2e/channel-devices";
+export type { EncryptionNotice } from "./e2e/notices";
+export { e2eMigrations } from "./e2e/tables";
+export {
+    MAX_E2E_CHANNEL_MEMBER_COUNT,
+    useChannelDevices,
+    useEncryptionProgress,
+    useEncryptionStatus,
+    useResetEncryption,
+} from "./e2e/use-encryption";

@@ -22,6 +22,11 @@ import { advanceReadState } from "./storage/read-state";
 import { createCatchUp } from "./sync/catch-up";
 import { createChannelSync } from "./sync/channel-sync";
 import { createTyping } from "./typing/typing";
+import type { E2eContext } from "./e2e/e2e-context";
+import type { E2eService } from "./e2e/e2e-service";
+import { createMlsDevice, eraseIdentity } from "../mls";
+import { createE2eService } from "./e2e/e2e-service";
+import { createProgressTracker } from "./e2e/progress";
 
 /** A lost final event leaves no gap, so only a periodic request reveals it. */
 const REFRESH_INTERVAL_MS = 60_000;
@@ -36,6 +41,7 @@ interface ChatService extends SessionService {
     catchUp: CatchUp;
     channels: ChannelActions;
     drafts: Drafts;
+    e2e: E2eService;
     messages: MessageActions;
     presence: Presence;
     sync: ChannelSync;
@@ -44,18 +50,27 @@ interface ChatService extends SessionService {
 
 export function createChatService(context: SessionContext, files: FileService): ChatService {
     const { platform, realtime } = context;
-    const sync = createChannelSync(context);
+    const e2eContext: E2eContext = {
+        ...context,
+        device: createMlsDevice(context),
+        files,
+        progress: createProgressTracker(),
+        onGroupBroken: (channelId) => e2e.scheduleGroupUpdate(channelId),
+    };
+    const sync = createChannelSync(e2eContext);
+    const e2e = createE2eService(e2eContext, sync);
     const catchUp = createCatchUp(context, sync);
     const drafts = createDrafts(context);
     const presence = createPresence(context);
     const typing = createTyping(context);
     let unsubscribe: Unsubscribe | undefined;
-    registerOutboxHandlers(context, sync, files);
+    registerOutboxHandlers(context, sync, files, e2e);
 
     function refreshState(): void {
         // An acknowledgement proves that the socket has joined its rooms, so no event can fall
         // between the catch-up and the live events.
-        runInBackground(platform, "Refreshing chat", presence.refresh().finally(catchUp.run));
+        const refresh = presence.refresh().finally(catchUp.run).then(e2e.maintainGroups);
+        runInBackground(platform, "Refreshing chat", refresh);
     }
 
     function handleLifecycleChange(isForeground: boolean): void {
@@ -70,8 +85,9 @@ export function createChatService(context: SessionContext, files: FileService): 
 
     return {
         catchUp,
-        channels: createChannelActions(context, sync),
+        channels: createChannelActions(context, sync, e2e),
         drafts,
+        e2e,
         messages: createMessageActions(context, drafts, files),
         presence,
         sync,
@@ -88,6 +104,7 @@ export function createChatService(context: SessionContext, files: FileService): 
             ]);
             refreshState();
         },
+        erase: () => eraseIdentity(platform),
         async stop() {
             unsubscribe?.();
             await drafts.flushDrafts();

@@ -14,6 +14,7 @@ import { eraseAccount, loadAccount, saveAccount } from "./account-storage";
 import { openSession } from "./open-session";
 import { startRevocationChecks } from "./revocation-check";
 import { toStoredTokens } from "./session-credentials";
+import { createPendingSignOuts } from "./pending-sign-outs";
 
 const SIGN_OUT_TIMEOUT_MS = 5_000;
 
@@ -38,6 +39,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     const { platform, serverAddress, createSocket } = options;
     const store = createStore<SessionState>(() => ({ status: "restoring" }));
     const mutex = new Mutex();
+    const pendingSignOuts = createPendingSignOuts(platform);
     let activeHandle: SessionHandle | undefined;
     let stopRevocationChecks: Unsubscribe | undefined;
 
@@ -113,6 +115,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
     async function restoreSession(): Promise<void> {
         if (store.getState().status === "signed-in") return;
+        pendingSignOuts.start();
         await serverAddress.restore();
         const account = await loadAccount(platform);
         if (account?.tokens) {
@@ -129,6 +132,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
             await activeHandle?.session.api.signOut({ timeout: SIGN_OUT_TIMEOUT_MS });
         } catch (error) {
             platform.logger.warn("The server did not confirm the sign-out", error);
+            await pendingSignOuts.addStoredAccount();
         }
         store.setState({ status: "signed-out", reason: null }, true);
         await eraseLocalData();
@@ -164,6 +168,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         stop: () =>
             runTransition(async () => {
                 store.setState({ status: "restoring" }, true);
+                pendingSignOuts.stop();
                 await closeSession({ eraseServices: false });
             }),
         signOut: () => runTransition(signOut),

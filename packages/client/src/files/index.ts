@@ -2,3 +2,8 @@ export { type FileKind, getFileKind } from "./file-kind";
 export { getFileExtension } from "./file-name";
 export { createFileService, type FileService } from "./service";
 export { useLocalFile, useTransfer } from "./use-files";
+export {
+    deleteEncryptedCopies,
+    encryptedCopyMigrations,
+    registerEncryptedCopy,
+} from "./encrypted-copies";

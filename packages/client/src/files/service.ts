@@ -8,6 +8,11 @@ import { importFile, importPhoto } from "./import-file";
 import { findLocalFile, releaseImportedFiles, trimCache } from "./local-files";
 import { createTransfers } from "./transfers";
 import { uploadFile } from "./upload";
+import type { EncryptedCopy } from "./encrypted-copies";
+import type { ReadBytes } from "./upload";
+import { findOnlyCopy, reserveEncryptedCopy } from "./encrypted-copies";
+import { encryptSource } from "./encrypted-segments";
+import { getFilePath } from "./file-name";
 
 declare module "../session/session-context" {
     interface Services {
@@ -22,6 +27,12 @@ export interface FileService extends SessionService {
     importPhoto: (source: DeviceFile) => Promise<FileInfo>;
     /** Idempotent and resumable. An outbox handler calls it before the request that attaches `files`. */
     uploadFiles: (files: readonly FileInfo[], signal?: AbortSignal) => Promise<void>;
+    /** `uploadFiles` for an E2E message. The server gets a new id, and neither name nor type. */
+    uploadEncryptedCopy: (
+        messageId: string,
+        file: FileInfo,
+        signal: AbortSignal,
+    ) => Promise<EncryptedCopy & { sizeBytes: number }>;
     /** Resolves the URI of a local copy. It uses the network only if the device has none. */
     downloadFile: (file: FileInfo, signal?: AbortSignal) => Promise<string>;
     readFile: (file: FileInfo, offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
@@ -30,7 +41,7 @@ export interface FileService extends SessionService {
 }
 
 export function createFileService(context: SessionContext): FileService {
-    const { platform } = context;
+    const { database, platform } = context;
     const downloads = createTransfers();
     const uploads = createTransfers();
 
@@ -43,19 +54,45 @@ export function createFileService(context: SessionContext): FileService {
         );
     }
 
+    /** False for a file that this device imported, or that it received end-to-end encrypted. */
+    async function isStoredOnServer(file: FileInfo): Promise<boolean> {
+        const importedEntry = await platform.fileSystem.findFile(getFilePath("outbox", file));
+        return !importedEntry && !(await findOnlyCopy(database, file.id));
+    }
+
+    function createReader(file: FileInfo, signal?: AbortSignal): ReadBytes {
+        return async (offset, length) =>
+            platform.fileSystem.readBytes(await loadEntry(file, signal), offset, length);
+    }
+
     return {
         importFile: (source) => importFile(platform, source),
         importPhoto: (source) => importPhoto(platform, source),
         async uploadFiles(files, signal) {
             for (const file of files) {
+                if (await isStoredOnServer(file)) continue;
                 await uploads.runTransfer(file.id, signal, (control) =>
-                    uploadFile(context, file, control),
+                    uploadFile(context, { file, readBytes: createReader(file, signal) }, control),
                 );
             }
         },
+        async uploadEncryptedCopy(messageId, file, signal) {
+            const copy = await reserveEncryptedCopy(database, {
+                messageId,
+                fileId: file.id,
+                isOnlyCopy: !(await isStoredOnServer(file)),
+            });
+            const source = encryptSource(platform.fileCipher, copy, {
+                file,
+                readBytes: createReader(file, signal),
+            });
+            await uploads.runTransfer(file.id, signal, (control) =>
+                uploadFile(context, source, control),
+            );
+            return { ...copy, sizeBytes: source.file.sizeBytes };
+        },
         downloadFile: async (file, signal) => (await loadEntry(file, signal)).uri,
-        readFile: async (file, offset, length) =>
-            platform.fileSystem.readBytes(await loadEntry(file), offset, length),
+        readFile: (file, offset, length) => createReader(file)(offset, length),
         downloadStore: downloads.store,
         uploadStore: uploads.store,
         // No screen holds a URI yet, so files can move.

@@ -2,19 +2,21 @@ import type { FileInfo } from "../api";
 import type { SessionContext } from "../session";
 import type { TransferControl } from "./transfers";
 
-import { getFilePath } from "./file-name";
 import { offsetProgress, sendPart } from "./part-requests";
 
-/** Sends the parts that the server lacks. A file that this device did not import is stored already. */
+export type ReadBytes = (offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
+
+export interface UploadSource {
+    file: FileInfo;
+    readBytes: ReadBytes;
+}
+
+/** Sends the parts that the server lacks. */
 export async function uploadFile(
     context: SessionContext,
-    file: FileInfo,
+    { file, readBytes }: UploadSource,
     control: TransferControl,
 ): Promise<void> {
-    const { fileSystem } = context.platform;
-    const entry = await fileSystem.findFile(getFilePath("outbox", file));
-    if (!entry) return;
-
     const { id, mimeType, name, sizeBytes } = file;
     const { data: upload } = await context.api.startUpload(
         { id, mimeType, name, sizeBytes },
@@ -23,7 +25,7 @@ export async function uploadFile(
     for (const partIndex of upload.missingPartIndexes) {
         const offset = partIndex * upload.partSizeBytes;
         control.reportProgress(offset);
-        const bytes = await fileSystem.readBytes(entry, offset, upload.partSizeBytes);
+        const bytes = await readBytes(offset, upload.partSizeBytes);
         await sendPart(context, { bytes, fileId: id, partIndex }, offsetProgress(control, offset));
     }
 }

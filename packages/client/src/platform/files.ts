@@ -36,6 +36,20 @@ export interface FileSystem {
     erase(): Promise<void>;
 }
 
+/** Native AES-256-GCM. A sealed segment is a random 12-byte nonce, the ciphertext and a 16-byte tag. */
+export interface FileCipher {
+    encryptSegment(
+        key: Uint8Array,
+        plaintext: Uint8Array,
+        additionalData: Uint8Array,
+    ): Promise<Uint8Array>;
+    decryptSegment(
+        key: Uint8Array,
+        sealedSegment: Uint8Array,
+        additionalData: Uint8Array,
+    ): Promise<Uint8Array>;
+}
+
 export interface ImageEncoder {
     /** Writes an upright copy without metadata, scaled down to at most `maxEdge` pixels a side. */
     encodeImage(

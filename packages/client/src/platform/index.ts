@@ -8,6 +8,7 @@ export type {
 export type {
     DeviceFile,
     FileArea,
+    FileCipher,
     FileEntry,
     FileOpener,
     FilePath,

@@ -1,6 +1,6 @@
 import type { AppLifecycle } from "./app-lifecycle";
 import type { DeviceCalendar } from "./device-calendar";
-import type { FileSystem, ImageEncoder } from "./files";
+import type { FileCipher, FileSystem, ImageEncoder } from "./files";
 import type { KeyValueStorage, SecureStorage } from "./key-value-storage";
 import type { LocalDatabase } from "./local-database";
 import type { Logger } from "./logger";
@@ -12,6 +12,7 @@ export interface Platform {
     deviceCalendar: DeviceCalendar;
     /** Identifies this device in the member's device list. */
     deviceName: string;
+    fileCipher: FileCipher;
     fileSystem: FileSystem;
     imageEncoder: ImageEncoder;
     lifecycle: AppLifecycle;

@@ -17,6 +17,8 @@ import { createReactionHandler } from "./reactions/socket-handlers.ts";
 import { createSearchRoute } from "./search/routes.ts";
 import { createSendHandler } from "./sending/socket-handlers.ts";
 import { createTypingHandler, typingUpdateEvent } from "./typing.ts";
+import { createLeafRevocationListener } from "./e2e/revocation.ts";
+import { createGroupRoutes } from "./e2e/routes.ts";
 
 export function createChatModule(context: ServerContext): ServerModule {
     return {
@@ -25,6 +27,7 @@ export function createChatModule(context: ServerContext): ServerModule {
             ...createMemberRoutes(context),
             ...createMemberStateRoutes(context),
             ...createEventRoutes(context),
+            ...createGroupRoutes(context),
             ...createMessageRoutes(context),
             createSearchRoute(context),
         ],
@@ -44,6 +47,7 @@ export function createChatModule(context: ServerContext): ServerModule {
             typingUpdateEvent,
         ],
         fileAccessPolicy: createAttachmentPolicy(context),
+        revocationListener: createLeafRevocationListener(context),
         onConnection: (socket) => joinChannelRooms(context, socket),
         ...createBacklogWorker(context),
     };

@@ -7,8 +7,9 @@ import { emailSchema } from "../../api/schemas.ts";
 import { definePublicRoute } from "../../http/route.ts";
 import { discoverySchema } from "./schemas.ts";
 import { discoverOrg } from "./service.ts";
+import { createE2eDefaultRoute } from "./e2e-default.ts";
 
-export function createOrgsModule({ database }: ServerContext): ServerModule {
+export function createOrgsModule(context: ServerContext): ServerModule {
     return {
         routes: [
             definePublicRoute({
@@ -18,8 +19,9 @@ export function createOrgsModule({ database }: ServerContext): ServerModule {
                 summary: "Find the org and sign-in method for an address's domain",
                 input: { body: z.object({ email: emailSchema }) },
                 output: discoverySchema,
-                handle: ({ body }) => discoverOrg(database, body.email),
+                handle: ({ body }) => discoverOrg(context.database, body.email),
             }),
+            createE2eDefaultRoute(context),
         ],
     };
 }

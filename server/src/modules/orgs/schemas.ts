@@ -3,7 +3,7 @@ import { z } from "zod";
 import { idSchema } from "../../api/schemas.ts";
 
 export const orgSchema = z
-    .object({ id: idSchema, name: z.string(), domain: z.string() })
+    .object({ id: idSchema, name: z.string(), domain: z.string(), e2eDefault: z.boolean() })
     .meta({ id: "Org" });
 
 export const discoverySchema = z

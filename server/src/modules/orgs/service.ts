@@ -5,7 +5,7 @@ import type { Org, OrgDiscovery } from "./schemas.ts";
 import { ApiError } from "../../api/api-error.ts";
 import { createAuditChain } from "../audit/index.ts";
 
-const ORG_COLUMNS = ["domain", "id", "name"] as const;
+const ORG_COLUMNS = ["domain", "e2eDefault", "id", "name"] as const;
 
 export async function createOrg(
     context: ServerContext,

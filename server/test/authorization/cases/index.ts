@@ -16,6 +16,7 @@ import { passwordCases } from "./passwords.ts";
 import { presenceCases } from "./presence.ts";
 import { sessionCases } from "./sessions.ts";
 import { taskCases } from "./tasks.ts";
+import { mlsCases } from "./mls.ts";
 
 export const authorizationCases: AuthorizationCases = {
     ...auditCases,
@@ -29,6 +30,7 @@ export const authorizationCases: AuthorizationCases = {
     ...mailCases,
     ...keyCases,
     ...memberCases,
+    ...mlsCases,
     ...orgCases,
     ...passwordCases,
     ...presenceCases,

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { BarHeader, OfflineBanner, Screen, ScrollBody, Section } from "../../components";
 import { AuditLogRow } from "./audit/AuditLogRow";
 import { MembersRow } from "./members/MembersRow";
+import { E2eDefaultRow } from "./E2eDefaultRow";
 
 export function AdminScreen(): ReactNode {
     const { t } = useTranslation("admin");
@@ -19,6 +20,7 @@ export function AdminScreen(): ReactNode {
                     <MembersRow />
                 </Section>
                 <Section label={t("sections.policy")}>
+                    <E2eDefaultRow />
                     <AuditLogRow />
                 </Section>
             </ScrollBody>

@@ -8,6 +8,7 @@ import { ChannelDetailsScreen } from "./details/ChannelDetailsScreen";
 import { PinnedMessagesScreen } from "./details/PinnedMessagesScreen";
 import { RenameChannelScreen } from "./details/RenameChannelScreen";
 import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
+import { ChannelDevicesScreen } from "./encryption/ChannelDevicesScreen";
 
 export { ChatListScreen } from "./list/ChatListScreen";
 
@@ -18,6 +19,7 @@ export const chatScreens = {
         screen: AddChannelMembersScreen,
     },
     ChannelDetails: { linking: "channels/:channelId/details", screen: ChannelDetailsScreen },
+    ChannelDevices: { linking: "channels/:channelId/devices", screen: ChannelDevicesScreen },
     ChannelSearch: { linking: "channels/:channelId/search", screen: ChannelSearchScreen },
     Conversation: { linking: "channels/:channelId", screen: ConversationScreen },
     NewChannel: { linking: "new-channel", options: modalScreenOptions, screen: NewChannelScreen },

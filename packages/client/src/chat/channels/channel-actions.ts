@@ -6,13 +6,15 @@ import { runInBackground } from "../run-in-background";
 import { findDirectMessageId, updateChannel } from "../storage/channels";
 import { advanceReadState, listUnreadSequenceNumbers } from "../storage/read-state";
 import { storeNewChannels } from "../sync/snapshots";
+import type { E2eService } from "../e2e/e2e-service";
+import { ApiError } from "../../api";
 
 /** Each action resolves when the local database shows its result. Only `markRead` works offline. */
 export interface ChannelActions {
     /** Resolves the channel's id. */
     createChannel: (channel: CreateChannelBody) => Promise<string>;
     /** Resolves the channel's id. */
-    openDirectMessage: (userId: string) => Promise<string>;
+    openDirectMessage: (userId: string, e2e?: boolean) => Promise<string>;
     renameChannel: (channelId: string, name: string) => Promise<void>;
     addMembers: (channelId: string, userIds: string[]) => Promise<void>;
     removeMember: (channelId: string, userId: string) => Promise<void>;
@@ -20,19 +22,31 @@ export interface ChannelActions {
     markRead: (channelId: string) => Promise<void>;
 }
 
-export function createChannelActions(context: SessionContext, sync: ChannelSync): ChannelActions {
+export function createChannelActions(
+    context: SessionContext,
+    sync: ChannelSync,
+    { scheduleGroupUpdate }: E2eService,
+): ChannelActions {
     const { api, database, platform } = context;
 
-    async function storeChannel({ data: channel }: { data: Channel }): Promise<string> {
+    async function storeChannel(
+        { data: channel }: { data: Channel },
+        e2e?: boolean,
+    ): Promise<string> {
+        if (e2e && !channel.e2e) {
+            throw new ApiError("encryption_mismatch", `channelId ${channel.id} is not encrypted`);
+        }
         await storeNewChannels(context, [channel]);
+        scheduleGroupUpdate(channel.id);
         return channel.id;
     }
 
     return {
-        createChannel: async (channel) => storeChannel(await api.createChannel(channel)),
-        async openDirectMessage(userId) {
-            const storedId = await findDirectMessageId(database, userId);
-            return storedId ?? storeChannel(await api.openDirectMessage({ userId }));
+        createChannel: async (channel) =>
+            storeChannel(await api.createChannel(channel), channel.e2e),
+        async openDirectMessage(userId, e2e) {
+            const storedId = await findDirectMessageId(database, userId, e2e);
+            return storedId ?? storeChannel(await api.openDirectMessage({ userId, e2e }), e2e);
         },
         async renameChannel(channelId, name) {
             await api.renameChannel(channelId, { name });
@@ -41,10 +55,12 @@ export function createChannelActions(context: SessionContext, sync: ChannelSync)
         async addMembers(channelId, userIds) {
             await api.addChannelMembers(channelId, { userIds });
             await sync.syncChannel(channelId);
+            scheduleGroupUpdate(channelId);
         },
         async removeMember(channelId, userId) {
             await api.removeChannelMember(channelId, userId);
             await sync.syncChannel(channelId);
+            if (userId !== context.userId) scheduleGroupUpdate(channelId);
         },
         async muteChannel(channelId, isMuted) {
             await api.muteChannel(channelId, { isMuted });

@@ -21,8 +21,10 @@ export function useCreateChannel(): Mutation<Omit<CreateChannelBody, "id">, stri
     });
 }
 
-export function useOpenDirectMessage(): Mutation<string, string> {
-    return useMutation({ mutationFn: useChannelActions().openDirectMessage });
+/** Without `e2e`, a new DM follows the org's default. */
+export function useOpenDirectMessage(e2e?: boolean): Mutation<string, string> {
+    const { openDirectMessage } = useChannelActions();
+    return useMutation({ mutationFn: (userId) => openDirectMessage(userId, e2e) });
 }
 
 export function useRenameChannel(channelId: string): Mutation<string> {

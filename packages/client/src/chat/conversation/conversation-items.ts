@@ -9,6 +9,7 @@ import { createUnsentMessage, presentMessage } from "../messages/chat-message";
 import { listChannelOperations } from "../messages/outbox-queue";
 import { findMessage, listMessages } from "../storage/messages";
 import { getTimelineId } from "../timeline";
+import type { EncryptionNotice } from "../e2e/notices";
 
 const GROUP_INTERVAL_MINUTES = 10;
 
@@ -19,6 +20,8 @@ export interface ConversationItem {
     startsUnread: boolean;
     /** Whether the row shows its sender. */
     startsGroup: boolean;
+    /** What changed in an E2E channel since the previous message. */
+    notices?: EncryptionNotice[];
 }
 
 /** Reads the messages in `range`. A range without an end also has the unsent ones, last. */

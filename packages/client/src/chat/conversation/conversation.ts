@@ -14,12 +14,16 @@ import { createIdentityCache } from "../identity-cache";
 import { listUnreadSequenceNumbers, MAX_UNREAD_COUNT } from "../storage/read-state";
 import { createConversationItems, readTimeline } from "./conversation-items";
 import { createTimelineWindow, INITIAL_WINDOW_STATE, PAGE_SIZE } from "./timeline-window";
+import type { EncryptionNotice } from "../e2e/notices";
+import { attachNotices } from "./attach-notices";
 
 export interface ConversationContent {
     /** Oldest first. An unchanged item is the same object as in the previous content. */
     items: ConversationItem[];
     /** The message that a thread replies to. */
     parent: ChatMessage | null;
+    /** The notices after the last item. */
+    trailingNotices: EncryptionNotice[];
     hasOlder: boolean;
     hasNewer: boolean;
 }
@@ -61,11 +65,17 @@ export function createConversation(session: Session, timeline: Timeline): Conver
         retry: async () => activeWindow?.retry(),
         async readContent(range) {
             const content = await readTimeline(session, timeline, range);
-            const items = createConversationItems(content.messages, unreadSequenceNumbers?.at(-1));
+            const { items, trailingNotices } = await attachNotices(
+                session.database,
+                timeline,
+                range,
+                createConversationItems(content.messages, unreadSequenceNumbers?.at(-1)),
+            );
             parent = replaceEqualDeep(parent, content.parent);
             return {
                 items: shareItems(items),
                 parent,
+                trailingNotices,
                 hasOlder: range.firstIndex > 1,
                 hasNewer: range.lastIndex !== null,
             };

@@ -3,7 +3,13 @@ import type { Session } from "../../session";
 import type { Timeline } from "../timeline";
 
 import { ApiError } from "../../api";
-import { findMessage, getNewestStoredIndex, listStoredIndexes } from "../storage/messages";
+import {
+    findMessage,
+    getNewestStoredIndex,
+    hasMessages,
+    listStoredIndexes,
+} from "../storage/messages";
+import { isEncryptedChannel } from "../storage/channels";
 
 /** `count` consecutive indexes, from `startIndex` towards older (-1) or newer (1) messages. */
 export interface HistoryPage {
@@ -43,6 +49,14 @@ export async function countStoredMessages(
     timeline: Timeline,
     page: HistoryPage,
 ): Promise<number> {
+    if (await isEncryptedChannel(database, timeline.channelId)) {
+        // A missing message is one that this device cannot read, so there is nothing to fetch. The
+        // page that holds the oldest stored message extends to the start.
+        const olderRange = { firstIndex: 1, lastIndex: getRange(page).firstIndex - 1 };
+        const isOldestPage =
+            page.step === -1 && !(await hasMessages(database, timeline, olderRange));
+        return isOldestPage ? page.startIndex : page.count;
+    }
     const storedIndexes = await listStoredIndexes(database, timeline, getRange(page));
     let storedCount = 0;
     while (storedIndexes.has(page.startIndex + page.step * storedCount)) storedCount += 1;

@@ -13,6 +13,7 @@ import { createConversation } from "./conversation";
 const EMPTY_CONTENT: ConversationContent = {
     items: [],
     parent: null,
+    trailingNotices: [],
     hasOlder: false,
     hasNewer: false,
 };
@@ -56,7 +57,7 @@ export function useConversation({
 
     const { data, error, isPlaceholderData, refetch } = useLocalQuery({
         queryKey: ["conversation", useId(), range],
-        tables: ["messages", "outbox"],
+        tables: ["messages", "mlsNotices", "outbox"],
         query: async () => range && conversation.readContent(range),
         placeholderData: (previousContent) => previousContent,
         structuralSharing: false,

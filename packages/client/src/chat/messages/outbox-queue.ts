@@ -6,7 +6,7 @@ import { listOutboxEntries } from "../../outbox";
 
 /** The entry's id supplies the `id` of a new message and the `operationId` of a change. */
 type Payload<Name extends keyof ClientEvents> = Required<
-    Omit<ClientEvents[Name], "id" | "operationId">
+    Omit<ClientEvents[Name], "ciphertext" | "encryptedFiles" | "id" | "operationId">
 > & { channelId: string };
 
 export interface ChatOperations {

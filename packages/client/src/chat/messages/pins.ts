@@ -5,11 +5,16 @@ import { listPinnedMessagesQueryLimitMax } from "../../schemas";
 import { listPinnedMessages } from "../storage/messages";
 import { presentMessage } from "./chat-message";
 import { listChannelOperations } from "./outbox-queue";
+import { isEncryptedChannel } from "../storage/channels";
 
 /** Stores the channel's pins, which fit in one page. Events keep them current from then on. */
-export function fetchPins({ api, services }: Session, channelId: string): Promise<void> {
+export async function fetchPins(
+    { api, database, services }: Session,
+    channelId: string,
+): Promise<void> {
+    if (await isEncryptedChannel(database, channelId)) return;
     const query = { limit: listPinnedMessagesQueryLimitMax };
-    return services.chat.sync.loadMessages(
+    await services.chat.sync.loadMessages(
         channelId,
         async () => (await api.listPinnedMessages(channelId, query)).data.items,
     );

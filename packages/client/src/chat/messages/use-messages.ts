@@ -7,6 +7,7 @@ import type { MessageActions } from "./message-actions";
 
 import { useLocalQuery, usePagedList, useSession } from "../../session";
 import { fetchPins, readPins } from "./pins";
+import { searchMessages } from "./search";
 
 export const MIN_SEARCH_LENGTH = 2;
 
@@ -34,11 +35,13 @@ export function useMessageSearch(search: {
     query: string;
     channelId?: string;
 }): PagedList<Message> {
-    const { api } = useSession();
+    const session = useSession();
     const parameters = { channelId: search.channelId, query: search.query.trim() };
     return usePagedList({
         queryKey: ["message-search", parameters],
-        fetchPage: (cursor) => api.searchMessages({ ...parameters, cursor }),
+        fetchPage: async (cursor) => ({
+            data: await searchMessages(session, { ...parameters, cursor }),
+        }),
         enabled: parameters.query.length >= MIN_SEARCH_LENGTH,
         keepsPreviousItems: true,
         // A cached result would keep the text of a message that is deleted later.

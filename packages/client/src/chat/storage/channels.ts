@@ -7,6 +7,9 @@ const CHANNEL_CONTENT_TABLES = [
     "messages",
     "unreadMessages",
     "messageDrafts",
+    "mlsGroups",
+    "mlsNotices",
+    "mlsOutgoingMessages",
 ] as const;
 
 export function findMemberChannel(
@@ -21,14 +24,28 @@ export function findMemberChannel(
         .executeTakeFirst();
 }
 
+/** Also covers a channel that the member has lost access to. */
+export async function isEncryptedChannel(database: Database, channelId: string): Promise<boolean> {
+    const row = await database
+        .selectFrom("channels")
+        .select("e2e")
+        .where("id", "=", channelId)
+        .executeTakeFirst();
+    return row?.e2e === 1;
+}
+
+/** Without `e2e`, an encrypted DM takes precedence over a plain one. */
 export async function findDirectMessageId(
     database: Database,
     peerId: string,
+    e2e?: boolean,
 ): Promise<string | undefined> {
     const row = await database
         .selectFrom("channels")
         .select("id")
         .where("peerId", "=", peerId)
+        .$if(e2e !== undefined, (query) => query.where("e2e", "=", Number(e2e)))
+        .orderBy("e2e", "desc")
         .executeTakeFirst();
     return row?.id;
 }
@@ -55,7 +72,10 @@ export async function replaceChannel(
             memberCount: channel.memberIds.length,
             isMember: 1,
             isMuted: Number(channel.isMuted),
-            lastSequenceNumber: channel.lastSequenceNumber,
+            // An E2E channel is replayed from the commit that added this device.
+            lastSequenceNumber: channel.joinedSequenceNumber
+                ? channel.joinedSequenceNumber - 1
+                : channel.lastSequenceNumber,
             lastReadSequenceNumber: channel.lastReadSequenceNumber,
             createdAt: channel.createdAt,
         })

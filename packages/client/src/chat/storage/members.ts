@@ -12,6 +12,8 @@ export async function insertMembers(
 ): Promise<void> {
     await database
         .insertInto("channelMembers")
+        // An E2E channel replays events that its snapshot already reflects.
+        .orIgnore()
         .values(userIds.map((userId) => ({ channelId, userId })))
         .execute();
     await updateMemberCount(database, channelId);

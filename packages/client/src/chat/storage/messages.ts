@@ -33,7 +33,8 @@ export async function upsertMessages(database: Database, messages: Message[]): P
                     isPinned: builder.ref("excluded.isPinned"),
                     json: builder.ref("excluded.json"),
                 }))
-                .whereRef("excluded.version", ">", "messages.version"),
+                .whereRef("excluded.version", ">", "messages.version")
+                .whereRef("excluded.channelId", "=", "messages.channelId"),
         )
         .execute();
 }
@@ -70,6 +71,15 @@ export async function listStoredIndexes(
 ): Promise<Set<number>> {
     const rows = await selectRange(database, timeline, range).select("timelineIndex").execute();
     return new Set(rows.map((row) => row.timelineIndex));
+}
+
+export async function hasMessages(
+    database: Database,
+    timeline: Timeline,
+    range: IndexRange,
+): Promise<boolean> {
+    const rows = await selectRange(database, timeline, range).select("id").limit(1).execute();
+    return rows.length > 0;
 }
 
 /** Resolves 0 if no message of `timeline` is stored. */

@@ -12,11 +12,16 @@ interface Reader {
     lastReadSequenceNumber: number;
 }
 
-/** Applies those of `events` that continue the channel's cursor, and advances the cursor. */
+/**
+ * Applies those of `events` that continue the channel's cursor, and advances the cursor.
+ * `resolveEvent` gives an event in plain form, or nothing if it has no effect.
+ */
 export async function applyChannelEvents(
     transaction: Database,
     { channelId, userId }: { channelId: string; userId: string },
     events: ChannelEvent[],
+    resolveEvent: (event: ChannelEvent) => Promise<ChannelEvent | null | undefined> = (event) =>
+        Promise.resolve(event),
 ): Promise<void> {
     const channel = await findMemberChannel(transaction, channelId);
     if (!channel) return;
@@ -24,12 +29,21 @@ export async function applyChannelEvents(
     let { lastSequenceNumber } = channel;
     for (const event of events) {
         if (event.sequenceNumber !== lastSequenceNumber + 1) continue;
-        await applyChannelEvent(transaction, reader, event);
+        const plainEvent = belongsToChannel(event, channelId) && (await resolveEvent(event));
+        if (plainEvent) await applyChannelEvent(transaction, reader, plainEvent);
         lastSequenceNumber = event.sequenceNumber;
     }
     if (lastSequenceNumber > channel.lastSequenceNumber) {
         await updateChannel(transaction, channelId, { lastSequenceNumber });
     }
+}
+
+/** Keeps the server from writing to an E2E channel through the log of a plain one. */
+function belongsToChannel(event: ChannelEvent, channelId: string): boolean {
+    return (
+        event.channelId === channelId &&
+        (!("message" in event) || event.message.channelId === channelId)
+    );
 }
 
 async function applyChannelEvent(
@@ -61,6 +75,9 @@ async function applyChannelEvent(
         case "channel.renamed":
             await updateChannel(transaction, event.channelId, { name: event.name });
             break;
+        case "devices.revoked":
+        case "mls.committed":
+            break;
     }
 }
 
@@ -84,7 +101,7 @@ async function storeMessage(
 
 async function addReplyToParent(transaction: Database, reply: Message): Promise<void> {
     if (reply.parentId === null) return;
-    await patchMessage(transaction, reply.parentId, reply.sequenceNumber, ({ replierIds }) => ({
+    await patchMessage(transaction, reply.parentId, reply, ({ replierIds }) => ({
         replyCount: reply.timelineIndex,
         replierIds: [...new Set([...replierIds, reply.senderId])].sort(),
         lastReplyAt: reply.createdAt,
@@ -94,7 +111,7 @@ async function addReplyToParent(transaction: Database, reply: Message): Promise<
 async function applyReaction(transaction: Database, event: ChannelReactionEvent): Promise<void> {
     if (event.emoji === null) return;
     const reaction = { emoji: event.emoji, isActive: event.type === "reaction.added" };
-    await patchMessage(transaction, event.messageId, event.sequenceNumber, ({ reactions }) => ({
+    await patchMessage(transaction, event.messageId, event, ({ reactions }) => ({
         reactions: updateReactions(reactions, event.actorId, reaction),
     }));
 }
@@ -103,11 +120,11 @@ async function applyReaction(transaction: Database, event: ChannelReactionEvent)
 async function patchMessage(
     transaction: Database,
     messageId: string,
-    version: number,
+    { channelId, sequenceNumber: version }: Pick<ChannelEvent, "channelId" | "sequenceNumber">,
     getChanges: (message: Message) => Partial<Message>,
 ): Promise<void> {
     const message = await findMessage(transaction, messageId);
-    if (message && message.version < version) {
+    if (message?.channelId === channelId && message.version < version) {
         await upsertMessages(transaction, [{ ...message, ...getChanges(message), version }]);
     }
 }

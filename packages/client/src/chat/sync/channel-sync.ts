@@ -1,14 +1,17 @@
 import type { ChannelEvent, Message } from "../../api";
-import type { SessionContext } from "../../session";
-
-import { Mutex } from "async-mutex";
+import type { E2eContext } from "../e2e/e2e-context";
+import type { ReportProgress } from "../e2e/progress";
+import type { KeyedMutex } from "../keyed-mutex";
 
 import { getErrorCode } from "../../api";
 import { listChannelEventsQueryLimitMax } from "../../schemas";
-import { findMemberChannel } from "../storage/channels";
+import { findMemberChannel, isEncryptedChannel } from "../storage/channels";
 import { upsertMessages } from "../storage/messages";
 import { applyChannelEvents } from "./apply-channel-event";
 import { evictChannel, storeNewChannels } from "./snapshots";
+import { applyEncryptedEvents } from "../e2e/receiving/apply-encrypted-events";
+import { insertPlaceholders } from "../e2e/receiving/placeholders";
+import { createKeyedMutex } from "../keyed-mutex";
 
 /** Synchronising up to this event fetches a channel only if it is not stored. */
 export const FIRST_SEQUENCE_NUMBER = 1;
@@ -20,24 +23,26 @@ export interface ChannelSync {
     syncChannel: (channelId: string, sequenceNumber?: number) => Promise<void>;
     /** Stores the result of `fetchMessages`. Events wait meanwhile, so that it misses none. */
     loadMessages: (channelId: string, fetchMessages: () => Promise<Message[]>) => Promise<void>;
+    /** Runs a task under the lock of a channel. The task must call none of the functions above. */
+    runExclusive: KeyedMutex;
 }
 
-export function createChannelSync(context: SessionContext): ChannelSync {
+export function createChannelSync(context: E2eContext): ChannelSync {
     const { api, database, userId } = context;
-    const mutexesByChannelId = new Map<string, Mutex>();
-
-    function runExclusive(channelId: string, task: () => Promise<void>): Promise<void> {
-        const mutex = mutexesByChannelId.get(channelId) ?? new Mutex();
-        mutexesByChannelId.set(channelId, mutex);
-        return mutex.runExclusive(task);
-    }
+    const runExclusive = createKeyedMutex();
 
     /** Resolves 0 if the channel is not stored. A stored channel has at least one event. */
     async function getCursor(channelId: string): Promise<number> {
         return (await findMemberChannel(database, channelId))?.lastSequenceNumber ?? 0;
     }
 
-    function applyEvents(channelId: string, events: ChannelEvent[]): Promise<void> {
+    async function applyEvents(
+        channelId: string,
+        events: ChannelEvent[],
+        reportCursor?: (sequenceNumber: number) => void,
+    ): Promise<void> {
+        const channel = await findMemberChannel(database, channelId);
+        if (channel?.e2e) return applyEncryptedEvents(context, channel, events, reportCursor);
         return database
             .transaction()
             .execute((transaction) =>
@@ -45,14 +50,25 @@ export function createChannelSync(context: SessionContext): ChannelSync {
             );
     }
 
-    async function fetchEvents(channelId: string): Promise<void> {
+    async function fetchEvents(
+        channelId: string,
+        sequenceNumber: number,
+        reportProgress: ReportProgress,
+    ): Promise<void> {
+        const firstCursor = await getCursor(channelId);
         let hasNextPage = true;
         while (hasNextPage) {
             const { data: page } = await api.listChannelEvents(channelId, {
                 after: await getCursor(channelId),
                 limit: listChannelEventsQueryLimitMax,
             });
-            await applyEvents(channelId, page.items);
+            const lastCursor = Math.max(
+                page.items.at(-1)?.sequenceNumber ?? 0,
+                Number.isFinite(sequenceNumber) ? sequenceNumber : 0,
+            );
+            await applyEvents(channelId, page.items, (cursor) =>
+                reportProgress((cursor - firstCursor) / (lastCursor - firstCursor)),
+            );
             hasNextPage = page.nextCursor !== null;
         }
     }
@@ -68,7 +84,11 @@ export function createChannelSync(context: SessionContext): ChannelSync {
         const cursor = await getCursor(channelId);
         if (cursor >= sequenceNumber) return;
         try {
-            await (cursor === 0 ? fetchSnapshot(channelId) : fetchEvents(channelId));
+            await (cursor === 0
+                ? fetchSnapshot(channelId)
+                : context.progress.trackTask({ channelId, kind: "decrypting" }, (reportProgress) =>
+                      fetchEvents(channelId, sequenceNumber, reportProgress),
+                  ));
         } catch (error) {
             if (getErrorCode(error) !== "not_found") throw error;
             await evictChannel(context, channelId);
@@ -76,9 +96,12 @@ export function createChannelSync(context: SessionContext): ChannelSync {
     }
 
     return {
+        runExclusive,
         receiveEvent: (event) =>
             runExclusive(event.channelId, async () => {
-                await applyEvents(event.channelId, [event]);
+                // The ciphertext of an edit is delivered only on request.
+                const isEncryptedEdit = event.type === "message.edited" && event.message.ciphertext;
+                if (!isEncryptedEdit) await applyEvents(event.channelId, [event]);
                 await advanceTo(event.channelId, event.sequenceNumber);
             }),
         syncChannel: (channelId, sequenceNumber = Infinity) =>
@@ -86,7 +109,14 @@ export function createChannelSync(context: SessionContext): ChannelSync {
         loadMessages: (channelId, fetchMessages) =>
             runExclusive(channelId, async () => {
                 await advanceTo(channelId, FIRST_SEQUENCE_NUMBER);
-                await upsertMessages(database, await fetchMessages());
+                const messages = (await fetchMessages()).filter(
+                    (message) => message.channelId === channelId,
+                );
+                if (!(await isEncryptedChannel(database, channelId)))
+                    return upsertMessages(database, messages);
+                // The log holds every message that this device can decrypt.
+                await advanceTo(channelId, Math.max(0, ...messages.map(({ version }) => version)));
+                return insertPlaceholders(database, messages);
             }),
     };
 }

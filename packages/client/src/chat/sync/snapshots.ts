@@ -6,6 +6,7 @@ import {
     deleteChannel,
     deleteChannelContent,
     findMemberChannel,
+    isEncryptedChannel,
     replaceChannel,
     updateChannel,
 } from "../storage/channels";
@@ -21,10 +22,15 @@ export function storeNewChannels(
     return database.transaction().execute(async (transaction) => {
         for (const channel of channels) {
             if (await findMemberChannel(transaction, channel.id)) continue;
-            await replaceChannel(transaction, userId, channel);
+            // Unsent messages can remain from an earlier membership, and must stay encrypted.
+            const e2e = channel.e2e || (await isEncryptedChannel(transaction, channel.id));
+            await replaceChannel(transaction, userId, { ...channel, e2e });
             await insertMembers(transaction, channel.id, channel.memberIds);
+            if (e2e) continue;
             await replaceUnreadMessages(transaction, channel.id, channel.unreadMessages);
-            if (channel.lastMessage) await upsertMessages(transaction, [channel.lastMessage]);
+            if (channel.lastMessage?.channelId === channel.id) {
+                await upsertMessages(transaction, [channel.lastMessage]);
+            }
         }
     });
 }

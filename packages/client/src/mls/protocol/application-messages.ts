@@ -27,7 +27,10 @@ export async function encryptMessage(
     { authenticatedData, plaintext }: ApplicationMessage,
 ): Promise<{ ciphertext: string; nextState: GroupState }> {
     const { newState, privateMessage } = await createApplicationMessage(
-        state, utf8ToBytes(plaintext), suite, utf8ToBytes(authenticatedData),
+        state,
+        utf8ToBytes(plaintext),
+        suite,
+        utf8ToBytes(authenticatedData),
     );
     const ciphertext = encodeMessage({ wireformat: "mls_private_message", privateMessage });
     return { ciphertext, nextState: newState };

@@ -41,7 +41,9 @@ export function createCipherSuite(): CiphersuiteImpl {
             keygen: () => runOperation(() => deriveSignatureKeys(ed25519.utils.randomSecretKey())),
             sign: (signKey, message) => runOperation(() => ed25519.sign(message, signKey)),
             verify: (publicKey, message, signature) =>
-                runOperation(() => ed25519.verify(signature, message, publicKey, { zip215: false })),
+                runOperation(() =>
+                    ed25519.verify(signature, message, publicKey, { zip215: false }),
+                ),
         },
     };
 }
@@ -67,7 +69,9 @@ function createHpke(runOperation: Scheduler): Hpke {
         exportPrivateKey: (key) => suite.SerializePrivateKey(key),
         exportPublicKey: (key) => suite.SerializePublicKey(key),
         async seal(publicKey, plaintext, info, aad) {
-            const result = await runOperation(() => suite.Seal(publicKey, plaintext, { aad, info }));
+            const result = await runOperation(() =>
+                suite.Seal(publicKey, plaintext, { aad, info }),
+            );
             return { ct: result.ciphertext, enc: result.encapsulatedSecret };
         },
         open: (privateKey, kemOutput, ciphertext, info, aad) =>
@@ -79,7 +83,9 @@ function createHpke(runOperation: Scheduler): Hpke {
             return { enc: result.encapsulatedSecret, secret: result.exportedSecret };
         },
         importSecret: (privateKey, context, kemOutput, length, info) =>
-            runOperation(() => suite.ReceiveExport(privateKey, kemOutput, context, length, { info })),
+            runOperation(() =>
+                suite.ReceiveExport(privateKey, kemOutput, context, length, { info }),
+            ),
         encryptAead: (key, nonce, aad, plaintext) =>
             runOperation(() => gcm(key, nonce, aad).encrypt(plaintext)),
         decryptAead: (key, nonce, aad, ciphertext) =>

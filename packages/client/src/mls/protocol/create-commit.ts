@@ -30,8 +30,14 @@ export async function createMemberCommit(
     { keyPackages, removedLeafIndexes }: GroupChanges,
 ): Promise<OutgoingCommit> {
     const extraProposals = [
-        ...removedLeafIndexes.map((removed): Proposal => ({ proposalType: "remove", remove: { removed } })),
-        ...keyPackages.map((keyPackage): Proposal => ({ proposalType: "add", add: { keyPackage } })),
+        ...removedLeafIndexes.map((removed): Proposal => ({
+            proposalType: "remove",
+            remove: { removed },
+        })),
+        ...keyPackages.map((keyPackage): Proposal => ({
+            proposalType: "add",
+            add: { keyPackage },
+        })),
     ];
     const { commit, newState, welcome } = await createCommit(
         { state, cipherSuite: client.suite },

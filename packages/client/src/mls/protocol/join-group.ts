@@ -27,11 +27,19 @@ export function parseGroupInfo(encodedGroupInfo: string): ParsedGroupInfo {
     const { groupInfo } = decodeMessage("mls_group_info", encodedGroupInfo);
     const tree = ratchetTreeFromExtension(groupInfo);
     if (!tree) throw new Error("encodedGroupInfo has no ratchet_tree extension");
-    return { ...getGroupVersion(groupInfo.groupContext), groupInfo, tree, leaves: listLeaves(tree) };
+    return {
+        ...getGroupVersion(groupInfo.groupContext),
+        groupInfo,
+        tree,
+        leaves: listLeaves(tree),
+    };
 }
 
 /** Resolves epoch 0 of a group whose only member is this device. */
-export async function createInitialState(client: MlsClient, mlsGroupId: string): Promise<GroupState> {
+export async function createInitialState(
+    client: MlsClient,
+    mlsGroupId: string,
+): Promise<GroupState> {
     const { privatePackage, publicPackage } = await generateKeyPackage(client, new Date());
     const groupId = utf8ToBytes(mlsGroupId);
     return createGroup(groupId, publicPackage, privatePackage, [], client.suite, CLIENT_CONFIG);
@@ -44,7 +52,16 @@ export function joinByWelcome(
     { privatePackage, publicPackage }: OwnKeyPackage,
 ): Promise<GroupState> {
     const { welcome } = decodeMessage("mls_welcome", encodedWelcome);
-    return joinGroup(welcome, publicPackage, privatePackage, emptyPskIndex, suite, tree, undefined, CLIENT_CONFIG);
+    return joinGroup(
+        welcome,
+        publicPackage,
+        privatePackage,
+        emptyPskIndex,
+        suite,
+        tree,
+        undefined,
+        CLIENT_CONFIG,
+    );
 }
 
 /** Replaces this device's former leaf, if the group has one. */
@@ -56,7 +73,13 @@ export async function createExternalCommit(
     // With `resync` and no former leaf, ts-mls does not terminate.
     const hasFormerLeaf = leaves.some((leaf) => isSameCredential(leaf, client));
     const { newState, publicMessage } = await joinGroupExternal(
-        groupInfo, publicPackage, privatePackage, hasFormerLeaf, client.suite, tree, CLIENT_CONFIG,
+        groupInfo,
+        publicPackage,
+        privatePackage,
+        hasFormerLeaf,
+        client.suite,
+        tree,
+        CLIENT_CONFIG,
     );
     return {
         nextState: newState,

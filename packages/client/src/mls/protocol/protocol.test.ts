@@ -3,7 +3,11 @@ import { joinGroupExternal } from "ts-mls/createCommit.js";
 import { initializeEpoch } from "ts-mls/keySchedule.js";
 import { expect, it, onTestFinished, vi } from "vitest";
 
-import { createLocalGroup, createMlsClient, runThreeMemberExchange } from "../../../test/mls-exchange";
+import {
+    createLocalGroup,
+    createMlsClient,
+    runThreeMemberExchange,
+} from "../../../test/mls-exchange";
 import { createGroupInfo, createMemberCommit } from "./create-commit";
 import { createCredential } from "./credentials";
 import { CLIENT_CONFIG } from "./group-state";
@@ -84,7 +88,9 @@ it("refuses a commit that changes its sender's identity", async () => {
     const changes = { keyPackages: [], removedLeafIndexes: [] };
     const { commit } = await createMemberCommit(anna.client, anna.state, changes);
 
-    await expect(applyCommit(marek.client, marek.state, parseCommit(commit))).rejects.toThrow("replaces leafIndex 0");
+    await expect(applyCommit(marek.client, marek.state, parseCommit(commit))).rejects.toThrow(
+        "replaces leafIndex 0",
+    );
 });
 
 it("refuses an external commit that removes another device", async () => {
@@ -93,10 +99,18 @@ it("refuses an external commit that removes another device", async () => {
     const { client, state } = group.getParticipant("marek");
     const { groupInfo, tree } = parseGroupInfo(await createGroupInfo(client, state));
     const keys = await generateKeyPackage(await createMlsClient("sofia"), new Date());
-    const keyPackageEqualityConfig = { compareKeyPackages: () => true, compareKeyPackageToLeafNode: () => true };
+    const keyPackageEqualityConfig = {
+        compareKeyPackages: () => true,
+        compareKeyPackageToLeafNode: () => true,
+    };
 
     const { publicMessage } = await joinGroupExternal(
-        groupInfo, keys.publicPackage, keys.privatePackage, true, client.suite, tree,
+        groupInfo,
+        keys.publicPackage,
+        keys.privatePackage,
+        true,
+        client.suite,
+        tree,
         { ...CLIENT_CONFIG, keyPackageEqualityConfig },
     );
 
@@ -118,8 +132,15 @@ it("keeps every member in one epoch through random membership changes", async ()
             for (const [step, change] of changes.entries()) {
                 const userIds = group.listUserIds();
                 const [senderId = ""] = userIds.splice(change.senderIndex % userIds.length, 1);
-                const addedIds = Array.from({ length: change.addedCount }, (_, index) => `${step}.${index}`);
-                await group.commitChanges(senderId, addedIds, userIds.splice(0, change.removedCount));
+                const addedIds = Array.from(
+                    { length: change.addedCount },
+                    (_, index) => `${step}.${index}`,
+                );
+                await group.commitChanges(
+                    senderId,
+                    addedIds,
+                    userIds.splice(0, change.removedCount),
+                );
                 if (change.isExternal) await group.joinExternally(`${step}`, senderId);
 
                 const receiverCount = userIds.length + addedIds.length + Number(change.isExternal);

@@ -15,7 +15,10 @@ export function decodeMessage<Format extends WireFormat>(
     format: Format,
     encodedMessage: string,
 ): MessageOf<Format> {
-    const message: MlsMessageContent | undefined = decodeMlsMessage(base64.decode(encodedMessage), 0)?.[0];
+    const message: MlsMessageContent | undefined = decodeMlsMessage(
+        base64.decode(encodedMessage),
+        0,
+    )?.[0];
     if (!hasFormat(message, format)) throw new Error(`encodedMessage is not an ${format}`);
     return message;
 }

@@ -17,4 +17,10 @@ const attachmentSchema = fileInfoSchema
 
 export const attachmentListSchema = z.array(attachmentSchema).max(MAX_ATTACHMENTS_PER_MESSAGE);
 
+/** The files and thumbnails of an E2E message. Their names, types and keys are in its ciphertext. */
+export const encryptedFileListSchema = z
+    .array(fileInfoSchema.pick({ id: true, sizeBytes: true }))
+    .max(2 * MAX_ATTACHMENTS_PER_MESSAGE);
+
+export type EncryptedFiles = z.output<typeof encryptedFileListSchema>;
 export type Attachment = z.output<typeof attachmentSchema>;

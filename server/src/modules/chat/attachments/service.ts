@@ -4,7 +4,7 @@ import type { ServerContext } from "../../../context.ts";
 import type { RecordCipher } from "../../keys/index.ts";
 import type { MessageRow } from "../messages/repository.ts";
 import type { MessageInsert } from "../sending/repository.ts";
-import type { Attachment } from "./schemas.ts";
+import type { Attachment, EncryptedFiles } from "./schemas.ts";
 
 import { sql } from "kysely";
 
@@ -16,14 +16,19 @@ export async function prepareAttachments(
     context: ServerContext,
     caller: Caller,
     cipher: RecordCipher,
-    { attachments, id }: { attachments: Attachment[]; id: string },
+    {
+        attachments,
+        encryptedFiles,
+        id,
+    }: { attachments: Attachment[]; encryptedFiles: EncryptedFiles; id: string },
 ): Promise<Pick<MessageInsert, "encryptedAttachments" | "fileIds">> {
-    if (attachments.length === 0) {
+    if (attachments.length + encryptedFiles.length === 0) {
         return {};
     }
-    const files = attachments.flatMap(({ thumbnail, ...file }) =>
+    const plainFiles = attachments.flatMap(({ thumbnail, ...file }) =>
         thumbnail ? [file, thumbnail] : [file],
     );
+    const files = [...plainFiles, ...encryptedFiles];
     await authorizeFiles(context, caller, files);
     const ciphertext = cipher.encryptText(getRecordId(id), JSON.stringify(attachments));
     return {

@@ -17,6 +17,8 @@ export async function presentChannels(
         kind: row.kind,
         name: decryptChannelName(cipher, row),
         e2e: row.e2e,
+        mlsGroupId: row.mlsGroupId,
+        joinedSequenceNumber: row.joinedSequenceNumber,
         creatorId: row.creatorId,
         memberIds: row.memberIds,
         lastSequenceNumber: row.lastSequenceNumber,

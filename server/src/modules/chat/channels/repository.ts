@@ -7,11 +7,13 @@ import type { Channel } from "./schemas.ts";
 import { sql } from "kysely";
 
 import { MAX_UNREAD_COUNT } from "../limits.ts";
+import type { Caller } from "../../../api/caller.ts";
 
 export type ChannelRow = Selectable<Channels>;
 
 export type ChannelSnapshotRow = ChannelRow &
     Pick<Channel, "isMuted" | "lastReadSequenceNumber" | "memberIds" | "unreadMessages"> & {
+        joinedSequenceNumber: number | null;
         lastMessageId: string | null;
     };
 
@@ -61,13 +63,18 @@ export function findMemberChannel(
 /** One statement, so that each row is consistent with its `lastSequenceNumber`. */
 export function listChannelSnapshots(
     database: Database,
-    userId: string,
+    { deviceId, userId }: Caller,
     { afterId, id, limit }: ChannelFilter,
 ): Promise<ChannelSnapshotRow[]> {
+    const joinedSequenceNumber = sql<number | null>`(
+        SELECT joined_sequence_number FROM mls_leaves
+        WHERE channel_id = channels.id AND device_id = ${deviceId} AND NOT is_stale
+    )`;
     let query = selectMemberChannels(database, userId)
         .select([
             "isMuted",
             "lastReadSequenceNumber",
+            joinedSequenceNumber.as("joinedSequenceNumber"),
             MEMBER_IDS.as("memberIds"),
             LAST_MESSAGE_ID.as("lastMessageId"),
             UNREAD_MESSAGES.as("unreadMessages"),
@@ -96,13 +103,19 @@ export async function insertChannel(
     return numInsertedOrUpdatedRows === 1n;
 }
 
-export async function getDirectMessageId(database: Database, dmKey: string): Promise<string> {
-    const { id } = await database
+/** An encrypted DM also serves a request for a plain one, unless a plain one exists. */
+export async function findDirectMessageId(
+    database: Database,
+    { dmKey, e2e }: { dmKey: string; e2e: boolean },
+): Promise<string | undefined> {
+    const row = await database
         .selectFrom("channels")
         .select("id")
         .where("dmKey", "=", dmKey)
-        .executeTakeFirstOrThrow();
-    return id;
+        .where("e2e", ">=", e2e)
+        .orderBy("e2e")
+        .executeTakeFirst();
+    return row?.id;
 }
 
 export async function lockChannel(

@@ -4,9 +4,14 @@ import type { Route } from "../../../http/route.ts";
 import { z } from "zod";
 
 import { createPageSchema, pageQuerySchema } from "../../../api/pagination.ts";
-import { idParamsSchema, idSchema } from "../../../api/schemas.ts";
+import { idParamsSchema } from "../../../api/schemas.ts";
 import { defineRoute } from "../../../http/route.ts";
-import { channelRenameSchema, channelSchema, newChannelSchema } from "./schemas.ts";
+import {
+    channelRenameSchema,
+    channelSchema,
+    directMessageSchema,
+    newChannelSchema,
+} from "./schemas.ts";
 import {
     createChannel,
     getChannel,
@@ -53,9 +58,9 @@ export function createChannelRoutes(context: ServerContext): Route[] {
             path: "/direct-messages",
             summary: "Get or create the caller's DM with a member",
             access: "member",
-            input: { body: z.object({ userId: idSchema }) },
+            input: { body: directMessageSchema },
             output: channelSchema,
-            handle: ({ body, caller }) => openDirectMessage(context, caller, body.userId),
+            handle: ({ body, caller }) => openDirectMessage(context, caller, body.userId, body.e2e),
         }),
         defineRoute({
             operationId: "renameChannel",

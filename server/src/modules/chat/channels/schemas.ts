@@ -17,6 +17,11 @@ export const channelSchema = channelStateSchema
         kind: z.enum(["channel", "dm"]),
         name: z.string().nullable(),
         e2e: z.boolean(),
+        mlsGroupId: z.string().nullable(),
+        joinedSequenceNumber: z
+            .int32()
+            .nullable()
+            .describe("The commit that added the calling device to the MLS group"),
         creatorId: idSchema,
         memberIds: z.array(idSchema),
         lastMessage: messageSchema.nullable(),
@@ -25,11 +30,16 @@ export const channelSchema = channelStateSchema
     })
     .meta({ id: "Channel" });
 
+const e2eChoiceSchema = z.boolean().optional().describe("The default is the org's e2eDefault");
+
 export const newChannelSchema = z.object({
     id: idSchema.optional().describe("Makes a repeated request return the same channel"),
     name: channelNameSchema,
     memberIds: memberIdsSchema,
+    e2e: e2eChoiceSchema,
 });
+
+export const directMessageSchema = z.object({ userId: idSchema, e2e: e2eChoiceSchema });
 
 export const channelRenameSchema = z.object({ name: channelNameSchema });
 

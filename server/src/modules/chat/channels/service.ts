@@ -15,11 +15,12 @@ import { subscribeMembers } from "../members/subscriptions.ts";
 import { authorizeChannelManagement, createChannelNotFoundError } from "./policy.ts";
 import { encryptChannelName, presentChannels } from "./presenter.ts";
 import {
-    getDirectMessageId,
+    findDirectMessageId,
     insertChannel,
     listChannelSnapshots,
     updateChannelName,
 } from "./repository.ts";
+import { getOrg } from "../../orgs/index.ts";
 
 export async function listChannels(
     context: ServerContext,
@@ -45,25 +46,35 @@ export async function getChannel(
 export async function createChannel(
     context: ServerContext,
     caller: Caller,
-    { id = randomUUID(), memberIds, name }: NewChannel,
+    { e2e, id = randomUUID(), memberIds, name }: NewChannel,
 ): Promise<Channel> {
     const cipher = await context.keyRing.getRecordCipher(caller.orgId);
     const encryptedName = encryptChannelName(cipher, id, name);
-    const values = { dmKey: null, encryptedName, id, kind: "channel" } as const;
+    e2e ??= (await getOrg(context.database, caller.orgId)).e2eDefault;
+    const values = { dmKey: null, e2e, encryptedName, id, kind: "channel" } as const;
     await createChannelIfAbsent(context, caller, values, memberIds);
     return getChannel(context, caller, id);
 }
 
-/** Returns the DM of `caller` and `peerId`, and creates it on first use. */
+/**
+ * Returns the DM of `caller` and `peerId`, and creates it on first use. A plain DM does not satisfy
+ * `e2e`, so an encrypted one is then created beside it.
+ */
 export async function openDirectMessage(
     context: ServerContext,
     caller: Caller,
     peerId: string,
+    e2e?: boolean,
 ): Promise<Channel> {
+    const { database } = context;
+    e2e ??= (await getOrg(database, caller.orgId)).e2eDefault;
     const dmKey = [caller.userId, peerId].sort().join(":");
-    const values = { dmKey, encryptedName: null, id: randomUUID(), kind: "dm" } as const;
-    await createChannelIfAbsent(context, caller, values, [peerId]);
-    return getChannel(context, caller, await getDirectMessageId(context.database, dmKey));
+    const values = { dmKey, e2e, encryptedName: null, id: randomUUID(), kind: "dm" } as const;
+    if ((await findDirectMessageId(database, values)) === undefined) {
+        await createChannelIfAbsent(context, caller, values, [peerId]);
+    }
+    // A concurrent request can have created the DM under another id.
+    return getChannel(context, caller, (await findDirectMessageId(database, values)) ?? values.id);
 }
 
 export async function renameChannel(
@@ -85,21 +96,21 @@ async function loadChannels(
     caller: Caller,
     filter: ChannelFilter,
 ): Promise<Channel[]> {
-    const rows = await listChannelSnapshots(database, caller.userId, filter);
+    const rows = await listChannelSnapshots(database, caller, filter);
     return presentChannels(database, await keyRing.getRecordCipher(caller.orgId), rows);
 }
 
 async function createChannelIfAbsent(
     context: ServerContext,
     caller: Caller,
-    values: Pick<ChannelRow, "dmKey" | "encryptedName" | "id" | "kind">,
+    values: Pick<ChannelRow, "dmKey" | "e2e" | "encryptedName" | "id" | "kind">,
     memberIds: string[],
 ): Promise<void> {
     const { orgId, userId } = caller;
     const channel = { ...values, createdAt: context.clock.now(), creatorId: userId, orgId };
     const admittedIds = await context.database.transaction().execute(async (transaction) => {
         const isNew = await insertChannel(transaction, channel);
-        return isNew ? admitMembers(transaction, caller, channel.id, [userId, ...memberIds]) : [];
+        return isNew ? admitMembers(transaction, caller, channel, [userId, ...memberIds]) : [];
     });
     subscribeMembers(context, channel.id, admittedIds);
 }

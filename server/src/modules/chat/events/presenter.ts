@@ -29,6 +29,11 @@ function presentEvent(cipher: RecordCipher, row: EventRow, message?: Message): C
     switch (type) {
         case "channel.renamed":
             return { ...header, type, name: decryptChannelName(cipher, { ...row, id: channelId }) };
+        case "mls.committed": {
+            const commit = row.mlsMessage?.toString("base64") ?? "";
+            return { ...header, type, commit, messageCount: row.messageCount ?? 0 };
+        }
+        case "devices.revoked":
         case "members.added":
         case "members.removed":
             return { ...header, type, userIds: row.userIds ?? [] };

@@ -12,8 +12,10 @@ export function publishEvent(realtime: Realtime, event: ChannelEvent): void {
             realtime.emit(room, messageNewEvent, event);
             break;
         case "channel.renamed":
+        case "devices.revoked":
         case "members.added":
         case "members.removed":
+        case "mls.committed":
             realtime.emit(room, channelUpdateEvent, event);
             break;
         default:

@@ -22,6 +22,10 @@ const messageEventSchema = eventHeaderSchema
         ]),
         // The state when the event is read, so its version can exceed sequenceNumber.
         message: messageSchema,
+        editCiphertext: z
+            .string()
+            .optional()
+            .describe("Only over HTTP, for a device that joined before the message was sent"),
     })
     .meta({ id: "ChannelMessageEvent" });
 
@@ -34,15 +38,32 @@ const reactionEventSchema = eventHeaderSchema
     .meta({ id: "ChannelReactionEvent" });
 
 const membersEventSchema = eventHeaderSchema
-    .extend({ type: z.enum(["members.added", "members.removed"]), userIds: z.array(idSchema) })
+    .extend({
+        type: z.enum(["members.added", "members.removed", "devices.revoked"]),
+        userIds: z.array(idSchema),
+    })
     .meta({ id: "ChannelMembersEvent" });
 
 const renameEventSchema = eventHeaderSchema
     .extend({ type: z.enum(["channel.renamed"]), name: z.string().nullable() })
     .meta({ id: "ChannelRenameEvent" });
 
+const commitEventSchema = eventHeaderSchema
+    .extend({
+        type: z.enum(["mls.committed"]),
+        commit: z.string(),
+        messageCount: z.int32().describe("The channel's last timelineIndex before the commit"),
+    })
+    .meta({ id: "ChannelCommitEvent" });
+
 export const channelEventSchema = z
-    .union([messageEventSchema, reactionEventSchema, membersEventSchema, renameEventSchema])
+    .union([
+        messageEventSchema,
+        reactionEventSchema,
+        membersEventSchema,
+        renameEventSchema,
+        commitEventSchema,
+    ])
     .meta({ id: "ChannelEvent" });
 
 export const eventQuerySchema = pageQuerySchema.extend({
@@ -61,7 +82,7 @@ export const messageUpdateEvent = defineServerEvent(
 
 export const channelUpdateEvent = defineServerEvent(
     "channel:update",
-    z.union([membersEventSchema, renameEventSchema]),
+    z.union([membersEventSchema, renameEventSchema, commitEventSchema]),
 );
 
 export type ChangeResult = z.output<typeof changeResultSchema>;

@@ -9,6 +9,7 @@ import { createPage, parseCursor } from "../../../api/pagination.ts";
 import { authorizeChannelAccess } from "../channels/policy.ts";
 import { presentEvents } from "./presenter.ts";
 import { listEventRows } from "./repository.ts";
+import { addEditCiphertexts } from "../e2e/edit-delivery.ts";
 
 export async function listChannelEvents(
     { database, keyRing }: ServerContext,
@@ -16,11 +17,13 @@ export async function listChannelEvents(
     channelId: string,
     { after, cursor, limit }: EventQuery,
 ): Promise<Page<ChannelEvent>> {
-    await authorizeChannelAccess(database, caller, channelId);
+    const { e2e } = await authorizeChannelAccess(database, caller, channelId);
     const rows = await listEventRows(database, channelId, {
         after: parseCursor(z.int32(), cursor) ?? after,
         limit: limit + 1,
     });
     const events = await presentEvents(database, await keyRing.getRecordCipher(caller.orgId), rows);
-    return createPage(events, limit, (event) => event.sequenceNumber);
+    const leafKey = { channelId, deviceId: caller.deviceId };
+    const items = e2e ? await addEditCiphertexts(database, leafKey, rows, events) : events;
+    return createPage(items, limit, (event) => event.sequenceNumber);
 }

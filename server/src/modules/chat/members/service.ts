@@ -7,9 +7,11 @@ import { assertActiveMembers } from "../../members/index.ts";
 import { authorizeChannelManagement, authorizeMembershipChange } from "../channels/policy.ts";
 import { changeChannel } from "../events/change-channel.ts";
 import { appendEvent } from "../events/repository.ts";
-import { MAX_CHANNEL_MEMBER_COUNT } from "../limits.ts";
+import { MAX_CHANNEL_MEMBER_COUNT, MAX_E2E_CHANNEL_MEMBER_COUNT } from "../limits.ts";
 import { deleteMember, insertMembers, listMemberIds } from "./repository.ts";
 import { subscribeMembers, unsubscribeMember } from "./subscriptions.ts";
+import type { ChannelRow } from "../channels/repository.ts";
+import { markLeavesStale } from "../e2e/repository.ts";
 
 export async function addMembers(
     context: ServerContext,
@@ -19,7 +21,7 @@ export async function addMembers(
 ): Promise<void> {
     await changeChannel(context, caller, channelId, async ({ channel, transaction }) => {
         authorizeMembershipChange(channel);
-        await admitMembers(transaction, caller, channelId, userIds);
+        await admitMembers(transaction, caller, channel, userIds);
     });
     subscribeMembers(context, channelId, userIds);
 }
@@ -39,6 +41,7 @@ export async function removeMember(
         if (!(await deleteMember(transaction, channelId, userId))) {
             throw new ApiError("not_found", `userId ${userId} is not in channelId ${channelId}`);
         }
+        await markLeavesStale(transaction, channelId, { userId });
         await appendEvent(transaction, caller, {
             channelId,
             type: "members.removed",
@@ -52,7 +55,7 @@ export async function removeMember(
 export async function admitMembers(
     transaction: Transaction,
     caller: Caller,
-    channelId: string,
+    { e2e, id: channelId }: Pick<ChannelRow, "e2e" | "id">,
     userIds: string[],
 ): Promise<string[]> {
     const memberIds = new Set(await listMemberIds(transaction, channelId));
@@ -61,10 +64,11 @@ export async function admitMembers(
         return [];
     }
     const memberCount = memberIds.size + newIds.length;
-    if (memberCount > MAX_CHANNEL_MEMBER_COUNT) {
+    const maxCount = e2e ? MAX_E2E_CHANNEL_MEMBER_COUNT : MAX_CHANNEL_MEMBER_COUNT;
+    if (memberCount > maxCount) {
         throw new ApiError(
-            "channel_full",
-            `memberCount ${memberCount} exceeds ${MAX_CHANNEL_MEMBER_COUNT}`,
+            e2e ? "e2e_channel_full" : "channel_full",
+            `memberCount ${memberCount} exceeds ${maxCount}`,
         );
     }
     await assertActiveMembers(transaction, caller.orgId, newIds);

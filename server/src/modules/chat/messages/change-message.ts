@@ -16,7 +16,7 @@ interface MessageChange extends ChannelChange {
     message: MessageRow;
     /** Appends `event`, writes `values` to the message, and returns the message's new version. */
     saveChange: (
-        event: { encryptedEmoji?: Buffer; type: ChannelEventType },
+        event: { encryptedEmoji?: Buffer; mlsMessage?: Buffer; type: ChannelEventType },
         values?: Partial<MessageRow>,
     ) => Promise<number>;
 }

@@ -32,6 +32,7 @@ export async function presentMessages(
         timelineIndex: row.timelineIndex,
         body: decryptBody(cipher, row),
         attachments: decryptAttachments(cipher, row),
+        ciphertext: row.ciphertext?.toString("base64"),
         mentionedUserIds: row.mentionedUserIds,
         reactions: reactionsByMessageId.get(row.id) ?? {},
         replyCount: row.replyCount,

@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from "../../../api/pagination.ts";
 import { refuseWith } from "../../../api/parse-input.ts";
 import { idSchema, textSchema, timestampSchema } from "../../../api/schemas.ts";
 import { attachmentListSchema } from "../attachments/schemas.ts";
-import { MAX_MENTIONS_PER_MESSAGE, MAX_MESSAGE_LENGTH } from "../limits.ts";
+import { MAX_CIPHERTEXT_LENGTH, MAX_MENTIONS_PER_MESSAGE, MAX_MESSAGE_LENGTH } from "../limits.ts";
 
 export const messageSchema = z
     .object({
@@ -16,6 +16,10 @@ export const messageSchema = z
         version: z.int32().describe("The last event that changed the message"),
         timelineIndex: z.int32().describe("Gapless from 1 in the thread, or else in the channel"),
         body: z.string().nullable(),
+        ciphertext: z
+            .string()
+            .optional()
+            .describe("The MLS message as first sent, in an E2E channel"),
         attachments: attachmentListSchema,
         mentionedUserIds: z.array(idSchema),
         reactions: z.record(z.string(), z.array(idSchema)),
@@ -44,13 +48,21 @@ export const messageBodySchema = textSchema.max(MAX_MESSAGE_LENGTH, refuseWith("
 
 /** The sender lists the mentions, so that notifying does not depend on reading the body. */
 export const messageContentSchema = z.object({
-    body: messageBodySchema.min(1),
+    body: messageBodySchema.min(1).optional(),
+    ciphertext: z.base64().max(MAX_CIPHERTEXT_LENGTH, refuseWith("message_too_long")).optional(),
     mentionedUserIds: z.array(idSchema).max(MAX_MENTIONS_PER_MESSAGE).default([]),
 });
 
+export const contentCheck = z.refine<{ body?: string; ciphertext?: string }>(
+    ({ body, ciphertext }) => (body === undefined) !== (ciphertext === undefined),
+    "Exactly one of body and ciphertext is required",
+);
+
 export const messageOperationSchema = z.object({ operationId: idSchema, messageId: idSchema });
 
-export const messageEditSchema = messageOperationSchema.extend(messageContentSchema.shape);
+export const messageEditSchema = messageOperationSchema
+    .extend(messageContentSchema.shape)
+    .check(contentCheck);
 
 export const messagePinSchema = messageOperationSchema.extend({ isPinned: z.boolean() });
 

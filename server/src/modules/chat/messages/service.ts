@@ -12,6 +12,7 @@ import { eraseReactions } from "../reactions/repository.ts";
 import { changeMessage } from "./change-message.ts";
 import { assertNotDeleted, authorizeContentChange } from "./policy.ts";
 import { countPins } from "./repository.ts";
+import { assertContentAccepted } from "../e2e/content.ts";
 
 export async function editMessage(
     context: ServerContext,
@@ -23,11 +24,14 @@ export async function editMessage(
         const { cipher, message, saveChange, transaction } = change;
         authorizeContentChange(caller, message);
         assertNotDeleted(message);
+        const { body, ciphertext } = edit;
+        await assertContentAccepted(transaction, message.channelId, ciphertext);
+        const mlsMessage = ciphertext ? Buffer.from(ciphertext, "base64") : undefined;
         await saveChange(
-            { type: "message.edited" },
+            { type: "message.edited", mlsMessage },
             {
                 editedAt: context.clock.now(),
-                encryptedBody: cipher.encryptText(message.id, edit.body),
+                encryptedBody: body === undefined ? null : cipher.encryptText(message.id, body),
                 mentionedUserIds: edit.mentionedUserIds,
             },
         );

@@ -14,7 +14,7 @@ export function encryptEmoji(
     cipher: RecordCipher,
     reaction: ReactionKey & { emoji: string },
 ): Buffer {
-    const padding = " ".repeat(PADDED_EMOJI_BYTES - Buffer.byteLength(reaction.emoji));
+    const padding = " ".repeat(Math.max(PADDED_EMOJI_BYTES - Buffer.byteLength(reaction.emoji), 0));
     return cipher.encryptText(getRecordId(reaction), reaction.emoji + padding);
 }
 

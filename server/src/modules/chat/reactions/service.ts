@@ -4,11 +4,12 @@ import type { ChangeResult } from "../events/schemas.ts";
 import type { ReactionToggle } from "./schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
-import { MAX_REACTIONS_PER_MEMBER_AND_MESSAGE } from "../limits.ts";
+import { ENCRYPTED_EMOJI_LENGTH, MAX_REACTIONS_PER_MEMBER_AND_MESSAGE } from "../limits.ts";
 import { changeMessage } from "../messages/change-message.ts";
 import { assertNotDeleted } from "../messages/policy.ts";
 import { decryptEmoji, encryptEmoji } from "./emoji-cipher.ts";
 import { deleteReaction, insertReaction, listReactionRows } from "./repository.ts";
+import { assertEncryptionMatches } from "../e2e/content.ts";
 
 export function setReaction(
     context: ServerContext,
@@ -18,7 +19,8 @@ export function setReaction(
     const { emoji, isActive, messageId } = toggle;
     const { orgId, userId } = caller;
     return changeMessage(context, caller, toggle, async (change) => {
-        const { cipher, message, saveChange, transaction } = change;
+        const { channel, cipher, message, saveChange, transaction } = change;
+        assertEncryptionMatches(channel, emoji.length === ENCRYPTED_EMOJI_LENGTH);
         const ownReactions = await listReactionRows(transaction, {
             messageIds: [messageId],
             userId,

@@ -1,14 +1,18 @@
 import type { Pool } from "pg";
 
 import type { ErrorCode } from "../../../api/api-error.ts";
+import type { GroupVersion } from "../../mls/index.ts";
 
-export interface MessageInsert {
+/** The group version is that of `ciphertext`. */
+export interface MessageInsert extends Partial<GroupVersion> {
     channelId: string;
+    /** Base64. */
+    ciphertext?: string;
     createdAt: string;
     /** Base64. */
     encryptedAttachments?: string;
     /** Base64. */
-    encryptedBody: string;
+    encryptedBody: string | null;
     /** The distinct files that the message references. `authorizeFiles` must have accepted them. */
     fileIds?: string[];
     id: string;
@@ -29,11 +33,13 @@ WITH sends AS (
     FROM ROWS FROM (json_to_recordset($1) AS (
         id uuid, "sessionId" uuid, "channelId" uuid, "parentId" uuid,
         "encryptedBody" text, "mentionedUserIds" uuid[], "createdAt" timestamptz,
-        "encryptedAttachments" text, "fileIds" uuid[]
+        "encryptedAttachments" text, "fileIds" uuid[],
+        ciphertext text, "mlsGroupId" text, epoch integer
     )) WITH ORDINALITY AS sends (
         id, session_id, channel_id, parent_id,
         encrypted_body, mentioned_user_ids, created_at,
-        encrypted_attachments, file_ids, batch_index
+        encrypted_attachments, file_ids,
+        ciphertext, mls_group_id, epoch, batch_index
     )
 ),
 checked AS MATERIALIZED (
@@ -73,39 +79,44 @@ accepted AS (
 ),
 -- A locking read returns the newest counters. The order prevents deadlocks between processes.
 locked_channels AS MATERIALIZED (
-    SELECT id, last_sequence_number, message_count FROM channels
+    SELECT id, last_sequence_number, message_count, channels AS channel FROM channels
     WHERE id = ANY (ARRAY(SELECT channel_id FROM accepted))
     ORDER BY id FOR NO KEY UPDATE
 ),
--- The join makes each parent's lock follow its channel's lock, as in every other writer.
+-- The epoch is read under the lock, so that no commit can come between the check and the insert.
+admitted AS (
+    SELECT
+        accepted.*, last_sequence_number, message_count,
+        get_content_refusal(channel, mls_group_id, epoch) AS refusal
+    FROM accepted JOIN locked_channels ON locked_channels.id = channel_id
+),
+-- Reading admitted makes each parent's lock follow its channel's lock, as in every other writer.
 locked_parents AS MATERIALIZED (
     SELECT id, reply_count FROM messages
-    WHERE id = ANY (ARRAY(
-        SELECT parent_id FROM accepted JOIN locked_channels ON locked_channels.id = channel_id
-    ))
+    WHERE id = ANY (ARRAY(SELECT parent_id FROM admitted WHERE refusal IS NULL))
     FOR NO KEY UPDATE
 ),
 numbered AS (
     SELECT
-        accepted.*,
-        locked_channels.last_sequence_number
+        admitted.*,
+        admitted.last_sequence_number
             + row_number() OVER (PARTITION BY channel_id ORDER BY batch_index) AS sequence_number,
-        coalesce(locked_parents.reply_count, locked_channels.message_count)
+        coalesce(locked_parents.reply_count, admitted.message_count)
             + row_number() OVER (PARTITION BY channel_id, parent_id ORDER BY batch_index)
             AS timeline_index
-    FROM accepted
-    JOIN locked_channels ON locked_channels.id = channel_id
+    FROM admitted
     LEFT JOIN locked_parents ON locked_parents.id = parent_id
+    WHERE refusal IS NULL
 ),
 inserted_messages AS (
     INSERT INTO messages (
         id, org_id, channel_id, sender_id, parent_id, sequence_number, version, timeline_index,
-        encrypted_body, mentioned_user_ids, created_at, encrypted_attachments
+        encrypted_body, mentioned_user_ids, created_at, encrypted_attachments, ciphertext
     )
     SELECT
         id, org_id, channel_id, sender_id, parent_id, sequence_number, sequence_number,
         timeline_index, decode(encrypted_body, 'base64'), mentioned_user_ids, created_at,
-        decode(encrypted_attachments, 'base64')
+        decode(encrypted_attachments, 'base64'), decode(ciphertext, 'base64')
     FROM numbered
 ),
 inserted_references AS (
@@ -130,7 +141,7 @@ updated_channels AS (
         SELECT max(sequence_number), channels.message_count + count(*) FILTER (WHERE parent_id IS NULL)
         FROM numbered WHERE channel_id = channels.id
     )
-    WHERE id = ANY (ARRAY(SELECT id FROM locked_channels))
+    WHERE id = ANY (ARRAY(SELECT channel_id FROM numbered))
 ),
 updated_parents AS (
     UPDATE messages AS parent
@@ -145,10 +156,10 @@ updated_parents AS (
     WHERE id = ANY (ARRAY(SELECT id FROM locked_parents))
 )
 SELECT
-    checked.outcome,
+    coalesce(admitted.refusal, checked.outcome) AS outcome,
     coalesce(numbered.sequence_number, checked.existing_sequence_number) AS "sequenceNumber",
     numbered.timeline_index AS "timelineIndex"
-FROM checked LEFT JOIN numbered USING (batch_index)
+FROM checked LEFT JOIN admitted USING (batch_index) LEFT JOIN numbered USING (batch_index)
 ORDER BY batch_index`;
 
 /**

@@ -7,6 +7,7 @@ import { ApiError } from "../../../api/api-error.ts";
 import { prepareAttachments } from "../attachments/service.ts";
 import { publishEvent } from "../events/publish-event.ts";
 import { createMessageWriter } from "./message-writer.ts";
+import { readCiphertextVersion } from "../e2e/content.ts";
 
 const INITIAL_MESSAGE_STATE = {
     reactions: {},
@@ -25,14 +26,20 @@ export function createMessageSender(context: ServerContext): MessageSender {
     const { clock, keyRing, pool, realtime } = context;
     const writeMessage = createMessageWriter(pool);
 
-    return async (caller, { attachments = [], body, ...fields }) => {
+    return async (caller, { attachments = [], body, encryptedFiles = [], ...fields }) => {
         const { orgId, sessionId, userId } = caller;
         const cipher = await keyRing.getRecordCipher(orgId);
-        const encryptedBody = cipher.encryptText(fields.id, body).toString("base64");
+        const encryptedBody =
+            body === undefined ? null : cipher.encryptText(fields.id, body).toString("base64");
         const createdAt = clock.now().toISOString();
         const result = await writeMessage({
             ...fields,
-            ...(await prepareAttachments(context, caller, cipher, { attachments, id: fields.id })),
+            ...readCiphertextVersion(fields.ciphertext),
+            ...(await prepareAttachments(context, caller, cipher, {
+                attachments,
+                encryptedFiles,
+                id: fields.id,
+            })),
             createdAt,
             encryptedBody,
             sessionId,
@@ -54,7 +61,7 @@ export function createMessageSender(context: ServerContext): MessageSender {
                 ...INITIAL_MESSAGE_STATE,
                 ...fields,
                 attachments,
-                body,
+                body: body ?? null,
                 createdAt,
                 senderId: userId,
                 sequenceNumber,

@@ -27,7 +27,7 @@ export function ConversationScreen({ route }: ConversationScreenProps): ReactNod
 }
 
 function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode {
-    const { t } = useTranslation(["chat", "common"]);
+    const { t } = useTranslation(["chat", "common", "encryption"]);
     const navigation = useNavigation();
     const peer = useMember(channel.peerId);
     const isPeerPresent = useIsPresent(channel.peerId);
@@ -51,7 +51,7 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
                     />
                 )
             }
-            subtitle={getSubtitle()}
+            subtitle={channel.e2e ? `${getSubtitle()} · ${t("encryption:label")}` : getSubtitle()}
             title={channel.title}
             titleAccessory={<ChannelStatusIcons channel={channel} />}
         />

@@ -16,6 +16,7 @@ import { MessageSheet, type MessageSheetRequest } from "../message/MessageSheet"
 import { ConnectionBanner } from "./ConnectionBanner";
 import { MessageHistory } from "./MessageHistory";
 import { TypingIndicator } from "./TypingIndicator";
+import { EncryptionBanners } from "../encryption/EncryptionBanners";
 
 interface ConversationViewProps {
     /** The message to scroll to and highlight. */
@@ -84,6 +85,7 @@ export function ConversationView({
                     ref={listRef}
                 />
                 <TypingIndicator timeline={timeline} />
+                {channel.e2e && <EncryptionBanners channelId={channel.id} />}
             </KeyboardGestureArea>
             <View
                 className="border-t border-border bg-surface"

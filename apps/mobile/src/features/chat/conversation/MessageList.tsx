@@ -20,6 +20,7 @@ import { JumpToLatestButton } from "./JumpToLatestButton";
 import { PageStatus } from "./PageStatus";
 import { useEndAnchor } from "./use-end-anchor";
 import { useReadMarker } from "./use-read-marker";
+import { EncryptionNotices } from "../encryption/EncryptionNotices";
 
 /** A preceding message up to this length stays visible above the row that the list opens at. */
 const MAX_CONTEXT_LENGTH = 200;
@@ -63,6 +64,7 @@ export function MessageList({
     const renderItem = useCallback<ListRenderItem<ConversationItem>>(
         ({ item }) => (
             <>
+                {item.notices && <EncryptionNotices notices={item.notices} />}
                 <ItemDividers item={item} />
                 <MessageRow
                     hasHeader={item.startsGroup}
@@ -93,7 +95,9 @@ export function MessageList({
                             }
                             onRetry={conversation.loadNewer}
                         />
-                    ) : null
+                    ) : (
+                        <EncryptionNotices notices={conversation.trailingNotices} />
+                    )
                 }
                 ListHeaderComponent={
                     <HistoryStart

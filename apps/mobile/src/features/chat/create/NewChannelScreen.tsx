@@ -20,18 +20,22 @@ import { PeoplePicker } from "../../people";
 import { newChannelSchema } from "../channel-form-schemas";
 import { ChannelNameField } from "../ChannelNameField";
 import { useShowNewConversation } from "./use-show-new-conversation";
+import { EncryptionSwitch } from "../encryption/EncryptionSwitch";
+import { MemberLimitBanner } from "../encryption/MemberLimitBanner";
+import { useEncryptionChoice } from "../encryption/use-encryption-choice";
 
 export function NewChannelScreen(): ReactNode {
-    const { t } = useTranslation(["chat", "common"]);
+    const { t } = useTranslation(["chat", "common", "encryption"]);
     const { userId } = useSession();
     const createChannel = useCreateChannel();
     const showConversation = useShowNewConversation();
     const form = useZodForm(newChannelSchema, { memberIds: [], name: "" });
     const members = useController({ control: form.control, name: "memberIds" });
+    const [e2e, setE2e] = useEncryptionChoice();
     const { disableGuard } = useDiscardGuard(form.formState.isDirty);
 
     const submit = useFormSubmit(form, async (values) => {
-        const channelId = await createChannel.mutateAsync(values);
+        const channelId = await createChannel.mutateAsync({ ...values, e2e });
         disableGuard();
         showConversation(channelId);
     });
@@ -43,11 +47,18 @@ export function NewChannelScreen(): ReactNode {
                 title={t("create.channel")}
             />
             <OfflineBanner message={t("create.offline")} />
+            {e2e && <MemberLimitBanner memberCount={members.field.value.length + 1} />}
             <PeoplePicker
                 excludedIds={[userId]}
                 header={
                     <View className="gap-2 px-4 pt-4">
                         <ChannelNameField control={form.control} name="name" />
+                        <SectionLabel label={t("encryption:privacy")} />
+                        <EncryptionSwitch
+                            hint={t("encryption:hint.channel")}
+                            onChange={setE2e}
+                            value={e2e ?? false}
+                        />
                         <SectionLabel
                             count={members.field.value.length}
                             label={t("members.title")}

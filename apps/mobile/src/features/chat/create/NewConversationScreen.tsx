@@ -9,12 +9,15 @@ import { View } from "react-native";
 import { FormHeader, MenuRow, OfflineBanner, Screen, SectionLabel } from "../../../components";
 import { PersonPicker } from "../../people";
 import { useShowNewConversation } from "./use-show-new-conversation";
+import { EncryptionSwitch } from "../encryption/EncryptionSwitch";
+import { useEncryptionChoice } from "../encryption/use-encryption-choice";
 
 export function NewConversationScreen(): ReactNode {
-    const { t } = useTranslation("chat");
+    const { t } = useTranslation(["chat", "encryption"]);
     const navigation = useNavigation();
     const { userId } = useSession();
-    const openDirectMessage = useOpenDirectMessage();
+    const [e2e, setE2e] = useEncryptionChoice();
+    const openDirectMessage = useOpenDirectMessage(e2e);
     const showConversation = useShowNewConversation();
 
     return (
@@ -33,6 +36,11 @@ export function NewConversationScreen(): ReactNode {
                             title={t("create.channel")}
                         />
                         <SectionLabel label={t("create.directMessage")} />
+                        <EncryptionSwitch
+                            hint={t("encryption:hint.dm")}
+                            onChange={setE2e}
+                            value={e2e ?? false}
+                        />
                     </View>
                 }
                 onSelect={async (member) =>

@@ -13,6 +13,7 @@ import {
 import { PeoplePicker } from "../../people";
 import { getChannelLabel } from "../channel-label";
 import { ChannelLoader, type ChannelScreenProps } from "../ChannelLoader";
+import { MemberLimitBanner } from "../encryption/MemberLimitBanner";
 
 export function AddChannelMembersScreen({ route }: ChannelScreenProps): ReactNode {
     const { channelId } = route.params;
@@ -48,6 +49,7 @@ export function AddChannelMembersScreen({ route }: ChannelScreenProps): ReactNod
                         title={t("members.add")}
                     />
                     <OfflineBanner message={t("details.offline")} />
+                    {channel.e2e && <MemberLimitBanner memberCount={channel.memberCount + count} />}
                     {memberIds.data ? (
                         <PeoplePicker
                             excludedIds={memberIds.data}

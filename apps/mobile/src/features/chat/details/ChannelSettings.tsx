@@ -17,7 +17,7 @@ interface ChannelSettingsProps {
 
 /** Everything above the member rows of the details screen. */
 export function ChannelSettings({ canManage, channel }: ChannelSettingsProps): ReactNode {
-    const { t } = useTranslation("chat");
+    const { t } = useTranslation(["chat", "encryption"]);
     const navigation = useNavigation();
     const muteChannel = useMuteChannel(channel.id);
     const params = { channelId: channel.id };
@@ -26,6 +26,15 @@ export function ChannelSettings({ canManage, channel }: ChannelSettingsProps): R
         <View className="gap-5 px-4 pb-1 pt-5">
             <ChannelProfile channel={channel} />
             <Section>
+                {channel.e2e && (
+                    <MenuRow
+                        icon="lock-closed-outline"
+                        iconTone="success"
+                        onPress={() => navigation.navigate("ChannelDevices", params)}
+                        subtitle={t("encryption:label")}
+                        title={t("encryption:devices.title")}
+                    />
+                )}
                 <MenuRow
                     icon="pin-outline"
                     onPress={() => navigation.navigate("PinnedMessages", params)}

@@ -67,7 +67,7 @@ export const ChannelRow = memo(function ChannelRow({
 });
 
 function ChannelPreview({ channel }: { channel: ChannelSummary }): ReactNode {
-    const { t } = useTranslation("chat");
+    const { t } = useTranslation(["chat", "encryption"]);
     const { userId } = useSession();
     const getName = useMemberNames();
     const { draft, preview } = channel;
@@ -79,6 +79,7 @@ function ChannelPreview({ channel }: { channel: ChannelSummary }): ReactNode {
             </>
         );
     }
+    if (channel.e2e) return t(preview ? "encryption:preview" : "encryption:label");
     if (preview === null) return t("list.noMessages");
     if (preview.deleted) return <Span className="italic">{t("message.deleted")}</Span>;
     if (preview.senderId === userId)

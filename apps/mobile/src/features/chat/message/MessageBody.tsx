@@ -7,13 +7,18 @@ import { Text } from "../../../components";
 import { CodeText, InlineNodes } from "./InlineNodes";
 
 export function MessageBody({ message }: { message: ChatMessage }): ReactNode {
-    const { t } = useTranslation("chat");
+    const { t } = useTranslation(["chat", "encryption"]);
     const blocks = useMemo(() => parseMessageBody(message.body ?? ""), [message.body]);
 
-    if (message.deleted) {
+    const { deleted, unreadableReason } = message;
+    if (deleted || unreadableReason) {
         return (
             <Text className="italic" tone="muted">
-                {t("message.deleted")}
+                {t(
+                    unreadableReason
+                        ? `encryption:unreadable.${unreadableReason}`
+                        : "message.deleted",
+                )}
             </Text>
         );
     }

@@ -42,8 +42,10 @@ export const MessageRow = memo(function MessageRow({
     const name = getName(message.senderId);
     const time = isThreadParent ? formatDateTime(message.createdAt) : formatTime(message.createdAt);
 
+    const hasContent = !message.deleted && !message.unreadableReason;
+
     function openActions(): void {
-        if (message.deleted) return;
+        if (!hasContent) return;
         haptics.play("longPress");
         onOpenSheet({ kind: "actions", message });
     }
@@ -66,7 +68,7 @@ export const MessageRow = memo(function MessageRow({
             <Pressable
                 aria-label={t("message.actions", { name, time })}
                 className="w-[58px] pl-3.5 active:opacity-60"
-                disabled={message.deleted}
+                disabled={!hasContent}
                 onPress={openActions}
                 role="button"
             >

@@ -6,6 +6,7 @@ import calls from "./calls.json";
 import chat from "./chat.json";
 import common from "./common.json";
 import drive from "./drive.json";
+import encryption from "./encryption.json";
 import errors from "./errors.json";
 import files from "./files.json";
 import more from "./more.json";
@@ -23,6 +24,7 @@ export const fr = {
     chat,
     common,
     drive,
+    encryption,
     errors,
     files,
     more,

@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+
+import { type ChannelDevice, useChannelDevices } from "@kontor/client/chat";
+import { useSession } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BarHeader, Button, List, OfflineBanner, Text } from "../../../components";
+import { MemberAvatar } from "../../people";
+import { getChannelLabel } from "../channel-label";
+import { ChannelLoader, type ChannelScreenProps } from "../ChannelLoader";
+import { useChannelMembers } from "../use-channel-members";
+import { ChannelDeviceCard } from "./ChannelDeviceCard";
+import { useConfirmedReset } from "./use-confirmed-reset";
+
+export function ChannelDevicesScreen({ route }: ChannelScreenProps): ReactNode {
+    const { channelId } = route.params;
+    const { t } = useTranslation("encryption");
+    return (
+        <ChannelLoader channelId={channelId}>
+            {(channel) => (
+                <>
+                    <BarHeader subtitle={getChannelLabel(channel)} title={t("devices.title")} />
+                    <OfflineBanner />
+                    <MemberDeviceList channelId={channelId} />
+                </>
+            )}
+        </ChannelLoader>
+    );
+}
+
+function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
+    const { t } = useTranslation("encryption");
+    const { userId } = useSession();
+    const { members = [] } = useChannelMembers(channelId);
+    const { acceptDevice, devices, query, setVerified } = useChannelDevices(channelId);
+    const resetEncryption = useConfirmedReset(channelId);
+    const sections =
+        devices &&
+        members
+            .map((member) => {
+                const memberDevices = devices.filter((device) => device.userId === member.id);
+                const priority = memberDevices.some(needsAttention)
+                    ? 2
+                    : Number(member.id === userId);
+                return { member, memberDevices, priority };
+            })
+            .sort((left, right) => right.priority - left.priority);
+
+    return (
+        <List
+            empty={null}
+            getKey={({ member }) => member.id}
+            header={
+                <Text className="px-4 pt-4" variant="caption">
+                    {t("devices.hint")}
+                </Text>
+            }
+            items={sections}
+            query={query}
+            renderItem={({ member, memberDevices }, index) => (
+                <View className="gap-2">
+                    <View className="flex-row items-center gap-2 pt-3">
+                        <MemberAvatar id={member.id} size={28} />
+                        <Text className="flex-1" role="heading" variant="rowTitle">
+                            {member.displayName}
+                        </Text>
+                    </View>
+                    {memberDevices.map((device) => (
+                        <ChannelDeviceCard
+                            device={device}
+                            key={device.deviceId}
+                            onAccept={() => acceptDevice(device)}
+                            onVerifiedChange={(isVerified) => setVerified(device, isVerified)}
+                        />
+                    ))}
+                    {memberDevices.length === 0 && (
+                        <Text variant="caption">{t("devices.none")}</Text>
+                    )}
+                    {index === members.length - 1 && (
+                        <View className="pt-4">
+                            <Button
+                                label={t("reset.action")}
+                                onPress={resetEncryption}
+                                variant="text"
+                            />
+                        </View>
+                    )}
+                </View>
+            )}
+        />
+    );
+}
+
+function needsAttention(device: ChannelDevice): boolean {
+    return device.hasChangedKey || device.needsAcceptance;
+}

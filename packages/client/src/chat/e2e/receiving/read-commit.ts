@@ -1,0 +1,129 @@
+import type { ChannelCommitEvent } from "../../../api";
+import type { Database } from "../../../database";
+import type { GroupState, ParsedCommit } from "../../../mls";
+import type { E2eContext } from "../e2e-context";
+import type { Group } from "../group";
+import type { EventEffect } from "./event-effect";
+
+import {
+    applyCommit,
+    consumeKeyPackage,
+    findKeyPackage,
+    findRefusedCredentials,
+    joinByWelcome,
+    listLeaves,
+    parseCommit,
+} from "../../../mls";
+import { getNewestStoredIndex } from "../../storage/messages";
+import { tryProtocolOperation } from "../e2e-context";
+import { fetchGroupInfo } from "../group-info";
+import { insertNotice } from "../notices";
+
+interface Transition {
+    /** Null if this device is not in the next epoch, and undefined if it cannot enter it. */
+    state: GroupState | null | undefined;
+    hasNewLeafKey?: boolean;
+    keyPackageReference?: string;
+}
+
+export async function readCommit(
+    context: E2eContext,
+    group: Group,
+    event: ChannelCommitEvent,
+): Promise<EventEffect> {
+    const { channelId } = group;
+    const commit = await tryProtocolOperation(context, () => parseCommit(event.commit));
+    const transition: Transition = commit
+        ? await getTransition(context, group, event, commit)
+        : { state: undefined };
+    const { hasNewLeafKey, keyPackageReference, state } = transition;
+    const hasJoined = Boolean(state) && (group.state === null || commit?.epoch === 0);
+    return {
+        group: {
+            channelId,
+            state: state ?? null,
+            isBroken: state === undefined || (state === null && group.isBroken),
+            pendingCommit: null,
+            keyUpdatedAt: hasNewLeafKey ? Date.now() : group.keyUpdatedAt,
+            // The commit can be one of several that add a channel's devices.
+            changeSequenceNumber: hasJoined ? event.sequenceNumber : group.changeSequenceNumber,
+        },
+        async store(transaction) {
+            // An accepted message precedes this commit in the log, so the rest are stale.
+            await transaction
+                .deleteFrom("mlsOutgoingMessages")
+                .where("channelId", "=", channelId)
+                .execute();
+            if (keyPackageReference) await consumeKeyPackage(transaction, keyPackageReference);
+            if (commit) await insertChangeNotices(transaction, group, event, commit);
+            if (
+                hasJoined &&
+                event.messageCount > (await getNewestStoredIndex(transaction, group))
+            ) {
+                await insertNotice(transaction, event, "history_hidden", [context.userId]);
+            }
+            return null;
+        },
+    };
+}
+
+async function getTransition(
+    context: E2eContext,
+    { channelId, pendingCommit, state }: Group,
+    event: ChannelCommitEvent,
+    commit: ParsedCommit,
+): Promise<Transition> {
+    const isNewGroup = commit.epoch === 0;
+    if (pendingCommit?.request.commit === event.commit) {
+        const hasNewLeafKey = isNewGroup || commit.pathCredential !== undefined;
+        return { state: pendingCommit.nextState, hasNewLeafKey };
+    }
+
+    const identity = await context.device.getIdentity();
+    const ownAddition = commit.joiners.find(({ deviceId }) => deviceId === context.deviceId);
+    if (ownAddition?.keyPackage) {
+        context.device.invalidateKeyPackageStatus();
+        const keyPackage = await findKeyPackage(context.database, identity, ownAddition.keyPackage);
+        const { groupInfo, welcome } = await fetchGroupInfo(
+            context,
+            channelId,
+            event.sequenceNumber,
+        );
+        if (!keyPackage || !groupInfo || !welcome) return { state: undefined };
+        return {
+            state: await tryProtocolOperation(context, () =>
+                joinByWelcome(identity, welcome, groupInfo, keyPackage),
+            ),
+            hasNewLeafKey: true,
+            keyPackageReference: keyPackage.reference,
+        };
+    }
+
+    if (!state || isNewGroup) return { state: null };
+    const refusedCredentials = await findRefusedCredentials(context, commit.joiners);
+    if (refusedCredentials.length > 0) return { state: undefined };
+    return {
+        state: await tryProtocolOperation(context, () => applyCommit(identity, state, commit)),
+    };
+}
+
+async function insertChangeNotices(
+    transaction: Database,
+    { isBroken, state }: Group,
+    event: ChannelCommitEvent,
+    { epoch, isExternal, joiners }: ParsedCommit,
+): Promise<void> {
+    if (!state && !isBroken) return;
+    if (epoch === 0) await insertNotice(transaction, event, "group_reset", [event.actorId]);
+    if (!state) return;
+
+    const leaves = listLeaves(state.ratchetTree);
+    const userIds = joiners
+        .filter((joiner) => !leaves.some((leaf) => leaf.deviceId === joiner.deviceId))
+        .map((joiner) => joiner.userId);
+    const isLaterDevice = (userId: string) =>
+        isExternal || leaves.some((leaf) => leaf.userId === userId);
+    const newMemberIds = userIds.filter((userId) => !isLaterDevice(userId));
+    await insertNotice(transaction, event, "devices_added", userIds.filter(isLaterDevice));
+    await insertNotice(transaction, event, "members_joined", newMemberIds);
+}
