@@ -17,6 +17,7 @@ import { prepareDatabase } from "./databases.ts";
 import { createLocalResolver } from "./mail/dns.ts";
 import { startRelaySink } from "./mail/relay-sink.ts";
 import { createFakeServices } from "./services/index.ts";
+import { createStandInMediaServer } from "./media/media-server.ts";
 
 export interface DevServer extends Pick<KontorServer, "context" | "modules" | "stop"> {
     clock: AdjustableClock;
@@ -37,10 +38,15 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     const clock = createAdjustableClock();
     const services = createFakeServices(() => urlPromise);
     const dnsRecords = new Map<string, string>();
+    const dependencies = createDependencies(config);
     const server = await createServer({
-        ...createDependencies(config),
+        ...dependencies,
         clock,
         fetch: services.fetch,
+        mediaServer:
+            config.JANUS_URLS.length > 0
+                ? dependencies.mediaServer
+                : createStandInMediaServer(dependencies.logger),
         resolveDns: createLocalResolver(dnsRecords),
         // Without a key, smtp-server uses its own self-signed certificate.
         smtpCertificate: {},

@@ -63,7 +63,14 @@ CREATE TABLE call_occurrences (
     FOREIGN KEY (org_id, call_id) REFERENCES calls (org_id, id) ON DELETE CASCADE
 );
 
-CREATE TYPE participant_status AS ENUM ('waiting', 'joined', 'timed_out', 'left', 'removed');
+CREATE TYPE participant_status AS ENUM (
+    'waiting',
+    'waiting_timed_out',
+    'joined',
+    'timed_out',
+    'left',
+    'removed'
+);
 
 -- A row with status 'joined' is a slot. Status changes hold the lock on the call's row.
 -- The end of the call deletes its rows, and with them the guests' names.

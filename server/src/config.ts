@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { callSettings, listMissingCallSecrets } from "./media/settings.ts";
 import { OperatorError } from "./operator-error.ts";
 
 const MASTER_KEY_HINT = "must be 32 bytes in base64; generate it with `openssl rand -base64 32`";
@@ -13,6 +14,7 @@ const portSchema = z.coerce
     .max(65_535, PORT_HINT);
 
 const configSchema = z.object({
+    ...callSettings,
     DATABASE_URL: z
         .string("is required; use postgres://user:password@host:5432/database")
         .regex(
@@ -85,6 +87,10 @@ export function parseConfig(environment: Environment): Config {
             (issue) => `${issue.path.join(".")} ${issue.message}.`,
         );
         throw new OperatorError(lines.join("\n"));
+    }
+    const missingSecrets = listMissingCallSecrets(result.data);
+    if (missingSecrets.length > 0) {
+        throw new OperatorError(missingSecrets.join("\n"));
     }
     return result.data;
 }

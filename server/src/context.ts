@@ -10,7 +10,9 @@ import type { Fetch } from "./http/outbound.ts";
 import type { JobQueue } from "./jobs/job-queue.ts";
 import type { EventChangeListener } from "./modules/calendar/index.ts";
 import type { MailDependencies } from "./modules/mail/index.ts";
+import type { MediaServer } from "./media/media-server.ts";
 import type { KeyRing } from "./modules/keys/index.ts";
+import type { ProcessSignals } from "./realtime/process-signals.ts";
 import type { Realtime } from "./realtime/realtime.ts";
 import type { ObjectStorage } from "./storage/object-storage.ts";
 
@@ -21,6 +23,7 @@ export interface ServerDependencies extends MailDependencies {
     /** Call it through http/outbound.ts. */
     fetch: Fetch;
     logger: Logger;
+    mediaServer: MediaServer;
     storage: ObjectStorage;
 }
 
@@ -35,6 +38,7 @@ export interface ServerContext extends ServerDependencies {
     keyRing: KeyRing;
     /** The pool behind `database`, for named prepared statements and libraries that take one. */
     pool: Pool;
+    processSignals: ProcessSignals;
     realtime: Realtime;
     /** Collected from the modules' `revocationListener`. */
     revocationListeners: RevocationListener[];

@@ -15,6 +15,7 @@ import { createKeyRing } from "./modules/keys/index.ts";
 import { createAuthenticator } from "./modules/sessions/index.ts";
 import { acceptConnections } from "./realtime/connections.ts";
 import { connectProcessRelay } from "./realtime/process-relay.ts";
+import { createProcessSignals } from "./realtime/process-signals.ts";
 import { createRealtime } from "./realtime/realtime.ts";
 import { createSocketServer } from "./realtime/socket-server.ts";
 
@@ -46,6 +47,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
         keyRing: createKeyRing(() => context),
         pool,
+        processSignals: createProcessSignals(io, config.MULTI_PROCESS),
         realtime: createRealtime(io, relayCommand),
         revocationListeners: [],
     };
@@ -75,6 +77,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         connectionListeners: modules.flatMap((module) => module.onConnection ?? []),
         handlers: modules.flatMap((module) => module.socketHandlers ?? []),
     });
+    for (const namespace of modules.flatMap((module) => module.socketNamespace ?? [])) {
+        namespace.acceptConnections(io.of(namespace.path));
+    }
 
     let isStarted = false;
     return {
@@ -103,6 +108,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
                 }
             }
             await context.jobs.stop();
+            context.mediaServer.close();
             await pool.end();
         },
     };

@@ -5,16 +5,19 @@ import { pino } from "pino";
 
 import { systemClock } from "./clock.ts";
 import { createMailDependencies } from "./modules/mail/index.ts";
+import { createJanusMediaServer } from "./media/janus/janus-media-server.ts";
 import { createStorage } from "./storage/create-storage.ts";
 
 export function createDependencies(config: Config): ServerDependencies {
+    // PostgreSQL quotes row values in these fields of an error.
+    const logger = pino({ level: config.LOG_LEVEL, redact: ["err.detail", "err.where"] });
     return {
         ...createMailDependencies(config),
         clock: systemClock,
         config,
         fetch,
-        // PostgreSQL quotes row values in these fields of an error.
-        logger: pino({ level: config.LOG_LEVEL, redact: ["err.detail", "err.where"] }),
+        logger,
+        mediaServer: createJanusMediaServer(config, logger),
         storage: createStorage(config),
     };
 }

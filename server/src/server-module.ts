@@ -6,11 +6,13 @@ import type { EventChangeListener } from "./modules/calendar/index.ts";
 import type { ConnectionListener } from "./realtime/connections.ts";
 import type { ServerEvent } from "./realtime/events.ts";
 import type { SocketHandler } from "./realtime/socket-handler.ts";
+import type { SocketNamespace } from "./realtime/socket-namespace.ts";
 
 /** Everything that one feature contributes to the server and to openapi.json. */
 export interface ServerModule {
     routes?: Route[];
     socketHandlers?: SocketHandler[];
+    socketNamespace?: SocketNamespace;
     serverEvents?: ServerEvent[];
     jobHandlers?: JobHandler[];
     /** Runs for each authenticated socket, before its first event is handled. */

@@ -5,6 +5,7 @@ import type { FakeServices } from "../services/index.ts";
 import express, { Router } from "express";
 
 import { createAccountControls } from "./accounts.ts";
+import { createCallControls } from "./calls.ts";
 import { createClockControls } from "./clock.ts";
 import { createKeyServiceControls } from "./key-service.ts";
 import { createChatControls } from "./chat.ts";
@@ -31,5 +32,6 @@ export function createControlRouter(
     router.use(createAccountControls(context));
     router.use(createKeyServiceControls(services.keyService));
     router.use(createChatControls(context));
+    router.use(createCallControls(context));
     return router;
 }

@@ -3,6 +3,7 @@ import type { ServerContext } from "../../src/context.ts";
 import { seedAccounts } from "./accounts.ts";
 import { seedAdministration } from "./administration.ts";
 import { seedCalendar } from "./calendar.ts";
+import { seedCalls } from "./calls.ts";
 import { seedChat } from "./chat.ts";
 import { seedDrive } from "./drive.ts";
 import { seedMail } from "./mail.ts";
@@ -22,4 +23,5 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     await seedCalendar(context, org);
     await seedTasks(context, org);
     await seedMail(context, org);
+    await seedCalls(context, org);
 }

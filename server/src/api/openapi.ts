@@ -5,6 +5,7 @@ import type {
 } from "zod-openapi";
 
 import type { Route } from "../http/route.ts";
+import type { EventDescription } from "../realtime/socket-namespace.ts";
 import type { ServerModule } from "../server-module.ts";
 
 import { z } from "zod";
@@ -92,17 +93,29 @@ function describeSuccess({ output, produces }: Route): ZodOpenApiResponsesObject
 function describeSocketEvents(modules: ServerModule[]): Record<string, z.ZodType> {
     const handlers = modules.flatMap((module) => module.socketHandlers ?? []);
     const events = modules.flatMap((module) => module.serverEvents ?? []);
-    const acknowledgements = handlers.map(
+    const components: Record<string, z.ZodType> = {
+        ClientEvents: describePayloads(handlers).meta({ unusedIO: "input" }),
+        Acknowledgements: describeAcknowledgements(handlers),
+        ServerEvents: describePayloads(events),
+    };
+    for (const namespace of modules.flatMap((module) => module.socketNamespace ?? [])) {
+        const prefix = namespace.componentPrefix;
+        components[`${prefix}Events`] = describePayloads(namespace.events).meta({
+            unusedIO: "input",
+        });
+        components[`${prefix}Acknowledgements`] = describeAcknowledgements(namespace.events);
+    }
+    return components;
+}
+
+function describePayloads(events: { name: string; payload: z.ZodType }[]): z.ZodObject {
+    return z.object(Object.fromEntries(events.map(({ name, payload }) => [name, payload])));
+}
+
+function describeAcknowledgements(events: EventDescription[]): z.ZodObject {
+    const acknowledgements = events.map(
         ({ name, result }) =>
             [name, z.union([result.extend({ ok: z.literal(true) }), refusalSchema])] as const,
     );
-    return {
-        ClientEvents: z
-            .object(Object.fromEntries(handlers.map(({ name, payload }) => [name, payload])))
-            .meta({ unusedIO: "input" }),
-        Acknowledgements: z.object(Object.fromEntries(acknowledgements)),
-        ServerEvents: z.object(
-            Object.fromEntries(events.map(({ name, payload }) => [name, payload])),
-        ),
-    };
+    return z.object(Object.fromEntries(acknowledgements));
 }

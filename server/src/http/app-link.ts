@@ -44,7 +44,15 @@ export function defineAppLinkRoute(
                     "Content-Security-Policy",
                     `default-src 'none'; script-src 'nonce-${nonce}'; style-src 'nonce-${nonce}'; frame-ancestors 'none'`,
                 )
-                .send(renderAppLinkPage({ appUrl, language, nonce, title }));
+                .send(
+                    renderAppLinkPage({
+                        appUrl,
+                        downloadUrl: config.APP_DOWNLOAD_URL,
+                        language,
+                        nonce,
+                        title,
+                    }),
+                );
             return Promise.resolve();
         },
     });

@@ -3,6 +3,7 @@ import type { ServerModule } from "../server-module.ts";
 
 import { createAuditModule } from "./audit/index.ts";
 import { createCalendarModule } from "./calendar/index.ts";
+import { createCallsModule } from "./calls/index.ts";
 import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
 import { createDriveModule } from "./drive/index.ts";
@@ -27,6 +28,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createHealthModule(context),
         createAuditModule(context),
         createCalendarModule(context),
+        createCallsModule(context),
         createChatModule(context),
         createDevicesModule(context),
         createDriveModule(context),

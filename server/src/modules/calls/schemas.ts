@@ -20,6 +20,7 @@ export const callSchema = z
         channelId: idSchema.nullable(),
         eventId: idSchema.nullable(),
         participantCount: participantCountSchema,
+        maxParticipantCount: z.int(),
         participantUserIds: z.array(idSchema).describe("The members in the call, in join order"),
         ringingUserId: idSchema.nullable(),
         startedAt: timestampSchema.nullable(),

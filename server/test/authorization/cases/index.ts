@@ -2,6 +2,7 @@ import type { AuthorizationCases } from "../authorization-case.ts";
 
 import { auditCases } from "./audit.ts";
 import { calendarCases } from "./calendar.ts";
+import { callCases } from "./calls.ts";
 import { chatCases } from "./chat.ts";
 import { deviceCases } from "./devices.ts";
 import { driveCases } from "./drive.ts";
@@ -21,6 +22,7 @@ import { mlsCases } from "./mls.ts";
 export const authorizationCases: AuthorizationCases = {
     ...auditCases,
     ...calendarCases,
+    ...callCases,
     ...chatCases,
     ...deviceCases,
     ...driveCases,

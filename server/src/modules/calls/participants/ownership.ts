@@ -1,0 +1,103 @@
+import type { ServerContext } from "../../../context.ts";
+import type { Database } from "../../../database/database.ts";
+
+import { ApiError } from "../../../api/api-error.ts";
+import { hashToken } from "../../../crypto/tokens.ts";
+import { CALL_CHANGED_TOPIC, changeCall } from "../change-call.ts";
+import { assertCapacity, endCallIfEmpty, getSlotExpiry } from "./slots.ts";
+
+/** The socket that holds a participant's slot. */
+export interface SlotOwner {
+    callId: string;
+    connectionId: string;
+    participantId: string;
+    roomTokenHash: Buffer;
+}
+
+/** Makes `connectionId` the owner of the slot. A slot that timed out is taken again if one is free. */
+export async function acquireSlot(
+    context: ServerContext,
+    roomToken: string,
+    connectionId: string,
+): Promise<SlotOwner> {
+    const roomTokenHash = hashToken(roomToken);
+    const participant = await context.database
+        .selectFrom("callParticipants")
+        .leftJoin("sessionStates", "sessionStates.sessionId", "callParticipants.sessionId")
+        .select(["callId", "id", "refusalCode", "status"])
+        .where("roomTokenHash", "=", roomTokenHash)
+        .executeTakeFirst();
+    if (participant?.status === "removed") {
+        throw new ApiError("removed_from_call", "The host removed the participant");
+    }
+    if (participant?.refusalCode !== null || participant.status === "left") {
+        throw new ApiError("call_ended", "roomToken does not belong to a current participant");
+    }
+
+    const { callId, id: participantId, status } = participant;
+    if (status === "timed_out" || status === "waiting_timed_out") {
+        const resumedStatus = status === "timed_out" ? "joined" : "waiting";
+        await changeCall(context, callId, async (change) => {
+            await assertCapacity(change, resumedStatus);
+            await change.transaction
+                .updateTable("callParticipants")
+                .set({ expiresAt: getSlotExpiry(context), status: resumedStatus })
+                .where("id", "=", participantId)
+                .where("status", "=", status)
+                .execute();
+        });
+    }
+    await context.database
+        .updateTable("callParticipants")
+        .set({ connectionId, expiresAt: getSlotExpiry(context), isSharingScreen: false })
+        .where("roomTokenHash", "=", roomTokenHash)
+        .execute();
+    return { callId, connectionId, participantId, roomTokenHash };
+}
+
+/** Extends the slot. Throws unless `owner` still holds it, with a usable session if it has one. */
+export async function renewSlot(
+    context: ServerContext,
+    owner: SlotOwner,
+): Promise<{ isAdmitted: boolean }> {
+    const { status } = await updateOwnedSlot(context.database, owner)
+        .set({ expiresAt: getSlotExpiry(context) })
+        .where(({ exists, not, selectFrom }) =>
+            not(
+                exists(
+                    selectFrom("sessionStates")
+                        .select("refusalCode")
+                        .whereRef("sessionStates.sessionId", "=", "callParticipants.sessionId")
+                        .where("refusalCode", "is not", null),
+                ),
+            ),
+        )
+        .returning("status")
+        .executeTakeFirstOrThrow(
+            () => new ApiError("forbidden", `The socket does not own ${owner.participantId}`),
+        );
+    return { isAdmitted: status === "joined" };
+}
+
+/** The slot stays reserved until it expires, so that the participant can resume in it. */
+export async function detachSlot(context: ServerContext, owner: SlotOwner): Promise<void> {
+    await updateOwnedSlot(context.database, owner)
+        .set({ connectionId: null, isSharingScreen: false })
+        .execute();
+    context.processSignals.publish(CALL_CHANGED_TOPIC, owner.callId);
+}
+
+export function releaseSlot(context: ServerContext, owner: SlotOwner): Promise<void> {
+    return changeCall(context, owner.callId, async (change) => {
+        await updateOwnedSlot(change.transaction, owner).set({ status: "left" }).execute();
+        await endCallIfEmpty(context, change);
+    });
+}
+
+function updateOwnedSlot(database: Database, { connectionId, participantId }: SlotOwner) {
+    return database
+        .updateTable("callParticipants")
+        .where("id", "=", participantId)
+        .where("connectionId", "=", connectionId)
+        .where("status", "in", ["joined", "waiting"]);
+}
