@@ -20,7 +20,7 @@ export default defineConfig({
             executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
             args: [
                 "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
-                "--use-fake-device-for-media-stream",
+                "--use-fake-device-for-media-stream=fps=10",
                 "--use-fake-ui-for-media-stream",
             ],
         },

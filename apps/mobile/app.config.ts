@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     userInterfaceStyle: "automatic",
     extra: { defaultServerUrl },
     ios: {
+        appleTeamId: process.env.KONTOR_APPLE_TEAM_ID,
         bundleIdentifier: applicationId,
         infoPlist: {
             // A development build loads its bundle from Metro over the local network.
@@ -39,6 +40,8 @@ const config: ExpoConfig = {
                 NSAllowsArbitraryLoads: false,
                 NSAllowsLocalNetworking: buildVariant === "development",
             },
+            // A call continues in the background.
+            UIBackgroundModes: ["audio"],
         },
     },
     android: {
@@ -49,6 +52,8 @@ const config: ExpoConfig = {
             monochromeImage: "./assets/adaptive-icon.png",
         },
         allowBackup: false,
+        // Routes call audio to a headset.
+        permissions: ["android.permission.BLUETOOTH_CONNECT"],
         // Expo's template requests these.
         blockedPermissions: [
             "android.permission.READ_EXTERNAL_STORAGE",
@@ -80,6 +85,17 @@ const config: ExpoConfig = {
         ],
         ["expo-sqlite", { enableFTS: true, useSQLCipher: true }],
         "./plugins/with-backups-disabled.ts",
+        "./plugins/with-foreground-service.ts",
+        "./plugins/with-screen-share.ts",
+        "@bacons/apple-targets",
+        [
+            "@config-plugins/react-native-webrtc",
+            {
+                cameraPermission: "Kontor uses the camera in calls and for photos that you send.",
+                microphonePermission:
+                    "Kontor uses the microphone in calls and for videos that you send.",
+            },
+        ],
     ],
 };
 

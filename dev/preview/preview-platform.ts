@@ -8,6 +8,7 @@ import {
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
 
 import { createBackButton } from "./stand-ins/back-button";
+import { callCapabilities } from "./stand-ins/calls";
 import { csvExport } from "./stand-ins/csv-export";
 import { dateTimePicker } from "./stand-ins/date-time-picker";
 import { fileOpener } from "./stand-ins/file-opener";
@@ -32,6 +33,7 @@ export interface PreviewPlatform extends AppPlatform {
 
 export function createPreviewPlatform(): PreviewPlatform {
     return {
+        ...callCapabilities,
         backButton: createBackButton(),
         clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
         deviceCalendar: createFakeDeviceCalendar(

@@ -3,6 +3,7 @@ import type { FakePlatform } from "@kontor/testing/fake-platform";
 import type { AppPlatform } from "../src/platform";
 
 import { createFakeViewerCapabilities } from "./fake-viewer-capabilities";
+import { createFakeCallCapabilities } from "./fake-call-capabilities";
 
 export type FakeAppPlatform = FakePlatform & AppPlatform;
 
@@ -11,6 +12,7 @@ export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlat
     return {
         ...clientPlatform,
         ...createFakeViewerCapabilities(),
+        ...createFakeCallCapabilities(),
         backButton: { intercept: jest.fn(() => jest.fn()) },
         clipboard: { writeText: jest.fn(() => Promise.resolve()) },
         csvExport: { shareFile: jest.fn(() => Promise.resolve()) },

@@ -4,6 +4,7 @@ import type { PreviewPlatform } from "../preview-platform";
 
 import { AccountsSection } from "./AccountsSection";
 import { CalendarSection } from "./CalendarSection";
+import { CallsSection } from "./CallsSection";
 import { DeviceSection } from "./DeviceSection";
 import { PushSection } from "./PushSection";
 
@@ -19,6 +20,7 @@ export function Panel({ platform, serverUrl }: PanelProps): ReactNode {
             <AccountsSection />
             <DeviceSection serverUrl={serverUrl} />
             <CalendarSection calendar={platform.deviceCalendar} />
+            <CallsSection serverUrl={serverUrl} />
             <PushSection pushGateway={platform.pushGateway} />
         </div>
     );

@@ -8,16 +8,28 @@ import { readAndroidManifest, readPlist } from "./read-project";
 const ANDROID_PERMISSIONS = [
     "android.permission.ACCESS_NETWORK_STATE", // Network monitor
     "android.permission.ACCESS_WIFI_STATE", // Network monitor
+    "android.permission.BLUETOOTH", // Headsets in calls, before Android 12
+    "android.permission.BLUETOOTH_CONNECT", // Headsets in calls
+    "android.permission.CAMERA", // Calls and photos
+    "android.permission.FOREGROUND_SERVICE", // Calls in the background
+    "android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK", // Call audio in the background
+    "android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION", // Screen share
+    "android.permission.FOREGROUND_SERVICE_MICROPHONE", // The microphone in the background
     "android.permission.INTERNET", // The server
+    "android.permission.MODIFY_AUDIO_SETTINGS", // Speaker or earpiece
     "android.permission.READ_CALENDAR", // Device calendar sync
+    "android.permission.RECORD_AUDIO", // Calls and videos
     "android.permission.VIBRATE", // Haptics
+    "android.permission.WAKE_LOCK", // Calls with the screen off
     "android.permission.WRITE_CALENDAR", // Device calendar sync
 ];
 
 const IOS_USAGE_DESCRIPTIONS = [
     "NSCalendarsFullAccessUsageDescription", // Device calendar sync
     "NSCalendarsUsageDescription", // Device calendar sync before iOS 17
+    "NSCameraUsageDescription", // Calls and photos
     "NSLocalNetworkUsageDescription", // expo-dev-client, which removes it from release builds
+    "NSMicrophoneUsageDescription", // Calls and videos
     "NSPhotoLibraryUsageDescription", // App Review requires it of every app that links the photo picker
 ];
 

@@ -16,6 +16,7 @@ const variants = {
     inverse: { className: "bg-primary", tone: "inverse" },
     outline: { className: "border border-border-strong", tone: "primary" },
     plain: { className: "", tone: "primary" },
+    success: { className: "bg-success", tone: "inverse" },
 } as const;
 
 interface IconButtonProps extends ButtonAction {

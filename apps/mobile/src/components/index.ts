@@ -25,6 +25,7 @@ export { Logo } from "./Logo";
 export { ActionSheet, type SheetAction } from "./overlays/ActionSheet";
 export { ConfirmProvider, useConfirm } from "./overlays/ConfirmProvider";
 export { OptionSheet } from "./overlays/OptionSheet";
+export { Overlay } from "./overlays/Overlay";
 export { Sheet } from "./overlays/Sheet";
 export { ToastProvider, UNDO_DURATION_MS, useToast } from "./overlays/ToastProvider";
 export { ProgressBar } from "./ProgressBar";

@@ -3,18 +3,28 @@ import type { ReactElement, ReactNode } from "react";
 import { useSessionState } from "@kontor/client/session";
 
 import { ConfirmProvider } from "../components";
+import { CallProvider, IncomingCall } from "../features/calls";
 import { PasswordResetNotice } from "../features/settings";
 
 /** Wraps the root stack inside the navigation container: the parent of app-wide overlays. */
 export function RootLayout({ children }: { children: ReactNode }): ReactElement {
     return (
         <ConfirmProvider>
-            {children}
-            <SessionOverlays />
+            <CallProvider>
+                {children}
+                <SessionOverlays />
+            </CallProvider>
         </ConfirmProvider>
     );
 }
 
 function SessionOverlays(): ReactNode {
-    return useSessionState().status === "signed-in" && <PasswordResetNotice />;
+    return (
+        useSessionState().status === "signed-in" && (
+            <>
+                <PasswordResetNotice />
+                <IncomingCall />
+            </>
+        )
+    );
 }

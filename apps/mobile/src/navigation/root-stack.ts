@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { adminScreens } from "../features/admin";
 import { authScreens } from "../features/auth";
 import { calendarScreens } from "../features/calendar";
+import { memberCallScreens, publicCallScreens } from "../features/calls";
 import { chatScreens } from "../features/chat";
 import { driveScreens } from "../features/drive";
 import { settingsScreens } from "../features/settings";
@@ -23,6 +24,8 @@ export const rootStack = createNativeStackNavigator({
                 ...driveScreens,
                 ...calendarScreens,
                 ...taskScreens,
+                ...memberCallScreens,
+                ...publicCallScreens,
                 ...settingsScreens,
                 ...adminScreens,
                 ...viewerScreens,
@@ -32,6 +35,7 @@ export const rootStack = createNativeStackNavigator({
             if: useIsSignedOut,
             screens: {
                 ...authScreens,
+                ...publicCallScreens,
             },
         },
     },

@@ -2,10 +2,11 @@ import type { ComponentType } from "react";
 import type { FileOpener, FilePicker, Platform, Unsubscribe } from "@kontor/client/platform";
 
 import type { ColorScheme } from "../theme";
+import type { CallCapabilities } from "./call-capabilities";
 import type { ViewerCapabilities } from "./viewer-capabilities";
 
 /** Every device capability that an entry point provides to `App`. */
-export interface AppPlatform extends Platform, ViewerCapabilities {
+export interface AppPlatform extends CallCapabilities, Platform, ViewerCapabilities {
     backButton: BackButton;
     clipboard: Clipboard;
     csvExport: CsvExport;

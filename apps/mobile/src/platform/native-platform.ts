@@ -11,6 +11,7 @@ import { filePicker } from "./file-picker";
 import { createHaptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
+import { createCallCapabilities } from "./native-call-capabilities";
 import { createSystemUi } from "./system-ui";
 import { VideoPlayer } from "./video-player";
 import { loadViewerPage } from "./viewer-page";
@@ -20,6 +21,7 @@ export function createNativePlatform(): AppPlatform {
     const clientPlatform = createClientPlatform();
     return {
         ...clientPlatform,
+        ...createCallCapabilities(clientPlatform.logger),
         backButton,
         clipboard,
         csvExport: createCsvExport(),

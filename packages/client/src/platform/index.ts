@@ -23,3 +23,4 @@ export type { NetworkMonitor } from "./network-monitor";
 export type { Platform } from "./platform";
 export type { PushGateway } from "./push-gateway";
 export { combineSubscriptions, type Unsubscribe } from "./unsubscribe";
+export type * from "./web-rtc";

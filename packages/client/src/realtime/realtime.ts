@@ -40,7 +40,7 @@ export function createRealtime(options: ConnectionOptions): Realtime {
         store,
         async request(name, payload) {
             try {
-                return await sendRequest(socket, name, payload);
+                return await sendRequest(socket, name, () => socket.emitWithAck(name, payload));
             } catch (error) {
                 credentials.reportErrorCode(getErrorCode(error));
                 throw error;

@@ -1,19 +1,22 @@
-import type { Acknowledgements, ClientEvents, ErrorCode } from "../api";
+import type { Acknowledgements, ErrorCode } from "../api";
 import type { RealtimeSocket, RequestName } from "./socket";
 
 import { ApiError } from "../api";
 
 export type Acceptance<Name extends RequestName> = Extract<Acknowledgements[Name], { ok: true }>;
 
-export async function sendRequest<Name extends RequestName>(
-    socket: RealtimeSocket,
-    name: Name,
-    payload: ClientEvents[Name],
-): Promise<Acceptance<Name>> {
+type AnyAcknowledgement = { ok: false; code: ErrorCode } | { ok: true };
+
+/** `emitEvent` emits the event `name` on `socket` and resolves its acknowledgement. */
+export async function sendRequest<Acknowledgement extends AnyAcknowledgement>(
+    socket: Pick<RealtimeSocket, "connected">,
+    name: string,
+    emitEvent: () => Promise<Acknowledgement>,
+): Promise<Extract<Acknowledgement, { ok: true }>> {
     // Socket.IO would buffer the event and send it after the caller has given up.
     if (!socket.connected) throw new ApiError("network_error", `${name} needs an open socket`);
 
-    const acknowledgement = await socket.emitWithAck(name, payload).catch(() => {
+    const acknowledgement = await emitEvent().catch(() => {
         const code = socket.connected ? "timeout" : "network_error";
         throw new ApiError(code, `${name} was not acknowledged`);
     });
@@ -21,7 +24,7 @@ export async function sendRequest<Name extends RequestName>(
     return acknowledgement;
 }
 
-function assertAccepted<Acknowledgement extends { ok: true } | { ok: false; code: ErrorCode }>(
+function assertAccepted<Acknowledgement extends AnyAcknowledgement>(
     name: string,
     acknowledgement: Acknowledgement,
 ): asserts acknowledgement is Extract<Acknowledgement, { ok: true }> {

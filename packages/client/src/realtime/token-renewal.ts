@@ -19,9 +19,11 @@ export function enableTokenRenewal({ socket, credentials, platform }: Connection
     async function renewToken(): Promise<void> {
         try {
             await credentials.refresh();
-            await sendRequest(socket, "session:renew", {
-                accessToken: credentials.getAccessToken(),
-            });
+            await sendRequest(socket, "session:renew", () =>
+                socket.emitWithAck("session:renew", {
+                    accessToken: credentials.getAccessToken(),
+                }),
+            );
             scheduleRenewal();
         } catch (error) {
             platform.logger.warn("Renewing the socket's token failed", error);

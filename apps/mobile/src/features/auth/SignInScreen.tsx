@@ -51,6 +51,11 @@ export function SignInScreen(): ReactNode {
                 onPress={() => navigation.navigate("PasteInvitation")}
                 variant="secondary"
             />
+            <Button
+                label={t("joinAsGuest")}
+                onPress={() => navigation.navigate("JoinWithLink")}
+                variant="text"
+            />
         </AuthLayout>
     );
 }

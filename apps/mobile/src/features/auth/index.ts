@@ -9,6 +9,8 @@ import { SignInScreen } from "./SignInScreen";
 export { formatServerUrl } from "./format-server-url";
 export { NameField } from "./NameField";
 export { PasswordField } from "./PasswordField";
+export { PasteLinkForm } from "./PasteLinkForm";
+export { ServerConfirmation } from "./ServerConfirmation";
 
 export const authScreens = {
     SignIn: { linking: "sign-in", screen: SignInScreen },

@@ -6,6 +6,7 @@ import { type StaticScreenProps, useNavigation } from "@react-navigation/native"
 import { useTranslation } from "react-i18next";
 
 import { BarHeader, IconButton } from "../../../components";
+import { ChannelCallButton, ChannelCallCard } from "../../calls";
 import { ChannelLoader } from "../ChannelLoader";
 import { ChannelStatusIcons } from "../ChannelStatusIcons";
 import { ConversationView } from "./ConversationView";
@@ -19,6 +20,7 @@ export function ConversationScreen({ route }: ConversationScreenProps): ReactNod
             {(channel) => (
                 <>
                     <ConversationHeader channel={channel} />
+                    <ChannelCallCard channelId={channel.id} />
                     <ConversationView anchorMessageId={messageId} channel={channel} />
                 </>
             )}
@@ -42,13 +44,18 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
         <BarHeader
             actions={
                 channel.isMember && (
-                    <IconButton
-                        icon="ellipsis-horizontal"
-                        label={t("details.title")}
-                        onPress={() =>
-                            navigation.navigate("ChannelDetails", { channelId: channel.id })
-                        }
-                    />
+                    <>
+                        {peer?.status !== "deactivated" && (
+                            <ChannelCallButton channelId={channel.id} />
+                        )}
+                        <IconButton
+                            icon="ellipsis-horizontal"
+                            label={t("details.title")}
+                            onPress={() =>
+                                navigation.navigate("ChannelDetails", { channelId: channel.id })
+                            }
+                        />
+                    </>
                 )
             }
             subtitle={channel.e2e ? `${getSubtitle()} · ${t("encryption:label")}` : getSubtitle()}

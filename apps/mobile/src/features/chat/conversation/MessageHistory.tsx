@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { QueryFallback, Skeleton } from "../../../components";
+import { CallEntriesProvider } from "../../calls";
 import { MessageList, type MessageListProps } from "./MessageList";
 
 const SKELETON_LINE_CLASS_NAMES = ["h-3 w-4/5", "h-3 w-1/2", "h-3 w-11/12", "h-3 w-2/3"];
@@ -33,7 +34,11 @@ export function MessageHistory({ parentId, ...props }: MessageHistoryProps): Rea
         case "loading":
             return <MessageSkeletons />;
         case "ready":
-            return <MessageList conversation={conversation} key={String(hasSettled)} {...props} />;
+            return (
+                <CallEntriesProvider channelId={props.channel.id} conversation={conversation}>
+                    <MessageList conversation={conversation} key={String(hasSettled)} {...props} />
+                </CallEntriesProvider>
+            );
     }
 }
 

@@ -13,6 +13,7 @@ import {
 } from "react";
 import { View } from "react-native";
 
+import { CallEntries } from "../../calls";
 import { MessageRow } from "../message/MessageRow";
 import { ItemDividers } from "./Divider";
 import { HistoryStart } from "./HistoryStart";
@@ -65,6 +66,7 @@ export function MessageList({
         ({ item }) => (
             <>
                 {item.notices && <EncryptionNotices notices={item.notices} />}
+                <CallEntries nextMessageId={item.message.id} />
                 <ItemDividers item={item} />
                 <MessageRow
                     hasHeader={item.startsGroup}
@@ -96,7 +98,10 @@ export function MessageList({
                             onRetry={conversation.loadNewer}
                         />
                     ) : (
-                        <EncryptionNotices notices={conversation.trailingNotices} />
+                        <>
+                            <EncryptionNotices notices={conversation.trailingNotices} />
+                            <CallEntries nextMessageId={null} />
+                        </>
                     )
                 }
                 ListHeaderComponent={

@@ -1,0 +1,46 @@
+import type { MediaTrack } from "@kontor/client/platform";
+
+import { type ReactNode, useId } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
+
+import { Avatar } from "../../components";
+import { usePlatform } from "../../platform";
+import { getAvatarColor } from "../../theme";
+
+interface TileContentProps {
+    avatarId: string;
+    avatarSize?: number;
+    isMirrored: boolean;
+    name: string;
+    track: MediaTrack | undefined;
+}
+
+/** Fills its parent with a camera's video, or with the person's avatar when there is none. */
+export function TileContent({
+    avatarId,
+    avatarSize = 64,
+    isMirrored,
+    name,
+    track,
+}: TileContentProps): ReactNode {
+    const { VideoTrackView } = usePlatform();
+    const gradientId = useId();
+    if (track) return <VideoTrackView fit="cover" isMirrored={isMirrored} track={track} />;
+
+    const color = getAvatarColor(avatarId);
+    return (
+        <View className="absolute inset-0 items-center justify-center">
+            <Svg height="100%" style={StyleSheet.absoluteFill} width="100%">
+                <Defs>
+                    <RadialGradient id={gradientId} r="65%">
+                        <Stop offset="0" stopColor={color} stopOpacity={0.32} />
+                        <Stop offset="1" stopColor={color} stopOpacity={0} />
+                    </RadialGradient>
+                </Defs>
+                <Rect fill={`url(#${gradientId})`} height="100%" width="100%" />
+            </Svg>
+            <Avatar id={avatarId} name={name} size={avatarSize} />
+        </View>
+    );
+}

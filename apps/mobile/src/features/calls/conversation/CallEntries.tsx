@@ -1,0 +1,86 @@
+import type { RecentCall } from "@kontor/client/api";
+import type { ConversationState } from "@kontor/client/chat";
+
+import { useRecentCalls } from "@kontor/client/calls";
+import { createContext, type ReactNode, use, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, IconBadge, Text } from "../../../components";
+import { useFormats } from "../../../i18n";
+import { useStartCall } from "../use-call-link";
+import { useOutcomeText } from "../use-outcome-text";
+
+interface CallEntry {
+    call: RecentCall;
+    /** Null for a call after the newest message. */
+    nextMessageId: string | null;
+}
+
+interface CallEntriesProviderProps {
+    channelId: string;
+    children: ReactNode;
+    conversation: ConversationState;
+}
+
+const CallEntriesContext = createContext<CallEntry[]>([]);
+
+/** The member's calls that ended just before the message `nextMessageId`. */
+export function CallEntries({ nextMessageId }: Pick<CallEntry, "nextMessageId">): ReactNode {
+    return use(CallEntriesContext)
+        .filter((entry) => entry.nextMessageId === nextMessageId)
+        .map(({ call }) => <CallEntryRow call={call} key={call.id} />);
+}
+
+/** Positions the member's latest calls in a channel between the loaded messages, by time. */
+export function CallEntriesProvider({
+    channelId,
+    children,
+    conversation,
+}: CallEntriesProviderProps): ReactNode {
+    const { hasOlder, items, parent } = conversation;
+    const calls = useRecentCalls(channelId).data;
+    const entries = useMemo(
+        () =>
+            (parent ? [] : (calls ?? []))
+                .flatMap((call) => {
+                    const index = items.findIndex(
+                        ({ message }) => message.createdAt > call.endedAt,
+                    );
+                    const isBeforeLoadedRange = index === 0 && hasOlder;
+                    return isBeforeLoadedRange
+                        ? []
+                        : { call, nextMessageId: items[index]?.message.id ?? null };
+                })
+                .reverse(),
+        [calls, hasOlder, items, parent],
+    );
+    return <CallEntriesContext value={entries}>{children}</CallEntriesContext>;
+}
+
+function CallEntryRow({ call }: { call: RecentCall }): ReactNode {
+    const { t } = useTranslation("calls");
+    const { formatDateTime } = useFormats();
+    const startCall = useStartCall();
+    const outcomeText = useOutcomeText(call);
+    const isMissed = call.outcome === "missed";
+
+    return (
+        <View className="flex-row items-center gap-3 py-2 pl-4 pr-1">
+            <IconBadge name="call-outline" size={36} tone={isMissed ? "accent" : "muted"} />
+            <View className="flex-1">
+                <Text tone={isMissed ? "accent" : "body"} variant="rowTitle">
+                    {outcomeText}
+                </Text>
+                <Text variant="metadata">{formatDateTime(call.startedAt)}</Text>
+            </View>
+            {isMissed && (
+                <Button
+                    label={t("callBack")}
+                    onPress={() => startCall(call.channelId ?? undefined)}
+                    variant="text"
+                />
+            )}
+        </View>
+    );
+}
