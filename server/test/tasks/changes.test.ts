@@ -1,6 +1,7 @@
 import type { TestMember } from "../support/members.ts";
 
 import { randomUUID } from "node:crypto";
+
 import { describe, expect, test } from "vitest";
 
 import { listAuditActions } from "../support/accounts.ts";

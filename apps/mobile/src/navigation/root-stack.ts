@@ -8,8 +8,8 @@ import { memberCallScreens, publicCallScreens } from "../features/calls";
 import { chatScreens } from "../features/chat";
 import { driveScreens } from "../features/drive";
 import { settingsScreens } from "../features/settings";
-import { viewerScreens } from "../features/viewer";
 import { taskScreens } from "../features/tasks";
+import { viewerScreens } from "../features/viewer";
 import { RootLayout } from "./RootLayout";
 import { tabs } from "./tabs";
 

@@ -6,6 +6,7 @@ import type { TaskFilter } from "./task-list";
 import type { TaskEntry, TaskView } from "./task-operations";
 
 import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import { getErrorCode } from "../api";
 import { useLocalQuery, usePagedList, useSession } from "../session";
@@ -25,8 +26,13 @@ export function useTasks(filter: TaskFilter): {
     const tasks = query.data ?? unfilteredQuery.data;
     const isSearchResult = query.data !== undefined;
     const views = buildTaskList({ entries, filter, isSearchResult, tasks: tasks ?? [], userId });
+    // A search page can be empty and still have a successor.
+    const isSearching = views.length === 0 && query.hasNextPage;
+    useEffect(() => {
+        if (isSearching && !query.isError) query.loadMore();
+    });
     const isKnown = views.length > 0 || isSearchResult || (tasks !== undefined && query.isError);
-    return { query, views: isKnown ? views : undefined };
+    return { query, views: isKnown && !isSearching ? views : undefined };
 }
 
 /** `view` is undefined while loading, and null if the member sees no such task. */

@@ -1,7 +1,8 @@
 import type { EventDefinition } from "./definition.ts";
 
-import ICAL from "ical.js";
 import { runInNewContext } from "node:vm";
+
+import ICAL from "ical.js";
 
 import { ApiError } from "../../api/api-error.ts";
 import { addMilliseconds } from "../../clock.ts";

@@ -42,9 +42,7 @@ export function useOccurrenceSummary(occurrence: Occurrence, now: Date): Occurre
 
     const isJoinable = isImminent && callId !== null && response !== "no";
     return {
-        joinCall: isJoinable
-            ? () => navigation.navigate("EventDetails", { eventId: event.id })
-            : undefined,
+        joinCall: isJoinable ? () => navigation.navigate("Call", { callId }) : undefined,
         openDetails: () => navigation.navigate("EventDetails", { eventId: event.id, recurrenceId }),
         subtitle: [getTimeText(), getStatusText()].filter(Boolean).join(" · "),
     };

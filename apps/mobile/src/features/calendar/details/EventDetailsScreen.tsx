@@ -18,6 +18,7 @@ import {
 import { DeviceSyncSwitch } from "../DeviceSyncSwitch";
 import { OccurrenceLoader } from "../OccurrenceLoader";
 import { AttendeeList } from "./AttendeeList";
+import { CallButtons } from "./CallButtons";
 import { EventFacts } from "./EventFacts";
 import { OrganizerActions } from "./OrganizerActions";
 import { ResponseButtons } from "./ResponseButtons";
@@ -44,6 +45,7 @@ function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactNode {
             <OfflineBanner />
             <ScrollBody>
                 <EventFacts occurrence={occurrence} />
+                {event.callId !== null && <CallButtons callId={event.callId} />}
                 {!isOrganizer && <ResponseButtons occurrence={occurrence} />}
                 {notes !== "" && (
                     <Section label={t("notes")}>
