@@ -1,15 +1,10 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { createTestChannel, pressButton } from "../../test/chat-fixtures";
 import { renderApp } from "../../test/render-app";
 import { submitCredentials } from "../../test/sign-in";
-
-async function openLink(url: string) {
-    const listener = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
-    await act(() => listener?.({ url }));
-}
 
 it("opens the link that launched the app after sign-in", async () => {
     const { anna, channelId } = await createTestChannel();
@@ -23,10 +18,12 @@ it("opens the link that launched the app after sign-in", async () => {
 
 it("asks for a sign-out before it opens an invitation link", async () => {
     await renderApp(await (await createTestOrg()).createMember());
-    await screen.findByRole("tab", { name: "Chat" });
+    await screen.findByText("No conversations yet");
+    const openLink = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
 
-    await openLink("kontor://invite?server=https%3A%2F%2Fclinic.example&token=abc");
-    await screen.findByText("You’re already signed in");
+    const notice = screen.findByText("You’re already signed in");
+    openLink?.({ url: "kontor://invite?server=https%3A%2F%2Fclinic.example&token=abc" });
+    await notice;
     await pressButton(/Sign out/);
     await screen.findByRole("button", { name: "Cancel" });
     await pressButton("Sign out");

@@ -13,9 +13,11 @@ export function encodeMentions(
     text: string,
     people: readonly { id: string; displayName: string }[],
 ): string {
-    const sortedPeople = [...people].sort(
-        (left, right) => right.displayName.length - left.displayName.length,
-    );
+    const normalizedText = text.normalize("NFC");
+    // The composer calls this on every keystroke, with up to 5,000 people.
+    const sortedPeople = people
+        .filter(({ displayName }) => normalizedText.includes(displayName))
+        .sort((left, right) => right.displayName.length - left.displayName.length);
     return sortedPeople.reduce(
         (body, { displayName, id }) =>
             body.replaceAll(`@${displayName}`, (match, offset: number) => {
@@ -23,7 +25,7 @@ export function encodeMentions(
                     body.charAt(offset - 1) + body.charAt(offset + match.length);
                 return WORD_CHARACTER.test(adjacentCharacters) ? match : `<@${id}>`;
             }),
-        text.normalize("NFC"),
+        normalizedText,
     );
 }
 

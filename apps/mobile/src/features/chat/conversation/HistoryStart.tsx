@@ -48,7 +48,7 @@ export function HistoryStart({ channel, conversation, onOpenSheet }: HistoryStar
     }
     // Both states share one height, because FlashList does not offset a change of header height.
     return (
-        <View className="min-h-44 justify-end">
+        <View className="min-h-44 justify-end" testID="history-start">
             {hasOlder ? (
                 pageStatus
             ) : (

@@ -51,6 +51,14 @@ it("opens a search hit highlighted in its conversation", async () => {
     expect(await screen.findByTestId("highlighted-message")).toHaveTextContent(/The rota is ready/);
 });
 
+it("shows the time of a search hit before its channel", async () => {
+    await renderWithUnreadMessage("The rota is ready");
+
+    await fireEvent.changeText(screen.getByLabelText("Search"), "rota");
+
+    expect(await screen.findByText(/ · #handover$/)).toBeOnTheScreen();
+});
+
 it("no longer lists a channel that the member left", async () => {
     await renderConversation((await createTestChannel()).anna);
     await pressButton("Details");

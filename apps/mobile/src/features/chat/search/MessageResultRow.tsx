@@ -34,14 +34,15 @@ export function MessageResultRow({
     const { channelId, id: messageId, parentId, senderId } = message;
     const channel = useChannel(channelId).data;
     const excerpt = createExcerpt(getPlainText(getSummaryBody(message) ?? "", getName), searchText);
+    // The name is last, because a long one truncates the line.
     const details = [
+        formatTimestamp(message.createdAt),
+        parentId !== null && t("thread.title"),
         channel?.kind === "channel" && getChannelLabel(channel),
         channel?.kind === "dm" &&
             (channel.peerId === senderId
                 ? t("create.directMessage")
                 : t("search.recipient", { name: channel.title })),
-        parentId !== null && t("thread.title"),
-        formatTimestamp(message.createdAt),
     ];
 
     function openMessage(): void {
