@@ -7,7 +7,12 @@ export const imageEncoder: ImageEncoder = {
         const width = Math.ceil(bitmap.width * scale);
         const height = Math.ceil(bitmap.height * scale);
         const canvas = new OffscreenCanvas(width, height);
-        canvas.getContext("2d")?.drawImage(bitmap, 0, 0, width, height);
+        const scaledBitmap = await createImageBitmap(bitmap, {
+            resizeHeight: height,
+            resizeQuality: "high",
+            resizeWidth: width,
+        });
+        canvas.getContext("2d")?.drawImage(scaledBitmap, 0, 0);
         const content = await canvas.convertToBlob({ type: `image/${format}` });
         return { height, uri: URL.createObjectURL(content), width };
     },

@@ -1,17 +1,25 @@
 import type { ObjectStorage } from "./object-storage.ts";
 
-import { createReadStream } from "node:fs";
-import { mkdir, rm, writeFile } from "node:fs/promises";
+import { createReadStream, createWriteStream } from "node:fs";
+import { mkdir, rm } from "node:fs/promises";
 import path from "node:path";
+import { pipeline } from "node:stream/promises";
+
+/** Several segments share one system call. */
+const STREAM_OPTIONS = { highWaterMark: 512 * 1024 };
 
 export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
     return {
         async writeObject(key, content) {
             const objectPath = path.join(rootDirectory, key);
             await mkdir(path.dirname(objectPath), { mode: 0o700, recursive: true });
-            await writeFile(objectPath, content, { flush: true, mode: 0o600 });
+            await pipeline(
+                content,
+                createWriteStream(objectPath, { ...STREAM_OPTIONS, flush: true, mode: 0o600 }),
+            );
         },
-        readObject: (key, range) => createReadStream(path.join(rootDirectory, key), range),
+        readObject: (key, range) =>
+            createReadStream(path.join(rootDirectory, key), { ...STREAM_OPTIONS, ...range }),
         deleteObject: (key) => rm(path.join(rootDirectory, key), { force: true }),
     };
 }

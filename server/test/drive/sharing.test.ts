@@ -156,3 +156,13 @@ test("audits the ranges of one download once, wherever they start", async () => 
 
     expect(await listFileActions(marek.orgId)).toEqual(["file.share", "file.download"]);
 });
+
+test("refuses a folder whose id would expose a member's top level", async () => {
+    const { anna, marek } = await shareFolder("view");
+
+    const response = await marek.http
+        .post("/drive/folders")
+        .send({ id: anna.id, name: "New", parentId: null });
+
+    expect(response.body.code).toBe("id_conflict");
+});

@@ -115,6 +115,30 @@ describe("upload", () => {
         expect(await listParts(context.database, file.id)).toEqual([]);
     });
 
+    test("accepts a part again after its connection dropped", async () => {
+        const uploader = await createMember(server);
+        const file = await startUpload(uploader, 4);
+        const request = uploader.http
+            .put(`/files/${file.id}/parts/0`)
+            .set({ "Content-Length": "4", "Content-SHA256": computeSha256(Buffer.from("abcd")) })
+            .on("error", () => undefined);
+        request.write("ab");
+        await expect
+            .poll(() =>
+                context.database
+                    .selectFrom("fileParts")
+                    .select("id")
+                    .where("orgId", "=", uploader.orgId)
+                    .execute(),
+            )
+            .toHaveLength(1);
+        request.abort();
+
+        await putPart(uploader, file.id, 0, Buffer.from("abcd")).expect(204);
+
+        expect(String((await uploader.http.get(`/files/${file.id}`)).body)).toBe("abcd");
+    });
+
     test("refuses other content for a stored part", async () => {
         const file = await uploadFile(member, "abcd");
 

@@ -72,9 +72,9 @@ function getAreaDirectory(area: FileArea): Directory {
     return new Directory(area === "cache" ? Paths.cache : Paths.document, "files");
 }
 
-/** The constructor percent-encodes each segment. */
+/** Expo's own encoding of path segments omits `[`, `]` and `|`, which java.net.URI rejects. */
 function getFile({ area, id, name }: FilePath): File {
-    return new File(getAreaDirectory(area), id, name);
+    return new File([getAreaDirectory(area).uri, ...[id, name].map(encodeURIComponent)].join("/"));
 }
 
 function describeFile(path: FilePath): FileEntry {

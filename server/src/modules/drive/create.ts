@@ -1,5 +1,6 @@
 import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Transaction } from "../../database/database.ts";
 import type { FileInfo } from "../files/index.ts";
 import type { DriveChange } from "./change-drive.ts";
 import type { NewFile, NewFolder, Replacement } from "./schemas.ts";
@@ -75,6 +76,7 @@ function createItem(
         }
         if (!file) {
             assertFolderDepth(location.ancestorIds.length + 1);
+            await assertNotMemberId(transaction, id);
         }
         await transaction
             .insertInto("driveItems")
@@ -100,6 +102,19 @@ function createItem(
         }
         await indexItems(change, [id]);
     });
+}
+
+/** A member's id is the `container_id` of their top level, which a folder with that id would share. */
+async function assertNotMemberId(transaction: Transaction, folderId: string): Promise<void> {
+    if (
+        await transaction
+            .selectFrom("users")
+            .select("id")
+            .where("id", "=", folderId)
+            .executeTakeFirst()
+    ) {
+        throw new ApiError("id_conflict", `id ${folderId} is taken`);
+    }
 }
 
 /** A repeated request finds `file` in the item already, and must not be audited as a download. */

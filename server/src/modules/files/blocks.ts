@@ -7,23 +7,25 @@ export async function* splitIntoBlocks(
     source: ByteSource,
     blockBytes: number,
 ): AsyncGenerator<Buffer> {
-    let block = Buffer.allocUnsafe(blockBytes);
+    let slices: Uint8Array[] = [];
     let filledBytes = 0;
     for await (const chunk of source) {
         for (let offset = 0; offset < chunk.length;) {
             const slice = chunk.subarray(offset, offset + blockBytes - filledBytes);
-            block.set(slice, filledBytes);
+            slices.push(slice);
             filledBytes += slice.length;
             offset += slice.length;
             if (filledBytes === blockBytes) {
-                yield block;
-                block = Buffer.allocUnsafe(blockBytes);
+                yield slices.length === 1
+                    ? Buffer.from(slice.buffer, slice.byteOffset, blockBytes)
+                    : Buffer.concat(slices);
+                slices = [];
                 filledBytes = 0;
             }
         }
     }
     if (filledBytes > 0) {
-        yield block.subarray(0, filledBytes);
+        yield Buffer.concat(slices);
     }
 }
 

@@ -1,15 +1,19 @@
 import type { ReactNode } from "react";
 
 import { useDriveSearch } from "@kontor/client/drive";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDebounce } from "use-debounce";
 
-import { List } from "../../../components";
+import { EmptyState, List } from "../../../components";
 import { useItemRows } from "../items/use-item-rows";
 
 const SEARCH_DEBOUNCE_MS = 250;
+/** A shorter query finds only whole words. */
+const MIN_PREFIX_LENGTH = 3;
 
 export function SearchResults({ query }: { query: string }): ReactNode {
+    const { t } = useTranslation("drive");
     const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
     const results = useDriveSearch(debouncedQuery);
     const { menu, renderItem } = useItemRows();
@@ -17,9 +21,15 @@ export function SearchResults({ query }: { query: string }): ReactNode {
     return (
         <View className="flex-1 pt-2">
             <List
-                empty={null}
+                empty={
+                    <EmptyState
+                        icon="search-outline"
+                        message={t("shortSearch.message")}
+                        title={t("shortSearch.title")}
+                    />
+                }
                 getKey={(item) => item.id}
-                isFiltered
+                isFiltered={query.length >= MIN_PREFIX_LENGTH}
                 items={isOutdated && results.data?.length === 0 ? undefined : results.data}
                 query={results}
                 renderItem={renderItem}
