@@ -1,6 +1,6 @@
-export { authorizeFiles } from "./policy.ts";
 export { openFile } from "./download.ts";
 export { createFilesModule } from "./module.ts";
+export { authorizeFiles } from "./policy.ts";
 export { removeFileReferences, setFileReferences } from "./references.ts";
 export {
     type FileInfo,

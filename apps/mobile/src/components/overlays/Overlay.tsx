@@ -8,6 +8,7 @@ import {
     use,
     useEffect,
     useEffectEvent,
+    useId,
     useState,
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -35,6 +36,7 @@ export function Overlay({ children, onDismiss }: OverlayProps): ReactNode {
     const { scheme } = useTheme();
     const navigation = use(NavigationContext);
     const setOverlayCount = useRequiredContext(SetOverlayCountContext, "OverlayHost");
+    const overlayId = useId();
     const handleBackPress = useEffectEvent(onDismiss);
 
     useEffect(
@@ -58,6 +60,8 @@ export function Overlay({ children, onDismiss }: OverlayProps): ReactNode {
                 accessibilityViewIsModal
                 entering={FadeIn.duration(TRANSITION_DURATION_MS)}
                 exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+                // The portal host matches its children by index, so one overlay would reuse another.
+                key={overlayId}
                 onAccessibilityEscape={onDismiss}
                 style={StyleSheet.absoluteFill}
             >

@@ -10,7 +10,8 @@ export { useSaveToDrive } from "./use-save-to-drive";
 export const driveTabScreens = {
     DriveHome: { linking: "drive", screen: DriveHomeScreen },
     DriveFolder: {
-        getId: ({ params }: { params?: { folderId?: string } }) => params?.folderId,
+        getId: ({ params }: { params?: { folderId?: string } }): string | undefined =>
+            params?.folderId,
         linking: "drive/folders/:folderId",
         screen: DriveFolderScreen,
     },

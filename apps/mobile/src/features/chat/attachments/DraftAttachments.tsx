@@ -1,6 +1,6 @@
 import type { MessageAttachment } from "@kontor/client/api";
-import type { ReactNode } from "react";
 
+import { type ReactNode, useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { AttachmentCard } from "../../files";
@@ -13,6 +13,7 @@ interface DraftAttachmentsProps {
 
 /** The files that the next message will carry. */
 export function DraftAttachments({ attachments, onChange }: DraftAttachmentsProps): ReactNode {
+    const scrollRef = useRef<ScrollView>(null);
     if (attachments.length === 0) return null;
     return (
         <View>
@@ -20,6 +21,8 @@ export function DraftAttachments({ attachments, onChange }: DraftAttachmentsProp
                 contentContainerClassName="gap-2 px-3 pt-2"
                 horizontal
                 keyboardShouldPersistTaps="always"
+                onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+                ref={scrollRef}
                 showsHorizontalScrollIndicator={false}
             >
                 {attachments.map((attachment) => (

@@ -25,11 +25,11 @@ export function useItemRows(): ItemRows {
     const [menuState, setMenuState] = useState<ItemMenuState | null>(null);
     const openMenu = (item: DriveItem) => setMenuState({ item, sheet: "actions" });
 
-    function openItem(item: DriveItem): unknown {
+    function openItem(item: DriveItem): void {
         const { canManage, file, id, ownerId } = item;
-        if (item.trashedAt !== null) return openMenu(item);
-        if (file === null) return openLocation(getFolderLocation(item, userId));
-        return openFile({ file, ownerId, shareableItemId: canManage ? id : undefined });
+        if (item.trashedAt !== null) openMenu(item);
+        else if (file === null) openLocation(getFolderLocation(item, userId));
+        else openFile({ file, ownerId, shareableItemId: canManage ? id : undefined });
     }
 
     return {
