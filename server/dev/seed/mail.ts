@@ -4,6 +4,7 @@ import type { ServerContext } from "../../src/context.ts";
 import type { SeededOrg } from "./seeded-org.ts";
 
 import { randomUUID } from "node:crypto";
+import path from "node:path";
 
 import MailComposer from "nodemailer/lib/mail-composer";
 
@@ -108,8 +109,8 @@ function listOutsideMessages(
             attachments: [
                 { filename: "Dictation.wav", content: createWavFixture(24) },
                 {
-                    filename: "Case notes.txt",
-                    content: "Case 1: review the imaging.\nCase 2: second opinion.\n",
+                    filename: "Handover notes.pdf",
+                    path: path.join(import.meta.dirname, "files/handover.pdf"),
                 },
             ],
         },

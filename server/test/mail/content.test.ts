@@ -48,6 +48,12 @@ describe("parseMessage", () => {
         expect((await parseMessage(Buffer.from(source))).fields.bodyText).toBe("Fish & chips");
     });
 
+    test("lists the calendar of an invitation once", async () => {
+        const source = await new MailComposer({ icalEvent: "BEGIN:VCALENDAR" }).compile().build();
+
+        expect((await parseMessage(source)).attachments).toMatchObject([{ name: "invite.ics" }]);
+    });
+
     test("shows a delivery status as text", async () => {
         const source = "Content-Type: message/delivery-status\r\n\r\nStatus: 5.1.1";
 

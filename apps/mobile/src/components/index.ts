@@ -6,6 +6,8 @@ export { CornerBrackets } from "./CornerBrackets";
 export { DateTimeField } from "./forms/DateTimeField";
 export { FieldError } from "./forms/FieldError";
 export { FormTextField } from "./forms/FormTextField";
+export { InlineField } from "./forms/InlineField";
+export { PlainInput } from "./forms/PlainInput";
 export { SearchField } from "./forms/SearchField";
 export { TextField } from "./forms/TextField";
 export { useDiscardGuard } from "./forms/use-discard-guard";

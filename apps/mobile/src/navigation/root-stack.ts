@@ -7,6 +7,7 @@ import { calendarScreens } from "../features/calendar";
 import { memberCallScreens, publicCallScreens } from "../features/calls";
 import { chatScreens } from "../features/chat";
 import { driveScreens } from "../features/drive";
+import { mailScreens } from "../features/mail";
 import { settingsScreens } from "../features/settings";
 import { taskScreens } from "../features/tasks";
 import { viewerScreens } from "../features/viewer";
@@ -26,6 +27,7 @@ export const rootStack = createNativeStackNavigator({
                 ...taskScreens,
                 ...memberCallScreens,
                 ...publicCallScreens,
+                ...mailScreens,
                 ...settingsScreens,
                 ...adminScreens,
                 ...viewerScreens,

@@ -6,6 +6,7 @@ import { CalendarScreen } from "../features/calendar";
 import { CallsScreen } from "../features/calls";
 import { ChatListScreen } from "../features/chat";
 import { driveTabScreens } from "../features/drive";
+import { mailMoreScreens } from "../features/mail";
 import { MoreScreen } from "../features/more";
 import { settingsMoreScreens } from "../features/settings";
 import { taskMoreScreens } from "../features/tasks";
@@ -18,6 +19,7 @@ const moreStack = createNativeStackNavigator({
     screens: {
         MoreMenu: { linking: "more", screen: MoreScreen },
         ...taskMoreScreens,
+        ...mailMoreScreens,
         ...settingsMoreScreens,
         ...adminMoreScreens,
     },

@@ -1,4 +1,5 @@
 import { useTotalUnreadCount } from "@kontor/client/chat";
+import { useUnreadMailCount } from "@kontor/client/mail";
 import { useTranslation } from "react-i18next";
 
 interface TabItem {
@@ -11,11 +12,12 @@ interface TabItem {
 export function useTabItems(): TabItem[] {
     const { t } = useTranslation();
     const chatBadgeCount = useTotalUnreadCount();
+    const mailBadgeCount = useUnreadMailCount();
     return [
         { badgeCount: chatBadgeCount, icon: "chatbubbles", label: t("tabs.chat"), name: "Chat" },
         { icon: "videocam", label: t("tabs.calls"), name: "Calls" },
         { icon: "folder", label: t("tabs.drive"), name: "Drive" },
         { icon: "calendar", label: t("tabs.calendar"), name: "Calendar" },
-        { icon: "grid", label: t("tabs.more"), name: "More" },
+        { badgeCount: mailBadgeCount, icon: "grid", label: t("tabs.more"), name: "More" },
     ];
 }

@@ -1,3 +1,3 @@
 export { ThemeScope, useTheme } from "./ThemeScope";
-export { type ColorScheme, getAvatarColor, TRANSITION_DURATION_MS } from "./tokens";
+export { type ColorScheme, getAvatarColor, themeColors, TRANSITION_DURATION_MS } from "./tokens";
 export { type Tone, tones } from "./tones";

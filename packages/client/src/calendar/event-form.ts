@@ -1,4 +1,5 @@
 import type { CalendarEvent, UpdateEventBody, UpdateOccurrenceBody } from "../api";
+import type { RecipientInput } from "../mail";
 import type { DeviceEventDetails } from "../platform";
 import type { Day } from "./days";
 
@@ -6,6 +7,7 @@ import dayjs from "dayjs";
 import { z } from "zod";
 
 import { EventRepeat } from "../api";
+import { listRecipients } from "../mail";
 import { CreateEventBody } from "../schemas";
 import { addDays, getDeviceTimeZone, toDay } from "./days";
 import { getLastDay, parseEventTime } from "./occurrences";
@@ -28,6 +30,9 @@ const fieldsSchema = z.object({
     repeatUntil: z.string().nullable(),
     reminderMinutes: z.number().nullable(),
     attendeeIds: z.array(z.string()),
+    guests: z
+        .custom<RecipientInput>()
+        .refine((guests) => rules.externalEmails.safeParse(listGuestEmails(guests)).success),
     hasCall: z.boolean(),
     /** Null until the member sets the switch. */
     syncToDevice: z.boolean().nullable(),
@@ -74,6 +79,7 @@ export function getNewEventValues(start: Date): EventFormValues {
         repeatUntil: null,
         reminderMinutes: DEFAULT_REMINDER_MINUTES,
         attendeeIds: [],
+        guests: { addresses: [], text: "" },
         hasCall: false,
         syncToDevice: null,
     };
@@ -104,6 +110,10 @@ export function getEventValues(
         attendeeIds: event.attendees
             .map(({ userId }) => userId)
             .filter((userId) => userId !== event.organizerId),
+        guests: {
+            addresses: event.externalAttendees.map(({ email }) => ({ email, name: "" })),
+            text: "",
+        },
         hasCall: event.callId !== null,
         syncToDevice: null,
     };
@@ -129,6 +139,11 @@ export function toEventBody(values: EventFormValues): UpdateEventBody {
         repeatUntil: values.repeat && values.repeatUntil,
         reminderMinutes: values.reminderMinutes,
         attendeeIds: values.attendeeIds,
+        externalEmails: listGuestEmails(values.guests),
         hasCall: values.hasCall,
     };
+}
+
+function listGuestEmails(guests: RecipientInput): string[] {
+    return listRecipients(guests).map(({ email }) => email);
 }

@@ -4,6 +4,7 @@ import { createCalendarService } from "../calendar";
 import { createChatService } from "../chat";
 import { createDriveService } from "../drive";
 import { createFileService } from "../files";
+import { createMailService } from "../mail";
 import { createDirectoryService } from "../members";
 import { createTaskService } from "../tasks";
 
@@ -12,6 +13,7 @@ export function createServices(context: SessionContext): Services & Record<strin
     const files = createFileService(context);
     return {
         files,
+        mail: createMailService(context, files),
         drive: createDriveService(context, files),
         members: createDirectoryService(context),
         chat: createChatService(context, files),

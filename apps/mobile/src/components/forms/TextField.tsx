@@ -1,10 +1,10 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { type TextInput, type TextInputProps, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { useTheme } from "../../theme";
 import { Text } from "../Text";
 import { FieldError } from "./FieldError";
+import { PlainInput } from "./PlainInput";
 
 export interface TextFieldProps extends TextInputProps {
     error?: null | string;
@@ -31,7 +31,6 @@ export function TextField({
     trailing,
     ...props
 }: TextFieldProps): ReactNode {
-    const { colors, scheme } = useTheme();
     const [isFocused, setIsFocused] = useState(false);
     return (
         <View className={twMerge("gap-2", className)}>
@@ -48,16 +47,13 @@ export function TextField({
                 )}
             >
                 {leading}
-                <TextInput
-                    aria-label={label}
+                <PlainInput
+                    label={label}
                     className={twMerge(
-                        "min-h-11 min-w-0 flex-1 py-2.5 pl-0 pr-3 text-[15px] text-primary",
+                        "flex-1 pr-3",
                         props.multiline && "min-h-[84px]",
                         inputClassName,
                     )}
-                    cursorColor={colors.accentText}
-                    keyboardAppearance={scheme}
-                    maxFontSizeMultiplier={2}
                     onBlur={(event) => {
                         setIsFocused(false);
                         onBlur?.(event);
@@ -66,8 +62,6 @@ export function TextField({
                         setIsFocused(true);
                         onFocus?.(event);
                     }}
-                    placeholderTextColor={colors.textMuted}
-                    textAlignVertical={props.multiline ? "top" : "center"}
                     {...props}
                 />
                 {trailing}

@@ -4,7 +4,7 @@ import { NewFolderScreen, RenameItemScreen } from "./items/NameScreens";
 import { AddPeopleScreen } from "./sharing/AddPeopleScreen";
 import { ShareScreen } from "./sharing/ShareScreen";
 
-export { DriveFilePicker } from "./picker/DriveFilePicker";
+export { AttachButton } from "./picker/AttachButton";
 export { useSaveToDrive } from "./use-save-to-drive";
 
 export const driveTabScreens = {

@@ -10,6 +10,8 @@ import { FileIcon } from "./FileIcon";
 import { UploadProgress } from "./UploadProgress";
 
 interface AttachmentCardProps {
+    /** Replaces the remove button. */
+    action?: ReactNode;
     file: FileInfo;
     /** Replaces the file's icon. */
     leading?: ReactNode;

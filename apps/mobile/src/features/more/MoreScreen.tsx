@@ -13,6 +13,7 @@ import {
     TitleHeader,
     useOpenMoreScreen,
 } from "../../components";
+import { MailMenuRow } from "../mail";
 import { ProfileRow } from "../settings";
 import { TasksMenuRow } from "../tasks";
 
@@ -28,6 +29,7 @@ export function MoreScreen(): ReactNode {
                 <ProfileRow />
                 <Section label={t("work")}>
                     <TasksMenuRow />
+                    <MailMenuRow />
                 </Section>
                 <Section label={t("account")}>
                     <MenuRow

@@ -1,3 +1,4 @@
 export { MemberAvatar } from "./MemberAvatar";
 export { PeoplePicker } from "./PeoplePicker";
 export { PersonPicker } from "./PersonPicker";
+export { RecipientField } from "./RecipientField";

@@ -50,7 +50,7 @@ export interface ParsedMessage {
 
 export async function parseMessage(source: Buffer): Promise<ParsedMessage> {
     const email = await PostalMime.parse(source, { maxPartCount: MAX_MIME_PART_COUNT });
-    const allParts = email.attachments.map(convertAttachment);
+    const allParts = removeCalendarCopy(email.attachments).map(convertAttachment);
     const statusParts = allParts.filter((part) => part.mimeType === DELIVERY_STATUS_TYPE);
     const parts = allParts.filter((part) => !statusParts.includes(part));
     const inlineImages: MessagePart[] = [];
@@ -95,6 +95,12 @@ function convertAddresses(addresses: Address[] = []): MailAddress[] {
             name: toSingleLine(name, MAX_ADDRESS_LENGTH),
             email: toSingleLine(address, MAX_ADDRESS_LENGTH).toLowerCase(),
         }));
+}
+
+/** An invitation usually has its calendar twice: as an unnamed alternative, and as a file. */
+function removeCalendarCopy(attachments: Attachment[]): Attachment[] {
+    const hasCalendarFile = attachments.some(({ filename }) => filename?.endsWith(".ics"));
+    return attachments.filter(({ filename, method }) => !(hasCalendarFile && method && !filename));
 }
 
 function convertAttachment({ content, ...attachment }: Attachment): MessagePart {

@@ -37,7 +37,7 @@ export function AttendeeList({ event }: { event: CalendarEvent }): ReactNode {
 
     return (
         <Section
-            count={attendees.length + (externalOrganizer ? 1 : 0)}
+            count={attendees.length + event.externalAttendees.length + (externalOrganizer ? 1 : 0)}
             label={t("attendees.title")}
         >
             {externalOrganizer && (
@@ -69,6 +69,15 @@ export function AttendeeList({ event }: { event: CalendarEvent }): ReactNode {
                     variant="text"
                 />
             )}
+            {event.externalAttendees.map(({ email, response }) => (
+                <ListRow
+                    key={email}
+                    leading={<Avatar id={email} name={email} size={34} />}
+                    subtitle={t(`response.${response}`)}
+                    subtitleTone={STATUS_TONES[response]}
+                    title={email}
+                />
+            ))}
         </Section>
     );
 }

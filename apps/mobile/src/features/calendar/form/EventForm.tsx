@@ -21,6 +21,7 @@ import {
 import { usePlatform } from "../../../platform";
 import { DeviceSyncSwitch } from "../DeviceSyncSwitch";
 import { AttendeesRow } from "./AttendeesRow";
+import { GuestsRow } from "./GuestsRow";
 import { SeriesRows } from "./SeriesRows";
 import { TimeRows } from "./TimeRows";
 
@@ -80,6 +81,7 @@ export function EventForm({
                     <AttendeesRow control={control} eventId={eventId} isReadOnly={isOccurrence} />
                     {!isOccurrence && (
                         <>
+                            <GuestsRow control={control} />
                             <Controller
                                 control={control}
                                 name="hasCall"

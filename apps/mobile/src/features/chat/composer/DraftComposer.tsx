@@ -12,7 +12,7 @@ import { View } from "react-native";
 
 import { useToast } from "../../../components";
 import { usePlatform } from "../../../platform";
-import { AttachButton } from "../attachments/AttachButton";
+import { AttachButton } from "../../drive";
 import { DraftAttachments } from "../attachments/DraftAttachments";
 import { useDraftAttachments } from "../attachments/use-draft-attachments";
 import { ComposerInput } from "./ComposerInput";

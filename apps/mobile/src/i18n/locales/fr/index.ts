@@ -9,6 +9,7 @@ import drive from "./drive.json";
 import encryption from "./encryption.json";
 import errors from "./errors.json";
 import files from "./files.json";
+import mail from "./mail.json";
 import more from "./more.json";
 import people from "./people.json";
 import settings from "./settings.json";
@@ -27,6 +28,7 @@ export const fr = {
     encryption,
     errors,
     files,
+    mail,
     more,
     people,
     settings,

@@ -1,18 +1,19 @@
 import type { FileInfo } from "@kontor/client/api";
 
-import { type ReactNode, useState } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components";
-import { DriveFilePicker } from "../../drive";
+import { DriveFilePicker } from "./DriveFilePicker";
 import { FileSourceSheet } from "../../files";
 
-interface AttachButtonProps {
-    isLoading: boolean;
-    onPick: (files: FileInfo[]) => Promise<void>;
+interface AttachButtonProps extends Partial<
+    Pick<ComponentProps<typeof IconButton>, "icon" | "isLoading" | "variant">
+> {
+    onPick: (files: FileInfo[]) => Promise<void> | void;
 }
 
-export function AttachButton({ isLoading, onPick }: AttachButtonProps): ReactNode {
+export function AttachButton({ onPick, ...buttonProps }: AttachButtonProps): ReactNode {
     const { t } = useTranslation(["files", "drive"]);
     const [openSheet, setOpenSheet] = useState<"drive" | "sources" | null>(null);
     const closeSheet = () => setOpenSheet(null);
@@ -20,10 +21,10 @@ export function AttachButton({ isLoading, onPick }: AttachButtonProps): ReactNod
         <>
             <IconButton
                 icon="add"
-                isLoading={isLoading}
                 label={t("attach")}
                 onPress={() => setOpenSheet("sources")}
                 variant="outline"
+                {...buttonProps}
             />
             <FileSourceSheet
                 extraActions={[

@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactNode } from "react";
+
+import { FormHeader, QueryFallback, Screen } from "../../components";
+
+interface PendingFormProps extends ComponentProps<typeof QueryFallback> {
+    title: string;
+}
+
+/** Stands in for a form until `query` has loaded its initial values. */
+export function PendingForm({ query, title }: PendingFormProps): ReactNode {
+    return (
+        <Screen>
+            <FormHeader title={title} />
+            <QueryFallback query={query} />
+        </Screen>
+    );
+}

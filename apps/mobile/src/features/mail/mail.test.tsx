@@ -1,0 +1,93 @@
+import { deliverMail, listRelayedMail } from "@kontor/testing/mail";
+import { createTestOrg } from "@kontor/testing/test-org";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { renderApp } from "../../../test/render-app";
+
+async function pressControl(role: string, name: RegExp | string) {
+    await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function pasteText(label: string, text: string) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+async function openMailbox() {
+    const member = await (await createTestOrg()).createMember();
+    const app = await renderApp(member);
+    await pressControl("tab", /More/);
+    await pressControl("button", /Mail/);
+    await screen.findByText("No messages");
+    return { ...app, member };
+}
+
+it("accepts an invitation that arrives while the inbox is open", async () => {
+    const { member } = await openMailbox();
+    const icalEvent = [
+        "BEGIN:VCALENDAR",
+        "METHOD:REQUEST",
+        "BEGIN:VEVENT",
+        "UID:1",
+        "DTSTART:20300325T090000Z",
+        "ORGANIZER:mailto:francesca@outside.example",
+        "END:VEVENT",
+        "END:VCALENDAR",
+    ].join("\r\n");
+    await deliverMail(member, { icalEvent, subject: "Board" });
+
+    await pressControl("button", /Board/);
+    await pressControl("button", "Accept");
+
+    expect(await screen.findByRole("button", { name: "Accepted" })).toBeOnTheScreen();
+});
+
+it("undoes the archiving of a message that a search found", async () => {
+    const { member } = await openMailbox();
+    await deliverMail(member, { subject: "Türmaße" });
+    await pressControl("button", "Search mail");
+    await pasteText("Search", "turm");
+    await pressControl("button", /Türmaße/);
+    await pressControl("button", "Archive");
+    await screen.findByText("Archive");
+
+    await pressControl("button", "Undo");
+
+    await waitFor(() => expect(screen.queryByText("Archive")).toBeNull());
+});
+
+it("sends a draft that was written offline to a pasted list", async () => {
+    const { member, platform, setOnline } = await openMailbox();
+    await setOnline(false);
+    await pressControl("button", "New message");
+    await pasteText("To", "Max <max@outside.example>; eva@outside.example");
+    await pasteText("Subject", "Rota");
+    await pressControl("button", "Close");
+    await pressControl("radio", "Drafts");
+    await pressControl("button", /Rota/);
+    await pressControl("button", "Send");
+    await screen.findByText("Sends when you reconnect");
+
+    await setOnline(true);
+    await act(() => platform.lifecycle.setForeground(false));
+
+    await waitFor(async () =>
+        expect(await listRelayedMail(member)).toEqual([
+            expect.stringContaining("To: Max <max@outside.example>, eva@outside.example"),
+        ]),
+    );
+});
+
+it("starts a new message with the saved signature", async () => {
+    await openMailbox();
+    await pressControl("button", "Back");
+    await pressControl("button", /Settings/);
+    await pressControl("button", /Signature/);
+    await pasteText("Signature", "Ward 4");
+    await pressControl("button", "Save");
+    await pressControl("button", "Back");
+
+    await pressControl("button", /Mail/);
+    await pressControl("button", "New message");
+
+    expect(await screen.findByLabelText("Message")).toHaveDisplayValue(/Ward 4/);
+});

@@ -1,0 +1,84 @@
+import type { MailMessage } from "@kontor/client/api";
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
+
+import { useMailMessage } from "@kontor/client/mail";
+import { useSession } from "@kontor/client/session";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+
+import {
+    Banner,
+    BarHeader,
+    OfflineBanner,
+    QueryFallback,
+    Screen,
+    Text,
+    useToast,
+} from "../../../components";
+import { useMailTexts } from "../use-mail-texts";
+import { AttachmentList } from "./AttachmentList";
+import { DeliveryFailureCard } from "./DeliveryFailureCard";
+import { InvitationCard } from "./InvitationCard";
+import { MailBody } from "./MailBody";
+import { MessageHeader } from "./MessageHeader";
+import { ResponseBar } from "./ResponseBar";
+import { SenderDetails } from "./SenderDetails";
+
+export function MailMessageScreen({ route }: StaticScreenProps<{ mailId: string }>): ReactNode {
+    const query = useMailMessage(route.params.mailId);
+    if (!query.data) {
+        return (
+            <Screen>
+                <BarHeader />
+                <QueryFallback query={query} />
+            </Screen>
+        );
+    }
+    return <MessageView key={query.data.id} mail={query.data} />;
+}
+
+function MessageView({ mail }: { mail: MailMessage }): ReactNode {
+    const { t } = useTranslation("mail");
+    const { getSubject } = useMailTexts();
+    const { updateMail } = useSession().services.mail;
+    const { showError } = useToast();
+
+    // A cached copy can say "read" although another device has marked the message unread since.
+    const markRead = useEffectEvent(() => {
+        updateMail(mail, { read: true }).catch(showError);
+    });
+    useEffect(() => markRead(), []);
+
+    return (
+        <Screen>
+            <MessageHeader mail={mail} />
+            <OfflineBanner />
+            {mail.origin === "forged" && (
+                <Banner
+                    icon="warning-outline"
+                    message={t("forged.message")}
+                    title={t("forged.title")}
+                    tone="accent"
+                />
+            )}
+            <ScrollView contentContainerClassName="gap-3 p-4">
+                <Text role="heading" selectable variant="heading">
+                    {getSubject(mail)}
+                </Text>
+                <SenderDetails mail={mail} />
+                {mail.invitations.map((invitation) => (
+                    <InvitationCard invitation={invitation} key={invitation.eventId} />
+                ))}
+                {mail.deliveryFailure ? (
+                    <DeliveryFailureCard failure={mail.deliveryFailure} />
+                ) : (
+                    <MailBody mail={mail} />
+                )}
+                <AttachmentList files={mail.attachments} />
+            </ScrollView>
+            {!mail.deliveryFailure && <ResponseBar mail={mail} />}
+        </Screen>
+    );
+}

@@ -1,0 +1,31 @@
+export {
+    createDraft,
+    exceedsAttachmentLimit,
+    getResponseFields,
+    listOtherRecipients,
+    type MailDraft,
+    type ResponseMode,
+} from "./drafts";
+export type { MailChange, MailItem } from "./operations";
+export { buildMailPage, parsePageMessage } from "./page";
+export {
+    formatAddress,
+    getDisplayName,
+    isValidRecipient,
+    listRecipients,
+    parseRecipients,
+    type RecipientInput,
+} from "./recipients";
+export { createMailService, type OpenedDraft } from "./service";
+export { useNewMailId, useOpenedDraft } from "./use-draft";
+export {
+    getUnreadCount,
+    useEmptyMailFolder,
+    useMailbox,
+    useMailFolder,
+    useMailSearch,
+    useRefusedMailCount,
+    useSetMailSignature,
+    useUnreadMailCount,
+} from "./use-mailbox";
+export { useAnswerInvitation, useInlineImageUris, useMailMessage } from "./use-message";
