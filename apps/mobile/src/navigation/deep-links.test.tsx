@@ -30,3 +30,12 @@ it("asks for a sign-out before it opens an invitation link", async () => {
 
     expect(await screen.findByText("clinic.example")).toBeOnTheScreen();
 });
+
+it("opens a call link without a sign-in", async () => {
+    const url = "kontor://call?server=https%3A%2F%2Fclinic.example&token=abc";
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+
+    await renderApp();
+
+    expect(await screen.findByText("clinic.example")).toBeOnTheScreen();
+});

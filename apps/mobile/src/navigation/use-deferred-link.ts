@@ -23,7 +23,7 @@ export function useDeferredLink(
 ): DeferredLink {
     const linkRef = useRef<{ action?: NavigationAction; routeName: string }>(null);
     const { SignedIn, SignedOut } = rootStack.config.groups;
-    const unavailableScreens = (isSignedIn ? SignedOut : SignedIn).screens;
+    const availableScreens = (isSignedIn ? SignedIn : SignedOut).screens;
 
     return {
         replayLink() {
@@ -37,7 +37,7 @@ export function useDeferredLink(
         resolvePath(path, config) {
             const state = getStateFromPath(path, config);
             const routeName = state?.routes.at(-1)?.name ?? "";
-            if (!state || !(routeName in unavailableScreens)) return state;
+            if (!state || routeName in availableScreens) return state;
 
             linkRef.current = { action: getActionFromState(state, config), routeName };
             return routeName === "AcceptInvitation"

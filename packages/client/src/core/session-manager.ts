@@ -12,9 +12,9 @@ import { createStore } from "zustand/vanilla";
 import { createPublicApi } from "../api";
 import { eraseAccount, loadAccount, saveAccount } from "./account-storage";
 import { openSession } from "./open-session";
+import { createPendingSignOuts } from "./pending-sign-outs";
 import { startRevocationChecks } from "./revocation-check";
 import { toStoredTokens } from "./session-credentials";
-import { createPendingSignOuts } from "./pending-sign-outs";
 
 const SIGN_OUT_TIMEOUT_MS = 5_000;
 

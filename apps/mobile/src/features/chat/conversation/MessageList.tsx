@@ -14,6 +14,7 @@ import {
 import { View } from "react-native";
 
 import { CallEntries } from "../../calls";
+import { EncryptionNotices } from "../encryption/EncryptionNotices";
 import { MessageRow } from "../message/MessageRow";
 import { ItemDividers } from "./Divider";
 import { HistoryStart } from "./HistoryStart";
@@ -21,7 +22,6 @@ import { JumpToLatestButton } from "./JumpToLatestButton";
 import { PageStatus } from "./PageStatus";
 import { useEndAnchor } from "./use-end-anchor";
 import { useReadMarker } from "./use-read-marker";
-import { EncryptionNotices } from "../encryption/EncryptionNotices";
 
 /** A preceding message up to this length stays visible above the row that the list opens at. */
 const MAX_CONTEXT_LENGTH = 200;
