@@ -6,6 +6,7 @@ import {
     INITIAL_CALENDAR_STATE,
 } from "@kontor/testing/fake-device-calendar";
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
+import { webCryptoFileCipher } from "@kontor/testing/web-crypto-file-cipher";
 
 import { createBackButton } from "./stand-ins/back-button";
 import { callCapabilities } from "./stand-ins/calls";
@@ -21,9 +22,8 @@ import { localDatabase } from "./stand-ins/local-database";
 import { createAudioPlayer, VideoPlayer } from "./stand-ins/media-players";
 import { network } from "./stand-ins/network";
 import { systemUi } from "./stand-ins/system-ui";
-import { loadViewerPage, WebView } from "./stand-ins/web-view";
 import { createTabStorage, createTabStore } from "./stand-ins/tab-storage";
-import { webCryptoFileCipher } from "@kontor/testing/web-crypto-file-cipher";
+import { loadViewerPage, WebView } from "./stand-ins/web-view";
 
 /** A stand-in that the panel controls narrows its field here. */
 export interface PreviewPlatform extends AppPlatform {

@@ -87,8 +87,10 @@ export async function createSimulation() {
         switch (step.kind) {
             case "membership":
                 return toggleMembership(step);
-            case "network":
-                return device.client.setOnline(!isOnline(device));
+            case "network": {
+                device.client.setOnline(!isOnline(device));
+                return;
+            }
             case "restart":
                 return device.client.restart();
             case "newDevice":

@@ -6,9 +6,9 @@ import express, { Router } from "express";
 
 import { createAccountControls } from "./accounts.ts";
 import { createCallControls } from "./calls.ts";
+import { createChatControls } from "./chat.ts";
 import { createClockControls } from "./clock.ts";
 import { createKeyServiceControls } from "./key-service.ts";
-import { createChatControls } from "./chat.ts";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 

@@ -87,7 +87,9 @@ test("refuses the 101st member", async () => {
         .send({ e2e: true, memberIds, name: "all" })
         .expect(200);
 
-    const response = await http.post(`/channels/${body.id}/members`).send({ userIds: [lastId] });
+    const response = await http
+        .post(`/channels/${String(body.id)}/members`)
+        .send({ userIds: [lastId] });
 
     expect(response.body.code).toBe("e2e_channel_full");
 });

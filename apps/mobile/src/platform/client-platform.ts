@@ -5,13 +5,13 @@ import { modelName, osName } from "expo-device";
 
 import { createAppLifecycle } from "./app-lifecycle";
 import { createDeviceCalendar } from "./device-calendar";
+import { fileCipher } from "./file-cipher";
 import { fileSystem } from "./file-system";
 import { imageEncoder } from "./image-encoder";
 import { createLocalDatabase } from "./local-database";
 import { createNetworkMonitor } from "./network-monitor";
 import { installRandomValues } from "./random-values";
 import { secureStorage } from "./secure-storage";
-import { fileCipher } from "./file-cipher";
 
 /** The release contains no push vendor, so the device has no push token. */
 const pushGateway: PushGateway = {

@@ -8,6 +8,7 @@ export {
     useAuditVerification,
     useExportAuditLog,
 } from "./use-audit-log";
+export { useSetE2eDefault } from "./use-e2e-default";
 export {
     useChangeMemberRole,
     useDeactivateMember,
@@ -15,4 +16,3 @@ export {
     useIssueResetCode,
     useReactivateMember,
 } from "./use-member-administration";
-export { useSetE2eDefault } from "./use-e2e-default";

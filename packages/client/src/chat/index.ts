@@ -26,6 +26,16 @@ export {
 export type { ConversationItem } from "./conversation/conversation-items";
 export { type ConversationState, useConversation } from "./conversation/use-conversation";
 export { useDraft, useSaveDraft } from "./drafts/use-draft";
+export type { ChannelDevice } from "./e2e/channel-devices";
+export type { EncryptionNotice } from "./e2e/notices";
+export { e2eMigrations } from "./e2e/tables";
+export {
+    MAX_E2E_CHANNEL_MEMBER_COUNT,
+    useChannelDevices,
+    useEncryptionProgress,
+    useEncryptionStatus,
+    useResetEncryption,
+} from "./e2e/use-encryption";
 export { getSummaryBody, MAX_ATTACHMENTS_PER_MESSAGE } from "./messages/attachments";
 export type { ChatMessage } from "./messages/chat-message";
 export { MAX_MESSAGE_LENGTH } from "./messages/message-actions";
@@ -40,13 +50,3 @@ export { createChatService } from "./service";
 export { chatMigrations } from "./storage/tables";
 export type { Timeline } from "./timeline";
 export { useReportTyping, useTypingUserIds } from "./typing/use-typing";
-export type { ChannelDevice } from "./e2e/channel-devices";
-export type { EncryptionNotice } from "./e2e/notices";
-export { e2eMigrations } from "./e2e/tables";
-export {
-    MAX_E2E_CHANNEL_MEMBER_COUNT,
-    useChannelDevices,
-    useEncryptionProgress,
-    useEncryptionStatus,
-    useResetEncryption,
-} from "./e2e/use-encryption";

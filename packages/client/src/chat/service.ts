@@ -4,15 +4,20 @@ import type { Unsubscribe } from "../platform";
 import type { SessionContext, SessionService } from "../session";
 import type { ChannelActions } from "./channels/channel-actions";
 import type { Drafts } from "./drafts/drafts";
+import type { E2eContext } from "./e2e/e2e-context";
+import type { E2eService } from "./e2e/e2e-service";
 import type { MessageActions } from "./messages/message-actions";
 import type { Presence } from "./presence/presence";
 import type { CatchUp } from "./sync/catch-up";
 import type { ChannelSync } from "./sync/channel-sync";
 import type { Typing } from "./typing/typing";
 
+import { createMlsDevice, eraseIdentity } from "../mls";
 import { combineSubscriptions } from "../platform";
 import { createChannelActions } from "./channels/channel-actions";
 import { createDrafts } from "./drafts/drafts";
+import { createE2eService } from "./e2e/e2e-service";
+import { createProgressTracker } from "./e2e/progress";
 import { createMessageActions } from "./messages/message-actions";
 import { registerOutboxHandlers } from "./messages/outbox-handlers";
 import { createPresence } from "./presence/presence";
@@ -22,11 +27,6 @@ import { advanceReadState } from "./storage/read-state";
 import { createCatchUp } from "./sync/catch-up";
 import { createChannelSync } from "./sync/channel-sync";
 import { createTyping } from "./typing/typing";
-import type { E2eContext } from "./e2e/e2e-context";
-import type { E2eService } from "./e2e/e2e-service";
-import { createMlsDevice, eraseIdentity } from "../mls";
-import { createE2eService } from "./e2e/e2e-service";
-import { createProgressTracker } from "./e2e/progress";
 
 /** A lost final event leaves no gap, so only a periodic request reveals it. */
 const REFRESH_INTERVAL_MS = 60_000;

@@ -3,11 +3,11 @@ import type { Migration } from "../database";
 import { calendarMigrations } from "../calendar";
 import { chatMigrations, e2eMigrations } from "../chat";
 import { emojiMigrations } from "../emoji";
+import { encryptedCopyMigrations } from "../files";
 import { memberMigrations } from "../members";
+import { mlsMigrations } from "../mls";
 import { outboxMigrations } from "../outbox";
 import { queryMigrations } from "../queries";
-import { mlsMigrations } from "../mls";
-import { encryptedCopyMigrations } from "../files";
 
 /** One entry per feature, after the features whose tables it references. */
 export const migrations: Migration[] = [

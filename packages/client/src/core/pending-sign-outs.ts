@@ -3,7 +3,7 @@ import type { Platform, Unsubscribe } from "../platform";
 import { Mutex } from "async-mutex";
 import { z } from "zod";
 
-import { createPublicApi, getRetryDelayMs, isTransientError, getErrorCode } from "../api";
+import { createPublicApi, getErrorCode, getRetryDelayMs, isTransientError } from "../api";
 import { loadAccount } from "./account-storage";
 
 const PENDING_SIGN_OUTS_KEY = "pendingSignOuts";

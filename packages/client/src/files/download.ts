@@ -3,10 +3,10 @@ import type { FileEntry } from "../platform";
 import type { SessionContext } from "../session";
 import type { TransferControl } from "./transfers";
 
-import { getFilePath } from "./file-name";
-import { fetchRange, offsetProgress } from "./part-requests";
 import { findOnlyCopy } from "./encrypted-copies";
 import { fetchSegment, PLAINTEXT_SEGMENT_BYTES } from "./encrypted-segments";
+import { getFilePath } from "./file-name";
+import { fetchRange, offsetProgress } from "./part-requests";
 
 const DOWNLOAD_RANGE_BYTES = 4 * 1024 * 1024;
 

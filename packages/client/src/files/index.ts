@@ -1,9 +1,9 @@
-export { type FileKind, getFileKind } from "./file-kind";
-export { getFileExtension } from "./file-name";
-export { createFileService, type FileService } from "./service";
-export { useLocalFile, useTransfer } from "./use-files";
 export {
     deleteEncryptedCopies,
     encryptedCopyMigrations,
     registerEncryptedCopy,
 } from "./encrypted-copies";
+export { type FileKind, getFileKind } from "./file-kind";
+export { getFileExtension } from "./file-name";
+export { createFileService, type FileService } from "./service";
+export { useLocalFile, useTransfer } from "./use-files";

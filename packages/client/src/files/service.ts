@@ -1,18 +1,18 @@
 import type { FileInfo } from "../api";
 import type { DeviceFile, FileEntry } from "../platform";
 import type { SessionContext, SessionService } from "../session";
+import type { EncryptedCopy } from "./encrypted-copies";
 import type { Transfers } from "./transfers";
+import type { ReadBytes } from "./upload";
 
 import { downloadFile } from "./download";
+import { findOnlyCopy, reserveEncryptedCopy } from "./encrypted-copies";
+import { encryptSource } from "./encrypted-segments";
+import { getFilePath } from "./file-name";
 import { importFile, importPhoto } from "./import-file";
 import { findLocalFile, releaseImportedFiles, trimCache } from "./local-files";
 import { createTransfers } from "./transfers";
 import { uploadFile } from "./upload";
-import type { EncryptedCopy } from "./encrypted-copies";
-import type { ReadBytes } from "./upload";
-import { findOnlyCopy, reserveEncryptedCopy } from "./encrypted-copies";
-import { encryptSource } from "./encrypted-segments";
-import { getFilePath } from "./file-name";
 
 declare module "../session/session-context" {
     interface Services {

@@ -4,6 +4,8 @@ import type { ServerModule } from "../../server-module.ts";
 import { createAttachmentPolicy } from "./attachments/service.ts";
 import { createBacklogWorker } from "./backlog/worker.ts";
 import { createChannelRoutes } from "./channels/routes.ts";
+import { createLeafRevocationListener } from "./e2e/revocation.ts";
+import { createGroupRoutes } from "./e2e/routes.ts";
 import { createEventRoutes } from "./events/routes.ts";
 import { channelUpdateEvent, messageNewEvent, messageUpdateEvent } from "./events/schemas.ts";
 import { createMemberStateRoutes } from "./member-state/routes.ts";
@@ -17,8 +19,6 @@ import { createReactionHandler } from "./reactions/socket-handlers.ts";
 import { createSearchRoute } from "./search/routes.ts";
 import { createSendHandler } from "./sending/socket-handlers.ts";
 import { createTypingHandler, typingUpdateEvent } from "./typing.ts";
-import { createLeafRevocationListener } from "./e2e/revocation.ts";
-import { createGroupRoutes } from "./e2e/routes.ts";
 
 export function createChatModule(context: ServerContext): ServerModule {
     return {

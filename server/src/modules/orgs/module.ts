@@ -5,9 +5,9 @@ import { z } from "zod";
 
 import { emailSchema } from "../../api/schemas.ts";
 import { definePublicRoute } from "../../http/route.ts";
+import { createE2eDefaultRoute } from "./e2e-default.ts";
 import { discoverySchema } from "./schemas.ts";
 import { discoverOrg } from "./service.ts";
-import { createE2eDefaultRoute } from "./e2e-default.ts";
 
 export function createOrgsModule(context: ServerContext): ServerModule {
     return {

@@ -9,15 +9,15 @@ import { driveCases } from "./drive.ts";
 import { fileCases } from "./files.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
-import { mailCases } from "./mail.ts";
 import { keyCases } from "./keys.ts";
+import { mailCases } from "./mail.ts";
 import { memberCases } from "./members.ts";
+import { mlsCases } from "./mls.ts";
 import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
 import { presenceCases } from "./presence.ts";
 import { sessionCases } from "./sessions.ts";
 import { taskCases } from "./tasks.ts";
-import { mlsCases } from "./mls.ts";
 
 export const authorizationCases: AuthorizationCases = {
     ...auditCases,

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { BarHeader, OfflineBanner, Screen, ScrollBody, Section } from "../../components";
 import { AuditLogRow } from "./audit/AuditLogRow";
-import { MembersRow } from "./members/MembersRow";
 import { E2eDefaultRow } from "./E2eDefaultRow";
+import { MembersRow } from "./members/MembersRow";
 
 export function AdminScreen(): ReactNode {
     const { t } = useTranslation("admin");

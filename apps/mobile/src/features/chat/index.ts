@@ -7,8 +7,8 @@ import { AddChannelMembersScreen } from "./details/AddChannelMembersScreen";
 import { ChannelDetailsScreen } from "./details/ChannelDetailsScreen";
 import { PinnedMessagesScreen } from "./details/PinnedMessagesScreen";
 import { RenameChannelScreen } from "./details/RenameChannelScreen";
-import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
 import { ChannelDevicesScreen } from "./encryption/ChannelDevicesScreen";
+import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
 
 export { ChatListScreen } from "./list/ChatListScreen";
 

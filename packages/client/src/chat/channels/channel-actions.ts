@@ -1,13 +1,13 @@
 import type { Channel, CreateChannelBody } from "../../api";
 import type { SessionContext } from "../../session";
+import type { E2eService } from "../e2e/e2e-service";
 import type { ChannelSync } from "../sync/channel-sync";
 
+import { ApiError } from "../../api";
 import { runInBackground } from "../run-in-background";
 import { findDirectMessageId, updateChannel } from "../storage/channels";
 import { advanceReadState, listUnreadSequenceNumbers } from "../storage/read-state";
 import { storeNewChannels } from "../sync/snapshots";
-import type { E2eService } from "../e2e/e2e-service";
-import { ApiError } from "../../api";
 
 /** Each action resolves when the local database shows its result. Only `markRead` works offline. */
 export interface ChannelActions {

@@ -1,4 +1,5 @@
 import type { SessionContext } from "../../session";
+import type { EncryptionNotice } from "../e2e/notices";
 import type { ChatMessage } from "../messages/chat-message";
 import type { IndexRange } from "../storage/messages";
 import type { Timeline } from "../timeline";
@@ -9,7 +10,6 @@ import { createUnsentMessage, presentMessage } from "../messages/chat-message";
 import { listChannelOperations } from "../messages/outbox-queue";
 import { findMessage, listMessages } from "../storage/messages";
 import { getTimelineId } from "../timeline";
-import type { EncryptionNotice } from "../e2e/notices";
 
 const GROUP_INTERVAL_MINUTES = 10;
 

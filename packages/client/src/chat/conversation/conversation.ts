@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Session } from "../../session";
+import type { EncryptionNotice } from "../e2e/notices";
 import type { ChatMessage } from "../messages/chat-message";
 import type { IndexRange } from "../storage/messages";
 import type { Timeline } from "../timeline";
@@ -12,10 +13,9 @@ import { createStore } from "zustand/vanilla";
 
 import { createIdentityCache } from "../identity-cache";
 import { listUnreadSequenceNumbers, MAX_UNREAD_COUNT } from "../storage/read-state";
+import { attachNotices } from "./attach-notices";
 import { createConversationItems, readTimeline } from "./conversation-items";
 import { createTimelineWindow, INITIAL_WINDOW_STATE, PAGE_SIZE } from "./timeline-window";
-import type { EncryptionNotice } from "../e2e/notices";
-import { attachNotices } from "./attach-notices";
 
 export interface ConversationContent {
     /** Oldest first. An unchanged item is the same object as in the previous content. */

@@ -3,13 +3,13 @@ import type { Session } from "../../session";
 import type { Timeline } from "../timeline";
 
 import { ApiError } from "../../api";
+import { isEncryptedChannel } from "../storage/channels";
 import {
     findMessage,
     getNewestStoredIndex,
     hasMessages,
     listStoredIndexes,
 } from "../storage/messages";
-import { isEncryptedChannel } from "../storage/channels";
 
 /** `count` consecutive indexes, from `startIndex` towards older (-1) or newer (1) messages. */
 export interface HistoryPage {

@@ -2,6 +2,7 @@ import type { Message } from "../../api";
 import type { ApplicationMessage } from "../../mls";
 
 import { z } from "zod";
+
 import { secretSchema } from "../../mls";
 import { encryptedAttachmentsSchema } from "./attachments";
 

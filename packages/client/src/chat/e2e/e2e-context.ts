@@ -1,7 +1,7 @@
+import type { FileService } from "../../files";
 import type { MlsDevice } from "../../mls";
 import type { SessionContext } from "../../session";
 import type { ProgressTracker } from "./progress";
-import type { FileService } from "../../files";
 
 export interface E2eContext extends SessionContext {
     device: MlsDevice;

@@ -6,7 +6,6 @@ import type { E2eContext } from "./e2e-context";
 import {
     countOwnMessages,
     deserializeGroupState,
-    listLeaves,
     MAX_MESSAGES_PER_EPOCH,
     serializeGroupState,
 } from "../../mls";
@@ -18,6 +17,8 @@ export interface Group {
     channelId: string;
     /** Null while this device is not in the group. */
     state: GroupState | null;
+    /** The devices of the last epoch that this device was in. */
+    leaves: DeviceCredential[];
     /** This device refused a commit, a Welcome or the GroupInfo, and has not joined since. */
     isBroken: boolean;
     /** An own commit that has not appeared in the event log. */
@@ -37,6 +38,7 @@ export async function loadGroup(
     return {
         channelId,
         state: row?.state ? deserializeGroupState(identity, row.state) : null,
+        leaves: parseLeaves(row),
         isBroken: row?.isBroken === 1,
         pendingCommit:
             row?.pendingRequest && row.pendingState
@@ -52,14 +54,14 @@ export async function loadGroup(
 
 export async function saveGroup(
     database: Database,
-    { isBroken, pendingCommit, state, ...fields }: Group,
+    { isBroken, leaves, pendingCommit, state, ...fields }: Group,
 ): Promise<void> {
     await database
         .replaceInto("mlsGroups")
         .values({
             ...fields,
             state: state && serializeGroupState(state),
-            leaves: JSON.stringify(listLeaves(state?.ratchetTree ?? [])),
+            leaves: JSON.stringify(leaves),
             isBroken: Number(isBroken),
             pendingRequest: pendingCommit && JSON.stringify(pendingCommit.request),
             pendingState: pendingCommit && serializeGroupState(pendingCommit.nextState),
@@ -74,9 +76,9 @@ export async function getGroupSummary(
 ): Promise<{ isBroken: boolean; leaves: DeviceCredential[] }> {
     const row = await selectGroup(database, channelId)
         .select(["isBroken", "leaves"])
+        .select((builder) => builder("state", "is not", null).as("isJoined"))
         .executeTakeFirst();
-    const leaves = row ? (JSON.parse(row.leaves) as DeviceCredential[]) : [];
-    return { isBroken: row?.isBroken === 1, leaves };
+    return { isBroken: row?.isBroken === 1, leaves: row?.isJoined ? parseLeaves(row) : [] };
 }
 
 export function isKeyUpdateDue(state: GroupState, keyUpdatedAt: number): boolean {
@@ -107,4 +109,8 @@ export async function listOutdatedChannelIds(database: Database): Promise<string
 
 function selectGroup(database: Database, channelId: string) {
     return database.selectFrom("mlsGroups").where("channelId", "=", channelId);
+}
+
+function parseLeaves(row: { leaves: string } | undefined): DeviceCredential[] {
+    return row ? (JSON.parse(row.leaves) as DeviceCredential[]) : [];
 }

@@ -122,6 +122,18 @@ it.each<[string, (chat: Chat) => Promise<unknown>]>([
     expect(await canDecrypt(await fetchCiphertext(anna, laterMessage.id))).toBe(false);
 });
 
+it("replaces its own leaf after a removal and an addition that nobody committed", async () => {
+    const { anna, channelId, marek, members } = await createEncryptedChat();
+    marek.setOnline(false);
+    await anna.session.api.removeChannelMember(channelId, members.marek.id);
+    await anna.session.api.addChannelMembers(channelId, { userIds: [members.marek.id] });
+    marek.setOnline(true);
+
+    await sendMessage(marek, { body: "back", channelId });
+
+    expect(await fetchBodies(anna, channelId)).toEqual(["back"]);
+});
+
 it("revokes a device that signed out offline once its network returns", async () => {
     const { anna, channelId, marek } = await createEncryptedChat();
     marek.setOnline(false);

@@ -17,7 +17,7 @@ import { ApiError } from "../../api";
 import { countOutboxEntries } from "../../outbox";
 
 /** Runs `task` when the device has made its next commit and has not sent it yet. */
-function runBeforeNextCommit({ session: { api } }: TestClient, task: () => Promise<void>) {
+function runBeforeNextCommit({ session: { api } }: TestClient, task: () => Promise<void> | void) {
     const { submitMlsCommit } = api;
     return vi.spyOn(api, "submitMlsCommit").mockImplementationOnce(async (...parameters) => {
         await task();
@@ -74,7 +74,7 @@ it.each(["Welcome", "external join"])(
 
 it("adopts its commit after a lost acknowledgement and a restart", async () => {
     const { anna, channelId, marek, sofia, updateGroup } = await createChatWithPendingMember();
-    runBeforeNextCommit(anna, () => Promise.resolve(anna.dropResponses()));
+    runBeforeNextCommit(anna, () => anna.dropResponses());
     const update = updateGroup(anna).catch((error: unknown) => error);
     await waitUntil(async () => (await fetchEpoch(marek, channelId)) === 2);
 

@@ -9,7 +9,7 @@ declare module "../../database/tables" {
         mlsGroups: {
             channelId: string;
             state: Uint8Array | null;
-            /** The credentials in `state` as JSON, so that screens need not decode it. */
+            /** JSON, which screens read without decoding `state`. */
             leaves: string;
             isBroken: number;
             pendingRequest: string | null;

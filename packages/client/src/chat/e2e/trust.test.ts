@@ -4,9 +4,16 @@ import type { ChannelEvent, Message } from "../../api";
 
 import { randomUUID } from "node:crypto";
 
-import { assert, expect, it, vi } from "vitest";
+import { createTestClient } from "@kontor/testing/test-client";
+import { assert, expect, it, onTestFinished, vi } from "vitest";
 
-import { getChat, readMessages, sendMessage, waitForOutbox } from "../../../test/chat";
+import {
+    getChat,
+    openConversation,
+    readMessages,
+    sendMessage,
+    waitForOutbox,
+} from "../../../test/chat";
 import {
     createEncryptedChannel,
     createEncryptedChat,
@@ -123,6 +130,23 @@ it("holds sends until a verified member's new device is accepted", async () => {
     await acceptDevice(anna.session, secondPhone.session.deviceId);
     await waitForOutbox(anna);
     expect(await fetchBodies(secondPhone, channelId)).toEqual(["held"]);
+});
+
+it("announces a device that enters by resetting the group", async () => {
+    const { anna, channelId, members } = await createEncryptedChat();
+    const secondPhone = await createTestClient();
+    onTestFinished(secondPhone.close);
+    await secondPhone.client.signIn(members.marek);
+
+    await getChat(secondPhone).e2e.updateGroup(channelId, { isReset: true });
+
+    await syncDevice(anna);
+    expect(await (await openConversation(anna, { channelId })).readContent()).toMatchObject({
+        trailingNotices: [
+            { kind: "devices_added", sequenceNumber: 3, userIds: [members.marek.id] },
+            { kind: "group_reset", sequenceNumber: 3 },
+        ],
+    });
 });
 
 it("resets a group that a faulty commit broke, and keeps the history", async () => {

@@ -1,11 +1,11 @@
 import type { FileService } from "../../files";
 import type { OutboxEntry } from "../../outbox";
 import type { SessionContext } from "../../session";
+import type { EncryptedSender } from "../e2e/sending/encrypted-sender";
 import type { ChannelSync } from "../sync/channel-sync";
 import type { ChatOperation, ChatOperations } from "./outbox-queue";
 
 import { ApiError, getErrorCode } from "../../api";
-import type { EncryptedSender } from "../e2e/sending/encrypted-sender";
 import { findMemberChannel } from "../storage/channels";
 import { FIRST_SEQUENCE_NUMBER } from "../sync/channel-sync";
 import { listAttachmentFiles } from "./attachments";

@@ -2,10 +2,10 @@ import type { Session } from "../../session";
 import type { ChatMessage } from "./chat-message";
 
 import { listPinnedMessagesQueryLimitMax } from "../../schemas";
+import { isEncryptedChannel } from "../storage/channels";
 import { listPinnedMessages } from "../storage/messages";
 import { presentMessage } from "./chat-message";
 import { listChannelOperations } from "./outbox-queue";
-import { isEncryptedChannel } from "../storage/channels";
 
 /** Stores the channel's pins, which fit in one page. Events keep them current from then on. */
 export async function fetchPins(

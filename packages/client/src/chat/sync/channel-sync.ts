@@ -5,13 +5,13 @@ import type { KeyedMutex } from "../keyed-mutex";
 
 import { getErrorCode } from "../../api";
 import { listChannelEventsQueryLimitMax } from "../../schemas";
+import { applyEncryptedEvents } from "../e2e/receiving/apply-encrypted-events";
+import { insertPlaceholders } from "../e2e/receiving/placeholders";
+import { createKeyedMutex } from "../keyed-mutex";
 import { findMemberChannel, isEncryptedChannel } from "../storage/channels";
 import { upsertMessages } from "../storage/messages";
 import { applyChannelEvents } from "./apply-channel-event";
 import { evictChannel, storeNewChannels } from "./snapshots";
-import { applyEncryptedEvents } from "../e2e/receiving/apply-encrypted-events";
-import { insertPlaceholders } from "../e2e/receiving/placeholders";
-import { createKeyedMutex } from "../keyed-mutex";
 
 /** Synchronising up to this event fetches a channel only if it is not stored. */
 export const FIRST_SEQUENCE_NUMBER = 1;

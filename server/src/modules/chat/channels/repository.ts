@@ -1,5 +1,6 @@
 import type { Insertable, Selectable } from "kysely";
 
+import type { Caller } from "../../../api/caller.ts";
 import type { Database, Transaction } from "../../../database/database.ts";
 import type { Channels } from "../../../database/schema.generated.ts";
 import type { Channel } from "./schemas.ts";
@@ -7,7 +8,6 @@ import type { Channel } from "./schemas.ts";
 import { sql } from "kysely";
 
 import { MAX_UNREAD_COUNT } from "../limits.ts";
-import type { Caller } from "../../../api/caller.ts";
 
 export type ChannelRow = Selectable<Channels>;
 

@@ -8,6 +8,7 @@ import { randomUUID } from "node:crypto";
 
 import { createPage, parseCursor } from "../../../api/pagination.ts";
 import { idSchema } from "../../../api/schemas.ts";
+import { getOrg } from "../../orgs/index.ts";
 import { changeChannel } from "../events/change-channel.ts";
 import { appendEvent } from "../events/repository.ts";
 import { admitMembers } from "../members/service.ts";
@@ -20,7 +21,6 @@ import {
     listChannelSnapshots,
     updateChannelName,
 } from "./repository.ts";
-import { getOrg } from "../../orgs/index.ts";
 
 export async function listChannels(
     context: ServerContext,

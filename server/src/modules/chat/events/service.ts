@@ -7,9 +7,9 @@ import { z } from "zod";
 
 import { createPage, parseCursor } from "../../../api/pagination.ts";
 import { authorizeChannelAccess } from "../channels/policy.ts";
+import { addEditCiphertexts } from "../e2e/edit-delivery.ts";
 import { presentEvents } from "./presenter.ts";
 import { listEventRows } from "./repository.ts";
-import { addEditCiphertexts } from "../e2e/edit-delivery.ts";
 
 export async function listChannelEvents(
     { database, keyRing }: ServerContext,

@@ -1,17 +1,17 @@
 import type { Caller } from "../../../api/caller.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { Transaction } from "../../../database/database.ts";
+import type { ChannelRow } from "../channels/repository.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
 import { assertActiveMembers } from "../../members/index.ts";
 import { authorizeChannelManagement, authorizeMembershipChange } from "../channels/policy.ts";
+import { markLeavesStale } from "../e2e/repository.ts";
 import { changeChannel } from "../events/change-channel.ts";
 import { appendEvent } from "../events/repository.ts";
 import { MAX_CHANNEL_MEMBER_COUNT, MAX_E2E_CHANNEL_MEMBER_COUNT } from "../limits.ts";
 import { deleteMember, insertMembers, listMemberIds } from "./repository.ts";
 import { subscribeMembers, unsubscribeMember } from "./subscriptions.ts";
-import type { ChannelRow } from "../channels/repository.ts";
-import { markLeavesStale } from "../e2e/repository.ts";
 
 export async function addMembers(
     context: ServerContext,

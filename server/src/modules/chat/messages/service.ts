@@ -6,13 +6,13 @@ import type { MessageEdit, MessageOperation, MessagePin } from "./schemas.ts";
 import { ApiError } from "../../../api/api-error.ts";
 import { removeFileReferences } from "../../files/index.ts";
 import { enqueueReindexing } from "../backlog/repository.ts";
+import { assertContentAccepted } from "../e2e/content.ts";
 import { MAX_PINS_PER_CHANNEL } from "../limits.ts";
 import { listRecipients, notifyRecipients } from "../notifications.ts";
 import { eraseReactions } from "../reactions/repository.ts";
 import { changeMessage } from "./change-message.ts";
 import { assertNotDeleted, authorizeContentChange } from "./policy.ts";
 import { countPins } from "./repository.ts";
-import { assertContentAccepted } from "../e2e/content.ts";
 
 export async function editMessage(
     context: ServerContext,

@@ -4,12 +4,12 @@ import type { ChangeResult } from "../events/schemas.ts";
 import type { ReactionToggle } from "./schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
+import { assertEncryptionMatches } from "../e2e/content.ts";
 import { ENCRYPTED_EMOJI_LENGTH, MAX_REACTIONS_PER_MEMBER_AND_MESSAGE } from "../limits.ts";
 import { changeMessage } from "../messages/change-message.ts";
 import { assertNotDeleted } from "../messages/policy.ts";
 import { decryptEmoji, encryptEmoji } from "./emoji-cipher.ts";
 import { deleteReaction, insertReaction, listReactionRows } from "./repository.ts";
-import { assertEncryptionMatches } from "../e2e/content.ts";
 
 export function setReaction(
     context: ServerContext,

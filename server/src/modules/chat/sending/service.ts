@@ -5,9 +5,9 @@ import type { NewMessage } from "./schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
 import { prepareAttachments } from "../attachments/service.ts";
+import { readCiphertextVersion } from "../e2e/content.ts";
 import { publishEvent } from "../events/publish-event.ts";
 import { createMessageWriter } from "./message-writer.ts";
-import { readCiphertextVersion } from "../e2e/content.ts";
 
 const INITIAL_MESSAGE_STATE = {
     reactions: {},

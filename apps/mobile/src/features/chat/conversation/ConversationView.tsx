@@ -12,11 +12,11 @@ import { Banner, useBottomInset } from "../../../components";
 import { getChannelLabel } from "../channel-label";
 import { DraftComposer } from "../composer/DraftComposer";
 import { EditComposer } from "../composer/EditComposer";
+import { EncryptionBanners } from "../encryption/EncryptionBanners";
 import { MessageSheet, type MessageSheetRequest } from "../message/MessageSheet";
 import { ConnectionBanner } from "./ConnectionBanner";
 import { MessageHistory } from "./MessageHistory";
 import { TypingIndicator } from "./TypingIndicator";
-import { EncryptionBanners } from "../encryption/EncryptionBanners";
 
 interface ConversationViewProps {
     /** The message to scroll to and highlight. */

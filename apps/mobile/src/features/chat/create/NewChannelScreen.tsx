@@ -19,10 +19,10 @@ import {
 import { PeoplePicker } from "../../people";
 import { newChannelSchema } from "../channel-form-schemas";
 import { ChannelNameField } from "../ChannelNameField";
-import { useShowNewConversation } from "./use-show-new-conversation";
 import { EncryptionSwitch } from "../encryption/EncryptionSwitch";
 import { MemberLimitBanner } from "../encryption/MemberLimitBanner";
 import { useEncryptionChoice } from "../encryption/use-encryption-choice";
+import { useShowNewConversation } from "./use-show-new-conversation";
 
 export function NewChannelScreen(): ReactNode {
     const { t } = useTranslation(["chat", "common", "encryption"]);

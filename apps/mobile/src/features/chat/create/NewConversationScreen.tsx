@@ -8,9 +8,9 @@ import { View } from "react-native";
 
 import { FormHeader, MenuRow, OfflineBanner, Screen, SectionLabel } from "../../../components";
 import { PersonPicker } from "../../people";
-import { useShowNewConversation } from "./use-show-new-conversation";
 import { EncryptionSwitch } from "../encryption/EncryptionSwitch";
 import { useEncryptionChoice } from "../encryption/use-encryption-choice";
+import { useShowNewConversation } from "./use-show-new-conversation";
 
 export function NewConversationScreen(): ReactNode {
     const { t } = useTranslation(["chat", "encryption"]);

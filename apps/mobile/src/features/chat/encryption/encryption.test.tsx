@@ -1,10 +1,10 @@
+import { readStoredMessages } from "@kontor/testing/stored-messages";
 import { createTestOrg } from "@kontor/testing/test-org";
+import { waitUntil } from "@kontor/testing/wait-until";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton, renderConversation, sendMessage } from "../../../../test/chat-fixtures";
 import { renderApp, signInOtherDevice } from "../../../../test/render-app";
-import { readStoredMessages } from "@kontor/testing/stored-messages";
-import { waitUntil } from "@kontor/testing/wait-until";
 
 /** Marek has written before Anna's device joins. Sofia has no device. */
 async function renderEncryptedConversation() {

@@ -45,7 +45,9 @@ export async function planCommit(
         const changes = await collectChanges(context, channelId, initialState, input);
         return createMemberCommit(identity, initialState, changes);
     }
-    if (!state) {
+    // The leaf of a member who was removed and added again is stale until it is replaced.
+    const ownDevice = serverGroup.devices.find(({ deviceId }) => deviceId === context.deviceId);
+    if (!state || !ownDevice?.hasLeaf) {
         reportProgress(0);
         return planExternalJoin(context, group, serverGroup);
     }

@@ -31,17 +31,20 @@ export async function readCommit(
     group: Group,
     event: ChannelCommitEvent,
 ): Promise<EventEffect> {
-    const { channelId } = group;
+    const { channelId, leaves } = group;
     const commit = await tryProtocolOperation(context, () => parseCommit(event.commit));
     const transition: Transition = commit
         ? await getTransition(context, group, event, commit)
         : { state: undefined };
     const { hasNewLeafKey, keyPackageReference, state } = transition;
-    const hasJoined = Boolean(state) && (group.state === null || commit?.epoch === 0);
+    const isNewGroup = commit?.epoch === 0;
+    const hasJoined = Boolean(state) && (group.state === null || isNewGroup);
+    const nextLeaves = state ? listLeaves(state.ratchetTree) : leaves;
     return {
         group: {
             channelId,
             state: state ?? null,
+            leaves: nextLeaves,
             isBroken: state === undefined || (state === null && group.isBroken),
             pendingCommit: null,
             keyUpdatedAt: hasNewLeafKey ? Date.now() : group.keyUpdatedAt,
@@ -55,7 +58,15 @@ export async function readCommit(
                 .where("channelId", "=", channelId)
                 .execute();
             if (keyPackageReference) await consumeKeyPackage(transaction, keyPackageReference);
-            if (commit) await insertChangeNotices(transaction, group, event, commit);
+            if (leaves.length > 0) {
+                if (isNewGroup)
+                    await insertNotice(transaction, event, "group_reset", [event.actorId]);
+                await insertDeviceNotices(transaction, event, {
+                    isExternal: commit?.isExternal,
+                    leaves,
+                    nextLeaves,
+                });
+            }
             if (
                 hasJoined &&
                 event.messageCount > (await getNewestStoredIndex(transaction, group))
@@ -107,22 +118,22 @@ async function getTransition(
     };
 }
 
-async function insertChangeNotices(
+/** Compares whole trees, so that a device cannot enter unseen through a reset or a new Welcome. */
+async function insertDeviceNotices(
     transaction: Database,
-    { isBroken, state }: Group,
     event: ChannelCommitEvent,
-    { epoch, isExternal, joiners }: ParsedCommit,
+    {
+        isExternal,
+        leaves,
+        nextLeaves,
+    }: { isExternal?: boolean; leaves: Group["leaves"]; nextLeaves: Group["leaves"] },
 ): Promise<void> {
-    if (!state && !isBroken) return;
-    if (epoch === 0) await insertNotice(transaction, event, "group_reset", [event.actorId]);
-    if (!state) return;
-
-    const leaves = listLeaves(state.ratchetTree);
-    const userIds = joiners
-        .filter((joiner) => !leaves.some((leaf) => leaf.deviceId === joiner.deviceId))
-        .map((joiner) => joiner.userId);
+    const knownIds = new Set(leaves.map((leaf) => leaf.deviceId));
+    const userIds = nextLeaves
+        .filter((leaf) => !knownIds.has(leaf.deviceId))
+        .map((leaf) => leaf.userId);
     const isLaterDevice = (userId: string) =>
-        isExternal || leaves.some((leaf) => leaf.userId === userId);
+        isExternal === true || leaves.some((leaf) => leaf.userId === userId);
     const newMemberIds = userIds.filter((userId) => !isLaterDevice(userId));
     await insertNotice(transaction, event, "devices_added", userIds.filter(isLaterDevice));
     await insertNotice(transaction, event, "members_joined", newMemberIds);

@@ -9,12 +9,12 @@ import type { EventEffect } from "./event-effect";
 import { decryptMessage } from "../../../mls";
 import { listMentionedUserIds } from "../../body/mentions";
 import { findMessage } from "../../storage/messages";
+import { registerAttachments } from "../attachments";
 import { decodeContent } from "../content";
 import { findContentKeys, replaceContent } from "../decrypted-messages";
 import { tryProtocolOperation } from "../e2e-context";
 import { insertPlaceholders, removeContent } from "./placeholders";
 import { changeStoredMessage } from "./resolve-changes";
-import { registerAttachments } from "../attachments";
 
 export async function readNewMessage(
     context: E2eContext,

@@ -7,12 +7,12 @@ import type {
 import type { Database } from "../../../database";
 import type { E2eContext } from "../e2e-context";
 
+import { deleteEncryptedCopies } from "../../../files";
 import { findMessage } from "../../storage/messages";
 import { deleteContent, findContentKeys } from "../decrypted-messages";
 import { tryProtocolOperation } from "../e2e-context";
 import { decryptEmoji } from "../reaction-cipher";
 import { removeContent } from "./placeholders";
-import { deleteEncryptedCopies } from "../../../files";
 
 type Changes = Partial<Message> | null;
 

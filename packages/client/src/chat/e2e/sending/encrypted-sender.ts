@@ -7,10 +7,10 @@ import type { OutgoingContent } from "./encrypt-content";
 import { ApiError, getErrorCode } from "../../../api";
 import { generateSecret } from "../../../mls";
 import { findMessage } from "../../storage/messages";
+import { uploadAttachments } from "../attachments";
 import { findContentKeys } from "../decrypted-messages";
 import { encryptEmoji } from "../reaction-cipher";
 import { encryptContent } from "./encrypt-content";
-import { uploadAttachments } from "../attachments";
 
 const MAX_ATTEMPT_COUNT = 5;
 
