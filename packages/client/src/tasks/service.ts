@@ -1,8 +1,10 @@
+import type { TaskPage } from "../api";
 import type { Unsubscribe } from "../platform";
 import type { SessionContext, SessionService } from "../session";
 
 import { getErrorCode } from "../api";
-import { invalidateTasks, storeTask } from "./task-cache";
+import { combineSubscriptions } from "../platform";
+import { getListKey, invalidateTasks, storeTask } from "./task-cache";
 
 declare module "../session/session-context" {
     interface Services {
@@ -41,8 +43,25 @@ export function createTaskService(context: SessionContext): SessionService {
 
     return {
         start() {
-            unsubscribe = realtime.on("channel:membership", () => invalidateTasks(queryClient));
+            unsubscribe = combineSubscriptions([
+                realtime.on("channel:membership", () => invalidateTasks(queryClient)),
+                realtime.onConnect(() => prefetchOwnTasks(context)),
+            ]);
         },
         stop: () => unsubscribe?.(),
     };
+}
+
+/** Makes the list Mine available offline before its screen was ever opened. */
+function prefetchOwnTasks({ api, platform, queryClient }: SessionContext): void {
+    const filter = { filter: "mine" } as const;
+    queryClient
+        .infiniteQuery({
+            queryKey: getListKey(filter),
+            queryFn: async ({ pageParam }: { pageParam: string | null }) =>
+                (await api.listTasks({ ...filter, cursor: pageParam ?? undefined })).data,
+            initialPageParam: null,
+            getNextPageParam: (page: TaskPage) => page.nextCursor,
+        })
+        .catch((error: unknown) => platform.logger.warn("Prefetching tasks failed", error));
 }

@@ -3,8 +3,9 @@ import type { TestClient } from "@kontor/testing/test-client";
 import { createTestOrg } from "@kontor/testing/test-org";
 import { describe, expect, it } from "vitest";
 
-import { signInDevice } from "../../test/clients";
+import { createMember, signInDevice } from "../../test/clients";
 import { advanceTask, createTask, deleteTask, updateTask } from "./task-actions";
+import { findCachedTask } from "./task-cache";
 import { buildTaskList } from "./task-list";
 import { listTaskEntries } from "./task-operations";
 import { getChangedFields } from "./task-rules";
@@ -155,4 +156,15 @@ it("accepts the deletion of a task that is already gone", async () => {
     await deleteTask(marek.session, task);
 
     await waitUntilSent(marek);
+});
+
+it("caches the member's tasks on connection", async () => {
+    const member = await createMember();
+    const firstDevice = await signInDevice(member);
+    const { id } = await createTask(firstDevice.session, { ...FIELDS, assigneeId: member.id });
+    await waitUntilSent(firstDevice);
+
+    const { session } = await signInDevice(member);
+
+    await expect.poll(() => findCachedTask(session.queryClient, id)).toMatchObject({ id });
 });

@@ -89,11 +89,19 @@ export async function listBusyUserIds(
 
 function selectAttendedOccurrences(database: Database, range: TimeRange) {
     const [from, to] = [new Date(range.from), new Date(range.to)];
+    // OFFSET 0 keeps one index lookup per event. A plain join can scan all occurrences instead.
     return database
         .selectFrom("eventAttendees as attendees")
-        .innerJoin("eventOccurrences as occurrences", "occurrences.eventId", "attendees.eventId")
+        .crossJoinLateral((builder) =>
+            builder
+                .selectFrom("eventOccurrences")
+                .selectAll("eventOccurrences")
+                .whereRef("eventOccurrences.eventId", "=", "attendees.eventId")
+                .where("endsAt", ">", from)
+                .where("startsAt", "<", to)
+                .offset(0)
+                .as("occurrences"),
+        )
         .where("attendees.lastEndsAt", ">", from)
-        .where("attendees.firstStartsAt", "<", to)
-        .where("occurrences.endsAt", ">", from)
-        .where("occurrences.startsAt", "<", to);
+        .where("attendees.firstStartsAt", "<", to);
 }

@@ -67,12 +67,12 @@ function Timeline({
                     currentMinute={currentMinute}
                     onSelectHour={(hour) => onCreate(dayjs(day).hour(hour).toDate())}
                 />
+                {currentMinute !== null && <CurrentTimeLine now={now} />}
                 <View className="absolute bottom-0 left-16 right-2 top-0" pointerEvents="box-none">
                     {blocks.map((block) => (
                         <EventBlock block={block} key={block.item.key} now={now} />
                     ))}
                 </View>
-                {currentMinute !== null && <CurrentTimeLine now={now} />}
             </View>
         </ScrollView>
     );
