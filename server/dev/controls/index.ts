@@ -27,7 +27,7 @@ export function createControlRouter(
             response.sendStatus(403);
         }
     });
-    router.use(express.json());
+    router.use(express.json({ limit: "10mb" }));
     router.use(createClockControls(clock));
     router.use(createAccountControls(context));
     router.use(createKeyServiceControls(services.keyService));

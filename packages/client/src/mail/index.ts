@@ -2,6 +2,7 @@ export {
     createDraft,
     exceedsAttachmentLimit,
     getResponseFields,
+    hasOwnText,
     listOtherRecipients,
     type MailDraft,
     type ResponseMode,

@@ -16,9 +16,9 @@ export async function updateMail(
         if (await claimOperation(transaction, caller, operationId)) {
             await transaction
                 .updateTable("mailMessages")
-                .set(({ ref }) => ({
-                    folder: folder ?? ref("folder"),
-                    isRead: read ?? ref("isRead"),
+                .set((builder) => ({
+                    folder: folder ?? builder.ref("folder"),
+                    isRead: read ?? builder.ref("isRead"),
                 }))
                 .where("id", "=", id)
                 .where("ownerId", "=", caller.userId)

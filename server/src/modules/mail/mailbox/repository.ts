@@ -50,12 +50,12 @@ export async function saveMail(transaction: Transaction, mail: NewMail): Promise
         .onConflict((conflict) =>
             conflict
                 .column("id")
-                .doUpdateSet(({ ref }) => ({
+                .doUpdateSet((builder) => ({
                     folder,
                     receivedAt,
-                    encryptedHeader: ref("excluded.encryptedHeader"),
-                    encryptedText: ref("excluded.encryptedText"),
-                    encryptedBody: ref("excluded.encryptedBody"),
+                    encryptedHeader: builder.ref("excluded.encryptedHeader"),
+                    encryptedText: builder.ref("excluded.encryptedText"),
+                    encryptedBody: builder.ref("excluded.encryptedBody"),
                 }))
                 .where("mailMessages.ownerId", "=", ownerId)
                 .where("mailMessages.folder", "=", "drafts"),

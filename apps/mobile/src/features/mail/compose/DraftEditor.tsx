@@ -14,6 +14,7 @@ import {
     PlainInput,
     Screen,
     ScrollBody,
+    Text,
 } from "../../../components";
 import { AttachmentCard } from "../../files";
 import { DraftHeader } from "./DraftHeader";
