@@ -17,7 +17,7 @@ import { CLIENT_CONFIG, getGroupVersion } from "./group-state";
 import { generateKeyPackage } from "./key-packages";
 import { decodeMessage, encodeMessage } from "./wire-format";
 
-export interface ParsedGroupInfo extends GroupVersion {
+interface ParsedGroupInfo extends GroupVersion {
     groupInfo: GroupInfo;
     tree: RatchetTree;
     leaves: Leaf[];

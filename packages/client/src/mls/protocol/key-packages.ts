@@ -13,7 +13,7 @@ export interface OwnKeyPackage {
     privatePackage: PrivateKeyPackage;
 }
 
-export interface ParsedKeyPackage {
+interface ParsedKeyPackage {
     keyPackage: KeyPackage;
     credential: DeviceCredential;
     isWithinLifetime: boolean;
