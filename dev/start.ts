@@ -26,7 +26,7 @@ Server            ${PUBLIC_URL}
 Metro for phones  http://${lanAddress}:${METRO_PORT} (open it in a development build)
 
 Test logins`);
-console.table(accounts, ["email", "password", "role"]);
+console.table(accounts, ["email", "password", "role", "method"]);
 
 const metroEnvironment = { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", KONTOR_SERVER_PORT: PORT };
 const { result } = concurrently(

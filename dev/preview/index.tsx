@@ -11,12 +11,15 @@ import { Panel } from "./panel/Panel";
 import { createPreviewPlatform } from "./preview-platform";
 import { PreviewLayout } from "./PreviewLayout";
 import { resolveServerUrl } from "./server-url";
+import { forwardAuthCallback } from "./stand-ins/auth-session";
 
-const platform = createPreviewPlatform();
-const serverUrl = resolveServerUrl();
+if (!forwardAuthCallback()) {
+    const platform = createPreviewPlatform();
+    const serverUrl = resolveServerUrl();
 
-registerRootComponent(() => (
-    <PreviewLayout panel={<Panel platform={platform} serverUrl={serverUrl} />}>
-        <App defaultServerUrl={serverUrl} platform={platform} />
-    </PreviewLayout>
-));
+    registerRootComponent(() => (
+        <PreviewLayout panel={<Panel platform={platform} serverUrl={serverUrl} />}>
+            <App defaultServerUrl={serverUrl} platform={platform} />
+        </PreviewLayout>
+    ));
+}

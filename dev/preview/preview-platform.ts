@@ -8,6 +8,7 @@ import {
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
 import { webCryptoFileCipher } from "@kontor/testing/web-crypto-file-cipher";
 
+import { authSession } from "./stand-ins/auth-session";
 import { createBackButton } from "./stand-ins/back-button";
 import { callCapabilities } from "./stand-ins/calls";
 import { csvExport } from "./stand-ins/csv-export";
@@ -34,6 +35,7 @@ export interface PreviewPlatform extends AppPlatform {
 export function createPreviewPlatform(): PreviewPlatform {
     return {
         ...callCapabilities,
+        authSession,
         backButton: createBackButton(),
         clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
         deviceCalendar: createFakeDeviceCalendar(

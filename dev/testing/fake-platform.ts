@@ -12,6 +12,7 @@ import { debuglog } from "node:util";
 
 import { createStore } from "zustand/vanilla";
 
+import { authorizeAtProvider } from "./fake-auth-session";
 import { createFakeDeviceCalendar, type FakeDeviceCalendar } from "./fake-device-calendar";
 import {
     createFakeFileSystem,
@@ -37,6 +38,7 @@ export function createFakePlatform(): FakePlatform {
     const onlineStore = createStore(() => true);
     return {
         deviceCalendar: createFakeDeviceCalendar(),
+        authSession: { redirectUri: "kontor://sso-callback", authorize: authorizeAtProvider },
         deviceName: "Test phone",
         fileCipher: webCryptoFileCipher,
         fileSystem,

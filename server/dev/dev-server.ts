@@ -16,8 +16,8 @@ import { createMailControls } from "./controls/mail.ts";
 import { prepareDatabase } from "./databases.ts";
 import { createLocalResolver } from "./mail/dns.ts";
 import { startRelaySink } from "./mail/relay-sink.ts";
-import { createFakeServices } from "./services/index.ts";
 import { createStandInMediaServer } from "./media/media-server.ts";
+import { createFakeServices } from "./services/index.ts";
 
 export interface DevServer extends Pick<KontorServer, "context" | "modules" | "stop"> {
     clock: AdjustableClock;
@@ -36,7 +36,10 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     await prepareDatabase(config.DATABASE_URL);
 
     const clock = createAdjustableClock();
-    const services = createFakeServices(() => urlPromise);
+    const services = createFakeServices(
+        () => urlPromise,
+        environment.PUBLIC_URL && config.PUBLIC_URL,
+    );
     const dnsRecords = new Map<string, string>();
     const dependencies = createDependencies(config);
     const server = await createServer({

@@ -4,8 +4,8 @@ import type { ServerDependencies } from "./context.ts";
 import { pino } from "pino";
 
 import { systemClock } from "./clock.ts";
-import { createMailDependencies } from "./modules/mail/index.ts";
 import { createJanusMediaServer } from "./media/janus/janus-media-server.ts";
+import { createMailDependencies } from "./modules/mail/index.ts";
 import { createStorage } from "./storage/create-storage.ts";
 
 export function createDependencies(config: Config): ServerDependencies {

@@ -11,7 +11,10 @@ export function AccountsSection(): ReactNode {
                     <li className="flex flex-col items-start px-3 py-2" key={account.email}>
                         <p className="font-semibold text-primary">
                             {account.displayName}{" "}
-                            <span className="font-normal text-muted">· {account.role}</span>
+                            <span className="font-normal text-muted">
+                                · {account.role}
+                                {account.method === "sso" && " · SSO"}
+                            </span>
                         </p>
                         <CopyButton text={account.email} />
                         <CopyButton text={account.password} />

@@ -6,6 +6,7 @@ import { AccountsSection } from "./AccountsSection";
 import { CalendarSection } from "./CalendarSection";
 import { CallsSection } from "./CallsSection";
 import { DeviceSection } from "./DeviceSection";
+import { OrgKeySection } from "./OrgKeySection";
 import { PushSection } from "./PushSection";
 
 interface PanelProps {
@@ -21,6 +22,7 @@ export function Panel({ platform, serverUrl }: PanelProps): ReactNode {
             <DeviceSection serverUrl={serverUrl} />
             <CalendarSection calendar={platform.deviceCalendar} />
             <CallsSection serverUrl={serverUrl} />
+            <OrgKeySection serverUrl={serverUrl} />
             <PushSection pushGateway={platform.pushGateway} />
         </div>
     );

@@ -9,6 +9,7 @@ import { createCallControls } from "./calls.ts";
 import { createChatControls } from "./chat.ts";
 import { createClockControls } from "./clock.ts";
 import { createKeyServiceControls } from "./key-service.ts";
+import { createSsoControls } from "./sso.ts";
 
 const LOOPBACK_ADDRESSES = ["127.0.0.1", "::1", "::ffff:127.0.0.1"];
 
@@ -33,5 +34,6 @@ export function createControlRouter(
     router.use(createKeyServiceControls(services.keyService));
     router.use(createChatControls(context));
     router.use(createCallControls(context));
+    router.use(createSsoControls(context));
     return router;
 }

@@ -1,9 +1,10 @@
 import type { Caller } from "../../src/api/caller.ts";
 import type { ServerContext } from "../../src/context.ts";
-import type { MemberOptions } from "../fixtures/accounts.ts";
 import type { SeededOrg } from "./seeded-org.ts";
 
 import { readFile } from "node:fs/promises";
+
+import { z } from "zod";
 
 import { getEmailDomain } from "../../src/modules/orgs/index.ts";
 import {
@@ -12,18 +13,24 @@ import {
     createSessionFixture,
     memberOptionsSchema,
 } from "../fixtures/accounts.ts";
+import { enableSsoFixture } from "../fixtures/sso.ts";
 
 const ACCOUNTS_FILE = new URL("../../../dev/accounts.json", import.meta.url);
 
-const accountsSchema = memberOptionsSchema.required().array();
+const accountsSchema = memberOptionsSchema
+    .required()
+    .extend({ method: z.enum(["password", "sso"]) })
+    .array();
 
-export async function readDevAccounts(): Promise<Required<MemberOptions>[]> {
+export async function readDevAccounts(): Promise<z.output<typeof accountsSchema>> {
     return accountsSchema.parse(JSON.parse(await readFile(ACCOUNTS_FILE, "utf8")));
 }
 
 /** Creates the orgs of dev/accounts.json, and returns the one that the other seed files fill. */
 export async function seedAccounts(context: ServerContext): Promise<SeededOrg> {
     await seedOrg(context, { domain: "stadtwerke.example", name: "Stadtwerke Süd" });
+    const ssoOrg = await seedOrg(context, { domain: "hansabank.example", name: "Hansa Bank" });
+    await enableSsoFixture(context, ssoOrg.id);
     return seedOrg(context, { domain: "klinikum.example", name: "Klinikum Nord" });
 }
 

@@ -52,6 +52,19 @@ const STATUS_BY_CODE = {
     last_admin: 409,
     member_not_active: 409,
 
+    // Single sign-on
+    sso_account_mismatch: 403,
+    sso_denied: 403,
+    sso_email_missing: 403,
+    sso_not_invited: 403,
+    sso_required: 403,
+    sso_test_wrong_account: 403,
+    sso_disabled: 409,
+    sso_attempt_expired: 410,
+    sso_client_rejected: 424,
+    sso_failed: 424,
+    sso_provider_unreachable: 424,
+
     // Calendar and tasks
     end_not_after_start: 400,
     invalid_recurrence: 400,

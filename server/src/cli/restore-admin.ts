@@ -5,10 +5,11 @@ import { z } from "zod";
 import { emailSchema } from "../api/schemas.ts";
 import { getOperatorActor } from "../modules/audit/index.ts";
 import { changeMemberRole, findMemberByEmail, reactivateMember } from "../modules/members/index.ts";
-import { findOrgByDomain, getEmailDomain } from "../modules/orgs/index.ts";
+import { getEmailDomain } from "../modules/orgs/index.ts";
 import { issueResetCode } from "../modules/passwords/index.ts";
-import { OperatorError } from "../operator-error.ts";
+import { unlinkMember } from "../modules/sso/index.ts";
 import { defineCommand, runWithContext } from "./command.ts";
+import { getOrgByDomain } from "./get-org.ts";
 import { inviteAdmin } from "./invite-admin.ts";
 
 export const restoreAdminCommand = defineCommand({
@@ -19,14 +20,7 @@ export const restoreAdminCommand = defineCommand({
 });
 
 async function restoreAdmin(context: ServerContext, email: string): Promise<string> {
-    const domain = getEmailDomain(email);
-    const org = await findOrgByDomain(context.database, domain);
-    if (org === undefined) {
-        throw new OperatorError(
-            `No organisation has domain ${domain}. Check --email, or run create-org.`,
-        );
-    }
-
+    const org = await getOrgByDomain(context, getEmailDomain(email));
     const actor = getOperatorActor(org.id);
     const existingMember = await findMemberByEmail(context.database, email);
     if (existingMember) {
@@ -37,6 +31,10 @@ async function restoreAdmin(context: ServerContext, email: string): Promise<stri
     const member = await findMemberByEmail(context.database, email);
     if (member?.status !== "active") {
         return inviteAdmin(context, org.id, email);
+    }
+    if (org.ssoEnabled) {
+        await unlinkMember(context, actor, member.id);
+        return `${email} is an active admin, and signs in with SSO. If the identity provider is unusable, run disable-sso and then this command again.`;
     }
     const { code, expiresAt } = await issueResetCode(context, actor, member.id);
     return `${email} is an active admin. This code works once under "Forgot password?", until ${expiresAt}:\n${code}`;

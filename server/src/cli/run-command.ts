@@ -2,11 +2,18 @@ import type { Environment } from "../config.ts";
 
 import { OperatorError } from "../operator-error.ts";
 import { createOrgCommand } from "./create-org.ts";
+import { disableSsoCommand } from "./disable-sso.ts";
 import { migrateCommand } from "./migrate.ts";
 import { restoreAdminCommand } from "./restore-admin.ts";
 import { verifyAuditCommand } from "./verify-audit.ts";
 
-const COMMANDS = [migrateCommand, createOrgCommand, restoreAdminCommand, verifyAuditCommand];
+const COMMANDS = [
+    migrateCommand,
+    createOrgCommand,
+    restoreAdminCommand,
+    disableSsoCommand,
+    verifyAuditCommand,
+];
 
 /** Returns the command's output. */
 export async function runCommand(

@@ -20,6 +20,7 @@ import { createPasswordsModule } from "./passwords/index.ts";
 import { createPresenceModule } from "./presence/index.ts";
 import { createRateLimitsModule } from "./rate-limits/index.ts";
 import { createSessionsModule } from "./sessions/index.ts";
+import { createSsoModule } from "./sso/index.ts";
 import { createTasksModule } from "./tasks/index.ts";
 
 export function createModules(context: ServerContext): ServerModule[] {
@@ -44,6 +45,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createPresenceModule(context),
         createRateLimitsModule(context),
         createSessionsModule(context),
+        createSsoModule(context),
         createTasksModule(context),
     ];
 }

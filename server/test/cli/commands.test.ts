@@ -11,6 +11,7 @@ import {
     signIn,
 } from "../support/accounts.ts";
 import { alterAuditLog } from "../support/audit-log.ts";
+import { createSsoOrg } from "../support/sso.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const server = await startTestServer();
@@ -81,6 +82,22 @@ test("restore-admin prints an invitation for someone who has not joined", async 
         email,
         role: "admin",
     });
+});
+
+test("restore-admin points to disable-sso in an org with SSO", async () => {
+    const { admin } = await createSsoOrg(server);
+
+    const output = await runCommand(["restore-admin", "--email", admin.email], environment);
+
+    expect(output).toContain("disable-sso");
+});
+
+test("disable-sso lets an admin sign in with a password", async () => {
+    const { admin } = await createSsoOrg(server);
+
+    await runCommand(["disable-sso", "--domain", admin.email.replace(/.*@/, "")], environment);
+
+    await signIn(server, admin).expect(200);
 });
 
 test("verify-audit reports an intact log", async () => {

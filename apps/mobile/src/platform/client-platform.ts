@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { modelName, osName } from "expo-device";
 
 import { createAppLifecycle } from "./app-lifecycle";
+import { createAuthSession } from "./auth-session";
 import { createDeviceCalendar } from "./device-calendar";
 import { fileCipher } from "./file-cipher";
 import { fileSystem } from "./file-system";
@@ -24,6 +25,7 @@ export function createClientPlatform(): Platform {
     installRandomValues();
     return {
         deviceCalendar: createDeviceCalendar(secureStorage),
+        authSession: createAuthSession("kontor://sso-callback"),
         deviceName: modelName ?? osName ?? "Kontor",
         fileCipher,
         fileSystem,

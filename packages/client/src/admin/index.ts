@@ -1,5 +1,6 @@
 export { parseAddressList } from "./address-list";
 export { createDayRange, type DayRange, getRecentDays } from "./day-range";
+export { keyFormSchema, keyTokenFormSchema, ssoFormSchema } from "./form-schemas";
 export { formatInvitationsCsv } from "./invitations-csv";
 export {
     type AuditFilter,
@@ -16,3 +17,12 @@ export {
     useIssueResetCode,
     useReactivateMember,
 } from "./use-member-administration";
+export {
+    useConnectOrgKey,
+    useDisconnectOrgKey,
+    useOrgKey,
+    useReplaceOrgKeyToken,
+    useRotateOrgKey,
+    useVerifyOrgKey,
+} from "./use-org-key";
+export { useSso, useTestSso, useUnlinkSsoIdentity, useUpdateSso } from "./use-sso";

@@ -1,4 +1,5 @@
 export { type AppLink, parseAppLink } from "./app-link";
+export { requestAuthorization } from "./authorization";
 export {
     acceptanceFormSchema,
     emailFormSchema,

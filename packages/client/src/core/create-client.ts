@@ -3,6 +3,7 @@ import type { CreateSocket } from "../realtime";
 import type { Client } from "../session";
 
 import { createPublicApi } from "../api";
+import { requestAuthorization } from "../auth";
 import { createSocketIoSocket } from "../realtime";
 import { createServerAddress } from "./server-address";
 import { createSessionManager } from "./session-manager";
@@ -35,6 +36,11 @@ export function createClient({
         getPublicApi,
         discover: async (email) => (await getPublicApi().discoverOrg({ email })).data,
         signIn: (input) => authenticate((api, device) => api.signIn({ ...input, ...device })),
+        async signInWithSso(email) {
+            const { data: request } = await getPublicApi().startSsoSignIn({ email });
+            const result = await requestAuthorization(platform, request);
+            await authenticate((api, device) => api.completeSsoSignIn({ ...result, ...device }));
+        },
         acceptInvitation: (input) =>
             authenticate((api, { deviceName }) => api.acceptInvitation({ ...input, deviceName })),
     };

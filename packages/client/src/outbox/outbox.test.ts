@@ -21,7 +21,7 @@ async function startOutbox() {
         database,
         onCommit,
         platform,
-        realtime: { onConnect: () => vi.fn() },
+        realtime: { on: () => vi.fn(), onConnect: () => vi.fn() },
     });
     const send = vi.fn<TestHandler["send"]>();
     const discard = vi.fn<TestHandler["discard"]>();

@@ -27,7 +27,7 @@ export interface Outbox {
 
 interface OutboxOptions extends Pick<DatabaseHandle, "database" | "onCommit"> {
     platform: Pick<Platform, "logger" | "network">;
-    realtime: Pick<Realtime, "onConnect">;
+    realtime: Pick<Realtime, "on" | "onConnect">;
 }
 
 export function createOutbox({ database, onCommit, platform, realtime }: OutboxOptions): Outbox {
@@ -71,6 +71,7 @@ export function createOutbox({ database, onCommit, platform, realtime }: OutboxO
                     if (tableNames.has("outbox")) dispatcher.dispatchEntries();
                 }),
                 realtime.onConnect(dispatcher.resetBackoff),
+                realtime.on("byok:status", dispatcher.resetBackoff),
                 platform.network.subscribe(dispatcher.resetBackoff),
             ]);
         },

@@ -1,4 +1,5 @@
 export type { AppLifecycle } from "./app-lifecycle";
+export type { AuthorizationResult, AuthSession } from "./auth-session";
 export type {
     DeviceCalendar,
     DeviceEvent,

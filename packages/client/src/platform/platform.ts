@@ -1,4 +1,5 @@
 import type { AppLifecycle } from "./app-lifecycle";
+import type { AuthSession } from "./auth-session";
 import type { DeviceCalendar } from "./device-calendar";
 import type { FileCipher, FileSystem, ImageEncoder } from "./files";
 import type { KeyValueStorage, SecureStorage } from "./key-value-storage";
@@ -9,6 +10,7 @@ import type { PushGateway } from "./push-gateway";
 
 /** The device capabilities that the client depends on. An entry point provides them. */
 export interface Platform {
+    authSession: AuthSession;
     deviceCalendar: DeviceCalendar;
     /** Identifies this device in the member's device list. */
     deviceName: string;

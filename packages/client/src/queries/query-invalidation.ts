@@ -34,6 +34,11 @@ export function startQueryInvalidation(options: InvalidationOptions): Unsubscrib
             void refetchQueries({ queryKey: [resource] });
         }),
         realtime.onConnect(() => void refetchQueries({ predicate: isServerQuery })),
+        realtime.on("byok:status", ({ byokStatus }) => {
+            if (byokStatus !== "unreachable") {
+                void refetchQueries({ predicate: ({ state }) => state.status === "error" });
+            }
+        }),
         platform.lifecycle.subscribe((isForeground) => {
             if (isForeground) void queryClient.refetchQueries({ type: "active", stale: true });
         }),

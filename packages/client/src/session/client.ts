@@ -27,6 +27,8 @@ export interface Client {
     getPublicApi: () => Api;
     discover: (email: string) => Promise<OrgDiscovery>;
     signIn: (input: { email: string; password: string }) => Promise<void>;
+    /** Opens the identity provider's page, and settles after it has closed. */
+    signInWithSso: (email: string) => Promise<void>;
     acceptInvitation: (input: {
         token: string;
         displayName: string;

@@ -18,6 +18,7 @@ export const auditActionSchema = z
         "member.demote",
         "member.deactivate",
         "member.reactivate",
+        "member.unlink_sso",
         "member.export",
         "member.erase",
         "file.share",

@@ -7,7 +7,7 @@ import { ApiError } from "../../api/api-error.ts";
 import { hashToken } from "../../crypto/tokens.ts";
 import { appendAuditEntry } from "../audit/index.ts";
 import { announceDirectoryChange } from "../members/index.ts";
-import { lockOrgAccounts } from "../orgs/index.ts";
+import { assertPasswordsAllowed, lockOrgAccounts } from "../orgs/index.ts";
 import { hashPassword } from "../passwords/index.ts";
 import { startSession } from "../sessions/index.ts";
 
@@ -15,8 +15,8 @@ export async function previewInvitation(
     { clock, database }: ServerContext,
     token: string,
 ): Promise<InvitationPreview> {
-    const { email, orgName } = await getPendingInvitation(database, token, clock.now());
-    return { email, orgName };
+    const { email, orgName, ssoEnabled } = await getPendingInvitation(database, token, clock.now());
+    return { email, orgName, ssoEnabled };
 }
 
 export async function acceptInvitation(
@@ -25,7 +25,8 @@ export async function acceptInvitation(
     ipAddress: string | null,
 ): Promise<SessionTokens> {
     const { clock, database } = context;
-    const { orgId } = await getPendingInvitation(database, token, clock.now());
+    const { email, orgId } = await getPendingInvitation(database, token, clock.now());
+    await assertPasswordsAllowed(database, email);
     const passwordHash = await hashPassword(password);
 
     const tokens = await database.transaction().execute(async (transaction) => {
@@ -63,7 +64,13 @@ function getPendingInvitation(
         .selectFrom("invitations")
         .innerJoin("users", "users.id", "invitations.userId")
         .innerJoin("orgs", "orgs.id", "invitations.orgId")
-        .select(["invitations.orgId", "invitations.userId", "users.email", "orgs.name as orgName"])
+        .select([
+            "invitations.orgId",
+            "invitations.userId",
+            "users.email",
+            "orgs.name as orgName",
+            "orgs.ssoEnabled",
+        ])
         .where("invitations.tokenHash", "=", hashToken(token))
         .where("invitations.expiresAt", ">", now)
         .where("users.status", "=", "invited")

@@ -8,7 +8,7 @@ import { addMilliseconds, DAY_MS } from "../../clock.ts";
 import { generateToken, hashToken } from "../../crypto/tokens.ts";
 import { createAppLink } from "../../http/app-link.ts";
 import { appendAuditEntry } from "../audit/index.ts";
-import { announceDirectoryChange, MAX_DISPLAY_NAME_LENGTH } from "../members/index.ts";
+import { announceDirectoryChange, getDefaultDisplayName } from "../members/index.ts";
 import { getEmailDomain, getOrg, lockOrgAccounts } from "../orgs/index.ts";
 
 export const INVITATION_PAGE_PATH = "/invite";
@@ -71,7 +71,7 @@ async function createInvitation(
     transaction: Transaction,
     { email, orgId, role }: { email: string; orgId: string; role: UserRole },
 ): Promise<Invitation> {
-    const displayName = email.slice(0, Math.min(email.lastIndexOf("@"), MAX_DISPLAY_NAME_LENGTH));
+    const displayName = getDefaultDisplayName(email);
     const { id: userId } = await transaction
         .insertInto("users")
         .values({ displayName, email, orgId, role, status: "invited" })

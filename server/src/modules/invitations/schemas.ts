@@ -28,7 +28,7 @@ export const invitationBatchSchema = z
     .meta({ id: "InvitationBatch" });
 
 export const invitationPreviewSchema = z
-    .object({ email: z.string(), orgName: z.string() })
+    .object({ email: z.string(), orgName: z.string(), ssoEnabled: z.boolean() })
     .meta({ id: "InvitationPreview" });
 
 export const acceptanceSchema = deviceIdentitySchema.extend({

@@ -24,7 +24,7 @@ export async function getAccount({ database }: ServerContext, caller: Caller): P
             .executeTakeFirstOrThrow(),
     ]);
     return {
-        hasPassword: passwordHash !== null,
+        hasPassword: passwordHash !== null && !org.ssoEnabled,
         member,
         org,
         passwordResetAt: passwordResetAt?.toISOString() ?? null,

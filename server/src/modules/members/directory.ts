@@ -9,6 +9,7 @@ import { z } from "zod";
 import { ApiError } from "../../api/api-error.ts";
 import { createPage, parseCursor } from "../../api/pagination.ts";
 import { getOrgRoom } from "../../realtime/rooms.ts";
+import { MAX_DISPLAY_NAME_LENGTH } from "./schemas.ts";
 
 const MEMBER_COLUMNS = [
     "id",
@@ -65,6 +66,10 @@ export function updateMember(
         .where("id", "=", userId)
         .returning(MEMBER_COLUMNS)
         .executeTakeFirstOrThrow();
+}
+
+export function getDefaultDisplayName(email: string): string {
+    return email.slice(0, Math.min(email.lastIndexOf("@"), MAX_DISPLAY_NAME_LENGTH));
 }
 
 /** Makes the org's connected devices fetch the changed members. Call it after the commit. */

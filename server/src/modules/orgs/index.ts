@@ -1,3 +1,11 @@
 export { createOrgsModule } from "./module.ts";
-export { orgSchema } from "./schemas.ts";
-export { createOrg, findOrgByDomain, getEmailDomain, getOrg, lockOrgAccounts } from "./service.ts";
+export { type Org, orgSchema } from "./schemas.ts";
+export {
+    assertPasswordsAllowed,
+    createOrg,
+    discoverOrg,
+    findOrgByDomain,
+    getEmailDomain,
+    getOrg,
+    lockOrgAccounts,
+} from "./service.ts";

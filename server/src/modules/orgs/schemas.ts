@@ -3,7 +3,13 @@ import { z } from "zod";
 import { idSchema } from "../../api/schemas.ts";
 
 export const orgSchema = z
-    .object({ id: idSchema, name: z.string(), domain: z.string(), e2eDefault: z.boolean() })
+    .object({
+        id: idSchema,
+        name: z.string(),
+        domain: z.string(),
+        ssoEnabled: z.boolean(),
+        e2eDefault: z.boolean(),
+    })
     .meta({ id: "Org" });
 
 export const discoverySchema = z

@@ -5,7 +5,7 @@ import type { Org, OrgDiscovery } from "./schemas.ts";
 import { ApiError } from "../../api/api-error.ts";
 import { createAuditChain } from "../audit/index.ts";
 
-const ORG_COLUMNS = ["domain", "e2eDefault", "id", "name"] as const;
+const ORG_COLUMNS = ["domain", "e2eDefault", "id", "name", "ssoEnabled"] as const;
 
 export async function createOrg(
     context: ServerContext,
@@ -43,7 +43,15 @@ export async function discoverOrg(database: Database, email: string): Promise<Or
     if (org === undefined) {
         throw new ApiError("org_not_found", "No organisation found");
     }
-    return { method: "password", orgId: org.id, orgName: org.name };
+    return { method: org.ssoEnabled ? "sso" : "password", orgId: org.id, orgName: org.name };
+}
+
+/** With SSO on, the provider alone decides who signs in, so that removing someone there holds. */
+export async function assertPasswordsAllowed(database: Database, email: string): Promise<void> {
+    const org = await findOrgByDomain(database, getEmailDomain(email));
+    if (org?.ssoEnabled) {
+        throw new ApiError("sso_required", `Org ${org.id} has ssoEnabled true`);
+    }
 }
 
 /** Serialises changes to an org's members, credentials and devices. Call it first in `transaction`. */

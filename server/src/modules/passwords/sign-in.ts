@@ -5,7 +5,7 @@ import type { SignInInput } from "./schemas.ts";
 import { ApiError } from "../../api/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { appendAuditEntry } from "../audit/index.ts";
-import { lockOrgAccounts } from "../orgs/index.ts";
+import { assertPasswordsAllowed, lockOrgAccounts } from "../orgs/index.ts";
 import { startSession } from "../sessions/index.ts";
 import { verifyPassword } from "./hashing.ts";
 import { findCredentials } from "./repository.ts";
@@ -16,6 +16,7 @@ export async function signInWithPassword(
     { email, password, ...device }: SignInInput,
     ipAddress: string | null,
 ): Promise<SessionTokens> {
+    await assertPasswordsAllowed(context.database, email);
     const member = await findCredentials(context.database, email);
     const isValid = await verifyThrottled(context, { email, ipAddress, kind: "password" }, () =>
         verifyPassword(member?.passwordHash ?? null, password),

@@ -17,6 +17,7 @@ import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
 import { presenceCases } from "./presence.ts";
 import { sessionCases } from "./sessions.ts";
+import { ssoCases } from "./sso.ts";
 import { taskCases } from "./tasks.ts";
 
 export const authorizationCases: AuthorizationCases = {
@@ -37,5 +38,6 @@ export const authorizationCases: AuthorizationCases = {
     ...passwordCases,
     ...presenceCases,
     ...sessionCases,
+    ...ssoCases,
     ...taskCases,
 };

@@ -6,7 +6,9 @@ import { useTranslation } from "react-i18next";
 import { BarHeader, OfflineBanner, Screen, ScrollBody, Section } from "../../components";
 import { AuditLogRow } from "./audit/AuditLogRow";
 import { E2eDefaultRow } from "./E2eDefaultRow";
+import { OrgKeySection } from "./key/OrgKeySection";
 import { MembersRow } from "./members/MembersRow";
+import { SsoRow } from "./sso/SsoRow";
 
 export function AdminScreen(): ReactNode {
     const { t } = useTranslation("admin");
@@ -16,8 +18,10 @@ export function AdminScreen(): ReactNode {
             <BarHeader subtitle={org && `${org.name} · ${org.domain}`} title={t("title")} />
             <OfflineBanner />
             <ScrollBody>
+                <OrgKeySection />
                 <Section label={t("sections.people")}>
                     <MembersRow />
+                    <SsoRow />
                 </Section>
                 <Section label={t("sections.policy")}>
                     <E2eDefaultRow />

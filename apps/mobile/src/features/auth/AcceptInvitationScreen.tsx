@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { BarHeader, EmptyState, Screen } from "../../components";
 import { AccountSetup } from "./AccountSetup";
 import { ServerConfirmation } from "./ServerConfirmation";
+import { SsoSignIn } from "./SsoSignIn";
 
 /** The parameters come from a deep link, so either can be missing or malformed. */
 export function AcceptInvitationScreen({
@@ -46,6 +47,9 @@ function InvitationSteps({ link }: { link: AppLink }): ReactNode {
                 serverUrl={link.serverUrl}
             />
         );
+    }
+    if (invitation.ssoEnabled) {
+        return <SsoSignIn {...invitation} serverUrl={link.serverUrl} />;
     }
     return <AccountSetup invitation={invitation} link={link} />;
 }

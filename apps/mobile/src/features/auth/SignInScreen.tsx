@@ -18,8 +18,8 @@ export function SignInScreen(): ReactNode {
     const submit = useFormSubmit(
         form,
         async ({ email }) => {
-            const { orgName } = await client.discover(email);
-            navigation.navigate("Password", { email, orgName });
+            const { method, orgName } = await client.discover(email);
+            navigation.navigate(method === "sso" ? "SsoSignIn" : "Password", { email, orgName });
         },
         { network_error: "email", org_not_found: "email" },
     );

@@ -5,6 +5,7 @@ import { PasswordScreen } from "./PasswordScreen";
 import { PasteInvitationScreen } from "./PasteInvitationScreen";
 import { ResetPasswordScreen } from "./ResetPasswordScreen";
 import { SignInScreen } from "./SignInScreen";
+import { SsoSignInScreen } from "./SsoSignIn";
 
 export { formatServerUrl } from "./format-server-url";
 export { NameField } from "./NameField";
@@ -15,6 +16,7 @@ export { ServerConfirmation } from "./ServerConfirmation";
 export const authScreens = {
     SignIn: { linking: "sign-in", screen: SignInScreen },
     Password: { screen: PasswordScreen },
+    SsoSignIn: { screen: SsoSignInScreen },
     ResetPassword: { screen: ResetPasswordScreen },
     ChangeServer: { options: modalScreenOptions, screen: ChangeServerScreen },
     PasteInvitation: { screen: PasteInvitationScreen },

@@ -24,6 +24,7 @@ export const ACTION_ICONS: Record<AuditAction, IconName> = {
     "member.promote": "shield-checkmark-outline",
     "member.reactivate": "person-add-outline",
     "member.rename": "create-outline",
+    "member.unlink_sso": "unlink-outline",
     "password.change": "key-outline",
     "password.issue_code": "keypad-outline",
     "password.reset": "key-outline",

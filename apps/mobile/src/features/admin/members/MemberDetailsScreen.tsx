@@ -2,7 +2,7 @@ import type { Member } from "@kontor/client/api";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { useDirectorySync, useMember } from "@kontor/client/members";
+import { useAccount, useDirectorySync, useMember } from "@kontor/client/members";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -19,6 +19,7 @@ import {
     useOpenMoreScreen,
 } from "../../../components";
 import { MemberAvatar } from "../../people";
+import { UnlinkSsoRow } from "../sso/UnlinkSsoRow";
 import { MemberBadge } from "./MemberBadge";
 import { MemberStatusSection } from "./MemberStatusSection";
 import { RenewInvitationRow } from "./RenewInvitationRow";
@@ -40,6 +41,7 @@ export function MemberDetailsScreen({ route }: StaticScreenProps<{ userId: strin
 function MemberDetails({ member }: { member: Member }): ReactNode {
     const { t } = useTranslation(["admin", "settings"]);
     const openMoreScreen = useOpenMoreScreen();
+    const ssoEnabled = useAccount().data?.org.ssoEnabled;
     return (
         <ScrollBody>
             <View className="items-center pt-2">
@@ -64,7 +66,11 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
                             }
                             title={t("settings:devices.title")}
                         />
-                        <ResetCodeRow member={member} />
+                        {ssoEnabled ? (
+                            <UnlinkSsoRow member={member} />
+                        ) : (
+                            <ResetCodeRow member={member} />
+                        )}
                     </>
                 )}
             </Section>

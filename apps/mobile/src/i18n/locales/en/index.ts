@@ -11,8 +11,10 @@ import errors from "./errors.json";
 import files from "./files.json";
 import mail from "./mail.json";
 import more from "./more.json";
+import orgKey from "./orgKey.json";
 import people from "./people.json";
 import settings from "./settings.json";
+import sso from "./sso.json";
 import tasks from "./tasks.json";
 import viewer from "./viewer.json";
 
@@ -30,8 +32,10 @@ export const en = {
     files,
     mail,
     more,
+    orgKey,
     people,
     settings,
+    sso,
     tasks,
     viewer,
 };

@@ -1,0 +1,2 @@
+export { unlinkMember, updateSso } from "./administration.ts";
+export { createSsoModule } from "./module.ts";
