@@ -9,7 +9,7 @@ import {
 } from "../support/calls";
 import { expect, test } from "../support/fixtures";
 
-const standInTest = test.extend({
+const weriftTest = test.extend({
     async serverUrl({}, use) {
         const server = await startServer({ JANUS_URLS: "" });
         await use(server.url);
@@ -19,7 +19,7 @@ const standInTest = test.extend({
 
 // The shared server uses Janus if JANUS_URLS is set.
 const variants: Record<string, typeof test> = process.env.JANUS_URLS
-    ? { Janus: test, "the stand-in": standInTest }
+    ? { Janus: test, "the stand-in": weriftTest }
     : { "the stand-in": test };
 
 for (const [mediaServerName, defineTest] of Object.entries(variants)) {

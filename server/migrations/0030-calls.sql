@@ -62,6 +62,7 @@ CREATE TABLE call_occurrences (
     PRIMARY KEY (call_id, starts_at),
     FOREIGN KEY (org_id, call_id) REFERENCES calls (org_id, id) ON DELETE CASCADE
 );
+CREATE INDEX ON call_occurrences (org_id, ends_at);
 
 CREATE TYPE participant_status AS ENUM (
     'waiting',

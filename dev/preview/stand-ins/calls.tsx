@@ -71,7 +71,9 @@ function VideoTrackView({ fit, isMirrored, track }: VideoTrackViewProps): ReactN
     );
 }
 
-const startNothing = () => () => undefined;
+function startNothing(): () => void {
+    return () => undefined;
+}
 
 export const callCapabilities: CallCapabilities = {
     callAudio: {

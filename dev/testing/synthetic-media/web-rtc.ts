@@ -83,7 +83,9 @@ function createPeerConnection(clock: MediaClock, onPacket: PacketListener): Peer
         createAnswer: () => createDescription("answer"),
         setLocalDescription: () => Promise.resolve(),
         setRemoteDescription({ sdp, type }) {
-            connection.setRemoteDescription(sdp, type);
+            // The SFU must start the DTLS handshake. It drops a ClientHello that overtakes the
+            // answer, and libdatachannel repeats one only after a second, unlike libwebrtc.
+            connection.setRemoteDescription(sdp.replaceAll("setup:actpass", "setup:active"), type);
             for (const [, mid = ""] of sdp.matchAll(/^a=mid:(\S+)/gm)) {
                 receivedTracks.set(mid, receivedTracks.get(mid) ?? createTrack());
             }

@@ -24,6 +24,17 @@ export function createPeerConnection(): RTCPeerConnection {
     });
 }
 
+/**
+ * Lets a publisher send all layers at once. This SFU shares the server's event loop, and the
+ * publisher's bandwidth estimator would take its delays for congestion.
+ */
+export function requestFullBitrate(answerSdp: string): string {
+    return answerSdp.replace(
+        /^a=rtpmap:(\d+) VP8.*$/im,
+        "$&\r\na=fmtp:$1 x-google-min-bitrate=2500;x-google-start-bitrate=2500",
+    );
+}
+
 export function getLocalSdp({ localDescription }: RTCPeerConnection): string {
     if (localDescription === null) {
         throw new Error("localDescription is null after setLocalDescription");

@@ -10,7 +10,7 @@ import type {
 } from "../../src/media/media-server.ts";
 import type { PublishedStream } from "./published-stream.ts";
 
-import { createPeerConnection, getLocalSdp } from "./peer-connection.ts";
+import { createPeerConnection, getLocalSdp, requestFullBitrate } from "./peer-connection.ts";
 import { createPublishedStream, detectSpeech } from "./published-stream.ts";
 import { createSubscriber } from "./subscriber.ts";
 
@@ -59,13 +59,13 @@ export function openSession({
         }
     }
 
-    function unpublish(source: FeedSource): void {
+    function unpublishFeed(source: FeedSource): void {
         void publishers.get(source)?.close();
         member.streams.delete(source);
     }
 
-    async function publish(source: FeedSource, offerSdp: string): Promise<string> {
-        unpublish(source);
+    async function publishFeed(source: FeedSource, offerSdp: string): Promise<string> {
+        unpublishFeed(source);
         const connection = createPeerConnection();
         publishers.set(source, connection);
         await connection.setRemoteDescription({ sdp: offerSdp, type: "offer" });
@@ -82,13 +82,13 @@ export function openSession({
         for (const other of room) {
             other.updateSubscriber();
         }
-        return getLocalSdp(connection);
+        return requestFullBitrate(getLocalSdp(connection));
     }
 
     return {
         answer: subscriber.answer,
-        publish,
-        unpublish,
+        publishFeed,
+        unpublishFeed,
         subscribe(nextRequests) {
             requests = nextRequests;
             updateSubscriber();
@@ -96,8 +96,8 @@ export function openSession({
         close() {
             room.delete(member);
             subscriber.close();
-            unpublish("camera");
-            unpublish("screen");
+            unpublishFeed("camera");
+            unpublishFeed("screen");
         },
     };
 }

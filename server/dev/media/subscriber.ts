@@ -22,7 +22,7 @@ export function createSubscriber(listener: MediaListener, logger: Logger): Subsc
     >();
     let requests = new Map<PublishedStream, StreamRequest>();
 
-    const negotiate = coalesceRuns(async () => {
+    const negotiateStreams = coalesceRuns(async () => {
         const additions = [...requests].filter(([stream]) => !sections.has(stream));
         if (additions.length > 0 && connection.signalingState === "stable") {
             for (const [stream, { source }] of additions) {
@@ -43,7 +43,7 @@ export function createSubscriber(listener: MediaListener, logger: Logger): Subsc
     });
 
     function scheduleNegotiation(): void {
-        negotiate().catch((error: unknown) => {
+        negotiateStreams().catch((error: unknown) => {
             logger.debug({ err: error }, "The subscriber connection closed during negotiation");
         });
     }

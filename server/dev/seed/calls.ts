@@ -15,7 +15,7 @@ const LIVE_CHANNEL_NAME = "ward-4-handover";
 
 const PAST_DM_CALLS = [
     { ageMs: 2 * HOUR_MS, durationMs: 0.5 * MINUTE_MS, joinedBy: ["sofia"], peer: "sofia" },
-    { ageMs: 21 * HOUR_MS, durationMs: 14 * MINUTE_MS, joinedBy: ["anna", "sofia"], peer: "sofia" },
+    { ageMs: 26 * HOUR_MS, durationMs: 14 * MINUTE_MS, joinedBy: ["anna", "sofia"], peer: "sofia" },
 ];
 
 export async function seedCalls(context: ServerContext, org: SeededOrg): Promise<void> {

@@ -35,8 +35,8 @@ export interface MediaListener {
 /** One participant's peer connections: one for each published feed, and one that subscribes. */
 export interface MediaSession {
     /** Returns the SDP answer. */
-    publish: (source: FeedSource, offerSdp: string) => Promise<string>;
-    unpublish: (source: FeedSource) => void;
+    publishFeed: (source: FeedSource, offerSdp: string) => Promise<string>;
+    unpublishFeed: (source: FeedSource) => void;
     /** Replaces the set of streams to forward. A stream starts when its feed is published. */
     subscribe: (requests: StreamRequest[]) => void;
     answer: (sdp: string) => Promise<void>;

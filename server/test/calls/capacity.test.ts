@@ -5,8 +5,8 @@ import { createInterface } from "node:readline";
 
 import { afterAll, expect, test } from "vitest";
 
-import { connectRoom, requestGuestJoin } from "../support/calls.ts";
 import { getCallLinkToken } from "../../dev/fixtures/calls.ts";
+import { connectRoom, requestGuestJoin } from "../support/calls.ts";
 import { createChannel } from "../support/chat.ts";
 import { createMember } from "../support/members.ts";
 import { connectSocket } from "../support/sockets.ts";

@@ -32,9 +32,9 @@ function interceptMediaSessions(unreachableInstanceIds: string[] = []) {
             return Promise.resolve({
                 answer: vi.fn(),
                 close: vi.fn(),
-                publish: vi.fn(),
+                publishFeed: vi.fn(),
                 subscribe: (requests) => (session.requests = requests),
-                unpublish: vi.fn(),
+                unpublishFeed: vi.fn(),
             });
         },
     );

@@ -1,5 +1,4 @@
 export { useCallActions } from "./call-actions";
-export type { CallPlatform } from "./call-platform";
 export { type CallSession, openCallSession } from "./call-session";
 export { isViewerHost } from "./call-state";
 export { listVideoRequests, planGridLayout, type Tile } from "./grid-layout";

@@ -16,6 +16,8 @@ export interface LocalMediaState extends Record<Device, Capture | null> {
     failures: Partial<Record<Device, CaptureFailure>>;
     /** A muted microphone stays open, so that unmuting has no delay. */
     isMicrophoneOn: boolean;
+    /** True while `start` opens the devices, whose state is then not final. */
+    isStarting: boolean;
 }
 
 /** The device's own camera, microphone and screen, from the pre-join screen to the end of a call. */
@@ -37,6 +39,7 @@ export function createLocalMedia({ lifecycle, webRtc }: CallPlatform): LocalMedi
         facingMode: "user",
         failures: {},
         isMicrophoneOn: false,
+        isStarting: false,
         microphone: null,
         screen: null,
     }));
@@ -100,8 +103,10 @@ export function createLocalMedia({ lifecycle, webRtc }: CallPlatform): LocalMedi
     return {
         store,
         async start({ isCameraOn }) {
+            store.setState({ isStarting: true });
             await Promise.all([setMicrophoneOn(true), setDeviceOn("camera", isCameraOn)]);
             if (store.getState().failures.camera === "denied") await setMicrophoneOn(false);
+            store.setState({ isStarting: false });
         },
         setMicrophoneOn,
         setCameraOn: (isOn) => setDeviceOn("camera", isOn),

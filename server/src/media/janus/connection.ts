@@ -26,7 +26,7 @@ export interface JanusHandle {
 }
 
 export interface JanusConnection {
-    attach: (listener?: HandleListener) => Promise<JanusHandle>;
+    attachHandle: (listener?: HandleListener) => Promise<JanusHandle>;
     close: () => void;
 }
 
@@ -53,7 +53,7 @@ export function openJanusConnection(address: JanusAddress, onClose: () => void):
         sendRequest({ janus: "keepalive" }).catch(transport.close);
     }, KEEPALIVE_INTERVAL_MS);
 
-    async function attach(listener: HandleListener = {}): Promise<JanusHandle> {
+    async function attachHandle(listener: HandleListener = {}): Promise<JanusHandle> {
         const { data } = await sendRequest({ janus: "attach", plugin: "janus.plugin.videoroom" });
         const target = { handle_id: data?.id };
         listeners.set(data?.id, listener);
@@ -76,5 +76,5 @@ export function openJanusConnection(address: JanusAddress, onClose: () => void):
         };
     }
 
-    return { attach, close: transport.close };
+    return { attachHandle, close: transport.close };
 }

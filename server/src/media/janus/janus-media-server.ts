@@ -40,12 +40,12 @@ export function createJanusMediaServer(config: Config, logger: Logger): MediaSer
         instanceIds: config.JANUS_URLS,
         async connect({ instanceId, roomName }, participantId, listener) {
             const connection = getConnection(instanceId);
-            const handle = await connection.attach();
+            const handle = await connection.attachHandle();
             await ensureRoomExists(handle, roomName).finally(handle.detach);
             return openJanusSession({ connection, listener, logger, participantId, roomName });
         },
         async destroyRoom({ instanceId, roomName: room }) {
-            const handle = await getConnection(instanceId).attach();
+            const handle = await getConnection(instanceId).attachHandle();
             await handle
                 .sendMessage({ request: "destroy", room }, { acceptedErrorCode: NO_SUCH_ROOM })
                 .finally(handle.detach);

@@ -54,15 +54,15 @@ export async function openJanusSession(options: SessionOptions): Promise<MediaSe
         }
     }
 
-    function unpublish(source: FeedSource): void {
+    function unpublishFeed(source: FeedSource): void {
         handles.get(source)?.detach();
         handles.delete(source);
     }
 
-    async function publish(source: FeedSource, offerSdp: string): Promise<string> {
-        unpublish(source);
+    async function publishFeed(source: FeedSource, offerSdp: string): Promise<string> {
+        unpublishFeed(source);
         // Janus sends the room's events to every publisher handle, so one of them is enough.
-        const handle = await connection.attach({
+        const handle = await connection.attachHandle({
             onMessage: source === "camera" ? handleRoomMessage : undefined,
         });
         if (isClosed) {
@@ -87,8 +87,8 @@ export async function openJanusSession(options: SessionOptions): Promise<MediaSe
 
     return {
         answer: subscriber.answer,
-        publish,
-        unpublish,
+        publishFeed,
+        unpublishFeed,
         subscribe(nextRequests) {
             requests = nextRequests;
             updateSubscriber();
@@ -96,8 +96,8 @@ export async function openJanusSession(options: SessionOptions): Promise<MediaSe
         close() {
             isClosed = true;
             subscriber.close();
-            unpublish("camera");
-            unpublish("screen");
+            unpublishFeed("camera");
+            unpublishFeed("screen");
         },
     };
 }

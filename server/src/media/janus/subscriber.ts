@@ -128,7 +128,7 @@ export async function attachSubscriber(options: SubscriberOptions): Promise<Subs
         });
     }
 
-    const handle = await connection.attach({
+    const handle = await connection.attachHandle({
         onClose: listener.onClosed,
         onMessage: handleMessage,
     });

@@ -15,7 +15,7 @@ export function ControlButton({ onPress, ...props }: ComponentProps<typeof IconB
                 haptics.play("tap");
                 return onPress();
             }}
-            size={50}
+            size={48}
             variant="filled"
             {...props}
         />
@@ -24,17 +24,19 @@ export function ControlButton({ onPress, ...props }: ComponentProps<typeof IconB
 
 export function DeviceButtons({ localMedia }: { localMedia: LocalMedia }): ReactNode {
     const { t } = useTranslation("calls");
-    const { camera, isMicrophoneOn } = useStore(localMedia.store);
+    const { camera, isMicrophoneOn, isStarting } = useStore(localMedia.store);
     return (
         <>
             <ControlButton
                 icon={isMicrophoneOn ? "mic" : "mic-off"}
+                isLoading={isStarting}
                 label={t(isMicrophoneOn ? "controls.mute" : "controls.unmute")}
                 onPress={() => localMedia.setMicrophoneOn(!isMicrophoneOn)}
                 variant={isMicrophoneOn ? "filled" : "inverse"}
             />
             <ControlButton
                 icon={camera ? "videocam" : "videocam-off"}
+                isLoading={isStarting}
                 label={t(camera ? "controls.cameraOff" : "controls.cameraOn")}
                 onPress={() => localMedia.setCameraOn(!camera)}
                 variant={camera ? "filled" : "inverse"}

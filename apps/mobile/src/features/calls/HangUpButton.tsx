@@ -11,7 +11,7 @@ interface HangUpButtonProps {
 }
 
 /** Ionicons has no hang-up glyph, so the round button turns its handset. */
-export function HangUpButton({ size = 50, ...props }: HangUpButtonProps): ReactNode {
+export function HangUpButton({ size = 48, ...props }: HangUpButtonProps): ReactNode {
     return (
         <View className="overflow-hidden rounded-full">
             <View style={{ transform: [{ rotate: "135deg" }] }}>

@@ -5,7 +5,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 
-async function pressButton(name: RegExp | string): Promise<void> {
+async function pressEnabledButton(name: RegExp | string): Promise<void> {
     await fireEvent.press(await screen.findByRole("button", { disabled: false, name }));
 }
 
@@ -42,13 +42,13 @@ async function pasteLinkAsGuest(
     const { url } = (await host.session.api.getCallLink(callId)).data;
     await prepareCall(host, callId);
     await renderApp();
-    await pressButton("Join a call as a guest");
+    await pressEnabledButton("Join a call as a guest");
     await fireEvent.changeText(
         await screen.findByLabelText("Call link"),
         url.replace(/^.*(?=\/call#)/, member.serverUrl),
     );
-    await pressButton("Continue");
-    await pressButton("Use this server");
+    await pressEnabledButton("Continue");
+    await pressEnabledButton("Use this server");
 }
 
 test("cannot start a call offline", async () => {
@@ -63,14 +63,14 @@ test("keeps a minimised call and its audio session until the member leaves", asy
     const { platform } = await openCallsTab();
     const stopAudioSession = jest.fn();
     jest.mocked(platform.callAudio.startSession).mockReturnValue(stopAudioSession);
-    await pressButton("Start call");
-    await pressButton("Join call");
+    await pressEnabledButton("Start call");
+    await pressEnabledButton("Join call");
     await screen.findByText(/ · 1 of 50/);
 
-    await pressButton("Minimise");
+    await pressEnabledButton("Minimise");
     await screen.findByRole("button", { name: "Return to Your call" });
     expect(stopAudioSession).not.toHaveBeenCalled();
-    await pressButton("Leave");
+    await pressEnabledButton("Leave");
 
     expect(await screen.findByText(/^Call · 1 min/)).toBeVisible();
     expect(stopAudioSession).toHaveBeenCalledTimes(1);
@@ -80,11 +80,11 @@ test("joins muted, with a link to the settings, when permissions are denied", as
     const { platform } = await openCallsTab();
     jest.spyOn(platform.webRtc, "captureDevice").mockResolvedValue("denied");
     const openSettings = jest.spyOn(platform.links, "openSettings");
-    await pressButton("Start call");
-    await pressButton("Join call");
+    await pressEnabledButton("Start call");
+    await pressEnabledButton("Join call");
     await screen.findByRole("button", { name: "You, muted" });
 
-    await pressButton("Settings");
+    await pressEnabledButton("Settings");
 
     expect(screen.getByText("Kontor can’t use your camera or microphone.")).toBeVisible();
     expect(openSettings).toHaveBeenCalled();
@@ -94,8 +94,8 @@ test("rings for a DM call, and lists the caller after accepting", async () => {
     const { platform } = await receiveDirectCall();
     expect(platform.callAudio.playRingtone).toHaveBeenCalled();
 
-    await pressButton("Accept");
-    await pressButton("Participants");
+    await pressEnabledButton("Accept");
+    await pressEnabledButton("Participants");
 
     expect(await screen.findByRole("button", { name: /^Sofia Duarte, Host/ })).toBeOnTheScreen();
 });
@@ -103,9 +103,9 @@ test("rings for a DM call, and lists the caller after accepting", async () => {
 test("shows a declined call in the conversation", async () => {
     await receiveDirectCall();
 
-    await pressButton("Decline");
+    await pressEnabledButton("Decline");
     await waitFor(() => expect(screen.queryByText("Incoming call")).toBeNull());
-    await pressButton(/Sofia Duarte/);
+    await pressEnabledButton(/Sofia Duarte/);
 
     expect(await screen.findByText("Declined call")).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ test("lets a guest wait for admission", async () => {
     );
 
     await fireEvent.changeText(await screen.findByLabelText(/name/i), "F. Bianchi");
-    await pressButton("Join call");
+    await pressEnabledButton("Join call");
 
     expect(await screen.findByText("Waiting for the host")).toBeVisible();
 });

@@ -43,7 +43,7 @@ export function openMediaConnection(options: MediaConnectionOptions): MediaConne
     let sharedScreen: { capture: Capture; connection: PeerConnection } | undefined;
     let isClosed = false;
 
-    function close(): void {
+    function closeConnection(): void {
         isClosed = true;
         for (const runCleanup of cleanups.splice(0)) runCleanup();
     }
@@ -51,7 +51,7 @@ export function openMediaConnection(options: MediaConnectionOptions): MediaConne
     function failConnection(failure: MediaFailure, error?: unknown): void {
         if (isClosed) return;
         platform.logger.warn(`The media connection failed with cause ${failure}`, error);
-        close();
+        closeConnection();
         options.onFailure(failure);
     }
 
@@ -112,7 +112,7 @@ export function openMediaConnection(options: MediaConnectionOptions): MediaConne
     }
 
     return {
-        close,
+        close: closeConnection,
         updateFeeds({ needsAllLayers }) {
             mutex.runExclusive(() => sendFeeds(needsAllLayers)).catch(handleError);
         },

@@ -25,23 +25,25 @@ export async function listUpcomingCalls(
         .innerJoin("calls", "calls.id", "callInvitees.callId")
         .innerJoin("callOccurrences", "callOccurrences.callId", "calls.id")
         .select(["calls.id as callId", "encryptedTitle", "endsAt", "hostId", "startsAt"])
-        .select(({ fn, selectFrom }) =>
-            selectFrom("callInvitees as attendees")
-                .select(fn.countAll<number>().as("count"))
+        .select((builder) =>
+            builder
+                .selectFrom("callInvitees as attendees")
+                .select(builder.fn.countAll<number>().as("count"))
                 .whereRef("attendees.callId", "=", "calls.id")
                 .$asScalar()
                 .as("attendeeCount"),
         )
         .where("userId", "=", userId)
         .where("callInvitees.expiresAt", ">", now)
+        .where("callOccurrences.orgId", "=", orgId)
         .where("endsAt", ">", now)
         .where("startsAt", "<", addMilliseconds(now, UPCOMING_RANGE_MS))
         .orderBy("startsAt")
         .orderBy("calls.id")
         .limit(limit + 1);
     if (sortKey !== null) {
-        query = query.where(({ eb, refTuple, tuple }) =>
-            eb(refTuple("startsAt", "calls.id"), ">", tuple(...sortKey)),
+        query = query.where((builder) =>
+            builder(builder.refTuple("startsAt", "calls.id"), ">", builder.tuple(...sortKey)),
         );
     }
     const decryptTitle = await createTitleDecryptor(context, orgId);
@@ -73,8 +75,12 @@ export async function listRecentCalls(
         query = query.where("entries.channelId", "=", channelId);
     }
     if (sortKey !== null) {
-        query = query.where(({ eb, refTuple, tuple }) =>
-            eb(refTuple("entries.endedAt", "entries.id"), "<", tuple(...sortKey)),
+        query = query.where((builder) =>
+            builder(
+                builder.refTuple("entries.endedAt", "entries.id"),
+                "<",
+                builder.tuple(...sortKey),
+            ),
         );
     }
     const decryptTitle = await createTitleDecryptor(context, orgId);

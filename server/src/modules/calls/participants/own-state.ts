@@ -3,13 +3,15 @@ import type { StreamRequest } from "../../../media/media-server.ts";
 import type { ParticipantRow } from "../repository.ts";
 import type { SlotOwner } from "./ownership.ts";
 
+import { sql } from "kysely";
+
 import { ApiError } from "../../../api/api-error.ts";
 import { CALL_CHANGED_TOPIC, changeCall } from "../change-call.ts";
 import { updateParticipant } from "./slots.ts";
 
 type OwnState = Pick<
     ParticipantRow,
-    "isCameraOn" | "isHandRaised" | "isMicrophoneOn" | "isSharingScreen"
+    "enlargedParticipantIds" | "isCameraOn" | "isHandRaised" | "isMicrophoneOn" | "isSharingScreen"
 >;
 
 export async function saveOwnState(
@@ -17,8 +19,21 @@ export async function saveOwnState(
     owner: SlotOwner,
     state: Partial<OwnState>,
 ): Promise<void> {
-    await updateParticipant(database, owner.participantId, state);
-    processSignals.publish(CALL_CHANGED_TOPIC, owner.callId);
+    const { numUpdatedRows } = await database
+        .updateTable("callParticipants")
+        .set(state)
+        .where("id", "=", owner.participantId)
+        .where((builder) =>
+            builder.or(
+                Object.entries(state).map(
+                    ([column, value]) => sql<boolean>`${sql.ref(column)} <> ${value}`,
+                ),
+            ),
+        )
+        .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) {
+        processSignals.publish(CALL_CHANGED_TOPIC, owner.callId);
+    }
 }
 
 /** One participant shares a screen at a time. */
@@ -40,23 +55,13 @@ export function claimScreen(context: ServerContext, owner: SlotOwner): Promise<v
 }
 
 /** In a large call, a camera sends its upper layers only while someone requests them. */
-export async function saveEnlargedCameras(
-    { database, processSignals }: ServerContext,
+export function saveEnlargedCameras(
+    context: ServerContext,
     owner: SlotOwner,
     videos: StreamRequest[],
 ): Promise<void> {
     const enlargedParticipantIds = videos
         .filter(({ layer, source }) => source === "camera" && layer > 0)
         .map(({ participantId }) => participantId);
-    const { numUpdatedRows } = await database
-        .updateTable("callParticipants")
-        .set({ enlargedParticipantIds })
-        .where("id", "=", owner.participantId)
-        .where((builder) =>
-            builder("enlargedParticipantIds", "<>", builder.val(enlargedParticipantIds)),
-        )
-        .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) {
-        processSignals.publish(CALL_CHANGED_TOPIC, owner.callId);
-    }
+    return saveOwnState(context, owner, { enlargedParticipantIds });
 }

@@ -62,10 +62,11 @@ export async function renewSlot(
 ): Promise<{ isAdmitted: boolean }> {
     const { status } = await updateOwnedSlot(context.database, owner)
         .set({ expiresAt: getSlotExpiry(context) })
-        .where(({ exists, not, selectFrom }) =>
-            not(
-                exists(
-                    selectFrom("sessionStates")
+        .where((builder) =>
+            builder.not(
+                builder.exists(
+                    builder
+                        .selectFrom("sessionStates")
                         .select("refusalCode")
                         .whereRef("sessionStates.sessionId", "=", "callParticipants.sessionId")
                         .where("refusalCode", "is not", null),

@@ -93,7 +93,7 @@ export function createRoomHandlers(context: ServerContext): RoomHandler[] {
             payload: descriptionSchema.extend({ source: z.enum(["camera", "screen"]) }),
             result: descriptionSchema,
             handle: async ({ media, payload }) => ({
-                sdp: await media.getSession().publish(payload.source, payload.sdp),
+                sdp: await media.getSession().publishFeed(payload.source, payload.sdp),
             }),
         }),
         defineRoomHandler({
@@ -130,7 +130,7 @@ export function createRoomHandlers(context: ServerContext): RoomHandler[] {
             result: emptySchema,
             async handle({ media, owner }) {
                 await saveOwnState(context, owner, { isSharingScreen: false });
-                media.getSession().unpublish("screen");
+                media.getSession().unpublishFeed("screen");
                 return {};
             },
         }),

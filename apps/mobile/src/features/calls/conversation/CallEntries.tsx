@@ -2,6 +2,7 @@ import type { RecentCall } from "@kontor/client/api";
 import type { ConversationState } from "@kontor/client/chat";
 
 import { useRecentCalls } from "@kontor/client/calls";
+import dayjs from "dayjs";
 import { createContext, type ReactNode, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,6 +14,8 @@ import { useOutcomeText } from "../use-outcome-text";
 
 interface CallEntry {
     call: RecentCall;
+    /** Whether the call was on the day of the next message, and so follows its day divider. */
+    isSameDay?: boolean;
     /** Null for a call after the newest message. */
     nextMessageId: string | null;
 }
@@ -26,9 +29,12 @@ interface CallEntriesProviderProps {
 const CallEntriesContext = createContext<CallEntry[]>([]);
 
 /** The member's calls that ended just before the message `nextMessageId`. */
-export function CallEntries({ nextMessageId }: Pick<CallEntry, "nextMessageId">): ReactNode {
+export function CallEntries({
+    isSameDay = false,
+    nextMessageId,
+}: Omit<CallEntry, "call">): ReactNode {
     return use(CallEntriesContext)
-        .filter((entry) => entry.nextMessageId === nextMessageId)
+        .filter((entry) => entry.nextMessageId === nextMessageId && entry.isSameDay === isSameDay)
         .map(({ call }) => <CallEntryRow call={call} key={call.id} />);
 }
 
@@ -41,18 +47,7 @@ export function CallEntriesProvider({
     const { hasOlder, items, parent } = conversation;
     const calls = useRecentCalls(channelId).data;
     const entries = useMemo(
-        () =>
-            (parent ? [] : (calls ?? []))
-                .flatMap((call) => {
-                    const index = items.findIndex(
-                        ({ message }) => message.createdAt > call.endedAt,
-                    );
-                    const isBeforeLoadedRange = index === 0 && hasOlder;
-                    return isBeforeLoadedRange
-                        ? []
-                        : { call, nextMessageId: items[index]?.message.id ?? null };
-                })
-                .reverse(),
+        () => (calls && !parent ? positionCalls(calls, { hasOlder, items }) : []),
         [calls, hasOlder, items, parent],
     );
     return <CallEntriesContext value={entries}>{children}</CallEntriesContext>;
@@ -83,4 +78,21 @@ function CallEntryRow({ call }: { call: RecentCall }): ReactNode {
             )}
         </View>
     );
+}
+
+/** `calls` is newest first. An entry never splits a group of messages, which share one header. */
+function positionCalls(
+    calls: RecentCall[],
+    { hasOlder, items }: Pick<ConversationState, "hasOlder" | "items">,
+): CallEntry[] {
+    const entries = calls.flatMap((call) => {
+        const nextItem = items.find(
+            ({ message, startsGroup }) => startsGroup && message.createdAt > call.endedAt,
+        );
+        if (hasOlder && nextItem === items[0]) return [];
+        const isSameDay =
+            nextItem !== undefined && dayjs(call.endedAt).isSame(nextItem.message.createdAt, "day");
+        return { call, isSameDay, nextMessageId: nextItem?.message.id ?? null };
+    });
+    return entries.reverse();
 }

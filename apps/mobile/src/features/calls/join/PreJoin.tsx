@@ -44,7 +44,7 @@ export function PreJoin({
     const { t } = useTranslation("calls");
     const isOnline = useIsOnline();
     const { callId: activeCallId = target.callId } = useActiveCall().call ?? {};
-    const { camera, facingMode, isMicrophoneOn } = useStore(localMedia.store);
+    const { camera, facingMode, isMicrophoneOn, isStarting } = useStore(localMedia.store);
 
     if (refusalCode !== null) {
         return (
@@ -63,12 +63,14 @@ export function PreJoin({
                 <View className="min-h-60 grow justify-between overflow-hidden rounded-row border border-border bg-surface p-3">
                     <TileContent
                         avatarId={self.id}
-                        avatarSize={96}
                         isMirrored={facingMode === "user"}
                         name={self.displayName}
                         track={camera?.track}
                     />
-                    <View className="flex-row">
+                    <View
+                        aria-hidden={isStarting}
+                        className={`flex-row ${isStarting ? "opacity-0" : ""}`}
+                    >
                         <StatusBadge
                             icon={isMicrophoneOn ? "mic" : "mic-off"}
                             label={t(
@@ -88,7 +90,12 @@ export function PreJoin({
                     {activeCallId !== target.callId && ` ${t("leavesOtherCall")}`}
                 </Text>
                 {children}
-                <Button hasBrackets isDisabled={!isOnline} label={t("preJoin.join")} {...submit} />
+                <Button
+                    hasBrackets
+                    isDisabled={!isOnline || isStarting}
+                    label={t("preJoin.join")}
+                    {...submit}
+                />
                 <Text className="text-center" variant="metadata">
                     {t("encryptionNotice")}
                 </Text>

@@ -1,7 +1,7 @@
+import type { RoomState } from "@kontor/client/api";
 import type { CallSession } from "@kontor/client/calls";
 import type { ReactNode } from "react";
 
-import type { RoomState } from "@kontor/client/api";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";

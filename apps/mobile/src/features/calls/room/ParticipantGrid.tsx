@@ -44,7 +44,7 @@ export function ParticipantGrid({
 
     function renderPage(index: number): ReactNode {
         return (
-            <View className="flex-1 flex-row flex-wrap content-start px-2">
+            <View className="flex-1 flex-row flex-wrap content-start justify-center px-2">
                 {pages[index]?.map((participant) => (
                     <View
                         className="p-1"

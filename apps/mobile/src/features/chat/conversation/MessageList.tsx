@@ -68,6 +68,7 @@ export function MessageList({
                 {item.notices && <EncryptionNotices notices={item.notices} />}
                 <CallEntries nextMessageId={item.message.id} />
                 <ItemDividers item={item} />
+                <CallEntries isSameDay nextMessageId={item.message.id} />
                 <MessageRow
                     hasHeader={item.startsGroup}
                     isHighlighted={item.message.id === highlightedId}
