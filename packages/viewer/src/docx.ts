@@ -32,7 +32,17 @@ export async function renderDocx(source: FileSource, container: HTMLElement): Pr
         );
     }
     container.append(styles);
-    showPages(container, [...body.querySelectorAll("section")].map(wrapSection));
+    // A page break followed by Word's own record of that break gives an empty section.
+    const sections = [...body.querySelectorAll("section")].filter(
+        (section, index) => index === 0 || hasContent(section),
+    );
+    showPages(container, sections.map(wrapSection));
+}
+
+function hasContent(section: HTMLElement): boolean {
+    return [...section.querySelectorAll("article")].some(
+        (article) => article.textContent.trim() !== "" || article.querySelector("img, svg, table"),
+    );
 }
 
 function wrapSection(section: HTMLElement): HTMLElement {

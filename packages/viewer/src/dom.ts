@@ -7,3 +7,8 @@ export function createElement<Tag extends keyof HTMLElementTagNameMap>(
     for (const child of children) element.append(child);
     return element;
 }
+
+/** Text pasted into Office can have a no-break space after every word, which defeats wrapping. */
+export function createWrappingText(text: string): Text {
+    return new Text(text.replace(/\u00a0(?![\d!%:;?€»])/g, " "));
+}

@@ -47,6 +47,11 @@ section.docx {
     padding: 25mm;
 }
 
+/* PowerPoint lets a table grow beyond its frame, whereas the renderer clips it. */
+.slide div:has(> table) {
+    overflow: visible !important;
+}
+
 .plain-text {
     box-sizing: border-box;
     min-height: 100vh;

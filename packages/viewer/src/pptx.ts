@@ -16,6 +16,7 @@ export async function renderPptx(source: FileSource, container: HTMLElement): Pr
     const pages = presentation.slides.map((slide) => {
         const page = createPage(presentation);
         const layer = appendScaledLayer(page, presentation.width);
+        layer.classList.add("slide");
         mountWhenNear(page, (signal) => {
             const handle = renderSlide(presentation, slide, {
                 onNavigate: ({ slideIndex = 0, url }) =>

@@ -1,5 +1,5 @@
-import type { ComponentType } from "react";
 import type { FileOpener, FilePicker, Platform, Unsubscribe } from "@kontor/client/platform";
+import type { ComponentType } from "react";
 
 import type { ColorScheme } from "../theme";
 import type { CallCapabilities } from "./call-capabilities";

@@ -6,8 +6,9 @@ import JSZip from "jszip";
 
 import { createElement } from "../dom";
 import { showPages } from "../pages";
+import { parseEntry } from "./archive";
 import { convertChildren, convertNotes } from "./elements";
-import { createListResolver } from "./lists";
+import { createListResolver, mergeAdjacentLists } from "./lists";
 import { COLOR_RULES, createStyleResolver, EMPHASIS_RULES, type StyleRule } from "./styles";
 
 export async function renderOdt(source: FileSource, container: HTMLElement): Promise<void> {
@@ -26,6 +27,7 @@ export async function renderOdp(source: FileSource, container: HTMLElement): Pro
             convertChildren(slide, context),
         ),
     );
+    for (const page of pages) mergeAdjacentLists(page);
     showPages(container, pages);
 }
 
@@ -46,9 +48,4 @@ async function loadPackage(
             resolveStyle: createStyleResolver([styles, content], rules),
         },
     };
-}
-
-async function parseEntry(archive: JSZip, entryPath: string): Promise<Document> {
-    const xml = await archive.file(entryPath)?.async("string");
-    return new DOMParser().parseFromString(xml ?? "", "application/xml");
 }

@@ -3,7 +3,8 @@ import type JSZip from "jszip";
 import type { ListResolver } from "./lists";
 import type { StyleResolver } from "./styles";
 
-import { createElement } from "../dom";
+import { createElement, createWrappingText } from "../dom";
+import { parseEntry } from "./archive";
 
 export interface ConversionContext {
     archive: JSZip;
@@ -33,11 +34,14 @@ const FACTORIES_BY_TAG: Partial<Record<string, ElementFactory>> = {
     "draw:frame": (source) =>
         createElement(source.getAttribute("presentation:class") === "title" ? "h2" : "span"),
     "draw:image": createImage,
+    "draw:object": createObjectTable,
     "table:table": () => createElement("table"),
     "table:table-cell": (source) =>
         createElement("td", {
             colSpan: readCount(source, "table:number-columns-spanned"),
             rowSpan: readCount(source, "table:number-rows-spanned"),
+            // A chart's cell can have a value without a paragraph.
+            textContent: source.firstElementChild ? "" : (source.getAttribute("office:value") ?? ""),
         }),
     "table:table-row": () => createElement("tr"),
     "text:a": (source) => createElement("a", { href: source.getAttribute("xlink:href") ?? "" }),
@@ -57,7 +61,7 @@ const FACTORIES_BY_TAG: Partial<Record<string, ElementFactory>> = {
 
 export function convertChildren(parent: Element, context: ConversionContext): Node[] {
     return [...parent.childNodes].flatMap((child) => {
-        if (child instanceof Text) return [new Text(child.data)];
+        if (child instanceof Text) return [createWrappingText(child.data)];
         return child instanceof Element ? convertElement(child, context) : [];
     });
 }
@@ -73,7 +77,7 @@ export function convertNotes(root: Element, context: ConversionContext): Node[] 
 }
 
 function convertElement(source: Element, context: ConversionContext): Node[] {
-    if (OMITTED_TAGS.has(source.tagName)) return [];
+    if (isOmitted(source)) return [];
     const element = FACTORIES_BY_TAG[source.tagName]?.(source, context);
     const children = convertChildren(source, context);
     if (!element) return children;
@@ -87,6 +91,30 @@ function convertElement(source: Element, context: ConversionContext): Node[] {
     return element instanceof HTMLTableElement
         ? [createElement("div", { className: "table-scroller" }, [element])]
         : [element];
+}
+
+function isOmitted(source: Element): boolean {
+    switch (source.tagName) {
+        case "draw:image":
+            // A picture of the table, for programs that cannot show tables.
+            return source.previousElementSibling?.tagName === "table:table";
+        case "text:list":
+            return !/[^\s\u200b]/.test(source.textContent) && !source.querySelector("image");
+        default:
+            return OMITTED_TAGS.has(source.tagName);
+    }
+}
+
+/** Shows an embedded chart as the table of its data. */
+function createObjectTable(source: Element, context: ConversionContext): HTMLElement {
+    const directory = (source.getAttribute("xlink:href") ?? "").replace(/^\.\/|\/$/g, "");
+    const container = createElement("div");
+    void parseEntry(context.archive, `${directory}/content.xml`).then((content) => {
+        // An object inside the table could refer to the chart itself.
+        const table = content.querySelector("chart > table:not(:has(object))");
+        if (table) container.append(...convertElement(table, context));
+    });
+    return container;
 }
 
 /** Only images inside the archive are shown. */

@@ -1,7 +1,9 @@
 const CSS_TYPES_BY_FORMAT: Partial<Record<string, string>> = {
+    "": "none",
     "1": "decimal",
     a: "lower-alpha",
     A: "upper-alpha",
+    bullet: "disc",
     i: "lower-roman",
     I: "upper-roman",
 };
@@ -29,8 +31,24 @@ export function createListResolver(documents: readonly Document[]): ListResolver
         const isRestarted = lists.length > 1 && list.previousElementSibling !== null;
         const start = isContinued && !isRestarted ? (nextNumbersByKey.get(key) ?? 1) : 1;
         nextNumbersByKey.set(key, start + list.childElementCount);
-        return { listStyleType: CSS_TYPES_BY_FORMAT[format ?? ""] ?? "disc", start };
+        return { listStyleType: CSS_TYPES_BY_FORMAT[format ?? "bullet"] ?? "decimal", start };
     };
+}
+
+/** Joins the converted lists below `root`. PowerPoint writes each list item as a list of its own. */
+export function mergeAdjacentLists(root: Element): void {
+    for (const list of root.querySelectorAll("ol")) {
+        const previousList = list.previousElementSibling;
+        if (!(previousList instanceof HTMLOListElement)) continue;
+        const nestedList = list.querySelector(":scope > li:only-child > ol:only-child");
+        if (nestedList && previousList.lastElementChild) {
+            previousList.lastElementChild.append(nestedList);
+            list.remove();
+        } else if (previousList.style.listStyleType === list.style.listStyleType) {
+            previousList.append(...list.children);
+            list.remove();
+        }
+    }
 }
 
 /** From `element` outwards. */

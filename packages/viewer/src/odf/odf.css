@@ -34,7 +34,10 @@
         margin: 0 0 0.4em;
         padding-left: 1.5em;
     }
-    & li > p {
+    & ol[style*="none"] {
+        padding-left: 0;
+    }
+    & ol:not([style*="none"]) > li > p {
         margin-bottom: 0.2em;
     }
 
@@ -46,6 +49,9 @@
     & :is(sup, [style*="vertical-align"]) {
         font-size: 0.7rem;
         line-height: 0;
+    }
+    & [style*="vertical-align"] sup {
+        vertical-align: baseline;
     }
     & .table-scroller {
         margin: 0.8em 0;
@@ -85,6 +91,9 @@
     min-height: 53vw;
     padding: 20px;
 
+    & img {
+        margin-block: 0.5em;
+    }
     & h2 * {
         font-weight: inherit !important;
     }

@@ -7,6 +7,8 @@ import { createElement } from "../dom";
 
 /** iOS limits the total memory of a page's canvases. */
 const MAX_CANVAS_PIXELS = 8_000_000;
+/** At phone width, body text is only about six CSS pixels high. */
+const MIN_PIXEL_RATIO = 2;
 const REPAINT_DELAY_MS = 150;
 
 /** Keeps `page` painted at the resolution of the current zoom, until `signal` aborts. */
@@ -25,7 +27,7 @@ export function mountCanvas(pdfPage: PDFPageProxy, page: HTMLElement, signal: Ab
             page.prepend(canvas);
         } catch (error) {
             releaseCanvas(canvas);
-            if (!(error instanceof RenderingCancelledException)) sendMessage({ type: "failed" });
+            if (!(error instanceof RenderingCancelledException)) sendMessage({ type: "pageFailed" });
         }
     }
 
@@ -48,7 +50,7 @@ export function mountCanvas(pdfPage: PDFPageProxy, page: HTMLElement, signal: Ab
 
 function getCanvasScale(pdfPage: PDFPageProxy, page: HTMLElement): number {
     const { height, width } = pdfPage.getViewport({ scale: 1 });
-    const pixelRatio = devicePixelRatio * (visualViewport?.scale ?? 1);
+    const pixelRatio = Math.max(devicePixelRatio, MIN_PIXEL_RATIO) * (visualViewport?.scale ?? 1);
     return Math.min(
         (page.getBoundingClientRect().width * pixelRatio) / width,
         Math.sqrt(MAX_CANVAS_PIXELS / (width * height)),

@@ -2,6 +2,7 @@ import type { PDFDocumentProxy } from "pdfjs-dist";
 
 import type { FileSource } from "../file-source";
 
+import { sendMessage } from "../bridge";
 import { createPage, mountWhenNear, setPageSize, showPages } from "../pages";
 import { mountCanvas } from "./canvas";
 import { loadPdf } from "./load-pdf";
@@ -13,7 +14,9 @@ export async function renderPdf(source: FileSource, container: HTMLElement): Pro
     const initialSize = (await pdf.getPage(1)).getViewport({ scale: 1 });
     const pages = Array.from({ length: pdf.numPages }, (_, pageIndex) => {
         const page = createPage(initialSize);
-        mountWhenNear(page, (signal) => void mountPage(pdf, pageIndex, page, signal));
+        mountWhenNear(page, (signal) => {
+mountPage(pdf, pageIndex, page, signal).catch(() => sendMessage({ type: "pageFailed" }));
+});
         return page;
     });
     showPages(container, pages);
@@ -30,5 +33,6 @@ async function mountPage(
     const hasOverlay = page.querySelector(".scaled-layer") !== null;
     setPageSize(page, pdfPage.getViewport({ scale: 1 }));
     mountCanvas(pdfPage, page, signal);
-    if (!hasOverlay) await appendOverlay(pdf, pdfPage, page);
+    // A link to a missing page does not make this page unreadable.
+    if (!hasOverlay) await appendOverlay(pdf, pdfPage, page).catch(console.warn);
 }

@@ -15,6 +15,9 @@ import { receiveMessage, sendMessage } from "../bridge";
 /** Defined by build.ts. */
 declare const PDF_WORKER_SOURCE: string;
 
+/** To open a file with a flat page tree, PDF.js reads one range for every page. */
+const MIN_RANGE_BYTES = 16 * 1024;
+
 /** Supplies character maps, fonts and image decoders from the data blocks that build.ts writes. */
 class EmbeddedDataFactory {
     fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -39,6 +42,7 @@ export function loadPdf(source: FileSource): Promise<PDFDocumentProxy> {
         disableAutoFetch: true,
         disableStream: true,
         range,
+        rangeChunkSize: MIN_RANGE_BYTES,
     });
     task.onPassword = async (submitPassword: (password: string) => void, reason: number) => {
         const isRetry = reason === PasswordResponses.INCORRECT_PASSWORD;

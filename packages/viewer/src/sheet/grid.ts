@@ -2,7 +2,7 @@ import type { CellObject, Range, WorkSheet } from "@e965/xlsx";
 
 import { utils } from "@e965/xlsx";
 
-import { createElement } from "../dom";
+import { createElement, createWrappingText } from "../dom";
 
 export const MAX_SHEET_ROW_COUNT = 10_000;
 const MAX_SHEET_COLUMN_COUNT = 400;
@@ -85,7 +85,7 @@ function createLazyBody(
 }
 
 function createCell(cell: CellObject | undefined, rowSpan = 1, colSpan = 1): HTMLElement {
-    const content = cell ? [createElement("div", {}, [utils.format_cell(cell)])] : [];
+    const content = cell ? [createElement("div", {}, [createWrappingText(utils.format_cell(cell))])] : [];
     return createElement(
         "td",
         { className: cell?.t === "n" ? "number" : "", colSpan, rowSpan },

@@ -5,7 +5,7 @@
     border-spacing: 0;
     background: var(--background);
     color: var(--text);
-    font-size: 0.875rem;
+    font-size: 0.8125rem;
     font-variant-numeric: tabular-nums;
     line-height: 1.35;
 
@@ -20,7 +20,7 @@
         vertical-align: top;
     }
     & td > div {
-        max-width: 17rem;
+        max-width: 14rem;
         overflow-wrap: break-word;
         white-space: pre-wrap;
     }

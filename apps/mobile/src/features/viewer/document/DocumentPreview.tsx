@@ -17,7 +17,7 @@ export function DocumentPreview(props: ViewerPageOptions): ReactNode {
     const { fontScale } = useWindowDimensions();
     const bottomInset = useBottomInset();
     const { handleMessage, html, sendMessage, state, webViewRef } = useViewerPage(props);
-    const { isTruncated, position, sheets, status, wrongPasswordCount } = state;
+    const { hasFailedPage, isTruncated, position, sheets, status, wrongPasswordCount } = state;
     const hasSheetTabs = sheets !== null && format === "workbook";
     const isSimplified = format === "odp" || format === "odt" || format === "workbook";
 
@@ -48,6 +48,7 @@ export function DocumentPreview(props: ViewerPageOptions): ReactNode {
             {isTruncated && (
                 <Banner icon="information-circle-outline" tone="muted" message={t("truncated")} />
             )}
+            {hasFailedPage && <Banner icon="alert-circle-outline" message={t("damagedPages")} />}
             <View className="flex-1 bg-surface-elevated">
                 {html !== null && (
                     <WebView

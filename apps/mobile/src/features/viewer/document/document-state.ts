@@ -1,6 +1,7 @@
 import type { PageMessage } from "@kontor/viewer/protocol";
 
 export interface DocumentState {
+    hasFailedPage: boolean;
     isTruncated: boolean;
     position: null | { pageCount: number; pageNumber: number };
     sheets: null | { names: string[]; selectedName: string };
@@ -9,6 +10,7 @@ export interface DocumentState {
 }
 
 export const INITIAL_DOCUMENT_STATE: DocumentState = {
+    hasFailedPage: false,
     isTruncated: false,
     position: null,
     sheets: null,
@@ -18,6 +20,8 @@ export const INITIAL_DOCUMENT_STATE: DocumentState = {
 
 export function applyPageMessage(state: DocumentState, message: PageMessage): DocumentState {
     switch (message.type) {
+        case "pageFailed":
+            return { ...state, hasFailedPage: true };
         case "passwordRequired":
             return {
                 ...state,

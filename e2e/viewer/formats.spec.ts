@@ -1,0 +1,106 @@
+import { readFileSync } from "node:fs";
+
+import { expect, test } from "@playwright/test";
+
+import { createOpenDocument, openDocument, readSeedFile } from "./page-host";
+
+const PROTECTED_PDF = readFileSync("e2e/viewer/fixtures/password-ward4.pdf");
+
+test.afterEach(async ({ page }) => {
+    expect(await page.pageErrors()).toEqual([]);
+});
+
+test("paints only the PDF pages near the viewport", async ({ page }) => {
+    await openDocument(page, "pdf", readSeedFile("quality-report.pdf"));
+    const pages = page.locator(".page");
+    await pages.first().locator("canvas").waitFor();
+
+    await pages.last().scrollIntoViewIfNeeded();
+
+    await expect(pages.last().locator("canvas")).toBeVisible();
+    await expect(pages.first().locator("canvas")).toHaveCount(0);
+});
+
+test("repaints a zoomed PDF page at the higher resolution", async ({ page }) => {
+    const { sendMessage } = await openDocument(page, "pdf", readSeedFile("handover.pdf"));
+    const canvas = page.locator("#page-1 canvas");
+    const initialWidth = Number(await canvas.getAttribute("width"));
+
+    await sendMessage({ type: "zoom", scale: 2 });
+
+    await expect.poll(async () => Number(await canvas.getAttribute("width")) / initialWidth).toBeCloseTo(2, 1);
+});
+
+test("opens a protected PDF with the right password after a wrong one", async ({ page }) => {
+    const { messages, sendMessage } = await openDocument(page, "pdf", PROTECTED_PDF);
+    await expect.poll(() => messages).toContainEqual({ type: "passwordRequired", isRetry: false });
+    await sendMessage({ type: "password", password: "ward5" });
+    await expect.poll(() => messages).toContainEqual({ type: "passwordRequired", isRetry: true });
+
+    await sendMessage({ type: "password", password: "ward4" });
+
+    await expect(page.getByText("Salary table")).toBeVisible();
+});
+
+test("renders a docx", async ({ page }) => {
+    await openDocument(page, "docx", readSeedFile("handover-protocol.docx"));
+
+    await expect(page.locator("#page-1")).toContainText(/handover/i);
+});
+
+test("renders a pptx", async ({ page }) => {
+    await openDocument(page, "pptx", readSeedFile("budget-review.pptx"));
+
+    await expect(page.locator("#page-1")).toContainText("Budget review");
+});
+
+test("shows the selected sheet of a workbook", async ({ page }) => {
+    const tables = ["January", "February"].map(
+        (name) => `<table:table table:name="${name}"><table:table-row>
+            <table:table-cell office:value-type="string"><text:p>${name} rota</text:p></table:table-cell>
+        </table:table-row></table:table>`,
+    );
+    const workbook = await createOpenDocument(`<office:spreadsheet>${tables.join("")}</office:spreadsheet>`);
+    const { sendMessage } = await openDocument(page, "workbook", workbook);
+    await page.getByText("January rota").waitFor();
+
+    await sendMessage({ type: "selectSheet", sheetName: "February" });
+
+    await expect(page.locator("td").first()).toHaveText("February rota");
+});
+
+test("reports that a sheet with more than 10,000 rows is truncated", async ({ page }) => {
+    const { messages } = await openDocument(page, "csv", Buffer.from("a;b\n".repeat(10_001)));
+
+    await expect.poll(() => messages).toContainEqual({ type: "truncation", isTruncated: true });
+});
+
+test("applies an inherited style in an odt", async ({ page }) => {
+    const odt = await createOpenDocument(
+        `<text:p text:style-name="Child">Allergies</text:p>`,
+        `<style:style style:name="Parent"><style:text-properties fo:font-weight="bold"/></style:style>
+        <style:style style:name="Child" style:parent-style-name="Parent"/>`,
+    );
+
+    await openDocument(page, "odt", odt);
+
+    await expect(page.getByText("Allergies")).toHaveCSS("font-weight", "700");
+});
+
+test("joins the one-item lists of an odp that PowerPoint wrote", async ({ page }) => {
+    const lists = ["One", "", "Two"].map(
+        (text) => `<text:list><text:list-item><text:p>${text}</text:p></text:list-item></text:list>`,
+    );
+
+    await openDocument(page, "odp", await createOpenDocument(`<draw:page>${lists.join("")}</draw:page>`));
+
+    await expect(page.getByRole("list")).toHaveText("OneTwo");
+});
+
+for (const format of ["pdf", "workbook"] as const) {
+    test(`reports a damaged ${format}`, async ({ page }) => {
+        const { messages } = await openDocument(page, format, Buffer.from("not a document"));
+
+        await expect.poll(() => messages).toContainEqual({ type: "failed" });
+    });
+}
