@@ -28,7 +28,9 @@ test("repaints a zoomed PDF page at the higher resolution", async ({ page }) => 
 
     await sendMessage({ type: "zoom", scale: 2 });
 
-    await expect.poll(async () => Number(await canvas.getAttribute("width")) / initialWidth).toBeCloseTo(2, 1);
+    await expect
+        .poll(async () => Number(await canvas.getAttribute("width")) / initialWidth)
+        .toBeCloseTo(2, 1);
 });
 
 test("opens a protected PDF with the right password after a wrong one", async ({ page }) => {
@@ -60,7 +62,9 @@ test("shows the selected sheet of a workbook", async ({ page }) => {
             <table:table-cell office:value-type="string"><text:p>${name} rota</text:p></table:table-cell>
         </table:table-row></table:table>`,
     );
-    const workbook = await createOpenDocument(`<office:spreadsheet>${tables.join("")}</office:spreadsheet>`);
+    const workbook = await createOpenDocument(
+        `<office:spreadsheet>${tables.join("")}</office:spreadsheet>`,
+    );
     const { sendMessage } = await openDocument(page, "workbook", workbook);
     await page.getByText("January rota").waitFor();
 
@@ -89,10 +93,15 @@ test("applies an inherited style in an odt", async ({ page }) => {
 
 test("joins the one-item lists of an odp that PowerPoint wrote", async ({ page }) => {
     const lists = ["One", "", "Two"].map(
-        (text) => `<text:list><text:list-item><text:p>${text}</text:p></text:list-item></text:list>`,
+        (text) =>
+            `<text:list><text:list-item><text:p>${text}</text:p></text:list-item></text:list>`,
     );
 
-    await openDocument(page, "odp", await createOpenDocument(`<draw:page>${lists.join("")}</draw:page>`));
+    await openDocument(
+        page,
+        "odp",
+        await createOpenDocument(`<draw:page>${lists.join("")}</draw:page>`),
+    );
 
     await expect(page.getByRole("list")).toHaveText("OneTwo");
 });

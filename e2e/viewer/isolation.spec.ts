@@ -13,7 +13,9 @@ test("refuses requests to the network", async ({ page }) => {
     await openDocument(page, "text", Buffer.from("text"));
     const violatedDirectives = await page.evaluateHandle(() => {
         const directives: string[] = [];
-        addEventListener("securitypolicyviolation", (event) => directives.push(event.effectiveDirective));
+        addEventListener("securitypolicyviolation", (event) =>
+            directives.push(event.effectiveDirective),
+        );
         return directives;
     });
 
@@ -22,7 +24,9 @@ test("refuses requests to the network", async ({ page }) => {
         return Promise.allSettled([fetch(url), new FontFace("remote", `url(${url})`).load()]);
     }, getTestServerUrl());
 
-    await expect.poll(() => violatedDirectives.jsonValue()).toEqual(expect.arrayContaining(["connect-src", "font-src", "img-src"]));
+    await expect
+        .poll(() => violatedDirectives.jsonValue())
+        .toEqual(expect.arrayContaining(["connect-src", "font-src", "img-src"]));
 });
 
 test("passes a link to the app instead of navigating", async ({ page }) => {

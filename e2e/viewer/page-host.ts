@@ -14,7 +14,11 @@ interface PageHost {
 }
 
 /** Loads the built viewer page without the app, and opens `content` in it. */
-export async function openDocument(page: Page, format: DocumentFormat, content: Buffer): Promise<PageHost> {
+export async function openDocument(
+    page: Page,
+    format: DocumentFormat,
+    content: Buffer,
+): Promise<PageHost> {
     const messages: PageMessage[] = [];
     await page.exposeFunction("answerMessage", (message: PageMessage): AppMessage | null => {
         messages.push(message);

@@ -48,7 +48,10 @@ describe("WebView", () => {
     });
 
     it("lets the library open neither a window nor the system browser", async () => {
-        expect(await renderNativeProps()).toMatchObject({ onOpenWindow: expect.any(Function), originWhitelist: ["*"] });
+        expect(await renderNativeProps()).toMatchObject({
+            onOpenWindow: expect.any(Function),
+            originWhitelist: ["*"],
+        });
     });
 });
 
@@ -57,13 +60,20 @@ describe("createAudioPlayer", () => {
         const listener = { onError: jest.fn(), onStatus: jest.fn() };
         const player = createAudioPlayer("file:///memo.mp3", listener);
         const nativePlayer = jest.mocked(createNativePlayer).mock.results.at(-1)?.value;
-        return { emitStatus: nativePlayer.addListener.mock.calls[0][1], listener, nativePlayer, player };
+        return {
+            emitStatus: nativePlayer.addListener.mock.calls[0][1],
+            listener,
+            nativePlayer,
+            player,
+        };
     }
 
     it("plays although the phone is in silent mode", async () => {
         await createTestPlayer().player.play();
 
-        expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: true }));
+        expect(setAudioModeAsync).toHaveBeenCalledWith(
+            expect.objectContaining({ playsInSilentMode: true }),
+        );
     });
 
     it("returns to the start when playback ends", () => {

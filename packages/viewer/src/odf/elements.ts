@@ -41,7 +41,9 @@ const FACTORIES_BY_TAG: Partial<Record<string, ElementFactory>> = {
             colSpan: readCount(source, "table:number-columns-spanned"),
             rowSpan: readCount(source, "table:number-rows-spanned"),
             // A chart's cell can have a value without a paragraph.
-            textContent: source.firstElementChild ? "" : (source.getAttribute("office:value") ?? ""),
+            textContent: source.firstElementChild
+                ? ""
+                : (source.getAttribute("office:value") ?? ""),
         }),
     "table:table-row": () => createElement("tr"),
     "text:a": (source) => createElement("a", { href: source.getAttribute("xlink:href") ?? "" }),

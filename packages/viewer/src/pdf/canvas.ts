@@ -27,7 +27,8 @@ export function mountCanvas(pdfPage: PDFPageProxy, page: HTMLElement, signal: Ab
             page.prepend(canvas);
         } catch (error) {
             releaseCanvas(canvas);
-            if (!(error instanceof RenderingCancelledException)) sendMessage({ type: "pageFailed" });
+            if (!(error instanceof RenderingCancelledException))
+                sendMessage({ type: "pageFailed" });
         }
     }
 

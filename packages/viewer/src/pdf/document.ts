@@ -15,8 +15,10 @@ export async function renderPdf(source: FileSource, container: HTMLElement): Pro
     const pages = Array.from({ length: pdf.numPages }, (_, pageIndex) => {
         const page = createPage(initialSize);
         mountWhenNear(page, (signal) => {
-mountPage(pdf, pageIndex, page, signal).catch(() => sendMessage({ type: "pageFailed" }));
-});
+            mountPage(pdf, pageIndex, page, signal).catch(() =>
+                sendMessage({ type: "pageFailed" }),
+            );
+        });
         return page;
     });
     showPages(container, pages);

@@ -85,7 +85,9 @@ function createLazyBody(
 }
 
 function createCell(cell: CellObject | undefined, rowSpan = 1, colSpan = 1): HTMLElement {
-    const content = cell ? [createElement("div", {}, [createWrappingText(utils.format_cell(cell))])] : [];
+    const content = cell
+        ? [createElement("div", {}, [createWrappingText(utils.format_cell(cell))])]
+        : [];
     return createElement(
         "td",
         { className: cell?.t === "n" ? "number" : "", colSpan, rowSpan },

@@ -4,6 +4,7 @@ import { CallScreen } from "./join/CallScreen";
 import { JoinWithLinkScreen } from "./join/JoinWithLinkScreen";
 import { CallRoomScreen } from "./room/CallRoomScreen";
 
+export { useActiveCall } from "./active/active-call-context";
 export { CallProvider } from "./active/CallProvider";
 export { IncomingCall } from "./active/IncomingCall";
 export { CallEntries, CallEntriesProvider } from "./conversation/CallEntries";

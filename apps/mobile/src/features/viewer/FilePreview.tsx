@@ -2,12 +2,13 @@ import type { PreviewFailure, PreviewProps } from "./preview-props";
 
 import { type ReactNode, useState } from "react";
 
+import { useActiveCall } from "../calls";
 import { DocumentPreview } from "./document/DocumentPreview";
 import { AudioPreview } from "./media/AudioPreview";
 import { ImagePreview } from "./media/ImagePreview";
 import { VideoPreview } from "./media/VideoPreview";
 import { getPreviewFormat } from "./preview-format";
-import { LoadFailureState, NoPreviewState, UnsupportedState } from "./states";
+import { DuringCallState, LoadFailureState, NoPreviewState, UnsupportedState } from "./states";
 
 interface FilePreviewProps extends Omit<PreviewProps, "onFailure"> {
     onOpenWith: () => Promise<void>;
@@ -15,6 +16,7 @@ interface FilePreviewProps extends Omit<PreviewProps, "onFailure"> {
 
 export function FilePreview({ file, onOpenWith, uri }: FilePreviewProps): ReactNode {
     const [failure, setFailure] = useState<null | PreviewFailure>(null);
+    const { call } = useActiveCall();
     const format = getPreviewFormat(file);
     const props = { file, onFailure: setFailure, uri };
 
@@ -26,6 +28,10 @@ export function FilePreview({ file, onOpenWith, uri }: FilePreviewProps): ReactN
     }
     if (failure) {
         return <NoPreviewState onOpenWith={onOpenWith} reason={failure} />;
+    }
+    // On iOS, a player changes the audio session's category, which silences the call's microphone.
+    if (call && (format === "audio" || format === "video")) {
+        return <DuringCallState />;
     }
     switch (format) {
         case "audio":

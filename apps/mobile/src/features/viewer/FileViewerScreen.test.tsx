@@ -30,13 +30,18 @@ async function renderDocument(name: string, content?: string) {
     const webView = await screen.findByLabelText(name);
     return {
         platform,
-        listAppMessages: () => webView.props.postMessage.mock.calls.map(([text]: [string]) => JSON.parse(text)),
-        sendPageMessage: (message: PageMessage) => fireEvent(webView, "message", JSON.stringify(message)),
+        listAppMessages: () =>
+            webView.props.postMessage.mock.calls.map(([text]: [string]) => JSON.parse(text)),
+        sendPageMessage: (message: PageMessage) =>
+            fireEvent(webView, "message", JSON.stringify(message)),
     };
 }
 
 it("answers a read of the whole file with one chunk", async () => {
-    const { listAppMessages, sendPageMessage } = await renderDocument("Log.txt", "a".repeat(300_000));
+    const { listAppMessages, sendPageMessage } = await renderDocument(
+        "Log.txt",
+        "a".repeat(300_000),
+    );
 
     await sendPageMessage({ type: "read", offset: 0, length: 300_000 });
 
@@ -52,7 +57,9 @@ it("passes the entered password to the page", async () => {
     await fireEvent.changeText(screen.getByLabelText("Document password"), "ward4");
     await pressButton("Unlock");
 
-    await waitFor(() => expect(listAppMessages()).toContainEqual({ type: "password", password: "ward4" }));
+    await waitFor(() =>
+        expect(listAppMessages()).toContainEqual({ type: "password", password: "ward4" }),
+    );
 });
 
 it("opens a document's web link after confirmation, and ignores its other links", async () => {
@@ -88,7 +95,9 @@ it("skips no further than the end of an audio file", async () => {
     await openFile();
     await screen.findByLabelText("Position");
     const { calls, results } = jest.mocked(platform.createAudioPlayer).mock;
-    await act(() => calls[0]?.[1].onStatus({ durationSeconds: 12, isPlaying: true, positionSeconds: 5 }));
+    await act(() =>
+        calls[0]?.[1].onStatus({ durationSeconds: 12, isPlaying: true, positionSeconds: 5 }),
+    );
 
     await pressButton("Forward 10 seconds");
 

@@ -74,6 +74,17 @@ export function NoPreviewState({ onOpenWith, reason }: NoPreviewStateProps): Rea
     );
 }
 
+export function DuringCallState(): ReactNode {
+    const { t } = useTranslation("viewer");
+    return (
+        <EmptyState
+            icon="call-outline"
+            message={t("duringCall.message")}
+            title={t("duringCall.title")}
+        />
+    );
+}
+
 /** Opens the chooser once, when it mounts. */
 export function UnsupportedState({ onOpenWith }: Omit<NoPreviewStateProps, "reason">): ReactNode {
     const { showError } = useToast();

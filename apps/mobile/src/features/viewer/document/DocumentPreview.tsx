@@ -40,15 +40,27 @@ export function DocumentPreview(props: ViewerPageOptions): ReactNode {
         <View className="flex-1">
             {isSimplified && (
                 <Banner
+                    className="border-b border-border"
                     icon="information-circle-outline"
                     tone="muted"
                     message={t(`simplified.${format}`)}
                 />
             )}
             {isTruncated && (
-                <Banner icon="information-circle-outline" tone="muted" message={t("truncated")} />
+                <Banner
+                    className="border-b border-border"
+                    icon="information-circle-outline"
+                    tone="muted"
+                    message={t("truncated")}
+                />
             )}
-            {hasFailedPage && <Banner icon="alert-circle-outline" message={t("damagedPages")} />}
+            {hasFailedPage && (
+                <Banner
+                    className="border-b border-border"
+                    icon="alert-circle-outline"
+                    message={t("damagedPages")}
+                />
+            )}
             <View className="flex-1 bg-surface-elevated">
                 {html !== null && (
                     <WebView
