@@ -59,6 +59,8 @@ const config: ExpoConfig = {
             "android.permission.READ_EXTERNAL_STORAGE",
             "android.permission.SYSTEM_ALERT_WINDOW",
             "android.permission.WRITE_EXTERNAL_STORAGE",
+            // expo-auth-session depends on expo-application, which links the Play install referrer.
+            "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
         ],
     },
     plugins: [

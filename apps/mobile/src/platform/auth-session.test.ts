@@ -15,7 +15,7 @@ jest.mock("expo-web-browser");
 
 const REDIRECT_URI = "kontor://sso-callback";
 
-function authorize(browserResult: Awaited<ReturnType<typeof openAuthSessionAsync>>) {
+function runAuthorization(browserResult: Awaited<ReturnType<typeof openAuthSessionAsync>>) {
     jest.mocked(getRandomValues).mockImplementation((bytes) => randomFillSync(bytes));
     jest.mocked(digestStringAsync).mockImplementation((_algorithm, text) =>
         Promise.resolve(createHash("sha256").update(text).digest("base64")),
@@ -30,7 +30,10 @@ function authorize(browserResult: Awaited<ReturnType<typeof openAuthSessionAsync
 }
 
 test("opens the server's request with the challenge of the returned verifier", async () => {
-    const result = await authorize({ type: "success", url: `${REDIRECT_URI}?code=a&state=state` });
+    const result = await runAuthorization({
+        type: "success",
+        url: `${REDIRECT_URI}?code=a&state=state`,
+    });
 
     const url = new URL(jest.mocked(openAuthSessionAsync).mock.lastCall?.[0] ?? "");
     expect(Object.fromEntries(url.searchParams)).toEqual({
@@ -51,9 +54,9 @@ test("opens the server's request with the challenge of the returned verifier", a
 test.each(["code=a", "error=access_denied"])("returns a callback with %s", async (query) => {
     const url = `${REDIRECT_URI}?${query}&state=state`;
 
-    expect(await authorize({ type: "success", url })).toMatchObject({ callbackUrl: url });
+    expect(await runAuthorization({ type: "success", url })).toMatchObject({ callbackUrl: url });
 });
 
 test("returns null when the member closes the browser", async () => {
-    expect(await authorize({ type: WebBrowserResultType.CANCEL })).toBeNull();
+    expect(await runAuthorization({ type: WebBrowserResultType.CANCEL })).toBeNull();
 });
