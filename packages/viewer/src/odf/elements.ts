@@ -40,10 +40,7 @@ const FACTORIES_BY_TAG: Partial<Record<string, ElementFactory>> = {
         createElement("td", {
             colSpan: readCount(source, "table:number-columns-spanned"),
             rowSpan: readCount(source, "table:number-rows-spanned"),
-            // A chart's cell can have a value without a paragraph.
-            textContent: source.firstElementChild
-                ? ""
-                : (source.getAttribute("office:value") ?? ""),
+            textContent: formatBareValue(source),
         }),
     "table:table-row": () => createElement("tr"),
     "text:a": (source) => createElement("a", { href: source.getAttribute("xlink:href") ?? "" }),
@@ -140,6 +137,12 @@ function createList(source: Element, { resolveList }: ConversionContext): HTMLEl
 
 function createBookmark(source: Element): HTMLElement {
     return createElement("span", { id: source.getAttribute("text:name") ?? "" });
+}
+
+/** A chart's cell can have a number without a paragraph that displays it. */
+function formatBareValue(cell: Element): string {
+    const value = cell.getAttribute("office:value");
+    return value === null || cell.firstElementChild ? "" : String(Number(value));
 }
 
 function readCount(source: Element, attributeName: string): number {
