@@ -1,8 +1,9 @@
 import type { AddressInfo } from "node:net";
 
-import { deliverMail } from "@kontor/testing/mail";
 import { once } from "node:events";
 import { createServer } from "node:net";
+
+import { deliverMail } from "@kontor/testing/mail";
 
 import { test as baseTest, expect } from "../support/fixtures";
 import { openMail } from "../support/mail-actions";

@@ -4,7 +4,7 @@ import { text } from "node:stream/consumers";
 
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 
-import { ApiError } from "../../src/api/api-error.ts";
+import { HOUR_MS } from "../../src/clock.ts";
 import { MAX_INBOUND_MESSAGE_BYTES } from "../../src/modules/mail/limits.ts";
 import { findTextsInDump } from "../support/database-dump.ts";
 import {
@@ -17,6 +17,7 @@ import {
 import { createMember } from "../support/members.ts";
 import { connectSocket, recordEvents } from "../support/sockets.ts";
 import { startTestServer } from "../support/test-server.ts";
+import { connectTestKey } from "../support/transit.ts";
 
 const server = await startTestServer({ LOG_LEVEL: "silent" });
 
@@ -68,10 +69,9 @@ describe("the SMTP session", () => {
     });
 
     test("defers mail while the org key is unavailable", async () => {
-        const member = await createMember(server);
-        const error = new ApiError("org_key_unavailable", "The key service refused the token");
-        const spy = vi.spyOn(server.context.keyRing, "getRecordCipher").mockRejectedValue(error);
-        onTestFinished(() => spy.mockRestore());
+        const member = await createMember(server, { role: "admin" });
+        await (await connectTestKey(server, member)).revokeToken();
+        server.clock.advance(HOUR_MS);
 
         await expect(deliverMail(server, member.email)).rejects.toMatchObject({
             responseCode: 451,

@@ -2,8 +2,8 @@ import type { MailFolder } from "../api";
 import type { Session } from "../session";
 
 import { deliverMail } from "@kontor/testing/mail";
-import { describe, expect, test } from "vitest";
 import { v4 as createUuid } from "uuid";
+import { describe, expect, test } from "vitest";
 
 import { createMember, signInDevice } from "../../test/clients";
 import { countOutboxEntries } from "../outbox";

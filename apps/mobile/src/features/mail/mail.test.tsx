@@ -91,3 +91,20 @@ it("starts a new message with the saved signature", async () => {
 
     expect(await screen.findByLabelText("Message")).toHaveDisplayValue(/Ward 4/);
 });
+
+it("invites an outside guest from the event form", async () => {
+    const member = await (await createTestOrg()).createMember();
+    await renderApp(member);
+    await pressControl("tab", "Calendar");
+    await pressControl("button", "New event");
+    await pasteText("Title", "Audit");
+
+    await pasteText("Guests", "Eva@Outside.example");
+    await pressControl("button", "Save");
+
+    await waitFor(async () =>
+        expect(await listRelayedMail(member)).toEqual([
+            expect.stringMatching(/To: eva@outside\.example.*method=REQUEST/s),
+        ]),
+    );
+});

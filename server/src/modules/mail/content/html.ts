@@ -1,7 +1,8 @@
 import type { Attributes } from "sanitize-html";
 
-import { convert } from "html-to-text";
 import { unescape } from "node:querystring";
+
+import { convert } from "html-to-text";
 import sanitizeHtml from "sanitize-html";
 
 const MAX_NESTING_DEPTH = 100;

@@ -6,13 +6,13 @@ import { SMTPServer } from "smtp-server";
 
 import { listenOnPort } from "../../../http/listen.ts";
 import { OperatorError } from "../../../operator-error.ts";
+import { getSmtpHostname } from "../dependencies.ts";
 import {
     MAX_INBOUND_MESSAGE_BYTES,
     MAX_RECIPIENT_COUNT,
     MAX_SMTP_CONNECTION_COUNT,
 } from "../limits.ts";
 import { findRecipients } from "../mailbox/mailbox.ts";
-import { getSmtpHostname } from "../dependencies.ts";
 import { checkDmarc } from "./authentication.ts";
 import { parseMessage } from "./parse-message.ts";
 import { receiveMessage } from "./receive.ts";

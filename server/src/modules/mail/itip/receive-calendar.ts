@@ -6,6 +6,7 @@ import type { ParsedEvent } from "./parse-event.ts";
 import { ApiError } from "../../../api/api-error.ts";
 import { idSchema } from "../../../api/schemas.ts";
 import { changeEvent, MAX_EXCEPTION_COUNT } from "../../calendar/index.ts";
+import { isOrgKeyUnavailable } from "../../keys/index.ts";
 import { deriveId } from "../derive-id.ts";
 import { MAX_CALENDAR_EVENT_COUNT } from "../limits.ts";
 import { findReceivedEvent, mergeEvent, saveReceivedEvent } from "./received-event.ts";
@@ -37,7 +38,7 @@ export async function receiveCalendar(
             await applyRevisions(context, mailbox, id, revisions);
             events.push({ id, recurrenceId: revisions[0]?.recurrenceId ?? null });
         } catch (error) {
-            if (!(error instanceof ApiError) || error.code === "org_key_unavailable") {
+            if (!(error instanceof ApiError) || isOrgKeyUnavailable(error)) {
                 throw error;
             }
             context.logger.info({ code: error.code }, "The calendar refused an inbound update");

@@ -4,8 +4,8 @@ import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "../../../components";
-import { DriveFilePicker } from "./DriveFilePicker";
 import { FileSourceSheet } from "../../files";
+import { DriveFilePicker } from "./DriveFilePicker";
 
 interface AttachButtonProps extends Partial<
     Pick<ComponentProps<typeof IconButton>, "icon" | "isLoading" | "variant">
