@@ -34,6 +34,7 @@ const configSchema = z.object({
         .base64(MASTER_KEY_HINT)
         .transform((value) => Buffer.from(value, "base64"))
         .refine((key) => key.length === 32, MASTER_KEY_HINT),
+    METRICS_PORT: portSchema.optional(),
     MULTI_PROCESS: z.stringbool("must be true or false").default(false),
     OUTBOUND_ALLOWED_ORIGINS: z
         .string()
@@ -55,6 +56,7 @@ const configSchema = z.object({
         .optional(),
     S3_REGION: z.string().default("eu-central-1"),
     S3_SECRET_ACCESS_KEY: z.string().optional(),
+    SMTP_HOST: z.string().optional(),
     SMTP_HOSTNAME: z.string().optional(),
     SMTP_PORT: portSchema.optional(),
     SMTP_TLS_CERT_FILE: z.string().optional(),

@@ -70,6 +70,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     };
     const app = createApp({
         ...transportOptions,
+        middleware: modules.flatMap((module) => module.middleware ?? []),
         routes: modules.flatMap((module) => module.routes ?? []),
     });
     acceptConnections(io, {

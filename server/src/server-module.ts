@@ -1,3 +1,5 @@
+import type { RequestHandler } from "express";
+
 import type { FileAccessPolicy } from "./api/file-access.ts";
 import type { RevocationListener } from "./api/revocation.ts";
 import type { Route } from "./http/route.ts";
@@ -11,6 +13,8 @@ import type { SocketNamespace } from "./realtime/socket-namespace.ts";
 /** Everything that one feature contributes to the server and to openapi.json. */
 export interface ServerModule {
     routes?: Route[];
+    /** Runs before every route of every module. */
+    middleware?: RequestHandler;
     socketHandlers?: SocketHandler[];
     socketNamespace?: SocketNamespace;
     serverEvents?: ServerEvent[];
@@ -21,6 +25,8 @@ export interface ServerModule {
     eventChangeListener?: EventChangeListener;
     /** The port on which `start` began to accept mail. */
     getSmtpPort?: () => number | undefined;
+    /** The port on which `start` began to serve metrics. */
+    getMetricsPort?: () => number | undefined;
     /** Decides who may read the files that the module's records reference. */
     fileAccessPolicy?: FileAccessPolicy;
     /** Takes part in every sign-out, device revocation and deactivation. */

@@ -1,4 +1,4 @@
-import type { Express } from "express";
+import type { Express, RequestHandler } from "express";
 import type { Logger } from "pino";
 
 import type { Authenticator } from "../api/caller.ts";
@@ -16,6 +16,7 @@ const MAX_JSON_BODY_BYTES = 2 * 1024 * 1024;
 interface AppOptions {
     authenticator: Authenticator;
     logger: Logger;
+    middleware: RequestHandler[];
     routes: Route[];
     trustedProxyCount: number;
 }
@@ -23,13 +24,14 @@ interface AppOptions {
 export function createApp({
     authenticator,
     logger,
+    middleware,
     routes,
     trustedProxyCount,
 }: AppOptions): Express {
     const app = express();
     app.set("trust proxy", trustedProxyCount);
     app.set("etag", false);
-    app.use(helmet());
+    app.use(helmet(), ...middleware);
     app.use((_request, response, next) => {
         // The phone's HTTP cache is not encrypted.
         response.set("Cache-Control", "no-store");

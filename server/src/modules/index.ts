@@ -13,6 +13,7 @@ import { createInvitationsModule } from "./invitations/index.ts";
 import { createKeysModule } from "./keys/index.ts";
 import { createMailModule } from "./mail/index.ts";
 import { createMembersModule } from "./members/index.ts";
+import { createMetricsModule } from "./metrics/index.ts";
 import { createMlsModule } from "./mls/index.ts";
 import { createNotificationsModule } from "./notifications/index.ts";
 import { createOrgsModule } from "./orgs/index.ts";
@@ -38,6 +39,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createMailModule(context),
         createKeysModule(context),
         createMembersModule(context),
+        createMetricsModule(context),
         createMlsModule(context),
         createNotificationsModule(),
         createOrgsModule(context),

@@ -79,7 +79,7 @@ export async function startSmtpListener(
     server.on("error", (error) => {
         logger.info({ reason: error.message }, "An SMTP connection failed");
     });
-    const options = { host: config.HOST, port, variableName: "SMTP_PORT" };
+    const options = { host: config.SMTP_HOST ?? config.HOST, port, variableName: "SMTP_PORT" };
     return {
         port: await listenOnPort(server.server, options),
         close: () => new Promise((resolve) => server.close(resolve)),
