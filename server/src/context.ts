@@ -2,6 +2,8 @@ import type { Pool } from "pg";
 import type { Logger } from "pino";
 
 import type { FileAccessPolicy } from "./api/file-access.ts";
+import type { PersonalDataHandler } from "./api/personal-data.ts";
+import type { RetentionRule } from "./api/retention.ts";
 import type { RevocationListener } from "./api/revocation.ts";
 import type { Clock } from "./clock.ts";
 import type { Config } from "./config.ts";
@@ -36,10 +38,14 @@ export interface ServerContext extends ServerDependencies {
     fileAccessPolicies: FileAccessPolicy[];
     jobs: JobQueue;
     keyRing: KeyRing;
+    /** Collected from the modules' `personalData`. */
+    personalDataHandlers: PersonalDataHandler[];
     /** The pool behind `database`, for named prepared statements and libraries that take one. */
     pool: Pool;
     processSignals: ProcessSignals;
     realtime: Realtime;
+    /** Collected from the modules' `retentionRules`. */
+    retentionRules: RetentionRule[];
     /** Collected from the modules' `revocationListener`. */
     revocationListeners: RevocationListener[];
 }

@@ -46,9 +46,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         fileAccessPolicies: [],
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
         keyRing: createKeyRing(() => context),
+        personalDataHandlers: [],
         pool,
         processSignals: createProcessSignals(io, config.MULTI_PROCESS),
         realtime: createRealtime(io, relayCommand),
+        retentionRules: [],
         revocationListeners: [],
     };
 
@@ -60,6 +62,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         ...modules.flatMap((module) => module.eventChangeListener ?? []),
     );
     context.fileAccessPolicies.push(...modules.flatMap((module) => module.fileAccessPolicy ?? []));
+    context.personalDataHandlers.push(...modules.flatMap((module) => module.personalData ?? []));
+    context.retentionRules.push(...modules.flatMap((module) => module.retentionRules ?? []));
     const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);
     await context.jobs.createQueues(jobHandlers);
 

@@ -1,6 +1,8 @@
 import type { RequestHandler } from "express";
 
 import type { FileAccessPolicy } from "./api/file-access.ts";
+import type { PersonalDataHandler } from "./api/personal-data.ts";
+import type { RetentionRule } from "./api/retention.ts";
 import type { RevocationListener } from "./api/revocation.ts";
 import type { Route } from "./http/route.ts";
 import type { JobHandler } from "./jobs/job.ts";
@@ -29,6 +31,9 @@ export interface ServerModule {
     getMetricsPort?: () => number | undefined;
     /** Decides who may read the files that the module's records reference. */
     fileAccessPolicy?: FileAccessPolicy;
+    /** Exports and erases what the module stores about a member. */
+    personalData?: PersonalDataHandler;
+    retentionRules?: RetentionRule[];
     /** Takes part in every sign-out, device revocation and deactivation. */
     revocationListener?: RevocationListener;
     /** Starts timers and listeners. Operator commands create modules without starting them. */

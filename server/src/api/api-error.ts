@@ -51,6 +51,7 @@ const STATUS_BY_CODE = {
     org_not_found: 404,
     last_admin: 409,
     member_not_active: 409,
+    member_not_deactivated: 409,
 
     // Single sign-on
     sso_account_mismatch: 403,

@@ -10,6 +10,8 @@ const FIRST_RETRY_DELAY_SECONDS = 2;
 const MAX_RETRY_DELAY_SECONDS = 3600;
 const POLLING_INTERVAL_SECONDS = 5;
 const MAX_CONNECTION_COUNT = 4;
+/** The heartbeat lets another process repeat the run of a crashed one before it expires. */
+const LONG_RUNNING_OPTIONS = { expireInSeconds: 5 * 3600, heartbeatSeconds: 120 };
 
 export interface JobQueue {
     /** Pass the transaction of the action that causes the job, so that both commit together. */
@@ -71,6 +73,7 @@ export async function connectJobQueue(databaseUrl: string, logger: Logger): Prom
                     retryDelay: FIRST_RETRY_DELAY_SECONDS,
                     retryDelayMax: MAX_RETRY_DELAY_SECONDS,
                     retryLimit: getRetryLimit(job),
+                    ...(job.isLongRunning && LONG_RUNNING_OPTIONS),
                 });
             }
         },

@@ -8,6 +8,8 @@ export interface Job<Payload extends object = object> {
     schedule?: string;
     /** How often a failed run is repeated, with exponential backoff. */
     retryLimit?: number;
+    /** Allows a run to take hours instead of 15 minutes. */
+    isLongRunning?: boolean;
 }
 
 interface JobAttempt {

@@ -8,6 +8,7 @@ import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
 import { createDriveModule } from "./drive/index.ts";
 import { createFilesModule } from "./files/index.ts";
+import { createGdprModule } from "./gdpr/index.ts";
 import { createHealthModule } from "./health/index.ts";
 import { createInvitationsModule } from "./invitations/index.ts";
 import { createKeysModule } from "./keys/index.ts";
@@ -16,6 +17,7 @@ import { createMembersModule } from "./members/index.ts";
 import { createMetricsModule } from "./metrics/index.ts";
 import { createMlsModule } from "./mls/index.ts";
 import { createNotificationsModule } from "./notifications/index.ts";
+import { createOperationsModule } from "./operations/index.ts";
 import { createOrgsModule } from "./orgs/index.ts";
 import { createPasswordsModule } from "./passwords/index.ts";
 import { createPresenceModule } from "./presence/index.ts";
@@ -35,6 +37,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createDevicesModule(context),
         createDriveModule(context),
         createFilesModule(context),
+        createGdprModule(context),
         createInvitationsModule(context),
         createMailModule(context),
         createKeysModule(context),
@@ -42,6 +45,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createMetricsModule(context),
         createMlsModule(context),
         createNotificationsModule(),
+        createOperationsModule(context),
         createOrgsModule(context),
         createPasswordsModule(context),
         createPresenceModule(context),

@@ -1,5 +1,5 @@
 import { execFile, spawn } from "node:child_process";
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { cp, mkdtemp, rm, symlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
@@ -15,6 +15,8 @@ import {
     ensureDatabaseExists,
     generateTestDatabaseUrl,
 } from "../../dev/databases.ts";
+import { acceptInvitation } from "../support/accounts.ts";
+import { connectSocket, recordEvents } from "../support/sockets.ts";
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, "../..");
 const RELEASE_FILES = ["migrations", "package.json", "src", "tsconfig.build.json", "tsconfig.json"];
@@ -68,6 +70,65 @@ test("exits with code 0 on SIGTERM", async () => {
     expect(await stopServer()).toBe(0);
 });
 
+test("lets the first two members of a new org exchange messages", async () => {
+    const server = await startMigratedServer();
+    const { stdout } = await runNpm(
+        [
+            "run",
+            "cli",
+            "--",
+            "create-org",
+            "--name",
+            "Klinikum Nord",
+            "--admin-email",
+            "anna@klinikum.example",
+        ],
+        server.environment,
+    );
+    const anna = await joinOrg(server, stdout);
+    const { body: batch } = await anna.http
+        .post("/invitations")
+        .send({ emails: ["marek@klinikum.example"], role: "member" })
+        .expect(200);
+    const marek = await joinOrg(server, batch.invitations[0].link);
+    const { body: channel } = await anna.http
+        .post("/channels")
+        .send({ memberIds: [marek.userId], name: "ward-4" })
+        .expect(200);
+
+    await anna.socket.emitWithAck("message:send", {
+        body: "Welcome",
+        channelId: channel.id,
+        id: randomUUID(),
+    });
+    await marek.socket.emitWithAck("message:send", {
+        body: "Thank you",
+        channelId: channel.id,
+        id: randomUUID(),
+    });
+
+    const expectedEvents = [
+        { message: { body: "Welcome", senderId: anna.userId } },
+        { message: { body: "Thank you", senderId: marek.userId } },
+    ];
+    await expect
+        .poll(() => [anna.messageEvents, marek.messageEvents])
+        .toMatchObject([expectedEvents, expectedEvents]);
+});
+
+/** Accepts the invitation whose link is in `text`, and connects the new member. */
+async function joinOrg(server: { url: string }, text: string) {
+    const token = /\/invite#([\w-]+)/.exec(text)?.[1] ?? "";
+    const { body: session } = await acceptInvitation(server, token).expect(200);
+    const socket = await connectSocket(server, session);
+    return {
+        http: supertest.agent(server.url).auth(session.accessToken, { type: "bearer" }),
+        messageEvents: recordEvents(socket, "message:new"),
+        socket,
+        userId: session.userId,
+    };
+}
+
 function runNpm(args: string[], environment: NodeJS.ProcessEnv) {
     return promisify(execFile)("npm", args, { cwd: releaseDirectory, env: environment });
 }
@@ -110,7 +171,8 @@ async function startMigratedServer() {
     for await (const line of createInterface(child.stdout)) {
         const { msg, port } = JSON.parse(line);
         if (msg === "Kontor is listening") {
-            return { http: supertest(`http://127.0.0.1:${String(port)}`), stopServer };
+            const url = `http://127.0.0.1:${String(port)}`;
+            return { environment, http: supertest(url), stopServer, url };
         }
     }
     throw new Error("The server exited before it logged its port");

@@ -70,7 +70,7 @@ export async function listAuditActions(server: DevServer, orgId: string): Promis
     return entries.map((entry) => entry.action);
 }
 
-export function acceptInvitation(server: DevServer, token: string): supertest.Test {
+export function acceptInvitation(server: Pick<DevServer, "url">, token: string): supertest.Test {
     return supertest(server.url)
         .post("/invitations/accept")
         .send({ deviceName: "Phone", displayName: "Ines Moreau", password: NEW_PASSWORD, token });

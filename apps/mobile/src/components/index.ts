@@ -32,6 +32,7 @@ export { Sheet } from "./overlays/Sheet";
 export { ToastProvider, UNDO_DURATION_MS, useToast } from "./overlays/ToastProvider";
 export { ProgressBar } from "./ProgressBar";
 export { Card } from "./rows/Card";
+export { FactList } from "./rows/FactList";
 export { CheckboxRow } from "./rows/CheckboxRow";
 export { DateRow } from "./rows/DateRow";
 export { KeyRow } from "./rows/KeyRow";

@@ -27,6 +27,7 @@ export type { ConversationItem } from "./conversation/conversation-items";
 export { type ConversationState, useConversation } from "./conversation/use-conversation";
 export { useDraft, useSaveDraft } from "./drafts/use-draft";
 export type { ChannelDevice } from "./e2e/channel-devices";
+export { exportEncryptedMessages } from "./e2e/export";
 export type { EncryptionNotice } from "./e2e/notices";
 export { e2eMigrations } from "./e2e/tables";
 export {
@@ -46,6 +47,7 @@ export {
     usePinnedMessages,
 } from "./messages/use-messages";
 export { useIsPresent } from "./presence/use-is-present";
+export { chatRetentionMigrations, deleteExpiredMessages } from "./retention";
 export { createChatService } from "./service";
 export { chatMigrations } from "./storage/tables";
 export type { Timeline } from "./timeline";

@@ -27,6 +27,7 @@ import { advanceReadState } from "./storage/read-state";
 import { createCatchUp } from "./sync/catch-up";
 import { createChannelSync } from "./sync/channel-sync";
 import { createTyping } from "./typing/typing";
+import { deleteMessageExport } from "./e2e/export";
 
 /** A lost final event leaves no gap, so only a periodic request reveals it. */
 const REFRESH_INTERVAL_MS = 60_000;
@@ -93,6 +94,11 @@ export function createChatService(context: SessionContext, files: FileService): 
         sync,
         typing,
         start() {
+            runInBackground(
+                platform,
+                "Deleting an export",
+                deleteMessageExport(platform.fileSystem),
+            );
             const refreshTimer = setInterval(refreshState, REFRESH_INTERVAL_MS);
             unsubscribe = combineSubscriptions([
                 () => clearInterval(refreshTimer),

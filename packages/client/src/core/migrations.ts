@@ -1,7 +1,7 @@
 import type { Migration } from "../database";
 
 import { calendarMigrations } from "../calendar";
-import { chatMigrations, e2eMigrations } from "../chat";
+import { chatMigrations, chatRetentionMigrations, e2eMigrations } from "../chat";
 import { emojiMigrations } from "../emoji";
 import { encryptedCopyMigrations } from "../files";
 import { memberMigrations } from "../members";
@@ -19,5 +19,6 @@ export const migrations: Migration[] = [
     ...encryptedCopyMigrations,
     ...mlsMigrations,
     ...e2eMigrations,
+    ...chatRetentionMigrations,
     ...emojiMigrations,
 ];

@@ -55,9 +55,11 @@ export async function openSession(
         session: { ...context, services },
         async start() {
             await restoreQueries(context);
+            // A service can change the restored queries when it starts.
+            stopInfrastructure = startQueryPersistence(context);
             for (const service of Object.values<SessionService>(services)) await service.start?.();
             stopInfrastructure = combineSubscriptions([
-                startQueryPersistence(context),
+                stopInfrastructure,
                 startQueryInvalidation({ ...context, onCommit }),
                 context.outbox.start(),
                 realtime.start(),

@@ -1,11 +1,12 @@
 import type { Services, SessionContext, SessionService } from "../session";
 
 import { createCalendarService } from "../calendar";
-import { createChatService } from "../chat";
-import { createDriveService } from "../drive";
+import { createChatService, deleteExpiredMessages } from "../chat";
+import { createDriveService, deleteExpiredTrash } from "../drive";
 import { createFileService } from "../files";
-import { createMailService } from "../mail";
+import { createMailService, deleteExpiredMail } from "../mail";
 import { createDirectoryService } from "../members";
+import { createRetentionService } from "../retention";
 import { createTaskService } from "../tasks";
 
 /** One line per feature. Services start in this order and stop in reverse. */
@@ -19,5 +20,10 @@ export function createServices(context: SessionContext): Services & Record<strin
         chat: createChatService(context, files),
         calendar: createCalendarService(context),
         tasks: createTaskService(context),
+        retention: createRetentionService(context, [
+            deleteExpiredMessages,
+            deleteExpiredMail,
+            deleteExpiredTrash,
+        ]),
     };
 }

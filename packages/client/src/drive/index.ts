@@ -1,3 +1,4 @@
+export { deleteExpiredTrash } from "./retention";
 export { createDriveService, type DriveUpload } from "./service";
 export {
     type DriveLocation,

@@ -5,5 +5,6 @@ export {
 } from "./encrypted-copies";
 export { type FileKind, getFileKind } from "./file-kind";
 export { getFileExtension } from "./file-name";
+export { deleteCachedFiles } from "./local-files";
 export { createFileService, type FileService } from "./service";
 export { useLocalFile, useTransfer } from "./use-files";

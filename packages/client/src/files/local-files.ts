@@ -40,3 +40,11 @@ export async function trimCache(fileSystem: FileSystem): Promise<void> {
         if (totalBytes > MAX_FILE_CACHE_BYTES) await fileSystem.deleteFile(entry);
     }
 }
+
+export async function deleteCachedFiles(fileSystem: FileSystem, fileIds: string[]): Promise<void> {
+    if (fileIds.length === 0) return;
+    const fileIdSet = new Set(fileIds);
+    for (const entry of await fileSystem.listFiles("cache")) {
+        if (fileIdSet.has(entry.id)) await fileSystem.deleteFile(entry);
+    }
+}

@@ -30,3 +30,4 @@ export {
     useUnreadMailCount,
 } from "./use-mailbox";
 export { useAnswerInvitation, useInlineImageUris, useMailMessage } from "./use-message";
+export { deleteExpiredMail } from "./retention";

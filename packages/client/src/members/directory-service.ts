@@ -26,6 +26,8 @@ interface DirectoryService extends SessionService {
     getMember: (id: string) => Member | undefined;
     /** Fetches the members that changed. A failure sets `syncError` and is retried. */
     syncMembers: () => Promise<void>;
+    /** Replaces the server's English name of erased members with a translation. */
+    renameErasedMembers: (displayName: string) => Promise<void>;
 }
 
 declare module "../session/session-context" {
@@ -96,6 +98,17 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
         store,
         getMember: (id) => store.getState().membersById.get(id),
         syncMembers,
+        renameErasedMembers: (displayName) =>
+            mutex.runExclusive(async () => {
+                const members = [...store.getState().membersById.values()]
+                    .filter(
+                        (member) =>
+                            member.status === "erased" && member.displayName !== displayName,
+                    )
+                    .map((member) => ({ ...member, displayName }));
+                await saveMembers(database, members);
+                publishMembers(members);
+            }),
         async start() {
             publishMembers(await loadMembers(database));
             unsubscribe = combineSubscriptions([

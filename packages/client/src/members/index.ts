@@ -7,4 +7,10 @@ export {
     useUpdateProfile,
 } from "./use-account";
 export { useDevices, useRevokeDevice } from "./use-devices";
-export { useDirectorySync, useMember, useMembersById, useMemberSearch } from "./use-members";
+export {
+    useDirectorySync,
+    useErasedMemberName,
+    useMember,
+    useMembersById,
+    useMemberSearch,
+} from "./use-members";

@@ -7,12 +7,15 @@ export interface SearchEntry {
     searchText: string;
 }
 
-/** Returns the entries in alphabetical order of the members' names. */
+/** Returns the entries in alphabetical order of the members' names, without erased members. */
 export function createSearchEntries(members: Iterable<Member>): SearchEntry[] {
-    return Array.from(members, (member) => ({
-        member,
-        searchText: foldText(`${member.displayName} ${member.email}`),
-    })).sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+    return Array.from(members)
+        .filter(({ status }) => status !== "erased")
+        .map((member) => ({
+            member,
+            searchText: foldText(`${member.displayName} ${member.email}`),
+        }))
+        .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
 }
 
 /** Every word of `text` must occur in the name or address, ignoring case and accents. */

@@ -1,6 +1,6 @@
 import type { Member, MemberStatus } from "../api";
 
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { ApiError } from "../api";
@@ -42,4 +42,15 @@ export function useDirectorySync(): DirectorySync {
     const syncError = useStore(store, (state) => state.syncError);
     const error = useIsOnline() ? syncError : new ApiError("network_error");
     return { error, isLoaded, refetch: syncMembers };
+}
+
+/** Shows erased members as `displayName` on every screen. */
+export function useErasedMemberName(displayName: string): void {
+    const { platform, services } = useSession();
+    const membersById = useMembersById();
+    useEffect(() => {
+        services.members.renameErasedMembers(displayName).catch((error: unknown) => {
+            platform.logger.warn("Renaming erased members failed", error);
+        });
+    }, [displayName, membersById, platform, services]);
 }

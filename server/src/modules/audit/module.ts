@@ -9,9 +9,11 @@ import { exportAuditLog } from "./csv-export.ts";
 import { listAuditEntries } from "./repository.ts";
 import { auditEntryPageSchema, auditFilterSchema, auditVerificationSchema } from "./schemas.ts";
 import { verifyAuditLog } from "./verification.ts";
+import { createAuditDataHandler } from "./personal-data.ts";
 
 export function createAuditModule(context: ServerContext): ServerModule {
     return {
+        personalData: createAuditDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "listAuditEntries",

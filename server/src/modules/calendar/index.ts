@@ -1,3 +1,4 @@
+export { buildCalendar, type CalendarMessage, PARTICIPATION_STATUS } from "./build-calendar.ts";
 export {
     changeEvent,
     type EventChange,

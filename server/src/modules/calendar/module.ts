@@ -27,9 +27,11 @@ import {
     respondToEvent,
     updateEvent,
 } from "./service.ts";
+import { createCalendarDataHandler } from "./personal-data.ts";
 
 export function createCalendarModule(context: ServerContext): ServerModule {
     return {
+        personalData: createCalendarDataHandler(context),
         jobHandlers: [defineJobHandler(expansionJob, () => expandDueSeries(context))],
         routes: [
             defineRoute({

@@ -19,6 +19,7 @@ import { createGuestRoutes } from "./routes/guest-routes.ts";
 import { createHostRoutes } from "./routes/host-routes.ts";
 import { createMemberRoutes } from "./routes/member-routes.ts";
 import { admissionSchema } from "./schemas.ts";
+import { createCallDataHandler } from "./personal-data.ts";
 
 export function createCallsModule(context: ServerContext): ServerModule {
     const backgroundTasks = new Set<Promise<unknown>>();
@@ -38,6 +39,7 @@ export function createCallsModule(context: ServerContext): ServerModule {
     });
 
     return {
+        personalData: createCallDataHandler(context),
         routes: [
             ...createMemberRoutes(context),
             ...createHostRoutes(context),

@@ -19,9 +19,13 @@ import { createReactionHandler } from "./reactions/socket-handlers.ts";
 import { createSearchRoute } from "./search/routes.ts";
 import { createSendHandler } from "./sending/socket-handlers.ts";
 import { createTypingHandler, typingUpdateEvent } from "./typing.ts";
+import { createChatDataHandler } from "./personal-data.ts";
+import { createChatRetentionRules } from "./retention.ts";
 
 export function createChatModule(context: ServerContext): ServerModule {
     return {
+        personalData: createChatDataHandler(context),
+        retentionRules: createChatRetentionRules(context),
         routes: [
             ...createChannelRoutes(context),
             ...createMemberRoutes(context),

@@ -8,9 +8,11 @@ import { idParamsSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
 import { devicePageSchema } from "./schemas.ts";
 import { listDevices, revokeDevice } from "./service.ts";
+import { createDeviceDataHandler } from "./personal-data.ts";
 
 export function createDevicesModule(context: ServerContext): ServerModule {
     return {
+        personalData: createDeviceDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "listDevices",

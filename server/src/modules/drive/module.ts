@@ -7,7 +7,7 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../api/pagination.ts";
 import { idParamsSchema, idSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
-import { defineJob, defineJobHandler } from "../../jobs/job.ts";
+
 import { searchQuerySchema } from "../search/index.ts";
 import { listFolder } from "./folder-list.ts";
 import { createItemRoutes } from "./item-routes.ts";
@@ -23,23 +23,20 @@ import {
 } from "./schemas.ts";
 import { searchItems } from "./search.ts";
 import { listShares, revokeShare, shareItem } from "./shares.ts";
-import { deleteExpiredTrash } from "./trash.ts";
 
-const trashJob = defineJob({
-    name: "delete-expired-drive-trash",
-    payload: z.object({}),
-    schedule: "20 * * * *",
-});
+import { createDriveDataHandler } from "./personal-data.ts";
+import { createDriveRetentionRules } from "./retention.ts";
 
 export function createDriveModule(context: ServerContext): ServerModule {
     return {
+        personalData: createDriveDataHandler(context),
+        retentionRules: createDriveRetentionRules(context),
         routes: [
             ...createListRoutes(context),
             ...createItemRoutes(context),
             ...createShareRoutes(context),
         ],
         fileAccessPolicy: createDriveFilePolicy(context),
-        jobHandlers: [defineJobHandler(trashJob, () => deleteExpiredTrash(context))],
     };
 }
 

@@ -32,7 +32,10 @@ const IS_IN_TRASH = sql<boolean>`(
 )`;
 
 /** Selects the org's items, whether or not `caller` may read them. */
-export function selectItems(database: Database, { orgId, userId }: Caller): ItemQuery {
+export function selectItems(
+    database: Database,
+    { orgId, userId }: Pick<Caller, "orgId" | "userId">,
+): ItemQuery {
     return database
         .selectFrom("driveItems")
         .where("driveItems.orgId", "=", orgId)

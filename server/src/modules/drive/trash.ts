@@ -2,10 +2,8 @@ import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
 
-import { sql } from "kysely";
-
 import { ApiError } from "../../api/api-error.ts";
-import { addMilliseconds, DAY_MS } from "../../clock.ts";
+
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { removeFileReferences } from "../files/index.ts";
 import { removeRecords } from "../search/index.ts";
@@ -14,8 +12,6 @@ import { selectTrash } from "./lists.ts";
 import { relocateItem } from "./organize.ts";
 import { authorizeTrashAccess, getPermissions, getTopLevel } from "./policy.ts";
 import { listReadableItems, selectSubtree, updateItem } from "./repository.ts";
-
-const TRASH_LIFETIME_MS = 30 * DAY_MS;
 
 export function trashItem(context: ServerContext, caller: Caller, itemId: string): Promise<void> {
     return changeDrive(context, caller, itemId, async ({ transaction }) => {
@@ -73,32 +69,7 @@ export async function emptyTrash(
     realtime.invalidateResource(getUserRoom(caller.userId), DRIVE_RESOURCE);
 }
 
-export async function deleteExpiredTrash({ clock, database }: ServerContext): Promise<void> {
-    const isExpired = sql<boolean>`trashed_at < ${addMilliseconds(clock.now(), -TRASH_LIFETIME_MS)}`;
-    const items = await database
-        .selectFrom("driveItems")
-        .select(["id", "orgId"])
-        .where(isExpired)
-        .execute();
-    for (const { id, orgId } of items) {
-        await database.transaction().execute(async (transaction) => {
-            await lockDrives(transaction, orgId);
-            // A member can have restored the item since it was listed.
-            if (
-                await transaction
-                    .selectFrom("driveItems")
-                    .select("id")
-                    .where("id", "=", id)
-                    .where(isExpired)
-                    .executeTakeFirst()
-            ) {
-                await deleteSubtree(transaction, orgId, id);
-            }
-        });
-    }
-}
-
-async function deleteSubtree(
+export async function deleteSubtree(
     transaction: Transaction,
     orgId: string,
     itemId: string,

@@ -15,6 +15,7 @@ import {
     uploadStateSchema,
 } from "./schemas.ts";
 import { startUpload, uploadPart } from "./upload.ts";
+import { createFileDataHandler } from "./personal-data.ts";
 
 const cleanUpJob = defineJob({
     name: "clean-up-files",
@@ -24,6 +25,7 @@ const cleanUpJob = defineJob({
 
 export function createFilesModule(context: ServerContext): ServerModule {
     return {
+        personalData: createFileDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "startUpload",

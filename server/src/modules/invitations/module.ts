@@ -15,9 +15,11 @@ import {
     invitationPreviewSchema,
     invitationRequestSchema,
 } from "./schemas.ts";
+import { createInvitationDataHandler } from "./personal-data.ts";
 
 export function createInvitationsModule(context: ServerContext): ServerModule {
     return {
+        personalData: createInvitationDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "inviteMembers",

@@ -9,10 +9,14 @@ import { findOwnMailId } from "./mailbox/policy.ts";
 import { relayJob } from "./outbound/queue.ts";
 import { relayOutgoingMail } from "./outbound/relay-worker.ts";
 import { createMailRoutes } from "./routes.ts";
+import { createMailDataHandler } from "./personal-data.ts";
+import { createMailRetentionRules } from "./retention.ts";
 
 export function createMailModule(context: ServerContext): ServerModule {
     let listener: SmtpListener | undefined;
     return {
+        personalData: createMailDataHandler(context),
+        retentionRules: createMailRetentionRules(context),
         routes: createMailRoutes(context),
         jobHandlers: [defineJobHandler(relayJob, ({ id }) => relayOutgoingMail(context, id))],
         fileAccessPolicy: {

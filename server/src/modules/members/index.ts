@@ -5,6 +5,8 @@ export {
     getDefaultDisplayName,
     getMember,
 } from "./directory.ts";
+export { changeMember } from "./member-change.ts";
 export { createMembersModule } from "./module.ts";
+export { anonymizeMember } from "./personal-data.ts";
 export { assertActiveMembers } from "./policy.ts";
 export { displayNameSchema, memberRoleSchema } from "./schemas.ts";

@@ -3,6 +3,7 @@ import type { Transaction } from "../../database/database.ts";
 import type { AuditAction, AuditActor } from "../audit/index.ts";
 import type { Member } from "./schemas.ts";
 
+import { ApiError } from "../../api/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { appendAuditEntry } from "../audit/index.ts";
 import { lockOrgAccounts } from "../orgs/index.ts";
@@ -23,8 +24,12 @@ export async function changeMember<Result>(
 ): Promise<Result | null> {
     const result = await context.database.transaction().execute(async (transaction) => {
         await lockOrgAccounts(transaction, actor.orgId);
-        if (isApplied(await getMember(transaction, actor.orgId, userId))) {
+        const member = await getMember(transaction, actor.orgId, userId);
+        if (isApplied(member)) {
             return null;
+        }
+        if (member.status === "erased") {
+            throw new ApiError("member_not_active", `Member ${userId} has status erased`);
         }
         const appliedResult = await apply(transaction);
         await appendAuditEntry(context, transaction, actor, {

@@ -15,9 +15,11 @@ import {
     memberPageSchema,
     memberRoleSchema,
 } from "./schemas.ts";
+import { createMemberDataHandler } from "./personal-data.ts";
 
 export function createMembersModule(context: ServerContext): ServerModule {
     return {
+        personalData: createMemberDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "getAccount",

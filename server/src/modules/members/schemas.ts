@@ -16,7 +16,7 @@ const memberSchema = z
         email: z.string(),
         displayName: z.string(),
         role: memberRoleSchema,
-        status: z.enum(["invited", "active", "deactivated"]).meta({ id: "MemberStatus" }),
+        status: z.enum(["invited", "active", "deactivated", "erased"]).meta({ id: "MemberStatus" }),
         directoryVersion: z.int().describe("The org's change counter at this member's last change"),
     })
     .meta({ id: "Member" });

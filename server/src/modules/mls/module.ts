@@ -50,6 +50,11 @@ export function createMlsModule(context: ServerContext): ServerModule {
                 }),
             }),
         ],
+        personalData: {
+            tables: {
+                mlsKeyPackages: { omissionReason: "Public keys, which revocation deletes." },
+            },
+        },
         revocationListener: {
             beforeCommit: (transaction, { deviceIds }) => deleteKeyPackages(transaction, deviceIds),
         },

@@ -1,5 +1,19 @@
 import type { Caller } from "../../api/caller.ts";
+import type { ServerContext } from "../../context.ts";
 import type { Database, Transaction } from "../../database/database.ts";
+import type { ServerModule } from "../../server-module.ts";
+
+export function createOperationsModule({ database }: ServerContext): ServerModule {
+    return {
+        personalData: {
+            tables: {
+                appliedOperations: { omissionReason: "A row holds only a random request id." },
+            },
+            eraseData: ({ userId }) =>
+                database.deleteFrom("appliedOperations").where("userId", "=", userId).execute(),
+        },
+    };
+}
 
 /**
  * Records `operationId` in `transaction`. Returns false for a replay, which the caller must answer

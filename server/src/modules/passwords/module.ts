@@ -16,9 +16,11 @@ import {
     signInSchema,
 } from "./schemas.ts";
 import { signInWithPassword } from "./sign-in.ts";
+import { createPasswordDataHandler } from "./personal-data.ts";
 
 export function createPasswordsModule(context: ServerContext): ServerModule {
     return {
+        personalData: createPasswordDataHandler(context),
         routes: [
             definePublicRoute({
                 operationId: "signIn",

@@ -8,6 +8,7 @@ import { idSchema } from "../../api/schemas.ts";
 import { defineSocketHandler } from "../../realtime/socket-handler.ts";
 import { presenceReportSchema, presenceUpdateEvent, presenceWatchSchema } from "./schemas.ts";
 import { reportPresence, watchPresence } from "./service.ts";
+import { createPresenceDataHandler } from "./personal-data.ts";
 
 export function createPresenceModule(context: ServerContext): ServerModule {
     const pendingReports = new Set<Promise<void>>();
@@ -22,6 +23,7 @@ export function createPresenceModule(context: ServerContext): ServerModule {
     }
 
     return {
+        personalData: createPresenceDataHandler(context),
         socketHandlers: [
             defineSocketHandler({
                 name: "presence:report",

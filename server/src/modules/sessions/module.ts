@@ -10,6 +10,9 @@ const EXPIRY_CHECK_INTERVAL_MS = 2000;
 export function createSessionsModule(context: ServerContext): ServerModule {
     let expiryTimer: NodeJS.Timeout | undefined;
     return {
+        personalData: {
+            tables: { sessions: { omissionReason: "A row only groups token hashes." } },
+        },
         routes: createSessionRoutes(context),
         socketHandlers: [createRenewalHandler(context)],
         serverEvents: [resourceChangedEvent, sessionEndedEvent],

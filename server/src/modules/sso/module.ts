@@ -22,9 +22,11 @@ import {
     ssoStateSchema,
 } from "./schemas.ts";
 import { completeSsoSignIn, startSsoSignIn } from "./sign-in.ts";
+import { createSsoDataHandler } from "./personal-data.ts";
 
 export function createSsoModule(context: ServerContext): ServerModule {
     return {
+        personalData: createSsoDataHandler(context),
         routes: [
             definePublicRoute({
                 operationId: "startSsoSignIn",

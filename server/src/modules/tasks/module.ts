@@ -15,9 +15,11 @@ import {
     taskSchema,
 } from "./schemas.ts";
 import { createTask, deleteTask, updateTask } from "./service.ts";
+import { createTaskDataHandler } from "./personal-data.ts";
 
 export function createTasksModule(context: ServerContext): ServerModule {
     return {
+        personalData: createTaskDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "listTasks",

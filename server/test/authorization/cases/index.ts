@@ -7,6 +7,7 @@ import { chatCases } from "./chat.ts";
 import { deviceCases } from "./devices.ts";
 import { driveCases } from "./drive.ts";
 import { fileCases } from "./files.ts";
+import { gdprCases } from "./gdpr.ts";
 import { healthCases } from "./health.ts";
 import { invitationCases } from "./invitations.ts";
 import { keyCases } from "./keys.ts";
@@ -28,6 +29,7 @@ export const authorizationCases: AuthorizationCases = {
     ...deviceCases,
     ...driveCases,
     ...fileCases,
+    ...gdprCases,
     ...healthCases,
     ...invitationCases,
     ...mailCases,

@@ -9,6 +9,7 @@ import { E2eDefaultRow } from "./E2eDefaultRow";
 import { OrgKeySection } from "./key/OrgKeySection";
 import { MembersRow } from "./members/MembersRow";
 import { SsoRow } from "./sso/SsoRow";
+import { RetentionRow } from "./retention/RetentionRow";
 
 export function AdminScreen(): ReactNode {
     const { t } = useTranslation("admin");
@@ -25,6 +26,7 @@ export function AdminScreen(): ReactNode {
                 </Section>
                 <Section label={t("sections.policy")}>
                     <E2eDefaultRow />
+                    <RetentionRow />
                     <AuditLogRow />
                 </Section>
             </ScrollBody>

@@ -10,6 +10,8 @@ import { MemberDetailsScreen } from "./members/MemberDetailsScreen";
 import { MembersScreen } from "./members/MembersScreen";
 import { SsoScreen } from "./sso/SsoScreen";
 import { SsoSetupScreen } from "./sso/SsoSetupScreen";
+import { EraseMemberScreen } from "./erasure/EraseMemberScreen";
+import { RetentionScreen } from "./retention/RetentionScreen";
 
 const adminOnly = { layout: renderAdminLayout };
 const adminForm = { ...adminOnly, options: modalScreenOptions };
@@ -20,6 +22,7 @@ export const adminMoreScreens = {
     MemberDetails: { ...adminOnly, linking: "admin/members/:userId", screen: MemberDetailsScreen },
     OrgKey: { ...adminOnly, linking: "admin/key", screen: OrgKeyScreen },
     Sso: { ...adminOnly, linking: "admin/sso", screen: SsoScreen },
+    Retention: { ...adminOnly, linking: "admin/retention", screen: RetentionScreen },
     AuditLog: { ...adminOnly, linking: "admin/audit", screen: AuditLogScreen },
 };
 
@@ -28,4 +31,5 @@ export const adminScreens = {
     ConnectKey: { ...adminForm, screen: ConnectKeyScreen },
     ReplaceKeyToken: { ...adminForm, screen: ReplaceKeyTokenScreen },
     SsoSetup: { ...adminForm, screen: SsoSetupScreen },
+    EraseMember: { ...adminForm, screen: EraseMemberScreen },
 };

@@ -1,3 +1,4 @@
+export { ErasedMemberName } from "./ErasedMemberName";
 export { MemberAvatar } from "./MemberAvatar";
 export { PeoplePicker } from "./PeoplePicker";
 export { PersonPicker } from "./PersonPicker";

@@ -9,6 +9,7 @@ import { AppearanceSection } from "./AppearanceSection";
 import { ProfileRow } from "./ProfileRow";
 import { SecuritySection } from "./SecuritySection";
 import { SignOutSection } from "./SignOutSection";
+import { ExportSection } from "./export/ExportSection";
 
 export function SettingsScreen(): ReactNode {
     const { t } = useTranslation("settings");
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactNode {
                 <DeviceSyncSection />
                 <MailSettingsSection />
                 <SecuritySection />
+                <ExportSection />
                 <SignOutSection />
             </ScrollBody>
         </Screen>

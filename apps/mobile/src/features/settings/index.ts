@@ -4,12 +4,14 @@ import { DevicesScreen } from "./DevicesScreen";
 import { ProfileScreen } from "./ProfileScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { SignOutRequiredScreen } from "./SignOutRequiredScreen";
+import { ExportScreen } from "./export/ExportScreen";
 
 export { PasswordResetNotice } from "./PasswordResetNotice";
 export { ProfileRow } from "./ProfileRow";
 
 export const settingsMoreScreens = {
     Settings: { linking: "settings", screen: SettingsScreen },
+    Export: { linking: "settings/export", screen: ExportScreen },
     Devices: { linking: "members/:userId/devices", screen: DevicesScreen },
 };
 

@@ -16,6 +16,7 @@ import { listUnreadSequenceNumbers, MAX_UNREAD_COUNT } from "../storage/read-sta
 import { attachNotices } from "./attach-notices";
 import { createConversationItems, readTimeline } from "./conversation-items";
 import { createTimelineWindow, INITIAL_WINDOW_STATE, PAGE_SIZE } from "./timeline-window";
+import { findCutoff } from "../../retention";
 
 export interface ConversationContent {
     /** Oldest first. An unchanged item is the same object as in the previous content. */
@@ -65,20 +66,30 @@ export function createConversation(session: Session, timeline: Timeline): Conver
         retry: async () => activeWindow?.retry(),
         async readContent(range) {
             const content = await readTimeline(session, timeline, range);
+            const cutoff = findCutoff(session.queryClient, "messageDays");
+            const messages = content.messages.filter((message) => !isExpired(message, cutoff));
             const { items, trailingNotices } = await attachNotices(
                 session.database,
                 timeline,
                 range,
-                createConversationItems(content.messages, unreadSequenceNumbers?.at(-1)),
+                createConversationItems(messages, unreadSequenceNumbers?.at(-1)),
             );
             parent = replaceEqualDeep(parent, content.parent);
             return {
                 items: shareItems(items),
                 parent,
                 trailingNotices,
-                hasOlder: range.firstIndex > 1,
+                hasOlder: range.firstIndex > 1 && messages.length === content.messages.length,
                 hasNewer: range.lastIndex !== null,
             };
         },
     };
+}
+
+/** History ends at the retention period, instead of continuing as rows of deleted messages. */
+function isExpired(
+    { createdAt, deleted, lastReplyAt }: ChatMessage,
+    cutoff: string | null,
+): boolean {
+    return cutoff !== null && deleted && (lastReplyAt ?? createdAt) < cutoff;
 }

@@ -109,11 +109,17 @@ async function addReplyToParent(transaction: Database, reply: Message): Promise<
 }
 
 async function applyReaction(transaction: Database, event: ChannelReactionEvent): Promise<void> {
-    if (event.emoji === null) return;
-    const reaction = { emoji: event.emoji, isActive: event.type === "reaction.added" };
-    await patchMessage(transaction, event.messageId, event, ({ reactions }) => ({
-        reactions: updateReactions(reactions, event.actorId, reaction),
-    }));
+    const isActive = event.type === "reaction.added";
+    if (event.emoji === null && isActive) return;
+    await patchMessage(transaction, event.messageId, event, (message) => {
+        // The erasure of a member removes all their reactions, with an event that has no emoji.
+        const emojis = event.emoji === null ? Object.keys(message.reactions) : [event.emoji];
+        let { reactions } = message;
+        for (const emoji of emojis) {
+            reactions = updateReactions(reactions, event.actorId, { emoji, isActive });
+        }
+        return { reactions };
+    });
 }
 
 /** Skips a message that is not stored, or that was fetched with this change already in it. */

@@ -1,8 +1,8 @@
-import type { Insertable, Selectable } from "kysely";
+import type { Insertable, Selectable, SelectQueryBuilder } from "kysely";
 
 import type { Caller } from "../../../api/caller.ts";
 import type { Database, Transaction } from "../../../database/database.ts";
-import type { Channels } from "../../../database/schema.generated.ts";
+import type { Channels, DB } from "../../../database/schema.generated.ts";
 import type { Channel } from "./schemas.ts";
 
 import { sql } from "kysely";
@@ -144,7 +144,10 @@ export async function updateChannelName(
         .execute();
 }
 
-function selectMemberChannels(database: Database, userId: string) {
+export function selectMemberChannels(
+    database: Database,
+    userId: string,
+): SelectQueryBuilder<DB, "channelMembers" | "channels", ChannelRow> {
     return database
         .selectFrom("channelMembers")
         .innerJoin("channels", "channels.id", "channelMembers.channelId")

@@ -33,7 +33,10 @@ const reactionEventSchema = eventHeaderSchema
     .extend({
         type: z.enum(["reaction.added", "reaction.removed"]),
         messageId: idSchema,
-        emoji: z.string().nullable().describe("Null once the message is deleted"),
+        emoji: z
+            .string()
+            .nullable()
+            .describe("Null once erased. A removal then covers every reaction of the actor"),
     })
     .meta({ id: "ChannelReactionEvent" });
 

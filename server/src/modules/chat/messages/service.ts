@@ -4,13 +4,12 @@ import type { ChangeResult } from "../events/schemas.ts";
 import type { MessageEdit, MessageOperation, MessagePin } from "./schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
-import { removeFileReferences } from "../../files/index.ts";
 import { enqueueReindexing } from "../backlog/repository.ts";
 import { assertContentAccepted } from "../e2e/content.ts";
 import { MAX_PINS_PER_CHANNEL } from "../limits.ts";
 import { listRecipients, notifyRecipients } from "../notifications.ts";
-import { eraseReactions } from "../reactions/repository.ts";
 import { changeMessage } from "./change-message.ts";
+import { eraseContent } from "./erase-content.ts";
 import { assertNotDeleted, authorizeContentChange } from "./policy.ts";
 import { countPins } from "./repository.ts";
 
@@ -60,19 +59,8 @@ export function deleteMessage(
         if (message.deleted) {
             return;
         }
-        await saveChange(
-            { type: "message.deleted" },
-            {
-                deleted: true,
-                encryptedAttachments: null,
-                encryptedBody: null,
-                isPinned: false,
-                mentionedUserIds: [],
-            },
-        );
-        await eraseReactions(transaction, message.id);
-        await removeFileReferences(transaction, "message", [message.id]);
-        await enqueueReindexing(transaction, caller.orgId, [message.id]);
+        await saveChange({ type: "message.deleted" });
+        await eraseContent(transaction, caller.orgId, [message.id]);
     });
 }
 

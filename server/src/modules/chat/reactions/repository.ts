@@ -28,13 +28,23 @@ export async function deleteReaction(transaction: Transaction, reaction: Reactio
         .execute();
 }
 
-/** Deletes the reactions to a message and blanks their emoji in the event log. */
-export async function eraseReactions(transaction: Transaction, messageId: string): Promise<void> {
-    await transaction.deleteFrom("reactions").where("messageId", "=", messageId).execute();
+/** Deletes the reactions to messages, or only those by `userId`, and blanks their emoji in the log. */
+export async function eraseReactions(
+    transaction: Transaction,
+    messageIds: string[],
+    userId?: string,
+): Promise<void> {
+    const isListed = sql<boolean>`message_id = ANY (${messageIds})`;
+    await transaction
+        .deleteFrom("reactions")
+        .where(isListed)
+        .where((where) => where.and({ userId }))
+        .execute();
     await transaction
         .updateTable("channelEvents")
         .set({ encryptedEmoji: null })
-        .where("messageId", "=", messageId)
+        .where(isListed)
+        .where((where) => where.and({ actorId: userId }))
         .where("encryptedEmoji", "is not", null)
         .execute();
 }

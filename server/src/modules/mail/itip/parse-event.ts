@@ -12,11 +12,11 @@ import {
     MAX_EVENT_LOCATION_LENGTH,
     MAX_EVENT_NOTES_LENGTH,
     MAX_EVENT_TITLE_LENGTH,
+    PARTICIPATION_STATUS,
     responseSchema,
 } from "../../calendar/index.ts";
 import { toSingleLine } from "../content/text.ts";
 import { MAX_ADDRESS_LENGTH } from "../limits.ts";
-import { PARTICIPATION_STATUS } from "./build-calendar.ts";
 import { readWallTimes, toTimestamp } from "./parse-times.ts";
 
 /** The calendar requires an end after the start, while RFC 5545 allows an event without duration. */

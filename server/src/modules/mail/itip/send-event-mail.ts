@@ -1,16 +1,19 @@
 import type { ServerContext } from "../../../context.ts";
 import type { Transaction } from "../../../database/database.ts";
-import type { EventChange, EventDefinition, EventRecord } from "../../calendar/index.ts";
+import type {
+    CalendarMessage,
+    EventChange,
+    EventDefinition,
+    EventRecord,
+} from "../../calendar/index.ts";
 import type { RecordCipher } from "../../keys/index.ts";
 import type { Mailbox } from "../mailbox/mailbox.ts";
-import type { CalendarMessage } from "./build-calendar.ts";
 
-import { hasContentChanged } from "../../calendar/index.ts";
+import { buildCalendar, hasContentChanged } from "../../calendar/index.ts";
 import { getCallLink } from "../../calls/index.ts";
 import { getOwnerAddress } from "../mailbox/mailbox.ts";
 import { composeContent } from "../outbound/compose.ts";
 import { enqueueOutgoingMail } from "../outbound/queue.ts";
-import { buildCalendar } from "./build-calendar.ts";
 
 const REPLY_PREFIXES = { yes: "Accepted", no: "Declined", maybe: "Tentative" };
 

@@ -19,6 +19,7 @@ export async function updateMail(
                 .set((builder) => ({
                     folder: folder ?? builder.ref("folder"),
                     isRead: read ?? builder.ref("isRead"),
+                    ...(folder && { trashedAt: folder === "trash" ? context.clock.now() : null }),
                 }))
                 .where("id", "=", id)
                 .where("ownerId", "=", caller.userId)

@@ -98,7 +98,7 @@ export async function getMail(
 
 export async function getMailboxState(
     context: ServerContext,
-    caller: Caller,
+    caller: Pick<Caller, "orgId" | "userId">,
 ): Promise<MailboxState> {
     const { cipher, ownerId } = await openMailbox(context, caller);
     const { rows: unreadCounts } = await sql<MailboxState["unreadCounts"][number]>`

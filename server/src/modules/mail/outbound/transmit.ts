@@ -4,12 +4,9 @@ import type { ServerContext } from "../../../context.ts";
 import type { FailedRecipient } from "../schemas.ts";
 import type { OutgoingMessage } from "./queue.ts";
 
-import { buffer } from "node:stream/consumers";
-
 import { z } from "zod";
 
-import { openFile } from "../../files/index.ts";
-import { getInlineImageId, restoreRemoteImages } from "../content/html.ts";
+import { buildMimeOptions } from "../content/mime-options.ts";
 import { getDomain } from "../mailbox/mailbox.ts";
 
 const relayErrorSchema = z.object({
@@ -70,35 +67,14 @@ async function buildMailOptions(
     context: ServerContext,
     { calendar, content, createdAt, orgId, recipients }: Transmission,
 ): Promise<SendMailOptions> {
-    const files = [
-        ...content.attachments.map((file) => ({ ...file, cid: undefined })),
-        ...content.inlineImages.map((file, index) => ({ ...file, cid: getInlineImageId(index) })),
-    ];
-    const attachments: SendMailOptions["attachments"] = [];
-    for (const { cid, id, mimeType, name } of files) {
-        const bytes = await buffer(await openFile(context, orgId, id));
-        attachments.push({ cid, content: bytes, contentType: mimeType, filename: name });
-    }
-    const [from, to, cc] = [[content.from], content.to, content.cc].map((addresses) =>
-        addresses.map(({ email, name }) => ({ address: email, name })),
-    );
     const domainName = getDomain(content.from.email);
     const privateKey = context.dkimKeys.get(domainName);
     const keySelector = context.config.DKIM_SELECTOR;
     return {
         dkim: privateKey ? { domainName, keySelector, privateKey } : undefined,
         envelope: { from: content.from.email, to: recipients },
-        from,
-        to,
-        cc,
-        subject: content.subject,
         date: createdAt,
-        messageId: content.messageId ?? undefined,
-        inReplyTo: content.references.at(-1),
-        references: content.references,
-        text: content.bodyText,
-        html: restoreRemoteImages(content.bodyHtml),
         icalEvent: calendar,
-        attachments,
+        ...(await buildMimeOptions(context, orgId, content)),
     };
 }

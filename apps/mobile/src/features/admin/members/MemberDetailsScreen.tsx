@@ -25,6 +25,8 @@ import { MemberStatusSection } from "./MemberStatusSection";
 import { RenewInvitationRow } from "./RenewInvitationRow";
 import { ResetCodeRow } from "./ResetCodeRow";
 import { RoleRow } from "./RoleRow";
+import { EraseSection } from "../erasure/EraseSection";
+import { ErasureStatus } from "../erasure/ErasureStatus";
 
 export function MemberDetailsScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
     const { t } = useTranslation("admin");
@@ -42,6 +44,9 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
     const { t } = useTranslation(["admin", "settings"]);
     const openMoreScreen = useOpenMoreScreen();
     const ssoEnabled = useAccount().data?.org.ssoEnabled;
+    if (member.status === "erased") {
+        return <ErasureStatus userId={member.id} />;
+    }
     return (
         <ScrollBody>
             <View className="items-center pt-2">
@@ -75,6 +80,7 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
                 )}
             </Section>
             <MemberStatusSection member={member} />
+            {member.status === "deactivated" && <EraseSection userId={member.id} />}
         </ScrollBody>
     );
 }

@@ -32,11 +32,12 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
     const { t } = useTranslation(["chat", "common", "encryption"]);
     const navigation = useNavigation();
     const peer = useMember(channel.peerId);
+    const isPeerInactive = peer?.status === "deactivated" || peer?.status === "erased";
     const isPeerPresent = useIsPresent(channel.peerId);
 
     function getSubtitle(): string {
         if (channel.peerId === null) return t("members.count", { count: channel.memberCount });
-        if (peer?.status === "deactivated") return t("conversation.deactivated");
+        if (isPeerInactive) return t("conversation.deactivated");
         return t(isPeerPresent ? "common:online" : "create.directMessage");
     }
 
@@ -45,9 +46,7 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
             actions={
                 channel.isMember && (
                     <>
-                        {peer?.status !== "deactivated" && (
-                            <ChannelCallButton channelId={channel.id} />
-                        )}
+                        {!isPeerInactive && <ChannelCallButton channelId={channel.id} />}
                         <IconButton
                             icon="ellipsis-horizontal"
                             label={t("details.title")}

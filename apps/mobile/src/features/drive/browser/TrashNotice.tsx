@@ -5,11 +5,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Text, useConfirm } from "../../../components";
+import { useRetentionPolicy } from "@kontor/client/retention";
 
 export function TrashNotice(): ReactNode {
     const { t } = useTranslation("drive");
     const { drive } = useSession().services;
     const confirm = useConfirm();
+    const trashDays = useRetentionPolicy().data?.trashDays;
 
     async function confirmEmptying(): Promise<void> {
         const isConfirmed = await confirm({
@@ -23,7 +25,7 @@ export function TrashNotice(): ReactNode {
     return (
         <View className="flex-row items-center pl-4 pr-1">
             <Text className="flex-1" variant="caption">
-                {t("trash.notice")}
+                {trashDays ? t("trash.period", { count: trashDays }) : t("trash.notice")}
             </Text>
             <Button label={t("trash.empty")} onPress={confirmEmptying} variant="text" />
         </View>

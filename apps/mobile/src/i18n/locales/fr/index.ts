@@ -13,6 +13,7 @@ import mail from "./mail.json";
 import more from "./more.json";
 import orgKey from "./orgKey.json";
 import people from "./people.json";
+import privacy from "./privacy.json";
 import settings from "./settings.json";
 import sso from "./sso.json";
 import tasks from "./tasks.json";
@@ -34,6 +35,7 @@ export const fr = {
     more,
     orgKey,
     people,
+    privacy,
     settings,
     sso,
     tasks,

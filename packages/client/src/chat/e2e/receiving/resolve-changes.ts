@@ -55,8 +55,9 @@ export async function resolveReaction(
     event: ChannelReactionEvent,
 ): Promise<ChannelEvent | null> {
     const encryptedEmoji = event.emoji;
+    if (encryptedEmoji === null) return event;
     const keys = await findContentKeys(transaction, event.messageId);
-    if (!keys || encryptedEmoji === null) return null;
+    if (!keys) return null;
     const emoji = await tryProtocolOperation(context, () =>
         decryptEmoji(keys.reactionKey, encryptedEmoji),
     );

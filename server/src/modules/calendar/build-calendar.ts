@@ -1,9 +1,8 @@
-import type { EventContent, EventDefinition, EventResponse } from "../../calendar/index.ts";
-import type { MailAddress } from "../schemas.ts";
+import type { EventContent, EventDefinition, EventResponse } from "./definition.ts";
 
 import ICAL from "ical.js";
 
-import { getTimeZoneDefinition, toZonedTime } from "../../calendar/index.ts";
+import { getTimeZoneDefinition, toZonedTime } from "./time-zones.ts";
 
 export const PARTICIPATION_STATUS: Record<EventResponse, string> = {
     pending: "NEEDS-ACTION",
@@ -12,19 +11,26 @@ export const PARTICIPATION_STATUS: Record<EventResponse, string> = {
     maybe: "TENTATIVE",
 };
 
-export interface CalendarMessage {
-    method: "CANCEL" | "REPLY" | "REQUEST";
+interface CalendarObject {
+    /** Null for a calendar file that is not a scheduling message. */
+    method: "CANCEL" | "REPLY" | "REQUEST" | null;
     uid: string;
     definition: EventDefinition;
-    organizer: MailAddress;
+    organizer: { email: string; name: string };
     attendees: { email: string; response: EventResponse }[];
     callLink?: string;
 }
 
-/** Returns an iTIP message (RFC 5546). */
-export function buildCalendar(message: CalendarMessage, now: Date): string {
+export interface CalendarMessage extends CalendarObject {
+    method: NonNullable<CalendarObject["method"]>;
+}
+
+/** Returns an iCalendar object, which with a `method` is an iTIP message (RFC 5546). */
+export function buildCalendar(message: CalendarObject, now: Date): string {
     const { definition, method } = message;
-    const zoneComponent = ICAL.Component.fromString(getTimeZoneDefinition(definition.timeZone));
+    const zoneComponent = ICAL.Component.fromString(
+        definition.timeZoneDefinition ?? getTimeZoneDefinition(definition.timeZone),
+    );
     const zone = new ICAL.Timezone(zoneComponent);
 
     function addTime(event: ICAL.Component, name: string, timestamp: string, isDate: boolean) {
@@ -54,7 +60,9 @@ export function buildCalendar(message: CalendarMessage, now: Date): string {
     const calendar = new ICAL.Component("vcalendar");
     calendar.addPropertyWithValue("version", "2.0");
     calendar.addPropertyWithValue("prodid", "-//Kontor//Calendar//EN");
-    calendar.addPropertyWithValue("method", method);
+    if (method !== null) {
+        calendar.addPropertyWithValue("method", method);
+    }
     const series = createOccurrence(definition, definition.invitationRecurrenceId);
     if (definition.recurrenceRule !== null) {
         calendar.addSubcomponent(zoneComponent);
@@ -63,7 +71,8 @@ export function buildCalendar(message: CalendarMessage, now: Date): string {
     calendar.addSubcomponent(series);
 
     const durationMs = Date.parse(definition.end) - Date.parse(definition.start);
-    const exceptions = method === "REQUEST" ? Object.entries(definition.exceptions) : [];
+    const exceptions =
+        method === "REQUEST" || method === null ? Object.entries(definition.exceptions) : [];
     for (const [start, override] of exceptions) {
         if (override === null) {
             addTime(series, "exdate", start, definition.isAllDay);
@@ -76,7 +85,7 @@ export function buildCalendar(message: CalendarMessage, now: Date): string {
     return `${calendar.toString()}\r\n`;
 }
 
-function createEvent(message: CalendarMessage, content: EventContent, now: Date): ICAL.Component {
+function createEvent(message: CalendarObject, content: EventContent, now: Date): ICAL.Component {
     const { attendees, callLink, method, organizer } = message;
     const event = new ICAL.Component("vevent");
     const texts = {
@@ -85,7 +94,7 @@ function createEvent(message: CalendarMessage, content: EventContent, now: Date)
         location: content.location || callLink,
         description: [content.notes, callLink].filter(Boolean).join("\n\n"),
         url: callLink,
-        status: { CANCEL: "CANCELLED", REPLY: undefined, REQUEST: "CONFIRMED" }[method],
+        status: method && { CANCEL: "CANCELLED", REPLY: undefined, REQUEST: "CONFIRMED" }[method],
     };
     for (const [name, text] of Object.entries(texts)) {
         if (text) {

@@ -1,0 +1,2 @@
+export { useEraseMember, useErasure } from "./use-erasure";
+export { useLatestExport, useStartExport } from "./use-export";

@@ -1,0 +1,63 @@
+import type { Erasure } from "../../api/personal-data.ts";
+import type { ServerContext } from "../../context.ts";
+import type { DriveChange } from "./change-drive.ts";
+
+import { getOrgRoom } from "../../realtime/rooms.ts";
+import { DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
+import { relocateItem } from "./organize.ts";
+import { getTopLevel } from "./policy.ts";
+import { selectItems, selectSubtree } from "./repository.ts";
+import { deleteSubtree } from "./trash.ts";
+
+export async function eraseDrive(
+    { database, keyRing, realtime }: ServerContext,
+    erasure: Erasure,
+): Promise<void> {
+    const { orgId, userId } = erasure;
+    const cipher = await keyRing.getRecordCipher(orgId);
+    await database.transaction().execute(async (transaction) => {
+        await lockDrives(transaction, orgId);
+        await transaction.deleteFrom("driveShares").where("userId", "=", userId).execute();
+        await transaction.deleteFrom("driveRecents").where("userId", "=", userId).execute();
+        await transferSharedItems({ cipher, orgId, transaction }, erasure);
+
+        const privateItems = await transaction
+            .selectFrom("driveItems")
+            .select("id")
+            .where((where) => where.and({ containerId: userId, orgId }))
+            .execute();
+        for (const { id } of privateItems) {
+            await deleteSubtree(transaction, orgId, id);
+        }
+
+        const updateItems = transaction.updateTable("driveItems").where("orgId", "=", orgId);
+        await updateItems
+            .set(({ ref }) => ({ ownerId: ref("driveId") }))
+            .where("ownerId", "=", userId)
+            .execute();
+        await updateItems.set({ trashedById: null }).where("trashedById", "=", userId).execute();
+    });
+    realtime.invalidateResource(getOrgRoom(orgId), DRIVE_RESOURCE);
+}
+
+/** Moves the items that have a share, or that another member added, to the top of the heir's drive. */
+async function transferSharedItems(change: DriveChange, erasure: Erasure): Promise<void> {
+    const { transaction } = change;
+    const { heirId, userId } = erasure;
+    const items = await selectItems(transaction, erasure).where("driveId", "=", userId).execute();
+    const sharedItems = items.filter(
+        (item) => !item.isInTrash && (item.isShared || item.ownerId !== userId),
+    );
+    const sharedIds = new Set(sharedItems.map(({ id }) => id));
+    const rootItems = sharedItems.filter(
+        ({ ancestorIds }) => !ancestorIds.some((id) => sharedIds.has(id)),
+    );
+    for (const item of rootItems) {
+        await relocateItem(change, item, getTopLevel(heirId));
+        await transaction
+            .deleteFrom("driveShares")
+            .where("userId", "=", heirId)
+            .where("itemId", "in", selectSubtree(transaction, item.id).select("id"))
+            .execute();
+    }
+}

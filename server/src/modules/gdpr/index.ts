@@ -1,0 +1,1 @@
+export { createGdprModule } from "./module.ts";

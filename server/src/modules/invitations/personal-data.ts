@@ -1,0 +1,10 @@
+import type { PersonalDataHandler } from "../../api/personal-data.ts";
+import type { ServerContext } from "../../context.ts";
+
+export function createInvitationDataHandler({ database }: ServerContext): PersonalDataHandler {
+    return {
+        tables: { invitations: { omissionReason: "The row is deleted when the member joins." } },
+        eraseData: ({ userId }) =>
+            database.deleteFrom("invitations").where("userId", "=", userId).execute(),
+    };
+}

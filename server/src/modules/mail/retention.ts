@@ -1,0 +1,31 @@
+import type { RetentionRule } from "../../api/retention.ts";
+import type { ServerContext } from "../../context.ts";
+
+import { sql } from "kysely";
+
+import { countRows } from "../../database/count-rows.ts";
+import { deleteMatchingMail } from "./mailbox/bulk-deletion.ts";
+
+export function createMailRetentionRules(context: ServerContext): RetentionRule[] {
+    return [createRule(context, "mail", "receivedAt"), createRule(context, "trash", "trashedAt")];
+}
+
+function createRule(
+    context: ServerContext,
+    kind: RetentionRule["kind"],
+    timeColumn: "receivedAt" | "trashedAt",
+): RetentionRule {
+    const matchExpiredMail = (cutoff: Date) => sql<boolean>`${sql.ref(timeColumn)} < ${cutoff}`;
+    return {
+        kind,
+        countExpired: ({ cutoff, orgId }) =>
+            countRows(
+                context.database
+                    .selectFrom("mailMessages")
+                    .where("orgId", "=", orgId)
+                    .where(matchExpiredMail(cutoff)),
+            ),
+        deleteExpired: ({ cutoff, orgId }) =>
+            deleteMatchingMail(context, orgId, matchExpiredMail(cutoff)),
+    };
+}
