@@ -20,6 +20,7 @@ const {
     })
     .parse(process.env);
 const backgroundColor = themeColors.dark.background;
+const faceIDPermission = "Kontor uses Face ID to unlock the app if you turn on the app lock.";
 
 const config: ExpoConfig = {
     name: "Kontor",
@@ -52,11 +53,17 @@ const config: ExpoConfig = {
             monochromeImage: "./assets/adaptive-icon.png",
         },
         allowBackup: false,
-        // Routes call audio to a headset.
-        permissions: ["android.permission.BLUETOOTH_CONNECT"],
-        // Expo's template requests these.
+        permissions: [
+            // Routes call audio to a headset.
+            "android.permission.BLUETOOTH_CONNECT",
+            // Android may otherwise delay a reminder past the start of its event.
+            "android.permission.SCHEDULE_EXACT_ALARM",
+            "android.permission.USE_EXACT_ALARM",
+        ],
+        // Expo's template and expo-screen-capture request these.
         blockedPermissions: [
             "android.permission.READ_EXTERNAL_STORAGE",
+            "android.permission.READ_MEDIA_IMAGES",
             "android.permission.SYSTEM_ALERT_WINDOW",
             "android.permission.WRITE_EXTERNAL_STORAGE",
             // expo-auth-session depends on expo-application, which links the Play install referrer.
@@ -79,8 +86,13 @@ const config: ExpoConfig = {
             "expo-image-picker",
             { photosPermission: "Kontor uploads only the photos and videos that you choose." },
         ],
+        ["expo-local-authentication", { faceIDPermission }],
         ["expo-localization", { supportedLocales: ["en", "de", "fr"] }],
-        ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
+        [
+            "expo-notifications",
+            { color: themeColors.dark.accent, icon: "./assets/splash-icon.png" },
+        ],
+        ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission }],
         [
             "expo-splash-screen",
             { backgroundColor, image: "./assets/splash-icon.png", imageWidth: 140 },

@@ -1,6 +1,6 @@
 import { App } from "@kontor/mobile/src/App";
 import { createNativePlatform } from "@kontor/mobile/src/platform/native-platform";
-import { createFakePushGateway } from "@kontor/testing/fake-push-gateway";
+import { createFakePushGateway, TEST_PUSH } from "@kontor/testing/fake-push-gateway";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { registerDevMenuItems } from "expo-dev-client";
@@ -21,7 +21,7 @@ const platform = { ...createNativePlatform(), pushGateway };
 void registerDevMenuItems([
     {
         callback: () => {
-            pushGateway.emitPush({ kind: "test" });
+            pushGateway.emitPush(TEST_PUSH);
         },
         name: "Send a test push",
     },

@@ -2,6 +2,7 @@ import { getCssVariables } from "@kontor/mobile/src/theme/tokens";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { NotificationBanner } from "./NotificationBanner";
 import { PanelButton } from "./panel/controls";
 
 const MIN_WIDE_WIDTH = 900;
@@ -24,9 +25,10 @@ export function PreviewLayout({ children, panel }: PreviewLayoutProps): ReactNod
             style={getCssVariables("dark")}
         >
             <main
-                className={`isolate flex overflow-clip bg-[var(--device-background)] ${frameClassName}`}
+                className={`relative isolate flex overflow-clip bg-[var(--device-background)] ${frameClassName}`}
             >
                 {children}
+                <NotificationBanner />
             </main>
             {isWide && <aside className="max-h-full w-[380px] overflow-y-auto py-6">{panel}</aside>}
             {!isWide && isPanelOpen && (

@@ -13,6 +13,7 @@ import { createBackButton } from "./stand-ins/back-button";
 import { callCapabilities } from "./stand-ins/calls";
 import { csvExport } from "./stand-ins/csv-export";
 import { dateTimePicker } from "./stand-ins/date-time-picker";
+import { deviceLock } from "./stand-ins/device-lock";
 import { fileOpener } from "./stand-ins/file-opener";
 import { filePicker } from "./stand-ins/file-picker";
 import { createFileSystem } from "./stand-ins/file-system";
@@ -22,6 +23,7 @@ import { links } from "./stand-ins/links";
 import { localDatabase } from "./stand-ins/local-database";
 import { createAudioPlayer, VideoPlayer } from "./stand-ins/media-players";
 import { network } from "./stand-ins/network";
+import { createNotifier } from "./stand-ins/notifier";
 import { systemUi } from "./stand-ins/system-ui";
 import { createTabStorage, createTabStore } from "./stand-ins/tab-storage";
 import { loadViewerPage, WebView } from "./stand-ins/web-view";
@@ -41,6 +43,7 @@ export function createPreviewPlatform(): PreviewPlatform {
         deviceCalendar: createFakeDeviceCalendar(
             createTabStore("device-calendar", INITIAL_CALENDAR_STATE),
         ),
+        deviceLock,
         deviceName: "Browser preview",
         fileCipher: webCryptoFileCipher,
         csvExport,
@@ -56,6 +59,7 @@ export function createPreviewPlatform(): PreviewPlatform {
         localization: { getLanguageTags: () => [...navigator.languages] },
         logger: console,
         network,
+        notifier: createNotifier(),
         preferences: createTabStorage("preferences"),
         pushGateway: createFakePushGateway(),
         secureStorage: createTabStorage("secure"),

@@ -2,6 +2,8 @@ import type { PushGateway } from "@kontor/client/platform";
 
 type PushListener = Parameters<PushGateway["onReceive"]>[0];
 
+export const TEST_PUSH = { kind: "test", targetId: "test" };
+
 export interface FakePushGateway extends PushGateway {
     emitPush: PushListener;
 }

@@ -1,4 +1,4 @@
-import { confirmDialog, openMoreRows } from "../support/actions";
+import { confirmDialog, openMoreRows, setPanelSwitch } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 test("shows a changed name in More", async ({ createSignedInMember }) => {
@@ -43,4 +43,48 @@ test("returns to Sign-in after signing out", async ({ createSignedInMember }) =>
     await confirmDialog(page, "Sign out");
 
     await expect(page.getByRole("textbox", { name: "Work e-mail" })).toBeVisible();
+});
+
+test("shows a profile photo to a colleague", async ({ createSignedInMember }) => {
+    const anna = await createSignedInMember({ displayName: "Anna Lindqvist" });
+    const marek = await createSignedInMember();
+    await marek.page.getByRole("button", { name: "New conversation" }).first().click();
+    await openMoreRows(anna.page);
+    await anna.page.getByRole("button", { name: "Anna Lindqvist" }).click();
+    await anna.page.getByRole("button", { name: "Add photo" }).click();
+
+    const fileChooser = anna.page.waitForEvent("filechooser");
+    await anna.page.getByRole("button", { name: "Choose a photo" }).click();
+    await (await fileChooser).setFiles("apps/mobile/assets/icon.png");
+
+    await expect(marek.page.getByTestId("member-photo")).toBeVisible();
+});
+
+test("stays locked after a restart until the fingerprint is accepted", async ({
+    createSignedInMember,
+}) => {
+    const { page } = await createSignedInMember();
+    await openMoreRows(page, "Settings");
+    await page.getByRole("switch", { name: "App lock" }).click();
+    await expect(page.getByRole("switch", { name: "App lock" })).toBeChecked();
+    await setPanelSwitch(page, "Accept the fingerprint", false);
+
+    await page.reload();
+    await expect(page.getByRole("heading", { name: "Kontor is locked" })).toBeVisible();
+    await expect(page.getByRole("tablist")).toBeHidden();
+    await setPanelSwitch(page, "Accept the fingerprint", true);
+    await page.getByRole("button", { name: "Unlock" }).click();
+
+    await expect(page.getByRole("tablist")).toBeVisible();
+});
+
+test("asks for an update when the server needs a newer app", async ({ createSignedInMember }) => {
+    const { page } = await createSignedInMember();
+
+    await page.route("**/server-info", (route) =>
+        route.fulfill({ json: { hasPushGateway: false, minApiVersion: 1000 } }),
+    );
+    await page.reload();
+
+    await expect(page.getByRole("heading", { name: "Update Kontor to continue" })).toBeVisible();
 });

@@ -13,8 +13,12 @@ export async function submitSignIn(
 }
 
 export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<void> {
+    await setPanelSwitch(page, "Airplane mode", isEnabled);
+}
+
+export async function setPanelSwitch(page: Page, name: string, isEnabled: boolean): Promise<void> {
     await page.getByRole("button", { name: "Preview controls" }).click();
-    await page.getByRole("switch", { name: "Airplane mode" }).setChecked(isEnabled);
+    await page.getByRole("switch", { name }).setChecked(isEnabled);
     await page.getByRole("button", { name: "Back to the app" }).click();
 }
 

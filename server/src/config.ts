@@ -49,6 +49,10 @@ const configSchema = z.object({
             error: "must be the address that phones use, such as https://kontor.example.org",
         })
         .transform((url) => url.replace(/\/+$/, "")),
+    PUSH_GATEWAY_SECRET: z.string().optional(),
+    PUSH_GATEWAY_URL: z
+        .url({ protocol: /^https?$/, error: "must be an address such as https://push.example.org" })
+        .optional(),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_BUCKET: z.string().optional(),
     S3_ENDPOINT: z

@@ -16,6 +16,7 @@ const SERVICE_CLASS_NAME = "eu.kontor.foregroundservice.ForegroundService";
 const PERMISSIONS_BY_SERVICE_TYPE = {
     mediaPlayback: "android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK",
     microphone: "android.permission.FOREGROUND_SERVICE_MICROPHONE",
+    remoteMessaging: "android.permission.FOREGROUND_SERVICE_REMOTE_MESSAGING",
 };
 
 const withServiceDeclaration: ConfigPlugin = (config) =>

@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ToastProvider } from "./components";
+import { AppLockGate } from "./features/app-lock";
 import { Navigation } from "./navigation/Navigation";
 import { type AppPlatform, PlatformContext } from "./platform";
 import { PreferencesProvider } from "./preferences";
@@ -31,7 +32,9 @@ export function App({ defaultServerUrl, platform }: AppProps): ReactNode {
                                 <ToastProvider>
                                     <AppErrorBoundary>
                                         <SessionLoader>
-                                            <Navigation />
+                                            <AppLockGate>
+                                                <Navigation />
+                                            </AppLockGate>
                                         </SessionLoader>
                                     </AppErrorBoundary>
                                 </ToastProvider>

@@ -1,11 +1,11 @@
 import { type Context, use } from "react";
 
 export function useRequiredContext<Value>(
-    context: Context<null | Value>,
+    context: Context<Value>,
     providerName: string,
-): Value {
+): NonNullable<Value> {
     const value = use(context);
-    if (value === null) {
+    if (value === null || value === undefined) {
         throw new Error(`${providerName} is missing from the component tree`);
     }
     return value;

@@ -31,7 +31,7 @@ export function createFakeCallCapabilities(): CallCapabilities {
             setSpeakerOn: jest.fn(),
             startSession: jest.fn(() => jest.fn()),
         },
-        foregroundService: { startActivity: jest.fn(() => jest.fn()) },
+        foregroundService: { isAvailable: true, startActivity: jest.fn(() => jest.fn()) },
         ScreenCapturePicker: () => null,
         VideoTrackView: () => null,
         webRtc: {

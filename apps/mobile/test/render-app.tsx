@@ -25,13 +25,17 @@ afterEach(async () => {
 });
 
 /** Renders the whole app against the shared server: signed in as `member`, or else signed out. */
-export async function renderApp(member?: TestMember): Promise<RenderedApp> {
+export async function renderApp(
+    member?: TestMember,
+    preparePlatform?: (platform: FakeAppPlatform) => unknown,
+): Promise<RenderedApp> {
     const device = await (member ? signInTestClient(member) : createTestClient());
     openDevices.push(device);
     // The app creates its own client, which restores the session from the device's storage.
     await device.client.stop();
 
     const platform = createFakeAppPlatform(device.platform);
+    await preparePlatform?.(platform);
     await render(
         <App defaultServerUrl={device.client.serverUrlStore.getState()} platform={platform} />,
     );

@@ -6,8 +6,8 @@ import { AccountsSection } from "./AccountsSection";
 import { CalendarSection } from "./CalendarSection";
 import { CallsSection } from "./CallsSection";
 import { DeviceSection } from "./DeviceSection";
+import { NotificationsSection } from "./NotificationsSection";
 import { OrgKeySection } from "./OrgKeySection";
-import { PushSection } from "./PushSection";
 
 interface PanelProps {
     platform: PreviewPlatform;
@@ -22,8 +22,8 @@ export function Panel({ platform, serverUrl }: PanelProps): ReactNode {
             <DeviceSection serverUrl={serverUrl} />
             <CalendarSection calendar={platform.deviceCalendar} />
             <CallsSection serverUrl={serverUrl} />
+            <NotificationsSection pushGateway={platform.pushGateway} />
             <OrgKeySection serverUrl={serverUrl} />
-            <PushSection pushGateway={platform.pushGateway} />
         </div>
     );
 }

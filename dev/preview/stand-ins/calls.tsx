@@ -82,7 +82,8 @@ export const callCapabilities: CallCapabilities = {
         setSpeakerOn: () => undefined,
         startSession: startNothing,
     },
-    foregroundService: { startActivity: startNothing },
+    // A hidden tab keeps its socket.
+    foregroundService: { isAvailable: true, startActivity: startNothing },
     ScreenCapturePicker: () => null,
     VideoTrackView,
     webRtc,

@@ -1,9 +1,10 @@
 import type { DeviceFile, FilePicker } from "@kontor/client/platform";
 
-/** The browser's file dialog stands in for all three pickers. */
+/** The browser's file dialog stands in for every picker. */
 export const filePicker: FilePicker = {
     pickDocuments: ({ isMultiple }) => pickFiles("", isMultiple),
     pickPhotos: ({ isMultiple }) => pickFiles("image/*,video/*", isMultiple),
+    pickSquarePhoto: () => pickFiles("image/*", false),
     takePhoto: () => pickFiles("image/*", false),
 };
 

@@ -22,6 +22,7 @@ import { createOrgsModule } from "./orgs/index.ts";
 import { createPasswordsModule } from "./passwords/index.ts";
 import { createPresenceModule } from "./presence/index.ts";
 import { createRateLimitsModule } from "./rate-limits/index.ts";
+import { createServerInfoModule } from "./server-info/index.ts";
 import { createSessionsModule } from "./sessions/index.ts";
 import { createSsoModule } from "./sso/index.ts";
 import { createTasksModule } from "./tasks/index.ts";
@@ -44,12 +45,13 @@ export function createModules(context: ServerContext): ServerModule[] {
         createMembersModule(context),
         createMetricsModule(context),
         createMlsModule(context),
-        createNotificationsModule(),
         createOperationsModule(context),
+        createNotificationsModule(context),
         createOrgsModule(context),
         createPasswordsModule(context),
         createPresenceModule(context),
         createRateLimitsModule(context),
+        createServerInfoModule(context),
         createSessionsModule(context),
         createSsoModule(context),
         createTasksModule(context),

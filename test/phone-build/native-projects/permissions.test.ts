@@ -11,14 +11,22 @@ const ANDROID_PERMISSIONS = [
     "android.permission.BLUETOOTH", // Headsets in calls, before Android 12
     "android.permission.BLUETOOTH_CONNECT", // Headsets in calls
     "android.permission.CAMERA", // Calls and photos
+    "android.permission.DETECT_SCREEN_CAPTURE", // expo-screen-capture fails to load without it
     "android.permission.FOREGROUND_SERVICE", // Calls in the background
     "android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK", // Call audio in the background
     "android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION", // Screen share
     "android.permission.FOREGROUND_SERVICE_MICROPHONE", // The microphone in the background
+    "android.permission.FOREGROUND_SERVICE_REMOTE_MESSAGING", // The socket in the background
     "android.permission.INTERNET", // The server
     "android.permission.MODIFY_AUDIO_SETTINGS", // Speaker or earpiece
+    "android.permission.POST_NOTIFICATIONS", // Notifications
     "android.permission.READ_CALENDAR", // Device calendar sync
+    "android.permission.RECEIVE_BOOT_COMPLETED", // Reminders after a restart
     "android.permission.RECORD_AUDIO", // Calls and videos
+    "android.permission.SCHEDULE_EXACT_ALARM", // Reminders, before Android 13
+    "android.permission.USE_BIOMETRIC", // App lock
+    "android.permission.USE_EXACT_ALARM", // Reminders
+    "android.permission.USE_FINGERPRINT", // App lock, before Android 9
     "android.permission.VIBRATE", // Haptics
     "android.permission.WAKE_LOCK", // Calls with the screen off
     "android.permission.WRITE_CALENDAR", // Device calendar sync
@@ -28,6 +36,7 @@ const IOS_USAGE_DESCRIPTIONS = [
     "NSCalendarsFullAccessUsageDescription", // Device calendar sync
     "NSCalendarsUsageDescription", // Device calendar sync before iOS 17
     "NSCameraUsageDescription", // Calls and photos
+    "NSFaceIDUsageDescription", // App lock
     "NSLocalNetworkUsageDescription", // expo-dev-client, which removes it from release builds
     "NSMicrophoneUsageDescription", // Calls and videos
     "NSPhotoLibraryUsageDescription", // App Review requires it of every app that links the photo picker

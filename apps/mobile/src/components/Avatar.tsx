@@ -1,5 +1,4 @@
-import type { ReactNode } from "react";
-
+import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
@@ -21,8 +20,12 @@ interface AvatarStackProps {
     size?: number;
 }
 
+/** Renders the photo that covers the initials of the avatar `id`. */
+export const AvatarPhotoContext = createContext<(id: string) => ReactNode>(() => null);
+
 export function Avatar({ id, isOnline = false, name, size = 40 }: AvatarProps): ReactNode {
     const { t } = useTranslation();
+    const renderPhoto = use(AvatarPhotoContext);
     return (
         <View
             className="items-center justify-center rounded-full"
@@ -37,6 +40,7 @@ export function Avatar({ id, isOnline = false, name, size = 40 }: AvatarProps): 
             >
                 {getInitials(name)}
             </Span>
+            {renderPhoto(id)}
             {isOnline && (
                 <View
                     accessible

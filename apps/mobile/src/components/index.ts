@@ -1,4 +1,4 @@
-export { Avatar, AvatarStack } from "./Avatar";
+export { Avatar, AvatarPhotoContext, AvatarStack } from "./Avatar";
 export { CountBadge, StatusBadge } from "./Badge";
 export { Button } from "./Button";
 export { Chip, ChipRow, FilterChips } from "./Chip";

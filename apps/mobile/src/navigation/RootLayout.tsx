@@ -2,20 +2,25 @@ import type { ReactElement, ReactNode } from "react";
 
 import { useSessionState } from "@kontor/client/session";
 
-import { ConfirmProvider } from "../components";
+import { AvatarPhotoContext, ConfirmProvider } from "../components";
 import { CallProvider, IncomingCall } from "../features/calls";
-import { PasswordResetNotice } from "../features/settings";
-import { ErasedMemberName } from "../features/people";
+import { NotificationProvider } from "../features/notifications";
+import { PasswordResetNotice, UpdateRequiredNotice } from "../features/settings";
+import { ErasedMemberName, renderMemberPhoto } from "../features/people";
 
 /** Wraps the root stack inside the navigation container: the parent of app-wide overlays. */
 export function RootLayout({ children }: { children: ReactNode }): ReactElement {
     return (
-        <ConfirmProvider>
-            <CallProvider>
-                {children}
-                <SessionOverlays />
-            </CallProvider>
-        </ConfirmProvider>
+        <AvatarPhotoContext value={renderMemberPhoto}>
+            <NotificationProvider>
+                <ConfirmProvider>
+                    <CallProvider>
+                        {children}
+                        <SessionOverlays />
+                    </CallProvider>
+                </ConfirmProvider>
+            </NotificationProvider>
+        </AvatarPhotoContext>
     );
 }
 
@@ -26,6 +31,7 @@ function SessionOverlays(): ReactNode {
                 <ErasedMemberName />
                 <PasswordResetNotice />
                 <IncomingCall />
+                <UpdateRequiredNotice />
             </>
         )
     );

@@ -8,6 +8,8 @@ import { ChatListScreen } from "../features/chat";
 import { driveTabScreens } from "../features/drive";
 import { mailMoreScreens } from "../features/mail";
 import { MoreScreen } from "../features/more";
+import { notificationMoreScreens } from "../features/notifications";
+import { searchMoreScreens } from "../features/search";
 import { settingsMoreScreens } from "../features/settings";
 import { taskMoreScreens } from "../features/tasks";
 import { TabBar } from "./TabBar";
@@ -20,7 +22,9 @@ const moreStack = createNativeStackNavigator({
         MoreMenu: { linking: "more", screen: MoreScreen },
         ...taskMoreScreens,
         ...mailMoreScreens,
+        ...searchMoreScreens,
         ...settingsMoreScreens,
+        ...notificationMoreScreens,
         ...adminMoreScreens,
     },
 });

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 
 import type { ColorScheme } from "../theme";
 import type { CallCapabilities } from "./call-capabilities";
+import type { Notifier } from "./notification-capabilities";
 import type { ViewerCapabilities } from "./viewer-capabilities";
 
 /** Every device capability that an entry point provides to `App`. */
@@ -11,11 +12,13 @@ export interface AppPlatform extends CallCapabilities, Platform, ViewerCapabilit
     clipboard: Clipboard;
     csvExport: CsvExport;
     dateTimePicker: DateTimePicker;
+    deviceLock: DeviceLock;
     fileOpener: FileOpener;
     filePicker: FilePicker;
     haptics: Haptics;
     links: Links;
     localization: Localization;
+    notifier: Notifier;
     systemUi: SystemUi;
 }
 
@@ -45,6 +48,13 @@ export interface DateTimePickerProps {
     mode: "date" | "time";
     onChange: (value: Date) => void;
     value: Date;
+}
+
+export interface DeviceLock {
+    /** Asks for biometrics or the passcode. `unavailable`: the device has no screen lock. */
+    authenticate: (prompt: string) => Promise<"accepted" | "rejected" | "unavailable">;
+    /** Hides the app's content in the app switcher. On Android it also blocks screenshots. */
+    setPreviewHidden: (isHidden: boolean) => Promise<void>;
 }
 
 export type HapticName = "error" | "longPress" | "selection" | "success" | "tap" | "warning";

@@ -24,11 +24,12 @@ export interface ForegroundActivity {
     text: string;
     title: string;
     /** Android refuses `microphone` without the permission to record. */
-    types: ("mediaPlayback" | "microphone")[];
+    types: ("mediaPlayback" | "microphone" | "remoteMessaging")[];
 }
 
 /** Keeps the app and its timers running in the background on Android. It does nothing on iOS. */
 export interface ForegroundService {
+    isAvailable: boolean;
     /** Call it in the foreground. The service runs until all activities have ended. */
     startActivity: (activity: ForegroundActivity) => Unsubscribe;
 }

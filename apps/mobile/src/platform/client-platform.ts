@@ -1,4 +1,4 @@
-import type { Platform, PushGateway } from "@kontor/client/platform";
+import type { Platform } from "@kontor/client/platform";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { modelName, osName } from "expo-device";
@@ -11,14 +11,9 @@ import { fileSystem } from "./file-system";
 import { imageEncoder } from "./image-encoder";
 import { createLocalDatabase } from "./local-database";
 import { createNetworkMonitor } from "./network-monitor";
+import { pushGateway } from "./push-gateway";
 import { installRandomValues } from "./random-values";
 import { secureStorage } from "./secure-storage";
-
-/** The release contains no push vendor, so the device has no push token. */
-const pushGateway: PushGateway = {
-    register: () => Promise.resolve(null),
-    onReceive: () => () => undefined,
-};
 
 /** The native adapters of the interfaces that `@kontor/client` declares. */
 export function createClientPlatform(): Platform {

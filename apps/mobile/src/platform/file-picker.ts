@@ -1,5 +1,5 @@
 import type { DeviceFile, FilePicker } from "@kontor/client/platform";
-import type { ImagePickerResult } from "expo-image-picker";
+import type { ImagePickerOptions, ImagePickerResult } from "expo-image-picker";
 
 import dayjs from "dayjs";
 import { getDocumentAsync } from "expo-document-picker";
@@ -8,6 +8,12 @@ import {
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
 } from "expo-image-picker";
+
+const SQUARE_PHOTO_OPTIONS: ImagePickerOptions = {
+    allowsEditing: true,
+    aspect: [1, 1],
+    mediaTypes: ["images"],
+};
 
 export const filePicker: FilePicker = {
     async pickDocuments({ isMultiple }) {
@@ -29,15 +35,21 @@ export const filePicker: FilePicker = {
                 mediaTypes: ["images", "videos"],
             }),
         ),
-    async takePhoto() {
-        if (!(await requestCameraPermissionsAsync()).granted) {
-            return "denied";
-        }
-        const files = toDeviceFiles(await launchCameraAsync({ mediaTypes: ["images"] }));
-        // The camera names its file with a uuid.
-        return files.map((file) => ({ ...file, name: createTimestampName("jpg") }));
-    },
+    pickSquarePhoto: async (source) =>
+        source === "camera"
+            ? capturePhoto(SQUARE_PHOTO_OPTIONS)
+            : toDeviceFiles(await launchImageLibraryAsync(SQUARE_PHOTO_OPTIONS)),
+    takePhoto: () => capturePhoto({ mediaTypes: ["images"] }),
 };
+
+async function capturePhoto(options: ImagePickerOptions): Promise<"denied" | DeviceFile[]> {
+    if (!(await requestCameraPermissionsAsync()).granted) {
+        return "denied";
+    }
+    const files = toDeviceFiles(await launchCameraAsync(options));
+    // The camera names its file with a uuid.
+    return files.map((file) => ({ ...file, name: createTimestampName("jpg") }));
+}
 
 function toDeviceFiles({ assets }: ImagePickerResult): DeviceFile[] {
     return (assets ?? []).map(({ fileName, mimeType, type, uri }) => ({

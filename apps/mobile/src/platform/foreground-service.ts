@@ -8,7 +8,7 @@ import { AppRegistry, Platform } from "react-native";
 const MODULE_NAME = "ForegroundService";
 
 /** The values of Android's `ServiceInfo.FOREGROUND_SERVICE_TYPE_*`. */
-const SERVICE_TYPE_FLAGS = { mediaPlayback: 2, microphone: 128 };
+const SERVICE_TYPE_FLAGS = { mediaPlayback: 2, microphone: 128, remoteMessaging: 512 };
 
 /** Implemented in modules/foreground-service. */
 interface ForegroundServiceModule {
@@ -18,7 +18,8 @@ interface ForegroundServiceModule {
 
 /** One service has the types of all activities, and the notification of the latest one. */
 export function createForegroundService(logger: Logger): ForegroundService {
-    if (Platform.OS !== "android") return { startActivity: () => () => undefined };
+    if (Platform.OS !== "android")
+        return { isAvailable: false, startActivity: () => () => undefined };
 
     const nativeModule = requireNativeModule<ForegroundServiceModule>(MODULE_NAME);
     const activities = new Set<ForegroundActivity>();
@@ -39,6 +40,7 @@ export function createForegroundService(logger: Logger): ForegroundService {
     }
 
     return {
+        isAvailable: true,
         startActivity(activity) {
             activities.add(activity);
             updateService();

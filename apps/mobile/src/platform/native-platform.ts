@@ -6,12 +6,14 @@ import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";
 import { createCsvExport } from "./csv-export";
 import { createDateTimePicker } from "./date-time-picker";
+import { deviceLock } from "./device-lock";
 import { createFileOpener } from "./file-opener";
 import { filePicker } from "./file-picker";
 import { createHaptics } from "./haptics";
 import { links } from "./links";
 import { localization } from "./localization";
 import { createCallCapabilities } from "./native-call-capabilities";
+import { createNotifier } from "./notifier";
 import { createSystemUi } from "./system-ui";
 import { VideoPlayer } from "./video-player";
 import { loadViewerPage } from "./viewer-page";
@@ -26,11 +28,13 @@ export function createNativePlatform(): AppPlatform {
         clipboard,
         csvExport: createCsvExport(),
         dateTimePicker: createDateTimePicker(),
+        deviceLock,
         fileOpener: createFileOpener(clientPlatform.logger),
         filePicker,
         haptics: createHaptics(clientPlatform.logger),
         links,
         localization,
+        notifier: createNotifier(),
         systemUi: createSystemUi(),
         createAudioPlayer,
         loadViewerPage,

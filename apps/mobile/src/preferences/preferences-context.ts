@@ -13,6 +13,5 @@ interface PreferenceControls extends Preferences {
 
 export function usePreferences(): PreferenceControls {
     const store = useRequiredContext(PreferencesContext, "PreferencesProvider");
-    const { driveSort, language, theme } = useStore(store);
-    return { driveSort, language, setPreferences: store.setState, theme };
+    return { ...useStore(store), setPreferences: (changes) => store.setState(changes) };
 }

@@ -1,4 +1,5 @@
 import type { DriveSort } from "@kontor/client/drive";
+import type { NotificationPayload } from "@kontor/client/notifications";
 import type { Platform } from "@kontor/client/platform";
 
 import type { Language } from "../i18n";
@@ -8,8 +9,14 @@ import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 export interface Preferences {
+    disabledNotificationKinds: NotificationPayload["kind"][];
     driveSort: DriveSort;
+    isAppLockEnabled: boolean;
+    isNotificationPromptAnswered: boolean;
     language: "system" | Language;
+    showsNotificationDetails: boolean;
+    /** Whether Android keeps the socket open in the background. */
+    staysConnected: boolean;
     theme: "system" | ColorScheme;
 }
 
@@ -20,8 +27,13 @@ interface PreferencesState extends Preferences {
 export type PreferencesStore = StoreApi<PreferencesState>;
 
 const DEFAULT_PREFERENCES: Preferences = {
+    disabledNotificationKinds: [],
     driveSort: "nameAscending",
+    isAppLockEnabled: false,
+    isNotificationPromptAnswered: false,
     language: "system",
+    showsNotificationDetails: true,
+    staysConnected: true,
     theme: "dark",
 };
 
@@ -38,7 +50,7 @@ export function createPreferencesStore({
                 }
                 store.setState({ isLoaded: true });
             },
-            partialize: ({ driveSort, language, theme }) => ({ driveSort, language, theme }),
+            partialize: (state) => ({ ...state, isLoaded: false }),
             storage: createJSONStorage(() => preferences),
         }),
     );

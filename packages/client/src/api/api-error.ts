@@ -6,6 +6,7 @@ import { ErrorCode } from "./generated/endpoints";
 /** The server's codes, plus those of failures in which the server sent none. */
 export type ClientErrorCode =
     | ErrorCode
+    | "app_outdated"
     | "device_not_accepted"
     | "group_broken"
     | "network_error"

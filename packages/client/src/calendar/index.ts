@@ -18,8 +18,9 @@ export {
     isEndValid,
     isRepeatEndValid,
 } from "./event-form";
-export { getLastDay, type Occurrence, parseEventTime } from "./occurrences";
+export { getLastDay, type Occurrence, parseEventTime, toOccurrence } from "./occurrences";
 export { createCalendarService } from "./service";
+export { searchOccurrences, useStoredOccurrences } from "./stored-occurrences";
 export {
     type CalendarDays,
     type EventKey,

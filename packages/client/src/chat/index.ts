@@ -40,6 +40,7 @@ export {
 export { getSummaryBody, MAX_ATTACHMENTS_PER_MESSAGE } from "./messages/attachments";
 export type { ChatMessage } from "./messages/chat-message";
 export { MAX_MESSAGE_LENGTH } from "./messages/message-actions";
+export { loadUnreadPreview } from "./messages/unread-preview";
 export {
     MIN_SEARCH_LENGTH,
     useMessageActions,

@@ -14,6 +14,7 @@ import type { Typing } from "./typing/typing";
 
 import { createMlsDevice, eraseIdentity } from "../mls";
 import { combineSubscriptions } from "../platform";
+import { runInBackground } from "../platform";
 import { createChannelActions } from "./channels/channel-actions";
 import { createDrafts } from "./drafts/drafts";
 import { createE2eService } from "./e2e/e2e-service";
@@ -21,7 +22,6 @@ import { createProgressTracker } from "./e2e/progress";
 import { createMessageActions } from "./messages/message-actions";
 import { registerOutboxHandlers } from "./messages/outbox-handlers";
 import { createPresence } from "./presence/presence";
-import { runInBackground } from "./run-in-background";
 import { updateChannel } from "./storage/channels";
 import { advanceReadState } from "./storage/read-state";
 import { createCatchUp } from "./sync/catch-up";

@@ -5,6 +5,7 @@ import type { Client } from "../session";
 import { createPublicApi } from "../api";
 import { requestAuthorization } from "../auth";
 import { createSocketIoSocket } from "../realtime";
+import { assertSupportedApiVersion } from "../server-info";
 import { createServerAddress } from "./server-address";
 import { createSessionManager } from "./session-manager";
 
@@ -34,7 +35,10 @@ export function createClient({
         serverUrlStore: serverAddress.store,
         setServerUrl: serverAddress.update,
         getPublicApi,
-        discover: async (email) => (await getPublicApi().discoverOrg({ email })).data,
+        async discover(email) {
+            await assertSupportedApiVersion(getPublicApi());
+            return (await getPublicApi().discoverOrg({ email })).data;
+        },
         signIn: (input) => authenticate((api, device) => api.signIn({ ...input, ...device })),
         async signInWithSso(email) {
             const { data: request } = await getPublicApi().startSsoSignIn({ email });

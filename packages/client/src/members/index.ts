@@ -14,3 +14,4 @@ export {
     useMembersById,
     useMemberSearch,
 } from "./use-members";
+export { usePhotoUri, useSetProfilePhoto } from "./use-photo";

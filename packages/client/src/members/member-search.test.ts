@@ -5,7 +5,16 @@ import { expect, it } from "vitest";
 import { createSearchEntries, searchMembers } from "./member-search";
 
 function createMember(displayName: string, email: string): Member {
-    return { directoryVersion: 1, displayName, email, id: email, role: "member", status: "active" };
+    return {
+        directoryVersion: 1,
+        displayName,
+        email,
+        id: email,
+        photoFileId: null,
+        photoSizeBytes: null,
+        role: "member",
+        status: "active",
+    };
 }
 
 const entries = createSearchEntries([

@@ -17,6 +17,8 @@ export const memberMigrations: Migration[] = [
                 display_name text not null,
                 role text not null,
                 status text not null,
+                photo_file_id text,
+                photo_size_bytes integer,
                 directory_version integer not null
             )`,
         ],
@@ -40,13 +42,15 @@ export async function getDirectoryVersion(database: Database): Promise<number> {
 export async function saveMembers(database: Database, members: Member[]): Promise<void> {
     if (members.length === 0) return;
     // A newer server can send fields that this table has no column for.
-    const rows = members.map(({ directoryVersion, displayName, email, id, role, status }) => ({
-        directoryVersion,
-        displayName,
-        email,
-        id,
-        role,
-        status,
+    const rows = members.map((member) => ({
+        directoryVersion: member.directoryVersion,
+        displayName: member.displayName,
+        email: member.email,
+        id: member.id,
+        photoFileId: member.photoFileId,
+        photoSizeBytes: member.photoSizeBytes,
+        role: member.role,
+        status: member.status,
     }));
     await database.replaceInto("members").values(rows).execute();
 }

@@ -62,6 +62,8 @@ export interface ImageEncoder {
 export interface FilePicker {
     pickDocuments(options: { isMultiple: boolean }): Promise<DeviceFile[]>;
     pickPhotos(options: { isMultiple: boolean }): Promise<DeviceFile[]>;
+    /** One still image, which the member crops. */
+    pickSquarePhoto(source: "camera" | "library"): Promise<"denied" | DeviceFile[]>;
     takePhoto(): Promise<"denied" | DeviceFile[]>;
 }
 

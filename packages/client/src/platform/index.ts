@@ -23,5 +23,6 @@ export type { Logger } from "./logger";
 export type { NetworkMonitor } from "./network-monitor";
 export type { Platform } from "./platform";
 export type { PushGateway } from "./push-gateway";
+export { runInBackground } from "./run-in-background";
 export { combineSubscriptions, type Unsubscribe } from "./unsubscribe";
 export type * from "./web-rtc";

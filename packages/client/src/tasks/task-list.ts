@@ -1,7 +1,7 @@
 import type { ListTasksParams, Task, TaskStatus } from "../api";
 import type { TaskEntry, TaskView } from "./task-operations";
 
-import { foldText } from "../text";
+import { containsWords } from "../text";
 import { applyTaskEntries } from "./task-operations";
 
 const STATUS_ORDER: TaskStatus[] = ["in_progress", "todo", "done"];
@@ -27,20 +27,15 @@ export function buildTaskList(input: TaskListInput): TaskView[] {
         return (
             (filter !== "mine" || task.assigneeId === userId) &&
             (status === undefined || task.status === status) &&
-            (query === undefined || foundIds.has(task.id) || containsWords(task, query))
+            (query === undefined ||
+                foundIds.has(task.id) ||
+                containsWords(`${task.title} ${task.description}`, query))
         );
     }
 
     return [...applyTaskEntries(tasks, entries).values()]
         .filter(({ errorCode, task }) => errorCode !== null || matchesFilter(task))
         .sort((left, right) => compareTasks(left.task, right.task));
-}
-
-function containsWords({ description, title }: Task, query: string): boolean {
-    const text = foldText(`${title} ${description}`);
-    return foldText(query)
-        .split(/\s+/)
-        .every((word) => text.includes(word));
 }
 
 function compareTasks(left: Task, right: Task): number {

@@ -2,3 +2,11 @@
 export function foldText(text: string): string {
     return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
 }
+
+/** Whether every word of `query` occurs in `text`, ignoring case and accents. */
+export function containsWords(text: string, query: string): boolean {
+    const foldedText = foldText(text);
+    return foldText(query)
+        .split(/\s+/)
+        .every((word) => foldedText.includes(word));
+}

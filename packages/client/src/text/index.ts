@@ -1,2 +1,2 @@
 export { createExcerpt } from "./excerpt";
-export { foldText } from "./fold-text";
+export { containsWords, foldText } from "./fold-text";

@@ -3,7 +3,7 @@ import type { Database } from "../../database/database.ts";
 
 import { sql } from "kysely";
 
-import { notifyMember } from "../notifications/index.ts";
+import { deliverNotifications, sendPushes } from "../notifications/index.ts";
 
 interface Recipient {
     actorId: string;
@@ -50,10 +50,45 @@ export async function listRecipients(
 }
 
 export function notifyRecipients(context: ServerContext, recipients: Recipient[]): void {
-    for (const { isMentioned, userId, ...notification } of recipients) {
-        notifyMember(context, userId, {
-            ...notification,
-            kind: isMentioned ? "mention" : "message",
-        });
+    deliverNotifications(
+        context,
+        recipients.map(({ isMentioned, userId, ...ids }) => ({
+            notification: { ...ids, kind: isMentioned ? "mention" : "message" },
+            userIds: [userId],
+        })),
+    );
+}
+
+/**
+ * Pushes each channel's newest message among `messageIds` to the members who have not muted the
+ * channel and whom it does not mention. It costs nothing without a push gateway.
+ */
+export async function pushChannelMessages(
+    context: ServerContext,
+    messageIds: string[],
+): Promise<void> {
+    if (context.config.PUSH_GATEWAY_URL === undefined) {
+        return;
     }
+    const { rows } = await sql<{ channelId: string; targetId: string; userIds: string[] }>`
+        SELECT newest.id AS target_id, newest.channel_id, array_agg(member.user_id) AS user_ids
+        FROM (
+            SELECT DISTINCT ON (channel_id) id, channel_id, sender_id, mentioned_user_ids
+            FROM messages
+            WHERE id = ANY (${messageIds}) AND parent_id IS NULL AND NOT deleted
+            ORDER BY channel_id, sequence_number DESC
+        ) AS newest
+        JOIN channels ON channels.id = newest.channel_id AND channels.dm_key IS NULL
+        JOIN channel_members AS member ON member.channel_id = newest.channel_id
+        WHERE NOT member.is_muted
+            AND member.user_id <> ALL (newest.mentioned_user_ids || newest.sender_id)
+        GROUP BY newest.id, newest.channel_id
+    `.execute(context.database);
+    sendPushes(
+        context,
+        rows.map(({ userIds, ...ids }) => ({
+            notification: { ...ids, actorId: null, kind: "channel_message" },
+            userIds,
+        })),
+    );
 }

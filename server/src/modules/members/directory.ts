@@ -17,6 +17,8 @@ const MEMBER_COLUMNS = [
     "displayName",
     "role",
     "status",
+    "photoFileId",
+    "photoSizeBytes",
     "directoryVersion",
 ] as const;
 
@@ -58,7 +60,9 @@ export function findMemberByEmail(database: Database, email: string): Promise<Me
 export function updateMember(
     transaction: Transaction,
     userId: string,
-    values: Partial<Pick<Member, "displayName" | "role" | "status">>,
+    values: Partial<
+        Pick<Member, "displayName" | "photoFileId" | "photoSizeBytes" | "role" | "status">
+    >,
 ): Promise<Member> {
     return transaction
         .updateTable("users")

@@ -8,18 +8,21 @@ import { defineRoute } from "../../http/route.ts";
 import { getAccount, renameMember } from "./account.ts";
 import { changeMemberRole, deactivateMember, reactivateMember } from "./administration.ts";
 import { listMembers } from "./directory.ts";
+import { photoAccessPolicy, setProfilePhoto } from "./photo.ts";
 import {
     accountSchema,
     directoryQuerySchema,
     displayNameSchema,
     memberPageSchema,
     memberRoleSchema,
+    profilePhotoSchema,
 } from "./schemas.ts";
 import { createMemberDataHandler } from "./personal-data.ts";
 
 export function createMembersModule(context: ServerContext): ServerModule {
     return {
         personalData: createMemberDataHandler(context),
+        fileAccessPolicy: photoAccessPolicy,
         routes: [
             defineRoute({
                 operationId: "getAccount",
@@ -43,6 +46,16 @@ export function createMembersModule(context: ServerContext): ServerModule {
                     await renameMember(context, caller, body.displayName);
                     return getAccount(context, caller);
                 },
+            }),
+            defineRoute({
+                operationId: "setProfilePhoto",
+                method: "put",
+                path: "/me/photo",
+                summary: "Set the calling member's photo to an uploaded file, or remove it",
+                access: "member",
+                input: { body: z.object({ photo: profilePhotoSchema.nullable() }) },
+                output: z.void(),
+                handle: ({ body, caller }) => setProfilePhoto(context, caller, body.photo),
             }),
             defineRoute({
                 operationId: "listMembers",

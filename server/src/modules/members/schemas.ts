@@ -5,8 +5,14 @@ import { idSchema, textSchema, timestampSchema } from "../../api/schemas.ts";
 import { orgSchema } from "../orgs/index.ts";
 
 export const MAX_DISPLAY_NAME_LENGTH = 80;
+const MAX_PHOTO_BYTES = 1024 * 1024;
 
 export const displayNameSchema = textSchema.min(1).max(MAX_DISPLAY_NAME_LENGTH);
+
+export const profilePhotoSchema = z.object({
+    id: idSchema,
+    sizeBytes: z.int().min(1).max(MAX_PHOTO_BYTES),
+});
 
 export const memberRoleSchema = z.enum(["member", "admin"]).meta({ id: "MemberRole" });
 
@@ -17,6 +23,8 @@ const memberSchema = z
         displayName: z.string(),
         role: memberRoleSchema,
         status: z.enum(["invited", "active", "deactivated", "erased"]).meta({ id: "MemberStatus" }),
+        photoFileId: idSchema.nullable().describe("A JPEG file"),
+        photoSizeBytes: z.int().nullable(),
         directoryVersion: z.int().describe("The org's change counter at this member's last change"),
     })
     .meta({ id: "Member" });
@@ -42,3 +50,4 @@ export const accountSchema = z
 export type Account = z.output<typeof accountSchema>;
 export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
 export type Member = z.output<typeof memberSchema>;
+export type ProfilePhoto = z.output<typeof profilePhotoSchema>;

@@ -1,2 +1,3 @@
 export { createNotificationsModule } from "./module.ts";
-export { notifyMember } from "./service.ts";
+export { sendPushes } from "./push.ts";
+export { deliverNotifications, notifyMember } from "./service.ts";

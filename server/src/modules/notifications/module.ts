@@ -1,7 +1,30 @@
+import type { ServerContext } from "../../context.ts";
 import type { ServerModule } from "../../server-module.ts";
 
-import { notificationEvent } from "./schemas.ts";
+import { z } from "zod";
 
-export function createNotificationsModule(): ServerModule {
-    return { serverEvents: [notificationEvent] };
+import { defineRoute } from "../../http/route.ts";
+import { deleteRegistrations, upsertRegistration } from "./repository.ts";
+import { notificationEvent, pushRegistrationSchema } from "./schemas.ts";
+
+export function createNotificationsModule({ database }: ServerContext): ServerModule {
+    return {
+        routes: [
+            defineRoute({
+                operationId: "registerPushToken",
+                method: "put",
+                path: "/me/push-registration",
+                summary: "Set the calling device's push token and the kinds to push",
+                access: "member",
+                input: { body: pushRegistrationSchema },
+                output: z.void(),
+                handle: ({ body, caller }) => upsertRegistration(database, caller, body),
+            }),
+        ],
+        serverEvents: [notificationEvent],
+        revocationListener: {
+            beforeCommit: (transaction, { deviceIds }) =>
+                deleteRegistrations(transaction, deviceIds),
+        },
+    };
 }

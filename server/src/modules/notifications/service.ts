@@ -1,7 +1,8 @@
 import type { ServerContext } from "../../context.ts";
-import type { MemberNotification } from "./schemas.ts";
+import type { Delivery, MemberNotification } from "./schemas.ts";
 
 import { getUserRoom } from "../../realtime/rooms.ts";
+import { sendPushes } from "./push.ts";
 import { notificationEvent } from "./schemas.ts";
 
 /**
@@ -9,10 +10,21 @@ import { notificationEvent } from "./schemas.ts";
  * transaction commits.
  */
 export function notifyMember(
-    { realtime }: ServerContext,
+    context: ServerContext,
     userIds: string | string[],
     notification: MemberNotification,
 ): void {
-    const recipientIds = [userIds].flat().filter((userId) => userId !== notification.actorId);
-    realtime.emit(recipientIds.map(getUserRoom), notificationEvent, notification);
+    deliverNotifications(context, [{ notification, userIds: [userIds].flat() }]);
+}
+
+/** `notifyMember` for a batch, whose pushes share one query and one request. */
+export function deliverNotifications(context: ServerContext, batch: Delivery[]): void {
+    const deliveries = batch.map(({ notification, userIds }) => ({
+        notification,
+        userIds: userIds.filter((userId) => userId !== notification.actorId),
+    }));
+    for (const { notification, userIds } of deliveries) {
+        context.realtime.emit(userIds.map(getUserRoom), notificationEvent, notification);
+    }
+    sendPushes(context, deliveries);
 }

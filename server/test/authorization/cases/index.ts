@@ -14,6 +14,7 @@ import { keyCases } from "./keys.ts";
 import { mailCases } from "./mail.ts";
 import { memberCases } from "./members.ts";
 import { mlsCases } from "./mls.ts";
+import { notificationCases } from "./notifications.ts";
 import { orgCases } from "./orgs.ts";
 import { passwordCases } from "./passwords.ts";
 import { presenceCases } from "./presence.ts";
@@ -36,6 +37,7 @@ export const authorizationCases: AuthorizationCases = {
     ...keyCases,
     ...memberCases,
     ...mlsCases,
+    ...notificationCases,
     ...orgCases,
     ...passwordCases,
     ...presenceCases,

@@ -1,5 +1,6 @@
 import type { AuthorizationCases, OperationInput, Scenario } from "../authorization-case.ts";
 
+import { uploadFile } from "../../support/files.ts";
 import { createMember } from "../../support/members.ts";
 
 export async function arrangeSecondMember({ owner, server }: Scenario): Promise<OperationInput> {
@@ -17,6 +18,14 @@ export const memberCases: AuthorizationCases = {
         arrange: ({ owner }) => ({ body: { displayName: "Anna" }, privateValues: [owner.email] }),
         nonMember: "filtered",
         otherOrg: "filtered",
+    },
+    setProfilePhoto: {
+        async arrange({ owner }) {
+            const { id, sizeBytes } = await uploadFile(owner, Buffer.from("photo"));
+            return { body: { photo: { id, sizeBytes } } };
+        },
+        nonMember: "not_found",
+        otherOrg: "not_found",
     },
     listMembers: {
         arrange: ({ owner }) => ({ privateValues: [owner.email] }),

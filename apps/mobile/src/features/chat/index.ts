@@ -11,6 +11,7 @@ import { ChannelDevicesScreen } from "./encryption/ChannelDevicesScreen";
 import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
 
 export { ChatListScreen } from "./list/ChatListScreen";
+export { MessageResultRow } from "./search/MessageResultRow";
 
 export const chatScreens = {
     AddChannelMembers: {

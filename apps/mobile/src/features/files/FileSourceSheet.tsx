@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { ActionSheet, type SheetAction, useToast } from "../../components";
 import { useErrorText } from "../../i18n";
 import { usePlatform } from "../../platform";
+import { useCameraDeniedToast } from "./use-camera-denied-toast";
 
 interface FileSourceSheetProps {
     extraActions?: readonly (false | SheetAction)[];
@@ -27,9 +28,10 @@ export function FileSourceSheet({
     ...props
 }: FileSourceSheetProps): ReactNode {
     const { t } = useTranslation("files");
-    const { filePicker, links } = usePlatform();
+    const { filePicker } = usePlatform();
     const { importFile, importPhoto } = useSession().services.files;
     const { showToast } = useToast();
+    const showCameraDenied = useCameraDeniedToast();
     const getErrorText = useErrorText();
 
     /** One refused file does not stop the others. */
@@ -38,10 +40,7 @@ export function FileSourceSheet({
         importSource: typeof importFile,
     ): Promise<void> {
         if (sources === "denied") {
-            showToast(t("cameraDenied"), {
-                label: t("openSettings"),
-                onPress: () => links.openSettings(),
-            });
+            showCameraDenied();
             return;
         }
         const files: FileInfo[] = [];

@@ -6,6 +6,7 @@ import { MailSearchScreen } from "./list/MailSearchScreen";
 import { MailSignatureScreen } from "./MailSignatureScreen";
 import { MailMessageScreen } from "./message/MailMessageScreen";
 
+export { MailRow } from "./list/MailRow";
 export { MailMenuRow } from "./MailMenuRow";
 export { MailSettingsSection } from "./MailSettingsSection";
 

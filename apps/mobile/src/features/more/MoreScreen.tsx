@@ -5,6 +5,7 @@ import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
 import {
+    IconButton,
     MenuRow,
     OfflineBanner,
     Screen,
@@ -18,12 +19,22 @@ import { ProfileRow } from "../settings";
 import { TasksMenuRow } from "../tasks";
 
 export function MoreScreen(): ReactNode {
-    const { t } = useTranslation(["more", "settings", "admin"]);
+    const { t } = useTranslation(["more", "settings", "admin", "search"]);
     const openMoreScreen = useOpenMoreScreen();
     const member = useMember(useSession().userId);
     return (
         <Screen>
-            <TitleHeader title={t("title")} />
+            <TitleHeader
+                actions={
+                    <IconButton
+                        icon="search-outline"
+                        iconSize={24}
+                        label={t("search:placeholder")}
+                        onPress={() => openMoreScreen({ screen: "Search" })}
+                    />
+                }
+                title={t("title")}
+            />
             <OfflineBanner />
             <ScrollBody className="pt-1">
                 <ProfileRow />

@@ -5,7 +5,6 @@ import { profileFormSchema } from "@kontor/client/auth";
 import { useAccount, useUpdateProfile } from "@kontor/client/members";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import {
     FormScreen,
@@ -17,7 +16,7 @@ import {
     useZodForm,
 } from "../../components";
 import { NameField } from "../auth";
-import { MemberAvatar } from "../people";
+import { PhotoEditor } from "./PhotoEditor";
 
 export function ProfileScreen(): ReactNode {
     const { t } = useTranslation("settings");
@@ -45,9 +44,7 @@ function ProfileForm({ account: { member, org } }: { account: Account }): ReactN
     });
     return (
         <FormScreen submit={{ label: t("common:save"), ...submit }} title={t("profile.title")}>
-            <View className="items-center pt-2">
-                <MemberAvatar id={member.id} size={88} />
-            </View>
+            <PhotoEditor />
             <NameField
                 control={form.control}
                 name="displayName"

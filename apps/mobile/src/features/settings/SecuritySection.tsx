@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { MenuRow, Section, useOpenMoreScreen } from "../../components";
+import { AppLockSwitch } from "../app-lock";
 
 export function SecuritySection(): ReactNode {
     const { t } = useTranslation("settings");
@@ -15,6 +16,7 @@ export function SecuritySection(): ReactNode {
     const { data: account } = useAccount();
     return (
         <Section label={t("security")}>
+            <AppLockSwitch />
             {account?.hasPassword && (
                 <MenuRow
                     icon="key-outline"

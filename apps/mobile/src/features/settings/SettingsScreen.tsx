@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { BarHeader, OfflineBanner, Screen, ScrollBody } from "../../components";
 import { DeviceSyncSection } from "../calendar";
 import { MailSettingsSection } from "../mail";
+import { NotificationsSection } from "../notifications";
 import { AppearanceSection } from "./AppearanceSection";
 import { ProfileRow } from "./ProfileRow";
 import { SecuritySection } from "./SecuritySection";
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
             <OfflineBanner />
             <ScrollBody>
                 <ProfileRow />
+                <NotificationsSection />
                 <AppearanceSection />
                 <DeviceSyncSection />
                 <MailSettingsSection />

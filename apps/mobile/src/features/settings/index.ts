@@ -8,6 +8,7 @@ import { ExportScreen } from "./export/ExportScreen";
 
 export { PasswordResetNotice } from "./PasswordResetNotice";
 export { ProfileRow } from "./ProfileRow";
+export { UpdateRequiredNotice } from "./UpdateRequiredNotice";
 
 export const settingsMoreScreens = {
     Settings: { linking: "settings", screen: SettingsScreen },

@@ -4,6 +4,7 @@ import { NewTaskScreen } from "./NewTaskScreen";
 import { TaskDetailsScreen } from "./TaskDetailsScreen";
 import { TasksScreen } from "./TasksScreen";
 
+export { TaskRow } from "./TaskRow";
 export { TasksMenuRow } from "./TasksMenuRow";
 export { useCreateTaskAction } from "./use-create-task-action";
 

@@ -4,7 +4,7 @@ import type { E2eService } from "../e2e/e2e-service";
 import type { ChannelSync } from "../sync/channel-sync";
 
 import { ApiError } from "../../api";
-import { runInBackground } from "../run-in-background";
+import { runInBackground } from "../../platform";
 import { findDirectMessageId, updateChannel } from "../storage/channels";
 import { advanceReadState, listUnreadSequenceNumbers } from "../storage/read-state";
 import { storeNewChannels } from "../sync/snapshots";

@@ -6,8 +6,8 @@ import { useEffect, useId, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { getErrorCode } from "../../api";
+import { runInBackground } from "../../platform";
 import { useLocalQuery, useSession } from "../../session";
-import { runInBackground } from "../run-in-background";
 import { createConversation } from "./conversation";
 
 const EMPTY_CONTENT: ConversationContent = {

@@ -3,7 +3,7 @@ import type { UpdateGroup } from "./committing/update-group";
 import type { E2eContext } from "./e2e-context";
 import type { EncryptedSender } from "./sending/encrypted-sender";
 
-import { runInBackground } from "../run-in-background";
+import { runInBackground } from "../../platform";
 import { isEncryptedChannel } from "../storage/channels";
 import { createGroupUpdater } from "./committing/update-group";
 import { listOutdatedChannelIds } from "./group";

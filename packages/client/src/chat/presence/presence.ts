@@ -6,7 +6,7 @@ import type { SessionContext } from "../../session";
 import { createStore } from "zustand/vanilla";
 
 import { combineSubscriptions } from "../../platform";
-import { runInBackground } from "../run-in-background";
+import { runInBackground } from "../../platform";
 
 /** A test compares it with openapi.json, from which orval omits it. */
 export const MAX_WATCHED_MEMBER_COUNT = 200;

@@ -6,7 +6,7 @@ import pLimit from "p-limit";
 
 import { isOrgKeyUnavailable } from "../../keys/index.ts";
 import { listMessageRows } from "../messages/repository.ts";
-import { listRecipients, notifyRecipients } from "../notifications.ts";
+import { listRecipients, notifyRecipients, pushChannelMessages } from "../notifications.ts";
 import { indexMessages } from "../search/service.ts";
 import { listBacklogOrgIds, takeBacklogRows } from "./repository.ts";
 
@@ -82,8 +82,10 @@ async function processOldestRows(
         await indexMessages(context, transaction, { cipher, orgId }, messages);
 
         const newMessageIds = rows.filter((row) => row.isNew).flatMap((row) => row.messageIds);
-        return { rows, recipients: await listRecipients(transaction, newMessageIds) };
+        const recipients = await listRecipients(transaction, newMessageIds);
+        return { newMessageIds, recipients, rows };
     });
     notifyRecipients(context, batch.recipients);
+    await pushChannelMessages(context, batch.newMessageIds);
     return batch.rows.length;
 }

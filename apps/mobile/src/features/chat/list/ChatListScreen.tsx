@@ -11,6 +11,7 @@ import {
     SearchField,
     TitleHeader,
 } from "../../../components";
+import { PermissionPrompt } from "../../notifications";
 import { SearchResults } from "../search/SearchResults";
 import { ChannelList } from "./ChannelList";
 
@@ -58,6 +59,7 @@ export function ChatListScreen(): ReactNode {
                 <>
                     <OfflineBanner />
                     <ChannelList filter={filter} query={channels} />
+                    {Boolean(channels.data?.length) && <PermissionPrompt />}
                 </>
             )}
         </Screen>

@@ -11,10 +11,11 @@ export function getFolderLocation({ driveId, id }: DriveItem, userId: string): D
 export function useOpenLocation(): (location: DriveLocation) => void {
     const navigation = useNavigation();
     return ({ folderId, view }) => {
-        navigation.dispatch(
+        const route =
             folderId === null
-                ? CommonActions.navigate("DriveHome", { view }, { pop: true })
-                : CommonActions.navigate("DriveFolder", { folderId, view }, { pop: true }),
-        );
+                ? { params: { view }, screen: "DriveHome" }
+                : { initial: false, params: { folderId, view }, screen: "DriveFolder" };
+        // Addressed to the tab, so that it also works from a screen of another tab.
+        navigation.dispatch(CommonActions.navigate("Drive", { ...route, pop: true }));
     };
 }

@@ -11,9 +11,11 @@ import errors from "./errors.json";
 import files from "./files.json";
 import mail from "./mail.json";
 import more from "./more.json";
+import notifications from "./notifications.json";
 import orgKey from "./orgKey.json";
 import people from "./people.json";
 import privacy from "./privacy.json";
+import search from "./search.json";
 import settings from "./settings.json";
 import sso from "./sso.json";
 import tasks from "./tasks.json";
@@ -33,9 +35,11 @@ export const de = {
     files,
     mail,
     more,
+    notifications,
     orgKey,
     people,
     privacy,
+    search,
     settings,
     sso,
     tasks,

@@ -1,4 +1,4 @@
-import type { Platform } from "../platform";
+import type { Platform } from "./platform";
 
 /** For work that a later synchronisation repeats, so that its failure needs only a log line. */
 export function runInBackground(

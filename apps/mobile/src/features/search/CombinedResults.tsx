@@ -1,0 +1,104 @@
+import type { ReactNode } from "react";
+
+import { useIsOnline } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Banner, List, SectionLabel, Text } from "../../components";
+import { useItemRows } from "../drive";
+import {
+    type ResultGroup,
+    type ResultRow,
+    type SearchScope,
+    useResultGroups,
+} from "./use-result-groups";
+
+const OVERVIEW_ROW_COUNT = 3;
+
+interface CombinedResultsProps {
+    onScopeChange: (scope: SearchScope) => void;
+    query: string;
+    scope: SearchScope;
+}
+
+/** The scope `all` shows the first rows of every group. Any other scope pages through one group. */
+export function CombinedResults({ onScopeChange, query, scope }: CombinedResultsProps): ReactNode {
+    const { t } = useTranslation(["search", "common"]);
+    const isOnline = useIsOnline();
+    const driveRows = useItemRows();
+    const groups = useResultGroups(query, driveRows.renderItem);
+    const selectedGroup = groups.find((group) => group.scope === scope);
+    const requests = (selectedGroup ? [selectedGroup] : groups).flatMap(
+        ({ request }) => request ?? [],
+    );
+    // Offline, the overview shows what the device has, and the offline banner says so.
+    const reportsFailures = isOnline || selectedGroup !== undefined;
+    const failedRequests = requests.filter(({ isError }) => isError && reportsFailures);
+    const rows = selectedGroup?.rows ?? groups.flatMap(listOverviewRows);
+    const isIncomplete = failedRequests.length > 0 || requests.some(({ isFetching }) => isFetching);
+    const refetch = () => Promise.all(requests.map((request) => request.refetch()));
+
+    function listOverviewRows(group: ResultGroup): ResultRow[] {
+        if (group.rows.length === 0) return [];
+        const heading = {
+            key: group.scope,
+            render: () => (
+                <GroupHeading group={group} onShowAll={() => onScopeChange(group.scope)} />
+            ),
+            type: "heading",
+        };
+        return [heading, ...group.rows.slice(0, OVERVIEW_ROW_COUNT)];
+    }
+
+    return (
+        <View className="flex-1">
+            {failedRequests.length > 0 && rows.length > 0 && (
+                <Banner
+                    action={{ label: t("common:retry"), onPress: refetch }}
+                    icon="alert-circle-outline"
+                    message={t("incomplete")}
+                />
+            )}
+            <List
+                empty={null}
+                getItemType={(row) => row.type}
+                getKey={(row) => row.key}
+                isFiltered
+                items={rows.length === 0 && isIncomplete ? undefined : rows}
+                key={scope}
+                query={selectedGroup?.request ?? { error: failedRequests[0]?.error, refetch }}
+                renderItem={(row) => row.render()}
+            />
+            {driveRows.menu}
+        </View>
+    );
+}
+
+function GroupHeading({
+    group,
+    onShowAll,
+}: {
+    group: ResultGroup;
+    onShowAll: () => void;
+}): ReactNode {
+    const { t } = useTranslation("search");
+    const label = t(`scope.${group.scope}`);
+    const hasMoreRows = group.rows.length > OVERVIEW_ROW_COUNT || group.request?.hasNextPage;
+    return (
+        <View className="-mb-2 min-h-11 flex-row items-center justify-between">
+            <SectionLabel className="pt-0" label={label} />
+            {hasMoreRows && (
+                <Pressable
+                    aria-label={t("showAllOf", { label })}
+                    className="min-h-11 justify-center pl-4 active:opacity-60"
+                    onPress={onShowAll}
+                    role="button"
+                >
+                    <Text className="font-semibold" tone="accent" variant="caption">
+                        {t("showAll")}
+                    </Text>
+                </Pressable>
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,5 @@
+import { SearchScreen } from "./SearchScreen";
+
+export const searchMoreScreens = {
+    Search: { linking: "search", screen: SearchScreen },
+};

@@ -1,0 +1,2 @@
+export { assertSupportedApiVersion, isAppOutdated } from "./api-version";
+export { useServerInfo } from "./use-server-info";
