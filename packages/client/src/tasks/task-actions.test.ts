@@ -149,6 +149,19 @@ it("creates a refused task once it is corrected", async () => {
     expect(await listServerTasks(device)).toMatchObject([{ id: task.id }]);
 });
 
+it("creates a refused task without its inaccessible source message", async () => {
+    const device = await signInDevice();
+    const { orgId: unknownId } = device.session;
+    const sourceMessage = { channelId: unknownId, id: unknownId, parentId: null };
+    const task = await createTask(device.session, { ...FIELDS, sourceMessage });
+    await expect.poll(() => listUnsentViews(device)).toMatchObject([{ errorCode: "not_found" }]);
+
+    await updateTask(device.session, task, {});
+
+    await waitUntilSent(device);
+    expect(await listServerTasks(device)).toMatchObject([{ id: task.id, sourceMessage: null }]);
+});
+
 it("accepts the deletion of a task that is already gone", async () => {
     const { anna, marek, task } = await createAssignedTask();
     await anna.session.api.deleteTask(task.id);

@@ -37,8 +37,11 @@ export async function updateTask(
     changes: Partial<TaskFields>,
 ): Promise<void> {
     const refusedEntries = await listRefusedEntries(context, task.id);
-    if (refusedEntries.some(({ kind }) => kind === "task.create")) {
-        await createTask(context, { ...task, ...changes });
+    const refusedCreation = refusedEntries.find(({ kind }) => kind === "task.create");
+    if (refusedCreation) {
+        // The form cannot remove a sourceMessage in a channel that the member has left.
+        const sourceMessage = refusedCreation.errorCode === "not_found" ? null : task.sourceMessage;
+        await createTask(context, { ...task, ...changes, sourceMessage });
     } else {
         const refusedChanges: Partial<TaskFields> = {};
         for (const entry of refusedEntries) {
