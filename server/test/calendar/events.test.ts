@@ -143,6 +143,16 @@ describe("availability", () => {
         expect(response.body.busyUserIds).toEqual([]);
     });
 
+    test("does not apply an ignoredEventId of another organiser", async () => {
+        const { anna, id, marek } = await createInvitation();
+
+        const response = await marek.http
+            .post("/availability")
+            .send({ ...range, ignoredEventId: id, userIds: [anna.id] });
+
+        expect(response.body.busyUserIds).toEqual([anna.id]);
+    });
+
     test("ignores the event that is being edited", async () => {
         const { anna, attendeeIds, id } = await createInvitation();
 

@@ -129,7 +129,7 @@ export function createCalendarModule(context: ServerContext): ServerModule {
                 input: { body: availabilityQuerySchema },
                 output: z.object({ busyUserIds: z.array(idSchema) }),
                 handle: async ({ body, caller }) => ({
-                    busyUserIds: await listBusyUserIds(context.database, caller.orgId, body),
+                    busyUserIds: await listBusyUserIds(context.database, caller, body),
                 }),
             }),
         ],

@@ -1,3 +1,4 @@
+import type { Caller } from "../../api/caller.ts";
 import type { Database, Transaction } from "../../database/database.ts";
 import type { EventRecord } from "./definition.ts";
 import type { OccurrenceTimes } from "./recurrence.ts";
@@ -72,15 +73,21 @@ export function findOccurrence(
 /** All-day events and declined invitations leave a member free. */
 export async function listBusyUserIds(
     database: Database,
-    orgId: string,
+    { orgId, userId }: Caller,
     { ignoredEventId, userIds, ...range }: AvailabilityQuery,
 ): Promise<string[]> {
+    // With another organiser's event, the result would reveal that event's times and attendees.
+    const ignoredEvent = database
+        .selectFrom("events")
+        .select("id")
+        .where("id", "=", sql<string>`${ignoredEventId ?? null}`)
+        .where("organizerId", "=", userId);
     const rows = await selectAttendedOccurrences(database, range)
         .select("attendees.userId")
         .distinct()
         .where("attendees.orgId", "=", orgId)
         .where("attendees.userId", "=", sql<string>`any(${userIds})`)
-        .where("attendees.eventId", "is distinct from", ignoredEventId ?? null)
+        .where("attendees.eventId", "is distinct from", ignoredEvent)
         .where("attendees.response", "<>", "no")
         .where("occurrences.isAllDay", "=", false)
         .execute();
