@@ -25,7 +25,7 @@ test.each([
     expect(event?.definition?.start).toBe(`2030-07-01T${expectedTime}:00.000Z`);
 });
 
-test("uses the sender's VTIMEZONE for a zone without a known name", () => {
+function parseInCustomZone(...observanceLines: string[]) {
     const zone = [
         "BEGIN:VTIMEZONE",
         "TZID:Customized Time Zone",
@@ -33,15 +33,46 @@ test("uses the sender's VTIMEZONE for a zone without a known name", () => {
         "DTSTART:16010101T000000",
         "TZOFFSETFROM:+0300",
         "TZOFFSETTO:+0300",
+        ...observanceLines,
         "END:STANDARD",
         "END:VTIMEZONE",
         "BEGIN:VEVENT",
     ];
-    const text = createCalendar("REQUEST", ["DTSTART;TZID=Customized Time Zone:20300701T100000"]);
+    const text = createCalendar(
+        "REQUEST",
+        ["UID:1", "DTSTART;TZID=Customized Time Zone:20300701T100000"],
+        ["UID:2", "DTSTART:20300701T100000Z"],
+    );
+    return parseCalendar(context, text.replace("BEGIN:VEVENT", zone.join("\r\n")));
+}
 
-    const [event] = parseCalendar(context, text.replace("BEGIN:VEVENT", zone.join("\r\n")));
+test("uses the sender's VTIMEZONE for a zone without a known name", () => {
+    const [event] = parseInCustomZone("RRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=-1SU;BYMONTH=10");
 
     expect(event?.definition?.start).toBe("2030-07-01T07:00:00.000Z");
+});
+
+test.each([
+    "FREQ=SECONDLY",
+    "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30",
+    "FREQ=YEARLY;BYMONTH=2;BYDAY=MO;BYMONTHDAY=30",
+    "FREQ=YEARLY;BYMONTH=3;BYDAY=MO,TU",
+])("skips only the event whose VTIMEZONE has %s", (rule) => {
+    expect(parseInCustomZone(`RRULE:${rule}`)).toMatchObject([{ uid: "2" }]);
+});
+
+test("reads an event after many components without an END line", () => {
+    const text = createCalendar("REQUEST", ["UID:1", "DTSTART:20300701T100000Z"]);
+
+    const events = parseCalendar(context, "BEGIN:VTIMEZONE\r\n".repeat(50_000) + text);
+
+    expect(events).toMatchObject([{ uid: "1" }]);
+});
+
+test("reads a repeated wall-clock time as its first instant", () => {
+    const [event] = parseEvents(["DTSTART;TZID=Europe/Berlin:20301027T023000"]);
+
+    expect(event?.definition?.start).toBe("2030-10-27T00:30:00.000Z");
 });
 
 test("skips an event in an unknown zone instead of guessing its time", () => {

@@ -2,7 +2,7 @@ import type { EventContent, EventDefinition, EventResponse } from "./definition.
 
 import ICAL from "ical.js";
 
-import { getTimeZoneDefinition, toZonedTime } from "./time-zones.ts";
+import { getTimeZoneDefinition, parseTimeZone, toZonedTime } from "./time-zones.ts";
 
 export const PARTICIPATION_STATUS: Record<EventResponse, string> = {
     pending: "NEEDS-ACTION",
@@ -31,7 +31,7 @@ export function buildCalendar(message: CalendarObject, now: Date): string {
     const zoneComponent = ICAL.Component.fromString(
         definition.timeZoneDefinition ?? getTimeZoneDefinition(definition.timeZone),
     );
-    const zone = new ICAL.Timezone(zoneComponent);
+    const zone = parseTimeZone(zoneComponent.toString());
 
     function addTime(event: ICAL.Component, name: string, timestamp: string, isDate: boolean) {
         if (isDate) {

@@ -71,7 +71,7 @@ export async function changeEvent(
     announceChange(context, target, change);
 }
 
-/** A change of the attendees or their answers alone is no news to the others. */
+/** Ignores the attendees and their responses. */
 export function hasContentChanged({ next, previous }: EventChange): boolean {
     return !isDeepStrictEqual(
         { ...previous?.definition, externalAttendees: [], sequence: 0 },
@@ -79,7 +79,7 @@ export function hasContentChanged({ next, previous }: EventChange): boolean {
     );
 }
 
-/** Such a change needs no expansion, which is most of the cost of writing a long series. */
+/** A change of responses alone needs no expansion, which is most of the cost of writing a long series. */
 function isAnswerOnly(previous: EventRecord, next: EventRecord): boolean {
     const omitAnswers = (event: EventRecord) => ({
         ...event,
@@ -103,7 +103,7 @@ async function writeEvent(
         throw new ApiError("too_many_exceptions", `exceptions exceeds ${MAX_EXCEPTION_COUNT}`);
     }
     const now = context.clock.now();
-    const occurrences = expandOccurrences(definition, now);
+    const occurrences = await expandOccurrences(definition, now);
     if (occurrences.length === 0) {
         return null;
     }

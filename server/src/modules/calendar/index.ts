@@ -18,9 +18,17 @@ export {
     MAX_EVENT_LOCATION_LENGTH,
     MAX_EVENT_NOTES_LENGTH,
     MAX_EVENT_TITLE_LENGTH,
+    MAX_EVENT_YEAR,
     MAX_EXCEPTION_COUNT,
 } from "./limits.ts";
 export { createCalendarModule } from "./module.ts";
+export { isSupportedZone } from "./rule-limits.ts";
 export { type NewEvent, newEventSchema } from "./schemas.ts";
 export { createEvent, respondToEvent } from "./service.ts";
-export { getTimeZoneDefinition, isTimeZoneName, toZonedTime } from "./time-zones.ts";
+export {
+    getTimeZoneDefinition,
+    isTimeZoneName,
+    parseTimeZone,
+    toInstant,
+    toZonedTime,
+} from "./time-zones.ts";

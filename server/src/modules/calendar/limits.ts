@@ -14,7 +14,12 @@ export const MAX_EVENT_YEAR = 2100;
 export const MAX_OCCURRENCE_COUNT = 750;
 export const EXPANSION_HORIZON_MS = 3660 * DAY_MS;
 export const EXPANSION_INTERVAL_MS = 30 * DAY_MS;
-export const EXPANSION_TIMEOUT_MS = 2000;
+export const EXPANSION_BATCH_SIZE = 25;
+export const MAX_EXPANSION_STEP_COUNT = 50_000;
+export const MAX_RULE_INTERVAL = 366;
+export const MIN_SERIES_YEAR = 1900;
+/** Outlook defines two transitions per year from 1601. */
+export const MAX_ZONE_TRANSITION_COUNT = 1200;
 
 export const MAX_RANGE_MS = 460 * DAY_MS;
 export const OCCURRENCE_PAGE_SIZE = 500;

@@ -1,13 +1,11 @@
 import type { EventDefinition } from "./definition.ts";
 
-import { runInNewContext } from "node:vm";
-
 import ICAL from "ical.js";
 
 import { ApiError } from "../../api/api-error.ts";
 import { addMilliseconds } from "../../clock.ts";
-import { EXPANSION_HORIZON_MS, EXPANSION_TIMEOUT_MS, MAX_OCCURRENCE_COUNT } from "./limits.ts";
-import { getTimeZoneDefinition, toZonedTime } from "./time-zones.ts";
+import { expandRule } from "./expand-rule.ts";
+import { getEndOfDay, getTimeZoneDefinition, parseTimeZone, toZonedTime } from "./time-zones.ts";
 
 export interface OccurrenceTimes {
     recurrenceId: Date;
@@ -17,10 +15,16 @@ export interface OccurrenceTimes {
 }
 
 /** Returns the occurrences of an event with its exceptions applied, ordered by start. */
-export function expandOccurrences(definition: EventDefinition, now: Date): OccurrenceTimes[] {
+export async function expandOccurrences(
+    definition: EventDefinition,
+    now: Date,
+): Promise<OccurrenceTimes[]> {
     const { exceptions } = definition;
     const durationMs = Date.parse(definition.end) - Date.parse(definition.start);
-    const recurrenceIds = [...listRecurrenceIds(definition, now), ...Object.keys(exceptions)];
+    const recurrenceIds = [
+        ...(await listRecurrenceIds(definition, now)),
+        ...Object.keys(exceptions),
+    ];
     return [...new Set(recurrenceIds)]
         .filter((recurrenceId) => exceptions[recurrenceId] !== null)
         .map((recurrenceId) => {
@@ -57,25 +61,24 @@ export function buildRecurrenceRule(definition: EventDefinition): string | null 
     if (repeatUntil === null) {
         return rule;
     }
-    const until = ICAL.Time.fromDateTimeString(`${repeatUntil}T23:59:59`).convertToZone(zone);
+    const until = ICAL.Time.fromJSDate(getEndOfDay(repeatUntil, zone), true);
     until.isDate = isAllDay;
-    return `${rule};UNTIL=${until.convertToZone(ICAL.Timezone.utcTimezone).toICALString()}`;
+    return `${rule};UNTIL=${until.toICALString()}`;
 }
 
 /** Returns the exceptions of `previous` whose date still has an occurrence in `next`. */
-export function remapExceptions(
+export async function remapExceptions(
     previous: EventDefinition,
     next: EventDefinition,
     now: Date,
-): EventDefinition["exceptions"] {
+): Promise<EventDefinition["exceptions"]> {
     const exceptions = Object.entries(previous.exceptions);
     if (next.recurrenceRule === null || exceptions.length === 0) {
         return {};
     }
     const [previousZone, nextZone] = [getZone(previous), getZone(next)];
-    const nextIdsByDate = new Map(
-        listRecurrenceIds(next, now).map((id) => [getZonedDate(id, nextZone), id]),
-    );
+    const nextIds = await listRecurrenceIds(next, now);
+    const nextIdsByDate = new Map(nextIds.map((id) => [getZonedDate(id, nextZone), id]));
     return Object.fromEntries(
         exceptions.flatMap(([previousId, exception]) => {
             const nextId = nextIdsByDate.get(getZonedDate(previousId, previousZone));
@@ -84,55 +87,29 @@ export function remapExceptions(
     );
 }
 
-function listRecurrenceIds(definition: EventDefinition, now: Date): string[] {
-    const { recurrenceRule, start } = definition;
-    if (recurrenceRule === null) {
-        return [new Date(start).toISOString()];
-    }
-    // ical.js never returns from some imported rules, such as FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30.
-    const globals = { expandRule: () => iterateRule(recurrenceRule, definition, now) };
-    try {
-        return runInNewContext("expandRule()", globals, {
-            timeout: EXPANSION_TIMEOUT_MS,
-        }) as string[];
-    } catch {
-        throw new ApiError(
-            "invalid_recurrence",
-            `recurrenceRule or its time zone is invalid, or exceeds ${EXPANSION_TIMEOUT_MS} ms`,
-        );
-    }
-}
-
-function iterateRule(recurrenceRule: string, definition: EventDefinition, now: Date): string[] {
+async function listRecurrenceIds(definition: EventDefinition, now: Date): Promise<string[]> {
+    const { recurrenceRule } = definition;
     const firstStart = new Date(definition.start);
-    const horizon = addMilliseconds(firstStart > now ? firstStart : now, EXPANSION_HORIZON_MS);
-    const zonedStart = toZonedTime(firstStart, getZone(definition));
-    const iterator: { next: () => ICAL.Time | null } =
-        ICAL.Recur.fromString(recurrenceRule).iterator(zonedStart);
-
-    // RFC 5545 counts DTSTART as an occurrence even if the rule does not match it.
-    const starts = [firstStart];
-    let upcomingCount = firstStart > now ? 1 : 0;
-    while (upcomingCount < MAX_OCCURRENCE_COUNT) {
-        const time = iterator.next();
-        if (time === null || time.toJSDate() > horizon) {
-            break;
-        }
-        if (time.compare(zonedStart) > 0) {
-            starts.push(time.toJSDate());
-            upcomingCount += time.toJSDate() > now ? 1 : 0;
-        }
+    if (recurrenceRule === null) {
+        return [firstStart.toISOString()];
     }
-    return starts
-        .slice(-(upcomingCount + MAX_OCCURRENCE_COUNT))
-        .map((start) => start.toISOString());
+    try {
+        const starts = await expandRule(
+            { firstStart, recurrenceRule, zone: getZone(definition) },
+            now,
+        );
+        return starts.map((start) => start.toISOString());
+    } catch {
+        // The errors of ical.js quote the event's text.
+        throw new ApiError("invalid_recurrence", "recurrenceRule is invalid or unsupported");
+    }
 }
 
 function getZone({ isAllDay, timeZone, timeZoneDefinition }: EventDefinition): ICAL.Timezone {
     if (isAllDay) {
         return ICAL.Timezone.utcTimezone;
     }
-    return new ICAL.Timezone({ component: timeZoneDefinition ?? getTimeZoneDefinition(timeZone) });
+    return parseTimeZone(timeZoneDefinition ?? getTimeZoneDefinition(timeZone));
 }
 
 function getZonedDate(timestamp: string, zone: ICAL.Timezone): string {

@@ -102,7 +102,7 @@ async function applyInput(
     await assertActiveMembers(transaction, orgId, newIds);
 
     // An answer holds only for the time that it was given for.
-    if (previous?.definition.start !== input.start || previous.definition.end !== input.end) {
+    if (previous && !hasSameTimes(previous.definition, input)) {
         responses.clear();
     }
     responses.set(organizerId, "yes");
@@ -111,7 +111,7 @@ async function applyInput(
         orgId,
         organizerId,
         callId: previous?.callId ?? null,
-        definition: buildDefinition(previous?.definition, fields, clock.now()),
+        definition: await buildDefinition(previous?.definition, fields, clock.now()),
         attendees: [organizerId, ...inviteeIds].map((userId) => ({
             userId,
             response: responses.get(userId) ?? "pending",
@@ -119,14 +119,14 @@ async function applyInput(
     };
 }
 
-function buildDefinition(
+async function buildDefinition(
     previous: EventDefinition | undefined,
     { externalEmails, ...fields }: Omit<EventInput, "attendeeIds">,
     now: Date,
-): EventDefinition {
-    const keepsTime = previous?.start === fields.start && previous.end === fields.end;
+): Promise<EventDefinition> {
     const invitedSequence = previous ? previous.sequence + 1 : 0;
-    const retainedAttendees = keepsTime ? previous.externalAttendees : [];
+    const retainedAttendees =
+        previous && hasSameTimes(previous, fields) ? previous.externalAttendees : [];
     const definition: EventDefinition = {
         exceptions: {},
         externalOrganizer: null,
@@ -150,8 +150,12 @@ function buildDefinition(
     if (previous === undefined) {
         return definition;
     }
-    definition.exceptions = remapExceptions(previous, definition, now);
+    definition.exceptions = await remapExceptions(previous, definition, now);
     return reviseDefinition(previous, definition);
+}
+
+function hasSameTimes(previous: EventContent, next: EventContent): boolean {
+    return previous.start === next.start && previous.end === next.end;
 }
 
 function reviseDefinition(previous: EventDefinition, next: EventDefinition): EventDefinition {
@@ -164,11 +168,11 @@ function createOverride(
     recurrenceId: string,
     { end, isAllDay, start, ...texts }: EventContent,
 ): Partial<EventContent> {
-    const keepsTime =
+    const hasSeriesTimes =
         start === recurrenceId &&
         isAllDay === series.isAllDay &&
         Date.parse(end) - Date.parse(start) === Date.parse(series.end) - Date.parse(series.start);
-    const override: Partial<EventContent> = keepsTime ? {} : { end, isAllDay, start };
+    const override: Partial<EventContent> = hasSeriesTimes ? {} : { end, isAllDay, start };
     for (const field of ["title", "location", "notes"] as const) {
         if (texts[field] !== series[field]) {
             override[field] = texts[field];

@@ -7,7 +7,7 @@ import { runInNewContext } from "node:vm";
 
 import ICAL from "ical.js";
 
-import { CALENDAR_PARSE_TIMEOUT_MS } from "../limits.ts";
+import { CALENDAR_PARSE_TIMEOUT_MS, MAX_CALENDAR_ZONE_COUNT } from "../limits.ts";
 import { parseEvent, readText } from "./parse-event.ts";
 import { resolveZone, UTC_ZONE } from "./time-zones.ts";
 
@@ -28,12 +28,16 @@ export function parseCalendar(
 
     /** Parses each component by itself, so that an invalid one does not hide the others. */
     function readComponents(name: string): ICAL.Component[] {
-        const sources = text.match(new RegExp(`^BEGIN:${name}\\s.*?^END:${name}`, "gims")) ?? [];
+        // The lookahead keeps the search linear when END lines are missing.
+        const pattern = `^BEGIN:${name}\\s(?:(?!^BEGIN:${name}\\s).)*?^END:${name}`;
+        const sources = text.match(new RegExp(pattern, "gims")) ?? [];
         return sources.flatMap((source) => keepIfValid(() => ICAL.Component.fromString(source)));
     }
 
     function readEvents(): ParsedEvent[] {
-        const getZone = createZoneLookup(readComponents("VTIMEZONE"));
+        const getZone = createZoneLookup(
+            readComponents("VTIMEZONE").slice(0, MAX_CALENDAR_ZONE_COUNT),
+        );
         const method = /^METHOD:(\w+)/im.exec(text)?.[1]?.toUpperCase() ?? "PUBLISH";
         const defaultZoneId = /^X-WR-TIMEZONE[^:]*:(\S+)/im.exec(text)?.[1];
         const [floatingZone = UTC_ZONE] = defaultZoneId
@@ -52,7 +56,7 @@ export function parseCalendar(
         );
     }
 
-    // ical.js never returns from some rules, and a VTIMEZONE can contain one.
+    // Bounds the conversion of a calendar with tens of thousands of date values.
     const options = { timeout: CALENDAR_PARSE_TIMEOUT_MS };
     return keepIfValid(
         () => runInNewContext("readEvents()", { readEvents }, options) as ParsedEvent[],

@@ -1,8 +1,11 @@
 import type { EventZone } from "./time-zones.ts";
 
+import assert from "node:assert";
+
 import ICAL from "ical.js";
 import { DateTime } from "luxon";
 
+import { MAX_EVENT_YEAR, toInstant } from "../../calendar/index.ts";
 import { UTC_ZONE } from "./time-zones.ts";
 
 const TIME_VALUE = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z)?)?/;
@@ -44,9 +47,11 @@ export function toTimestamp(value: WallTime, reference: WallTime): string {
     const wallTime = `${value.date}T${value.time ?? reference.time}`;
     const { name, rules } = value.zone ?? reference.zone ?? UTC_ZONE;
     if (rules === null) {
-        return DateTime.fromISO(wallTime, { zone: name }).toJSDate().toISOString();
+        // A repeated wall-clock time is its first instant, as in the expansion of a series.
+        const instants = DateTime.fromISO(wallTime, { zone: name }).getPossibleOffsets();
+        return new Date(Math.min(...instants.map((instant) => instant.toMillis()))).toISOString();
     }
     const time = ICAL.Time.fromDateTimeString(wallTime);
-    time.zone = rules;
-    return time.toJSDate().toISOString();
+    assert(time.year <= MAX_EVENT_YEAR, `year ${time.year} exceeds ${MAX_EVENT_YEAR}`);
+    return toInstant(time, rules).toISOString();
 }

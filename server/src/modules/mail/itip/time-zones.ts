@@ -3,7 +3,12 @@ import assert from "node:assert";
 import ICAL from "ical.js";
 import { findIana } from "windows-iana";
 
-import { isTimeZoneName } from "../../calendar/index.ts";
+import {
+    isSupportedZone,
+    isTimeZoneName,
+    MAX_EVENT_YEAR,
+    parseTimeZone,
+} from "../../calendar/index.ts";
 
 const OFFSET_LABEL = /^\(?(?:GMT|UTC) ?([+-]\d\d?)(?::?(\d\d))?\)?\s*(.*)$/;
 
@@ -44,7 +49,17 @@ export function resolveZone(timeZoneId: string, ownDefinition: string | undefine
 }
 
 function createZone(name: string, definition: string | null = null): EventZone {
-    const rules = definition === null ? null : new ICAL.Timezone({ component: definition });
+    if (definition === null) {
+        return { name, definition, rules: null };
+    }
+    const component = ICAL.Component.fromString(definition);
+    assert(
+        isSupportedZone(component),
+        "VTIMEZONE has an unsupported RRULE or too many transitions",
+    );
+    const rules = parseTimeZone(definition);
+    // Expands the transitions once. ical.js otherwise repeats the expansion for each later year.
+    rules.utcOffset(ICAL.Time.fromDateString(`${MAX_EVENT_YEAR}-01-01`));
     return { name, definition, rules };
 }
 
