@@ -42,6 +42,17 @@ describe("parseMessage", () => {
         });
     });
 
+    test("lists an embedded file that is not a displayable image as an attachment", async () => {
+        const composer = new MailComposer({
+            html: '<img src="cid:scan@sender">',
+            attachments: [{ filename: "scan.tiff", content: "1", cid: "scan@sender" }],
+        });
+
+        const { attachments } = await parseMessage(await composer.compile().build());
+
+        expect(attachments).toMatchObject([{ name: "scan.tiff" }]);
+    });
+
     test("derives the text of a message that has only HTML", async () => {
         const source = "Content-Type: text/html\r\n\r\n<style>p{}</style><h1>Fish &amp; chips</h1>";
 
@@ -104,8 +115,17 @@ describe("sanitizeBody", () => {
         ['<div class="gmail_quote">', "element"],
         ['<blockquote type="cite">', "element"],
         ['<div id="divRplyFwdMsg">', "marker"],
+        ['<div id="SkyDrivePlaceholder">', "marker"],
+        ['<p><b><span lang="en">From:</span></b> Eva<br><b>Sent:</b> Monday</p>', "marker"],
+        ["<div><b>De&nbsp;:</b> Eva<br>\n<b>Envoyé&nbsp;:</b> lundi</div>", "marker"],
     ])("marks the quote %s", (html, expected) => {
         expect(sanitizeBody(html, () => undefined)).toContain(`data-quote="${expected}"`);
+    });
+
+    test("does not mark an itinerary as a quote", () => {
+        const html = "<p><b>From:</b> Berlin<br><b>To:</b> Riga</p>";
+
+        expect(sanitizeBody(html, () => undefined)).not.toContain("data-quote");
     });
 });
 
@@ -122,6 +142,12 @@ describe("plain text", () => {
 
     test("nests quoted lines", () => {
         expect(convertTextToHtml("Yes\n> Really?\n>> No").match(/<blockquote/g)).toHaveLength(2);
+    });
+
+    test("treats the text from Outlook's header block on as a quote", () => {
+        const html = convertTextToHtml("Ja\r\n\r\nVon: Eva\r\nGesendet: Montag\r\n\r\nWirklich?");
+
+        expect(html).toMatch(/Ja.*<blockquote.*Von: Eva.*Wirklich/);
     });
 
     test("leaves quoted lines out of the snippet", () => {

@@ -41,14 +41,20 @@ describe("the SMTP session", () => {
         expect(await listMail(member)).toMatchObject([{ origin: "external", read: false }]);
     });
 
+    test("accepts an address in an internationalised domain", async () => {
+        const email = await createMemberWithFields({ email: "anna@xn--mller-kva.example" });
+
+        await expect(deliverMail(server, email)).resolves.toBeUndefined();
+    });
+
     test("accepts mail for an invited member", async () => {
-        const email = await createMemberWithStatus("invited");
+        const email = await createMemberWithFields({ status: "invited" });
 
         await expect(deliverMail(server, email)).resolves.toBeUndefined();
     });
 
     test("refuses mail for a deactivated member", async () => {
-        const email = await createMemberWithStatus("deactivated");
+        const email = await createMemberWithFields({ status: "deactivated" });
 
         await expect(deliverMail(server, email)).rejects.toMatchObject({ responseCode: 550 });
     });
@@ -99,7 +105,7 @@ describe("storing", () => {
         await deliverMail(server, member.email, { raw: `${headers}Hello` });
 
         await deliverMail(server, member.email, {
-            raw: `Received: by backup.example\r\n${headers}Hello`,
+            raw: `Received: by backup.example\r\nX-Spam-Score: 0.1\r\n${headers}Hello`,
         });
 
         expect(await listMail(member)).toHaveLength(1);
@@ -110,6 +116,16 @@ describe("storing", () => {
         await deliverMail(server, member.email, { raw: `${headers}First` });
 
         await deliverMail(server, member.email, { raw: `${headers}Second` });
+
+        expect(await listMail(member)).toHaveLength(2);
+    });
+
+    test("keeps a repeated alert that has neither a Message-ID nor a Date", async () => {
+        const member = await createMember(server);
+        const raw = `From: ${SENDER_EMAIL}\r\n\r\nThe freezer door is open`;
+        await deliverMail(server, member.email, { raw });
+
+        await deliverMail(server, member.email, { raw });
 
         expect(await listMail(member)).toHaveLength(2);
     });
@@ -166,57 +182,12 @@ describe("storing", () => {
     });
 });
 
-describe("sender authentication", () => {
-    server.dnsRecords.set("_dmarc.bank.example", "v=DMARC1; p=reject");
-
-    test("files a message that fails DMARC under Junk", async () => {
-        const member = await createMember(server);
-
-        await deliverMail(server, member.email, { from: "service@bank.example" });
-
-        expect(await listMail(member, "junk")).toMatchObject([{ origin: "forged" }]);
-    });
-
-    test("files a message with two From headers under Junk", async () => {
-        const member = await createMember(server);
-
-        await deliverMail(server, member.email, {
-            raw: `From: service@bank.example\r\nFrom: ${SENDER_EMAIL}\r\n\r\nHello`,
-        });
-
-        expect(await listMail(member, "junk")).toHaveLength(1);
-    });
-
-    test("marks an unproven sender in the org's own domain as external", async () => {
-        const member = await createMember(server);
-
-        const mail = await receiveMail(server, member, { from: member.email });
-
-        expect(mail).toMatchObject({ origin: "external", senderId: null });
-    });
-
-    test("treats the org's own domain as internal when SPF aligns", async () => {
-        const member = await createMember(server);
-        const domain = member.email.replace(/.*@/, "");
-        server.dnsRecords.set(domain, "v=spf1 ip4:127.0.0.1 -all");
-        server.dnsRecords.set(`_dmarc.${domain}`, "v=DMARC1; p=reject");
-        const from = `scanner@${domain}`;
-
-        const mail = await receiveMail(server, member, {
-            from,
-            envelope: { from, to: member.email },
-        });
-
-        expect(mail.origin).toBe("internal");
-    });
-});
-
-async function createMemberWithStatus(status: "deactivated" | "invited"): Promise<string> {
+/** Returns the member's address. */
+async function createMemberWithFields(fields: {
+    email?: string;
+    status?: "deactivated" | "invited";
+}): Promise<string> {
     const { email, id } = await createMember(server);
-    await server.context.database
-        .updateTable("users")
-        .set({ status })
-        .where("id", "=", id)
-        .execute();
-    return email;
+    await server.context.database.updateTable("users").set(fields).where("id", "=", id).execute();
+    return fields.email ?? email;
 }

@@ -6,8 +6,10 @@ import { describe, expect, test } from "vitest";
 import {
     createCalendar,
     createOutsideEmail,
+    getNewestMail,
     listRelayedMail,
     receiveMail,
+    submitMail,
     waitForRelayedMail,
 } from "../support/mail.ts";
 import { createMember } from "../support/members.ts";
@@ -108,12 +110,33 @@ describe("a received invitation", () => {
         expect(await listStarts(member)).toEqual(expectedStarts);
     });
 
+    test.each([
+        ["needs a new answer when its time changes", ["DTSTART:20300326T120000Z"], "pending"],
+        ["keeps its answer when its location changes", [...SERIES, "LOCATION:Room 2"], "yes"],
+    ])("%s", async (_name, lines, expectedResponse) => {
+        const { sendRevision } = await arrangeAcceptedInvitation();
+
+        const invitation = await sendRevision("REQUEST", ["SEQUENCE:2", ...lines]);
+
+        expect(invitation?.response).toBe(expectedResponse);
+    });
+
     test("ignores a cancellation by another sender", async () => {
         const { member, sendRevision } = await arrangeAcceptedInvitation();
 
         await sendRevision("CANCEL", ["SEQUENCE:2"], createOutsideEmail());
 
         expect(await listStarts(member)).toHaveLength(2);
+    });
+
+    test("has a card for a colleague to whom it is forwarded", async () => {
+        const { member } = await arrangeInvitation();
+        const colleague = await createMember(server, { orgId: member.orgId });
+        const { attachments } = await getNewestMail(member);
+
+        await submitMail(member, { attachments, to: [{ email: colleague.email }] });
+
+        expect((await getNewestMail(colleague)).invitations).toMatchObject([{ title: "Board" }]);
     });
 
     test("cannot be accepted after its cancellation", async () => {
@@ -194,6 +217,18 @@ describe("an event with an outside attendee", () => {
         await organizer.http.delete(`/events/${eventId}`).expect(204);
 
         expect(await waitForCalendar(email, 1)).toContain("METHOD:CANCEL");
+    });
+
+    test("invites a colleague's address directly", async () => {
+        const { eventId, input, organizer } = await arrangeEvent();
+        const colleague = await createMember(server, { orgId: organizer.orgId });
+
+        await organizer.http
+            .put(`/events/${eventId}`)
+            .send({ ...input, externalEmails: [colleague.email] })
+            .expect(200);
+
+        expect(await listStarts(colleague)).toEqual(["03-25T09:00"]);
     });
 
     test("records the attendee's reply", async () => {

@@ -27,13 +27,13 @@ export function registerMailHandlers(
             : api.saveMailDraft(payload.mailId, body);
     }
 
-    async function send(entry: MailEntry, signal: AbortSignal): Promise<void> {
+    async function sendEntry(entry: MailEntry, signal: AbortSignal): Promise<void> {
         await sendRequest(entry, signal);
         cacheAcknowledgedEntry(queryClient, entry);
     }
 
     for (const kind of ["mail.delete", "mail.draft", "mail.send", "mail.update"] as const) {
-        outbox.registerHandler(kind, { send });
+        outbox.registerHandler(kind, { send: sendEntry });
     }
 }
 

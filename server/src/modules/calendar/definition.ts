@@ -63,3 +63,7 @@ export interface EventRecord {
     /** Includes the organiser. */
     attendees: { userId: string; response: EventResponse }[];
 }
+
+export function hasSameTimes(previous: EventContent, next: EventContent): boolean {
+    return previous.start === next.start && previous.end === next.end;
+}

@@ -11,6 +11,7 @@ export {
     type EventDefinition,
     type EventRecord,
     type EventResponse,
+    hasSameTimes,
     responseSchema,
 } from "./definition.ts";
 export { loadEvents } from "./event-repository.ts";

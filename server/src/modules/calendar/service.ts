@@ -10,6 +10,8 @@ import { isDeepStrictEqual } from "node:util";
 import { ApiError } from "../../api/api-error.ts";
 import { assertActiveMembers } from "../members/index.ts";
 import { changeEvent } from "./change-event.ts";
+import { hasSameTimes } from "./definition.ts";
+import { resolveMemberEmails } from "./guests.ts";
 import { findOccurrence } from "./occurrence-repository.ts";
 import { authorizeEventAccess, authorizeEventChange } from "./policy.ts";
 import { getEventDetails } from "./queries.ts";
@@ -95,7 +97,7 @@ async function applyInput(
     { orgId, userId: organizerId }: Caller,
     { id, input, previous }: { id: string; input: EventInput; previous: EventRecord | null },
 ): Promise<EventRecord> {
-    const { attendeeIds, ...fields } = input;
+    const { attendeeIds, ...fields } = await resolveMemberEmails(transaction, orgId, input);
     const responses = new Map(previous?.attendees.map((entry) => [entry.userId, entry.response]));
     const inviteeIds = [...new Set(attendeeIds)].filter((userId) => userId !== organizerId);
     const newIds = inviteeIds.filter((userId) => !responses.has(userId));
@@ -152,10 +154,6 @@ async function buildDefinition(
     }
     definition.exceptions = await remapExceptions(previous, definition, now);
     return reviseDefinition(previous, definition);
-}
-
-function hasSameTimes(previous: EventContent, next: EventContent): boolean {
-    return previous.start === next.start && previous.end === next.end;
 }
 
 function reviseDefinition(previous: EventDefinition, next: EventDefinition): EventDefinition {

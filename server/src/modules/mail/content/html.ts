@@ -5,6 +5,8 @@ import { unescape } from "node:querystring";
 import { convert } from "html-to-text";
 import sanitizeHtml from "sanitize-html";
 
+import { getQuoteAttributes, markHeaderBlock } from "./quotes.ts";
+
 const MAX_NESTING_DEPTH = 100;
 const REMOTE_SOURCE_ATTRIBUTE = "data-remote-src";
 const REMOTE_IMAGE = /(<img [^>]*)data-remote-src=/g;
@@ -22,12 +24,6 @@ const STYLE_PROPERTIES = `background background-color border border-bottom borde
 // Excludes escapes and every function but the colours, so that no value can name a URL. Viewport
 // units would make the content grow with the view that the app sizes to it.
 const STYLE_VALUE = /^(?!.*\d[dls]?v(h|b|min|max))(?:(?:rgb|hsl)a?\([\d\s.,%/]*\)|[^()\\])*$/is;
-
-const QUOTE_CLASS = /\b(gmail_quote|yahoo_quoted|protonmail_quote)\b/;
-/** These clients put a marker before the quoted message instead of an element around it. */
-const QUOTE_MARKER_ID =
-    /^(x_)?(appendonsend|divRplyFwdMsg|zwchr|OLK_SRC_BODY_SECTION|AOLMsgPart_.*)$/;
-const OUTLOOK_DIVIDER_STYLE = /border-top: ?solid #(b5c4df|e1e1e1)/i;
 
 export function getInlineImageId(index: number): string {
     return `image-${index}@kontor`;
@@ -49,7 +45,7 @@ export function sanitizeBody(
         return /^data:image\/(gif|jpeg|png|webp);/i.test(source) ? { src: source } : {};
     }
 
-    return sanitizeHtml(html, {
+    const sanitizedHtml = sanitizeHtml(html, {
         allowedTags: [...sanitizeHtml.defaults.allowedTags, "center", "del", "font", "img", "ins"],
         allowedAttributes: {
             "*": [...LAYOUT_ATTRIBUTES.split(" "), "data-quote"],
@@ -82,6 +78,7 @@ export function sanitizeBody(
             }),
         },
     });
+    return markHeaderBlock(sanitizedHtml);
 }
 
 export function hasRemoteImages(sanitizedHtml: string): boolean {
@@ -106,15 +103,4 @@ export function convertHtmlToText(sanitizedHtml: string): string {
         ],
         wordwrap: false,
     });
-}
-
-function getQuoteAttributes(tagName: string, attributes: Attributes): Attributes {
-    const isCitation = tagName === "blockquote" && attributes.type === "cite";
-    if (isCitation || QUOTE_CLASS.test(attributes.class ?? "")) {
-        return { "data-quote": "element" };
-    }
-    const isMarker =
-        QUOTE_MARKER_ID.test(attributes.id ?? "") ||
-        OUTLOOK_DIVIDER_STYLE.test(attributes.style ?? "");
-    return isMarker ? { "data-quote": "marker" } : {};
 }

@@ -1,11 +1,11 @@
 import linkifyString from "linkify-string";
 
+import { splitAtHistory } from "./quotes.ts";
+
 const SNIPPET_LENGTH = 200;
 const SNIPPET_SOURCE_LENGTH = 10_000;
 const MAX_QUOTE_DEPTH = 8;
 const QUOTED_LINES = /((?:^>.*\n?)+)/m;
-const ORIGINAL_MESSAGE_DIVIDER =
-    /^-{3,9} ?(Original Message|Ursprüngliche Nachricht|Message d'origine) ?-{3}/im;
 
 export function toSingleLine(text: string, maxLength: number): string {
     const line = text
@@ -16,7 +16,7 @@ export function toSingleLine(text: string, maxLength: number): string {
 }
 
 export function createSnippet(text: string): string {
-    const [ownText] = splitAtDivider(text.slice(0, SNIPPET_SOURCE_LENGTH));
+    const [ownText] = splitAtHistory(text.slice(0, SNIPPET_SOURCE_LENGTH));
     return toSingleLine(ownText.replace(/^>.*/gm, ""), SNIPPET_LENGTH);
 }
 
@@ -29,13 +29,8 @@ export function quoteHtml(html: string): string {
 }
 
 export function convertTextToHtml(text: string): string {
-    const [ownText, history] = splitAtDivider(text.replace(/\r\n?/g, "\n").trimEnd());
+    const [ownText, history] = splitAtHistory(text.replace(/\r\n?/g, "\n").trimEnd());
     return convertLines(ownText, 0) + (history && quoteHtml(convertLines(history, 1)));
-}
-
-function splitAtDivider(text: string): [string, string] {
-    const index = text.search(ORIGINAL_MESSAGE_DIVIDER);
-    return index > 0 ? [text.slice(0, index), text.slice(index)] : [text, ""];
 }
 
 function convertLines(text: string, depth: number): string {

@@ -1,4 +1,5 @@
 import type { ServerContext } from "../../../context.ts";
+import type { MailAddress } from "../schemas.ts";
 
 import { authenticate } from "mailauth";
 
@@ -15,9 +16,13 @@ export type DmarcVerdict = "fail" | "none" | "pass";
 /** Checks SPF and DKIM, and their alignment with the From header. A DNS failure gives `none`. */
 export async function checkDmarc(
     { resolveDns }: ServerContext,
-    source: Buffer,
+    { from, source }: { from: MailAddress; source: Buffer },
     client: SmtpClient,
 ): Promise<DmarcVerdict> {
+    if (from.email === "" && from.name.includes("@")) {
+        // The member would read the name as the sender's address, which DMARC does not cover.
+        return "fail";
+    }
     const { dmarc, dmarcSkipReason } = await authenticate(source, {
         ...client,
         disableArc: true,

@@ -4,7 +4,8 @@ import type { MailContent } from "../content/mail-content.ts";
 import type { Recipient } from "../mailbox/mailbox.ts";
 import type { NewMail } from "../mailbox/repository.ts";
 import type { DmarcVerdict } from "./authentication.ts";
-import type { MessagePart, ParsedMessage } from "./parse-message.ts";
+import type { MessagePart } from "./message-parts.ts";
+import type { ParsedMessage } from "./parse-message.ts";
 
 import { storeFile } from "../../files/index.ts";
 import { createContent } from "../content/mail-content.ts";

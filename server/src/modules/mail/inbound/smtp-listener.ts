@@ -2,6 +2,8 @@ import type { SMTPServerDataStream, SMTPServerSession } from "smtp-server";
 
 import type { ServerContext } from "../../../context.ts";
 
+import { domainToASCII } from "node:url";
+
 import { SMTPServer } from "smtp-server";
 
 import { listenOnPort } from "../../../http/listen.ts";
@@ -86,8 +88,13 @@ export async function startSmtpListener(
     };
 }
 
+/** smtp-server decodes a Punycode domain, while members' addresses are stored in ASCII. */
+function encodeDomain(email: string): string {
+    return email.replace(/(?<=@)[^@]+$/, (domain) => domainToASCII(domain));
+}
+
 async function assertRecipientExists({ database }: ServerContext, email: string): Promise<void> {
-    if ((await findRecipients(database, [email])).length === 0) {
+    if ((await findRecipients(database, [encodeDomain(email)])).length === 0) {
         throw new SmtpError(550, "No such mailbox, and this server does not relay");
     }
 }
@@ -101,14 +108,15 @@ async function receiveData(
     const message = await parseMessage(source).catch(() => {
         throw new SmtpError(554, "The message has too many parts or cannot be parsed");
     });
-    const verdict = await checkDmarc(context, source, {
+    const client = {
         helo: hostNameAppearsAs,
         ip: remoteAddress,
         sender: envelope.mailFrom ? envelope.mailFrom.address : "",
-    });
+    };
+    const verdict = await checkDmarc(context, { from: message.fields.from, source }, client);
     const recipients = await findRecipients(
         context.database,
-        envelope.rcptTo.map(({ address }) => address),
+        envelope.rcptTo.map(({ address }) => encodeDomain(address)),
     );
     await receiveMessage(context, { message, recipients, verdict });
 }

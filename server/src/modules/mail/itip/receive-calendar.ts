@@ -1,11 +1,12 @@
 import type { ServerContext } from "../../../context.ts";
+import type { EventDefinition, EventRecord } from "../../calendar/index.ts";
 import type { MailContent } from "../content/mail-content.ts";
 import type { Mailbox } from "../mailbox/mailbox.ts";
 import type { ParsedEvent } from "./parse-event.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
 import { idSchema } from "../../../api/schemas.ts";
-import { changeEvent, MAX_EXCEPTION_COUNT } from "../../calendar/index.ts";
+import { changeEvent, hasSameTimes, MAX_EXCEPTION_COUNT } from "../../calendar/index.ts";
 import { isOrgKeyUnavailable } from "../../keys/index.ts";
 import { deriveId } from "../derive-id.ts";
 import { MAX_CALENDAR_EVENT_COUNT } from "../limits.ts";
@@ -62,9 +63,22 @@ function applyRevisions(
         }
         await saveReceivedEvent(transaction, mailbox, eventId, next);
         return calendarEvent && !next.isCancelled
-            ? { ...calendarEvent, definition: next.definition }
+            ? reviseEvent(calendarEvent, next.definition)
             : null;
     });
+}
+
+/** The organiser's calendar discards the answers to a rescheduled event, and expects new replies. */
+function reviseEvent(event: EventRecord, definition: EventDefinition): EventRecord {
+    const keepsAnswer =
+        definition.invitationUid === null || hasSameTimes(event.definition, definition);
+    return {
+        ...event,
+        definition,
+        attendees: event.attendees.map((attendee) =>
+            keepsAnswer ? attendee : { ...attendee, response: "pending" },
+        ),
+    };
 }
 
 /** Records the answer of an outside attendee, who can answer only for their own address. */

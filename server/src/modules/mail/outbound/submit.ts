@@ -2,9 +2,7 @@ import type { Caller } from "../../../api/caller.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { Transaction } from "../../../database/database.ts";
 import type { NewMail } from "../mailbox/repository.ts";
-import type { Draft, FailedRecipient } from "../schemas.ts";
-
-import { randomUUID } from "node:crypto";
+import type { Draft } from "../schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
 import { authorizeFiles } from "../../files/index.ts";
@@ -12,17 +10,12 @@ import { claimOperation, isOperationApplied } from "../../operations/index.ts";
 import { enforceRateLimit } from "../../rate-limits/index.ts";
 import { SEND_RATE_LIMIT } from "../limits.ts";
 import { deliverMails } from "../mailbox/delivery.ts";
-import {
-    announceMailboxChange,
-    findRecipients,
-    getDomain,
-    openMailbox,
-} from "../mailbox/mailbox.ts";
+import { announceMailboxChange, openMailbox } from "../mailbox/mailbox.ts";
 import { findOwnMailId } from "../mailbox/policy.ts";
 import { createNotFoundError, saveMail } from "../mailbox/repository.ts";
 import { composeContent, includeSource } from "./compose.ts";
-import { createFailureNotices } from "./failure-notice.ts";
 import { enqueueOutgoingMail } from "./queue.ts";
+import { routeMail } from "./routing.ts";
 
 export async function saveDraft(
     context: ServerContext,
@@ -56,12 +49,14 @@ export async function sendMail(
     const draftMail = await prepareDraft(context, caller, id, draft);
     const content = await includeSource(context.database, draftMail.mailbox, draftMail.content);
     const sentMail: NewMail = { ...draftMail, content, folder: "sent" };
+    const { internalMails, outgoingMessage } = await routeMail(context, sentMail);
     await deliverMails(context, async (transaction) => {
         if (!(await claimOperation(transaction, caller, draft.operationId))) {
             return [];
         }
         await replaceDraft(transaction, caller, sentMail);
-        return routeMail(context, transaction, sentMail);
+        await enqueueOutgoingMail(context, transaction, sentMail.mailbox, outgoingMessage);
+        return internalMails;
     });
     announceMailboxChange(context, caller.userId);
 }
@@ -89,40 +84,4 @@ async function replaceDraft(
     throw (await findOwnMailId(transaction, caller, [mail.id]))
         ? new ApiError("mail_already_sent", `Message id ${mail.id} is not a draft`)
         : createNotFoundError(mail.id);
-}
-
-/** Queues the message for other domains, and returns the messages for the org's own mailboxes. */
-async function routeMail(
-    context: ServerContext,
-    transaction: Transaction,
-    { content: { bcc, ...fields }, mailbox, receivedAt }: NewMail,
-): Promise<NewMail[]> {
-    const content: NewMail["content"] = { ...fields, bcc: [], origin: "internal" };
-    const emails = [...new Set([...content.to, ...content.cc, ...bcc].map(({ email }) => email))];
-    const ownDomain = getDomain(content.from.email);
-    const internalEmails = emails.filter((email) => getDomain(email) === ownDomain);
-    const externalEmails = emails.filter((email) => getDomain(email) !== ownDomain);
-    await enqueueOutgoingMail(context, transaction, mailbox, {
-        content,
-        recipients: externalEmails,
-    });
-
-    const members = (await findRecipients(transaction, internalEmails)).filter(
-        ({ orgId }) => orgId === mailbox.orgId,
-    );
-    const failures = internalEmails
-        .filter((email) => !members.some((member) => member.email === email))
-        .map((email): FailedRecipient => ({
-            email,
-            reason: "unknown_recipient",
-            serverReply: null,
-        }));
-    const copies = members.map(({ userId }): NewMail => ({
-        id: randomUUID(),
-        mailbox: { ...mailbox, ownerId: userId },
-        folder: "inbox",
-        receivedAt,
-        content,
-    }));
-    return [...copies, ...createFailureNotices(context, mailbox, content, failures)];
 }
