@@ -84,6 +84,13 @@ test("opening a delayed send turns it back into a draft", async () => {
     expect(await fetchFolder(device.session, "drafts")).toMatchObject([{ id: mailId }]);
 });
 
+test("opening a queued send reports that it was withdrawn", async () => {
+    const { draft, mail, mailId } = await arrangeDevice();
+    await mail.sendMail(mailId, draft, UNDO_DELAY_MS);
+
+    expect(await mail.openDraft(mailId)).toMatchObject({ isSendWithdrawn: true });
+});
+
 test("a delayed send goes out when the app leaves the foreground", async () => {
     const { device, draft, mail, mailId } = await arrangeDevice();
     await mail.sendMail(mailId, draft, UNDO_DELAY_MS);

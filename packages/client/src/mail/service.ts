@@ -28,6 +28,8 @@ export interface OpenedDraft {
     draft: MailDraft;
     /** Why the server refused its last save or send. */
     errorCode: ClientErrorCode | null;
+    /** The message was waiting to be sent, and now goes out only if the member sends it again. */
+    isSendWithdrawn?: boolean;
 }
 
 /** Every change is queued, and so works offline. */
@@ -98,7 +100,8 @@ export function createMailService(context: SessionContext, files: FileService): 
             if (!(await outbox.discard(entry.id))) throw createAlreadySentError(mailId);
             await saveDraft(id, payload.draft);
         }
-        return { draft: payload.draft, errorCode, id };
+        const isSendWithdrawn = entry.kind === "mail.send" && errorCode === null;
+        return { draft: payload.draft, errorCode, id, isSendWithdrawn };
     }
 
     /** A suspended app runs no timer, so a delayed entry would wait until the next start. */

@@ -50,6 +50,9 @@ export function DraftEditor({ openedDraft, title }: DraftEditorProps): ReactNode
                     tone="accent"
                 />
             )}
+            {openedDraft.isSendWithdrawn && (
+                <Banner icon="alert-circle" message={t("compose.withdrawn")} tone="accent" />
+            )}
             <ScrollBody className="gap-2 pt-0">
                 <EnvelopeFields editor={editor} onNext={() => bodyRef.current?.focus()} />
                 {attachments.map((file) => (
