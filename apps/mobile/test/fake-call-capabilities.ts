@@ -61,6 +61,7 @@ function createPeerConnection(): PeerConnection {
         addTransceiver: () => ({
             sender: {
                 getParameters: () => ({ encodings: [] }),
+                getStats: () => Promise.resolve(new Map([["video", { framesEncoded: 1 }]])),
                 replaceTrack: jest.fn(),
                 setParameters: jest.fn(),
             },

@@ -38,6 +38,7 @@ export function addSyntheticSender(
         ssrc: randomInt(1, 2 ** 31),
     }));
     const transport = connection.addTrack(describeMedia(options, encodings));
+    const statistics = { framesEncoded: 0 };
     let track: MediaTrack | null = null;
 
     transport.onMessage((rtcp) => {
@@ -47,6 +48,7 @@ export function addSyntheticSender(
     function sendFrames(tick: number): void {
         if (!track || !transport.isOpen()) return;
         if (tick % (track.enabled ? TICKS_PER_FRAME[kind] : TICKS_PER_SILENT_FRAME) !== 0) return;
+        statistics.framesEncoded += 1;
         for (const [layer, encoding] of encodings.entries()) {
             const frameBytes = (encoding.maxBitrate / 8 / TICKS_PER_SECOND) * TICKS_PER_FRAME[kind];
             const isActive = encoding.active ?? true;
@@ -76,6 +78,7 @@ export function addSyntheticSender(
     return {
         sendFrames,
         getParameters: () => ({ encodings }),
+        getStats: () => Promise.resolve(new Map([[mid, statistics]])),
         setParameters: () => Promise.resolve(),
         replaceTrack(nextTrack) {
             track = nextTrack;

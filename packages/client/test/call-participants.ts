@@ -35,6 +35,7 @@ export async function createTestCall(server?: TestServer) {
     return {
         callId,
         hostApi: api,
+        link,
         joinAsHost: async () =>
             connectParticipant(link.serverUrl, await realtime.request("call:join", { callId })),
         joinAsGuest: async (webRtcOverrides?: Partial<WebRtc>) =>

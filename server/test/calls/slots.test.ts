@@ -13,12 +13,12 @@ const server = await startTestServer();
 
 /** Returns a guest whose slot timed out in a call that continues. */
 async function createTimedOutGuest() {
-    const { callId, token } = await startCall(server);
+    const { callId, host, token } = await startCall(server);
     await addSimulatedGuest(server.context, callId, "Ada Berg");
     const admission = (await requestGuestJoin(server, token)).body;
     server.clock.advance(HEARTBEAT_TIMEOUT_MS);
     await expireSlots(server.context);
-    return { admission, callId };
+    return { admission, callId, host };
 }
 
 test("audits the start once, and each guest", async () => {
@@ -86,6 +86,33 @@ test("refuses to resume a slot that timed out once the call is full", async () =
     await fillCall(server.context, callId);
 
     await expect(connectRoom(server, admission)).rejects.toThrow("full");
+});
+
+test("makes a guest who timed out wait when admission is required", async () => {
+    const { admission, callId, host } = await createTimedOutGuest();
+    await host.http.patch(`/calls/${callId}`).send({ isAdmissionRequired: true });
+
+    const room = await connectRoom(server, admission);
+
+    expect(room.getState()).toMatchObject({ participants: [], self: { isAdmitted: false } });
+});
+
+test("refuses a guest who timed out once the link is replaced", async () => {
+    const { admission, callId, host } = await createTimedOutGuest();
+    await host.http.post(`/calls/${callId}/link`).expect(200);
+
+    await expect(connectRoom(server, admission)).rejects.toThrow("removed_from_call");
+});
+
+test("refuses a guest who timed out once the link has expired", async () => {
+    const { admission, callId } = await createTimedOutGuest();
+    await server.context.database
+        .updateTable("calls")
+        .set({ expiresAt: server.clock.now() })
+        .where("id", "=", callId)
+        .execute();
+
+    await expect(connectRoom(server, admission)).rejects.toThrow("call_link_expired");
 });
 
 test("takes a deactivated member out of the call", async () => {

@@ -1,8 +1,14 @@
 import type { TestParticipant } from "../../test/call-participants";
 
-import { expect, test } from "vitest";
+import { createFakePlatform } from "@kontor/testing/fake-platform";
+import { startMediaClock } from "@kontor/testing/synthetic-media/media-clock";
+import { createSyntheticWebRtc } from "@kontor/testing/synthetic-media/web-rtc";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { createTestCall } from "../../test/call-participants";
+import { openCallSession } from "./call-session";
+import { joinCallAsGuest } from "./guest-access";
+import { createLocalMedia } from "./local-media";
 
 async function startTwoPersonCall() {
     const call = await createTestCall();
@@ -99,6 +105,40 @@ test("resumes in the same slot after a network change", async () => {
         { id: host.id },
         { id: guest.id, isHandRaised: true },
     ]);
+});
+
+test("closes the call and its devices after three minutes offline", async () => {
+    const host = await (await createTestCall()).joinAsHost();
+    vi.useFakeTimers({ toFake: ["setTimeout"] });
+
+    host.platform.network.setOnline(false);
+    vi.advanceTimersByTime(180_000).useRealTimers();
+
+    expect(host.store.getState()).toMatchObject({ closeCode: "network_error", phase: "closed" });
+    await expect
+        .poll(host.localMedia.store.getState)
+        .toMatchObject({ camera: null, microphone: null });
+});
+
+test("frees the slot of a participant who leaves before the socket has opened", async () => {
+    const { callId, hostApi, link } = await createTestCall();
+    const { roomToken } = await joinCallAsGuest(link, "Guest");
+    const clock = startMediaClock();
+    onTestFinished(clock.stop);
+    const platform = { ...createFakePlatform(), webRtc: createSyntheticWebRtc(clock, vi.fn()) };
+    const localMedia = createLocalMedia(platform);
+
+    await openCallSession({ localMedia, platform, roomToken, serverUrl: link.serverUrl }).leave();
+
+    expect((await hostApi.getCall(callId)).data.participantCount).toBe(0);
+});
+
+test("keeps the camera off when a switch follows turning it off", async () => {
+    const { localMedia } = await (await createTestCall()).joinAsHost();
+
+    await Promise.all([localMedia.setCameraOn(false), localMedia.switchCamera()]);
+
+    expect(localMedia.store.getState().camera).toBeNull();
 });
 
 test("turns the microphone off when the host mutes it", async () => {

@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import type { ErrorCode, RoomEvents, RoomState, VideoRequest } from "../api";
+import type { ClientErrorCode, RoomEvents, RoomState, VideoRequest } from "../api";
 import type { CallPlatform } from "./call-platform";
 import type { CallPhase, CallState } from "./call-state";
 import type { LocalMedia } from "./local-media";
@@ -47,7 +47,7 @@ export function openCallSession(options: CallSessionOptions): CallSession {
         ...options,
         network: platform.network,
         onDisconnect: () => closeMedia("reconnecting"),
-        onRefusal(code) {
+        onFailure(code) {
             closeSession(code);
             socket.close();
         },
@@ -115,7 +115,7 @@ export function openCallSession(options: CallSessionOptions): CallSession {
         else if (phase !== "failed") connectMedia();
     }
 
-    function closeSession(closeCode: ErrorCode | null): void {
+    function closeSession(closeCode: ClientErrorCode | null): void {
         if (store.getState().phase === "closed") return;
         store.setState({ closeCode });
         closeMedia("closed");
@@ -152,6 +152,7 @@ export function openCallSession(options: CallSessionOptions): CallSession {
         async leave() {
             if (store.getState().phase === "closed") return;
             closeSession(null);
+            await socket.firstHandshake;
             if (socket.isConnected()) await sendEvent("call:leave", {});
             socket.close();
         },

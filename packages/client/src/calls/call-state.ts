@@ -1,4 +1,4 @@
-import type { ErrorCode, RoomState } from "../api";
+import type { ClientErrorCode, RoomState } from "../api";
 import type { RemoteStream } from "./media/subscriber";
 
 export type CallPhase =
@@ -12,8 +12,8 @@ export type CallPhase =
     | "closed";
 
 export interface CallState {
-    /** Why the server closed the call for this participant. Null after `leave`. */
-    closeCode: ErrorCode | null;
+    /** Why the call closed for this participant. Null after `leave`. */
+    closeCode: ClientErrorCode | null;
     isHandRaised: boolean;
     isLinkPoor: boolean;
     phase: CallPhase;

@@ -113,6 +113,7 @@ export function createLocalMedia({ lifecycle, webRtc }: CallPlatform): LocalMedi
         setScreenOn: (isOn) => setDeviceOn("screen", isOn),
         switchCamera: () =>
             mutex.runExclusive(async () => {
+                if (!store.getState().camera) return;
                 closeDevice("camera");
                 store.setState(({ facingMode }) => ({
                     facingMode: facingMode === "user" ? "environment" : "user",

@@ -1,4 +1,4 @@
-import type { RoomAcknowledgements, RoomEvents, ServerEvents } from "../api";
+import type { ClientErrorCode, RoomAcknowledgements, RoomEvents, ServerEvents } from "../api";
 import type { NetworkMonitor, Unsubscribe } from "../platform";
 
 import { io } from "socket.io-client";
@@ -9,12 +9,16 @@ import { sendRequest } from "../realtime";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
 const RECONNECTION_DELAY_MS = 1000;
+/** A later resumption would transmit the microphone of someone who no longer expects it. */
+const RECONNECTION_TIMEOUT_MS = 180_000;
 
 const refusalSchema = z.enum(ErrorCode).exclude(["internal_error"]);
 
 type RoomEventName = keyof RoomEvents;
 
 export interface RoomSocket {
+    /** Resolves when the first connection attempt has succeeded or failed. */
+    firstHandshake: Promise<void>;
     isConnected: () => boolean;
     on<Name extends keyof ServerEvents>(
         name: Name,
@@ -34,13 +38,13 @@ interface RoomSocketOptions {
     roomToken: string;
     serverUrl: string;
     onDisconnect: () => void;
-    /** The server no longer accepts `roomToken`. */
-    onRefusal: (code: ErrorCode) => void;
+    /** The server no longer accepts `roomToken`, or has been unreachable for too long. */
+    onFailure: (code: ClientErrorCode) => void;
 }
 
 /** Keeps a socket to the namespace /calls open. Each connection takes over the same slot. */
 export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
-    const { network, onDisconnect, onRefusal } = options;
+    const { network, onDisconnect, onFailure } = options;
     const socket = io(`${options.serverUrl}/calls`, {
         ackTimeout: ACKNOWLEDGEMENT_TIMEOUT_MS,
         auth: { token: options.roomToken },
@@ -49,6 +53,11 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
         transports: ["websocket"],
     });
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+    let failureTimer = startFailureTimer();
+
+    function startFailureTimer(): ReturnType<typeof setTimeout> {
+        return setTimeout(() => onFailure("network_error"), RECONNECTION_TIMEOUT_MS);
+    }
 
     function disconnectSocket(): void {
         socket.disconnect();
@@ -60,13 +69,15 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
         reconnectTimer = setTimeout(() => socket.connect(), RECONNECTION_DELAY_MS);
     }
 
-    socket.on("call:closed", ({ code }: ServerEvents["call:closed"]) => onRefusal(code));
+    socket.on("call:closed", ({ code }: ServerEvents["call:closed"]) => onFailure(code));
     socket.on("connect_error", ({ message }) => {
         const code = refusalSchema.safeParse(message);
-        if (code.success) onRefusal(code.data);
+        if (code.success) onFailure(code.data);
         else scheduleReconnect();
     });
+    socket.on("connect", () => clearTimeout(failureTimer));
     socket.on("disconnect", () => {
+        failureTimer = startFailureTimer();
         scheduleReconnect();
         onDisconnect();
     });
@@ -76,6 +87,9 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
     });
 
     return {
+        firstHandshake: new Promise((resolve) => {
+            socket.once("connect", resolve).once("connect_error", () => resolve());
+        }),
         isConnected: () => socket.connected,
         on(name, listener) {
             socket.on<string>(name, listener);
@@ -90,6 +104,7 @@ export function openRoomSocket(options: RoomSocketOptions): RoomSocket {
         close() {
             unsubscribeNetwork();
             disconnectSocket();
+            clearTimeout(failureTimer);
         },
     };
 }

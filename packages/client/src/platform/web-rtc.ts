@@ -25,6 +25,7 @@ export interface RtpSendParameters {
 
 export interface RtpSender {
     getParameters(): RtpSendParameters;
+    getStats(): Promise<ReadonlyMap<unknown, unknown>>;
     setParameters(parameters: RtpSendParameters): Promise<void>;
     replaceTrack(track: MediaTrack | null): Promise<void>;
 }
@@ -69,5 +70,6 @@ export interface WebRtc {
     createPeerConnection(configuration: PeerConfiguration): PeerConnection;
     /** Asks for permission if the member has not answered yet. */
     captureDevice(constraints: CaptureConstraints): Promise<Capture | CaptureFailure>;
+    /** On iOS the capture has no frames until the member starts the broadcast, if they do. */
     captureScreen(): Promise<Capture | CaptureFailure>;
 }

@@ -48,7 +48,9 @@ export async function attachSubscriber(options: SubscriberOptions): Promise<Subs
         const existing = subscriptions.find(
             (entry) => entry.mid === mid && entry.feedId === feedId,
         );
-        return feedId === undefined ? [] : [existing ?? { feedId, mid, setting: "default", type }];
+        // Janus forwards a newly bound section at once, and audio has no layer to configure.
+        const setting = type === "audio" ? 0 : "default";
+        return feedId === undefined ? [] : [existing ?? { feedId, mid, setting, type }];
     }
 
     function handleMessage({ janus, jsep, plugindata }: JanusMessage): void {

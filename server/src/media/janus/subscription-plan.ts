@@ -4,7 +4,7 @@ import type { FeedStream } from "./feeds.ts";
 export interface Subscription {
     feedId: string;
     mid: string;
-    /** The configured layer. It is `default` after Janus bound the section to a feed. */
+    /** The configured layer. It is `default` after Janus bound a video section to a feed. */
     setting: "default" | "paused" | number;
     type: string;
 }

@@ -30,3 +30,4 @@ export const MAX_VIDEO_STREAM_COUNT = 9;
 export const MAX_SMALL_CALL_SIZE = 8;
 /** The audio streams that each participant of a larger call receives. */
 export const MAX_SPEAKER_COUNT = 3;
+export const SPEAKER_UPDATE_INTERVAL_MS = 250;

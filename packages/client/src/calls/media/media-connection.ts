@@ -1,13 +1,15 @@
 import type { IceServer } from "../../api";
-import type { Capture, PeerConnection, Unsubscribe } from "../../platform";
+import type { MediaTrack, PeerConnection, Unsubscribe } from "../../platform";
 import type { CallPlatform } from "../call-platform";
 import type { LocalMedia } from "../local-media";
 import type { RoomSocket } from "../room-socket";
+import type { ScreenShare } from "./screen-share";
 import type { RemoteStream } from "./subscriber";
 
 import { Mutex } from "async-mutex";
 
-import { publishCamera, publishScreen } from "./publisher";
+import { publishCamera } from "./publisher";
+import { openScreenShare } from "./screen-share";
 import { receiveStreams } from "./subscriber";
 
 const CONNECTION_TIMEOUT_MS = 30_000;
@@ -38,9 +40,10 @@ export function openMediaConnection(options: MediaConnectionOptions): MediaConne
     const timeout = setTimeout(() => failConnection("network"), CONNECTION_TIMEOUT_MS);
     const cleanups: Unsubscribe[] = [
         () => clearTimeout(timeout),
+        () => screenShare?.close(),
         socket.on("media:closed", () => failConnection("server")),
     ];
-    let sharedScreen: { capture: Capture; connection: PeerConnection } | undefined;
+    let screenShare: ScreenShare | undefined;
     let isClosed = false;
 
     function closeConnection(): void {
@@ -75,21 +78,22 @@ export function openMediaConnection(options: MediaConnectionOptions): MediaConne
         return connection;
     }
 
-    async function updateScreen(capture: Capture | null): Promise<void> {
-        if (sharedScreen && sharedScreen.capture !== capture) {
-            sharedScreen.connection.close();
-            sharedScreen = undefined;
+    async function updateScreen(track: MediaTrack | undefined): Promise<void> {
+        if (screenShare && screenShare.track !== track) {
+            screenShare.close();
+            screenShare = undefined;
             await socket.request("screen:stop", {});
         }
-        if (!capture || sharedScreen) return;
-        try {
-            const { iceServers } = await socket.request("screen:start", {});
-            sharedScreen = { capture, connection: createPeerConnection(iceServers) };
-            await publishScreen(socket, sharedScreen.connection, capture.track);
-        } catch (error) {
-            platform.logger.warn("Publishing the screen failed", error);
-            if (!isClosed) await localMedia.setScreenOn(false);
-        }
+        if (!track || isClosed) return;
+        screenShare ??= openScreenShare({
+            createPeerConnection,
+            socket,
+            track,
+            onError(error) {
+                platform.logger.warn("Publishing the screen failed", error);
+                void localMedia.setScreenOn(false);
+            },
+        });
     }
 
     const publication = socket.request("media:connect", {}).then(({ iceServers }) => {
@@ -108,7 +112,7 @@ export function openMediaConnection(options: MediaConnectionOptions): MediaConne
             needsAllLayers,
             videoTrack: camera?.track ?? null,
         });
-        await updateScreen(screen);
+        await updateScreen(screen?.track);
     }
 
     return {

@@ -21,7 +21,7 @@ interface CameraFeed {
  * Returns the function that changes the feed.
  */
 export async function publishCamera(
-    socket: RoomSocket,
+    socket: Pick<RoomSocket, "request">,
     connection: PeerConnection,
 ): Promise<(feed: CameraFeed) => Promise<void>> {
     const audio = connection.addTransceiver("audio", { direction: "sendonly" });
@@ -45,10 +45,10 @@ export async function publishCamera(
 }
 
 export async function publishScreen(
-    socket: RoomSocket,
+    socket: Pick<RoomSocket, "request">,
     connection: PeerConnection,
     track: MediaTrack,
-): Promise<void> {
+): Promise<RtpSender> {
     const { sender } = connection.addTransceiver("video", {
         direction: "sendonly",
         sendEncodings: SCREEN_ENCODINGS,
@@ -56,10 +56,11 @@ export async function publishScreen(
     await sender.replaceTrack(track);
     await negotiateFeed(socket, connection, "screen");
     await configureLayers(sender, true);
+    return sender;
 }
 
 async function negotiateFeed(
-    socket: RoomSocket,
+    socket: Pick<RoomSocket, "request">,
     connection: PeerConnection,
     source: "camera" | "screen",
 ): Promise<void> {

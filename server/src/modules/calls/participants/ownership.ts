@@ -1,5 +1,6 @@
 import type { ServerContext } from "../../../context.ts";
 import type { Database } from "../../../database/database.ts";
+import type { ParticipantRow } from "../repository.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
 import { hashToken } from "../../../crypto/tokens.ts";
@@ -24,7 +25,7 @@ export async function acquireSlot(
     const participant = await context.database
         .selectFrom("callParticipants")
         .leftJoin("sessionStates", "sessionStates.sessionId", "callParticipants.sessionId")
-        .select(["callId", "id", "refusalCode", "status"])
+        .select(["callId", "id", "refusalCode", "status", "callParticipants.userId"])
         .where("roomTokenHash", "=", roomTokenHash)
         .executeTakeFirst();
     if (participant?.status === "removed") {
@@ -36,16 +37,7 @@ export async function acquireSlot(
 
     const { callId, id: participantId, status } = participant;
     if (status === "timed_out" || status === "waiting_timed_out") {
-        const resumedStatus = status === "timed_out" ? "joined" : "waiting";
-        await changeCall(context, callId, async (change) => {
-            await assertCapacity(change, resumedStatus);
-            await change.transaction
-                .updateTable("callParticipants")
-                .set({ expiresAt: getSlotExpiry(context), status: resumedStatus })
-                .where("id", "=", participantId)
-                .where("status", "=", status)
-                .execute();
-        });
+        await resumeSlot(context, participant);
     }
     await context.database
         .updateTable("callParticipants")
@@ -53,6 +45,29 @@ export async function acquireSlot(
         .where("roomTokenHash", "=", roomTokenHash)
         .execute();
     return { callId, connectionId, participantId, roomTokenHash };
+}
+
+/** The host cannot remove a guest who timed out, so the link's expiry and admission apply again. */
+function resumeSlot(
+    context: ServerContext,
+    { callId, id, status, userId }: Pick<ParticipantRow, "callId" | "id" | "status" | "userId">,
+): Promise<void> {
+    return changeCall(context, callId, async (change) => {
+        const { expiresAt, isAdmissionRequired } = change.call;
+        const isGuest = userId === null;
+        if (isGuest && expiresAt <= context.clock.now()) {
+            throw new ApiError("call_link_expired", `The link of callId ${callId} has expired`);
+        }
+        const mustWait = status === "waiting_timed_out" || (isGuest && isAdmissionRequired);
+        const resumedStatus = mustWait ? "waiting" : "joined";
+        await assertCapacity(change, resumedStatus);
+        await change.transaction
+            .updateTable("callParticipants")
+            .set({ expiresAt: getSlotExpiry(context), status: resumedStatus })
+            .where("id", "=", id)
+            .where("status", "=", status)
+            .execute();
+    });
 }
 
 /** Extends the slot. Throws unless `owner` still holds it, with a usable session if it has one. */

@@ -39,6 +39,17 @@ export async function updateParticipant(
         .execute();
 }
 
+/** Their room tokens would otherwise outlive the link that they came from. */
+export async function revokeTimedOutGuests({ call, transaction }: CallChange): Promise<void> {
+    await transaction
+        .updateTable("callParticipants")
+        .set({ status: "removed" })
+        .where("callId", "=", call.id)
+        .where("userId", "is", null)
+        .where("status", "in", ["timed_out", "waiting_timed_out"])
+        .execute();
+}
+
 export async function endCallIfEmpty(context: ServerContext, change: CallChange): Promise<void> {
     const { call, transaction } = change;
     if (call.status === "live" && (await countParticipants(transaction, call.id, "joined")) === 0) {

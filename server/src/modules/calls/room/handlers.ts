@@ -33,6 +33,7 @@ export interface RoomHandler<
 
 const emptySchema = z.object({});
 const descriptionSchema = z.object({ sdp: z.string().max(MAX_SDP_LENGTH) });
+const iceConfigurationSchema = z.object({ iceServers: z.array(iceServerSchema) });
 const videoRequestSchema = z
     .object({
         participantId: idSchema,
@@ -82,7 +83,7 @@ export function createRoomHandlers(context: ServerContext): RoomHandler[] {
         defineRoomHandler({
             name: "media:connect",
             payload: emptySchema,
-            result: z.object({ iceServers: z.array(iceServerSchema) }),
+            result: iceConfigurationSchema,
             async handle({ media, owner }) {
                 await media.connect();
                 return { iceServers: createIceServers(context, owner.participantId) };
@@ -116,12 +117,19 @@ export function createRoomHandlers(context: ServerContext): RoomHandler[] {
             },
         }),
         defineRoomHandler({
+            name: "screen:prepare",
+            payload: emptySchema,
+            result: iceConfigurationSchema,
+            handle: ({ owner }) =>
+                Promise.resolve({ iceServers: createIceServers(context, owner.participantId) }),
+        }),
+        defineRoomHandler({
             name: "screen:start",
             payload: emptySchema,
-            result: z.object({ iceServers: z.array(iceServerSchema) }),
+            result: emptySchema,
             async handle({ owner }) {
                 await claimScreen(context, owner);
-                return { iceServers: createIceServers(context, owner.participantId) };
+                return {};
             },
         }),
         defineRoomHandler({

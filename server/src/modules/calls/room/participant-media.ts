@@ -6,8 +6,11 @@ import type { AssignedSession } from "./instance-assignment.ts";
 import type { RoomSnapshot } from "./snapshot.ts";
 import type { SpeakerHistory } from "./stream-selection.ts";
 
+import { setTimeout } from "node:timers/promises";
+
 import { ApiError } from "../../../api/api-error.ts";
-import { MAX_SPEAKER_COUNT } from "../limits.ts";
+import { coalesceRuns } from "../../../coalesce-runs.ts";
+import { MAX_SPEAKER_COUNT, SPEAKER_UPDATE_INTERVAL_MS } from "../limits.ts";
 import {
     assignmentsEvent,
     mediaClosedEvent,
@@ -65,11 +68,17 @@ export function createParticipantMedia(
         }
     }
 
-    function setSpeaking(participantId: string, isSpeaking: boolean): void {
-        speakers = recordSpeaking(speakers, participantId, isSpeaking);
+    // Every participant gets every report, so n new speakers would cause n² requests to the SFU.
+    const updateSpeakers = coalesceRuns(async () => {
         const participantIds = speakers.speakingIds.slice(0, MAX_SPEAKER_COUNT);
         emitEvent(speakersEvent, { participantIds });
         updateStreams();
+        await setTimeout(SPEAKER_UPDATE_INTERVAL_MS);
+    });
+
+    function setSpeaking(participantId: string, isSpeaking: boolean): void {
+        speakers = recordSpeaking(speakers, participantId, isSpeaking);
+        void updateSpeakers();
     }
 
     const listener: MediaListener = {

@@ -34,7 +34,14 @@ export function selectStreams(input: SelectionInput): StreamRequest[] {
     const senders = participants.filter(({ id, isConnected }) => isConnected && id !== recipientId);
 
     const unmutedIds = senders.filter((sender) => sender.isMicrophoneOn).map(({ id }) => id);
-    const rankedIds = new Set([...speakers.speakingIds, ...speakers.silentIds, ...unmutedIds]);
+    const speakingIds = speakers.speakingIds.filter((id) => unmutedIds.includes(id));
+    // The earliest current speaker ranks first, so that interjections never displace a presenter.
+    const rankedIds = new Set([
+        ...speakingIds.slice(-1),
+        ...speakingIds,
+        ...speakers.silentIds,
+        ...unmutedIds,
+    ]);
     const audioStreams = [...rankedIds]
         .filter((id) => unmutedIds.includes(id))
         .slice(0, participants.length <= MAX_SMALL_CALL_SIZE ? undefined : MAX_SPEAKER_COUNT)

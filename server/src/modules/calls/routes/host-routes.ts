@@ -12,6 +12,7 @@ import {
     muteParticipant,
     removeParticipant,
 } from "../participants/moderation.ts";
+import { revokeTimedOutGuests } from "../participants/slots.ts";
 import { authorizeHost } from "../policy.ts";
 import { callLinkSchema } from "../schemas.ts";
 
@@ -42,9 +43,10 @@ export function createHostRoutes(context: ServerContext): Route[] {
             output: callLinkSchema,
             async handle({ caller, params }) {
                 await authorizeHost(context.database, caller, params.id);
-                const url = await changeCall(context, params.id, ({ call, transaction }) =>
-                    issueCallLink(context, transaction, call),
-                );
+                const url = await changeCall(context, params.id, async (change) => {
+                    await revokeTimedOutGuests(change);
+                    return issueCallLink(context, change.transaction, change.call);
+                });
                 return { url };
             },
         }),

@@ -5,8 +5,8 @@ import type { CallTarget } from "../active/active-call-context";
 
 import { getErrorCode } from "@kontor/client/api";
 import { createLocalMedia } from "@kontor/client/calls";
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { StackActions, useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useState } from "react";
 
 import { usePlatform } from "../../../platform";
 import { useActiveCall } from "../active/active-call-context";
@@ -31,10 +31,13 @@ export function usePreJoin(target: CallTarget): PreJoinState {
     const [refusalCode, setRefusalCode] = useState<ClientErrorCode | null>(null);
     const isJoined = activeCall?.callId === target.callId;
 
-    useEffect(() => {
-        if (!sharedMedia) void localMedia.start({ isCameraOn: true });
-        return localMedia.retain();
-    }, [localMedia, sharedMedia]);
+    // The devices close while another screen, such as a notification's target, covers this one.
+    useFocusEffect(
+        useCallback(() => {
+            if (!sharedMedia) void localMedia.start({ isCameraOn: true });
+            return localMedia.retain();
+        }, [localMedia, sharedMedia]),
+    );
 
     useEffect(() => {
         if (isJoined) navigation.dispatch(StackActions.replace("CallRoom"));
