@@ -13,7 +13,7 @@ export interface Erasure extends DataSubject {
 export interface ArchiveEntry {
     /** They can hold members' text: the archive makes each a valid and distinct file name. */
     pathSegments: string[];
-    /** Returns null if the record was deleted after the entry was listed. */
+    /** Returns null if the record does not exist by then, which omits the entry. */
     openContent: () => Promise<AsyncIterable<Uint8Array> | string | null>;
 }
 

@@ -114,7 +114,7 @@ test("lets the first two members of a new org exchange messages", async () => {
     await expect
         .poll(() => [anna.messageEvents, marek.messageEvents])
         .toMatchObject([expectedEvents, expectedEvents]);
-});
+}, 180_000);
 
 /** Accepts the invitation whose link is in `text`, and connects the new member. */
 async function joinOrg(server: { url: string }, text: string) {

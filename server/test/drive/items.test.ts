@@ -4,7 +4,6 @@ import path from "node:path";
 
 import { describe, expect, test } from "vitest";
 
-import { DAY_MS } from "../../src/clock.ts";
 import { cleanUpFiles } from "../../src/modules/files/clean-up.ts";
 import { findFile } from "../../src/modules/files/repository.ts";
 import { findTextsInDump } from "../support/database-dump.ts";

@@ -5,12 +5,15 @@ import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
 import { seedDatabase } from "../../dev/seed/index.ts";
 import { findTextsInDump } from "../support/database-dump.ts";
+import { uploadFile } from "../support/files.ts";
 import { eraseMember, exportData } from "../support/gdpr.ts";
 import { addDevice } from "../support/members.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 /** Finds the references that have no foreign key, such as arrays. */
 const MEMBER_COLUMN_PATTERN = "(user|member|owner|actor|sender|creator|author|_by)_ids?$";
+
+const PUSH_TOKEN = "push-token-of-anna";
 
 const server = await startTestServer();
 const { database, personalDataHandlers } = server.context;
@@ -32,6 +35,14 @@ await database
         userId: anna.id,
     })
     .execute();
+await anna.http
+    .put("/me/photo")
+    .send({ photo: await uploadFile(anna, "portrait") })
+    .expect(204);
+await anna.http
+    .put("/me/push-registration")
+    .send({ kinds: ["call"], token: PUSH_TOKEN })
+    .expect(204);
 
 const registeredTables = personalDataHandlers
     .flatMap((handler) => Object.entries(handler.tables))
@@ -65,6 +76,12 @@ test("exports content at each registered archivePath", async () => {
     expect(emptyTables).toEqual([]);
 });
 
+test("exports the profile photo", async () => {
+    const { readText } = await exportData(anna);
+
+    expect(readText("account/photo.jpg")).toBe("portrait");
+});
+
 describe("after the erasure of a member who used every tool", () => {
     let admin: TestMember;
 
@@ -82,8 +99,10 @@ describe("after the erasure of a member who used every tool", () => {
         expect(tableNames.filter((name) => !keptNames.includes(name))).toEqual([]);
     });
 
-    test("a dump has neither their name nor their address", async () => {
-        expect(await findTextsInDump(server, [anna.displayName, anna.email])).toEqual([]);
+    test("a dump has none of their name, address and push token", async () => {
+        expect(await findTextsInDump(server, [anna.displayName, anna.email, PUSH_TOKEN])).toEqual(
+            [],
+        );
     });
 
     test("the audit chain verifies", async () => {

@@ -5,8 +5,8 @@ import { useSessionState } from "@kontor/client/session";
 import { AvatarPhotoContext, ConfirmProvider } from "../components";
 import { CallProvider, IncomingCall } from "../features/calls";
 import { NotificationProvider } from "../features/notifications";
-import { PasswordResetNotice, UpdateRequiredNotice } from "../features/settings";
 import { ErasedMemberName, renderMemberPhoto } from "../features/people";
+import { PasswordResetNotice, UpdateRequiredNotice } from "../features/settings";
 
 /** Wraps the root stack inside the navigation container: the parent of app-wide overlays. */
 export function RootLayout({ children }: { children: ReactNode }): ReactElement {

@@ -18,6 +18,7 @@ import { runInBackground } from "../platform";
 import { createChannelActions } from "./channels/channel-actions";
 import { createDrafts } from "./drafts/drafts";
 import { createE2eService } from "./e2e/e2e-service";
+import { deleteMessageExport } from "./e2e/export";
 import { createProgressTracker } from "./e2e/progress";
 import { createMessageActions } from "./messages/message-actions";
 import { registerOutboxHandlers } from "./messages/outbox-handlers";
@@ -27,7 +28,6 @@ import { advanceReadState } from "./storage/read-state";
 import { createCatchUp } from "./sync/catch-up";
 import { createChannelSync } from "./sync/channel-sync";
 import { createTyping } from "./typing/typing";
-import { deleteMessageExport } from "./e2e/export";
 
 /** A lost final event leaves no gap, so only a periodic request reveals it. */
 const REFRESH_INTERVAL_MS = 60_000;

@@ -17,6 +17,7 @@ export {
     parseRecipients,
     type RecipientInput,
 } from "./recipients";
+export { deleteExpiredMail } from "./retention";
 export { createMailService, type OpenedDraft } from "./service";
 export { useNewMailId, useOpenedDraft } from "./use-draft";
 export {
@@ -30,4 +31,3 @@ export {
     useUnreadMailCount,
 } from "./use-mailbox";
 export { useAnswerInvitation, useInlineImageUris, useMailMessage } from "./use-message";
-export { deleteExpiredMail } from "./retention";

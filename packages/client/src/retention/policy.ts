@@ -1,4 +1,4 @@
-import type { QueryObserverOptions, QueryClient } from "@tanstack/react-query";
+import type { QueryClient, QueryObserverOptions } from "@tanstack/react-query";
 
 import type { Api, RetentionPolicy } from "../api";
 

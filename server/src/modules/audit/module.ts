@@ -6,10 +6,10 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../api/pagination.ts";
 import { defineRoute } from "../../http/route.ts";
 import { exportAuditLog } from "./csv-export.ts";
+import { createAuditDataHandler } from "./personal-data.ts";
 import { listAuditEntries } from "./repository.ts";
 import { auditEntryPageSchema, auditFilterSchema, auditVerificationSchema } from "./schemas.ts";
 import { verifyAuditLog } from "./verification.ts";
-import { createAuditDataHandler } from "./personal-data.ts";
 
 export function createAuditModule(context: ServerContext): ServerModule {
     return {

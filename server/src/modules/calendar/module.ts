@@ -8,6 +8,7 @@ import { defineRoute } from "../../http/route.ts";
 import { defineJobHandler } from "../../jobs/job.ts";
 import { expandDueSeries, expansionJob } from "./expansion-job.ts";
 import { listBusyUserIds } from "./occurrence-repository.ts";
+import { createCalendarDataHandler } from "./personal-data.ts";
 import { getEventDetails, listOccurrences } from "./queries.ts";
 import {
     availabilityQuerySchema,
@@ -27,7 +28,6 @@ import {
     respondToEvent,
     updateEvent,
 } from "./service.ts";
-import { createCalendarDataHandler } from "./personal-data.ts";
 
 export function createCalendarModule(context: ServerContext): ServerModule {
     return {

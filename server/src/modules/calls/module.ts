@@ -12,6 +12,7 @@ import { destroyRoomJob } from "./lifecycle.ts";
 import { HEARTBEAT_INTERVAL_MS } from "./limits.ts";
 import { evictRevokedDevices, expireSlots } from "./participants/eviction.ts";
 import { joinAsMember } from "./participants/join.ts";
+import { createCallDataHandler } from "./personal-data.ts";
 import { expireRingingCalls } from "./ringing.ts";
 import { roomServerEvents } from "./room/events.ts";
 import { createRooms } from "./room/rooms.ts";
@@ -19,7 +20,6 @@ import { createGuestRoutes } from "./routes/guest-routes.ts";
 import { createHostRoutes } from "./routes/host-routes.ts";
 import { createMemberRoutes } from "./routes/member-routes.ts";
 import { admissionSchema } from "./schemas.ts";
-import { createCallDataHandler } from "./personal-data.ts";
 
 export function createCallsModule(context: ServerContext): ServerModule {
     const backgroundTasks = new Set<Promise<unknown>>();

@@ -15,12 +15,12 @@ import { channelMembershipEvent } from "./members/schemas.ts";
 import { joinChannelRooms } from "./members/subscriptions.ts";
 import { createMessageRoutes } from "./messages/routes.ts";
 import { createMessageHandlers } from "./messages/socket-handlers.ts";
+import { createChatDataHandler } from "./personal-data.ts";
 import { createReactionHandler } from "./reactions/socket-handlers.ts";
+import { createChatRetentionRules } from "./retention.ts";
 import { createSearchRoute } from "./search/routes.ts";
 import { createSendHandler } from "./sending/socket-handlers.ts";
 import { createTypingHandler, typingUpdateEvent } from "./typing.ts";
-import { createChatDataHandler } from "./personal-data.ts";
-import { createChatRetentionRules } from "./retention.ts";
 
 export function createChatModule(context: ServerContext): ServerModule {
     return {

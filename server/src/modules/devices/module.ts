@@ -6,9 +6,9 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../api/pagination.ts";
 import { idParamsSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
+import { createDeviceDataHandler } from "./personal-data.ts";
 import { devicePageSchema } from "./schemas.ts";
 import { listDevices, revokeDevice } from "./service.ts";
-import { createDeviceDataHandler } from "./personal-data.ts";
 
 export function createDevicesModule(context: ServerContext): ServerModule {
     return {

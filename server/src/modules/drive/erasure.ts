@@ -32,7 +32,7 @@ export async function eraseDrive(
 
         const updateItems = transaction.updateTable("driveItems").where("orgId", "=", orgId);
         await updateItems
-            .set(({ ref }) => ({ ownerId: ref("driveId") }))
+            .set((builder) => ({ ownerId: builder.ref("driveId") }))
             .where("ownerId", "=", userId)
             .execute();
         await updateItems.set({ trashedById: null }).where("trashedById", "=", userId).execute();

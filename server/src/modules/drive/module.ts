@@ -7,12 +7,13 @@ import { z } from "zod";
 import { pageQuerySchema } from "../../api/pagination.ts";
 import { idParamsSchema, idSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
-
 import { searchQuerySchema } from "../search/index.ts";
 import { listFolder } from "./folder-list.ts";
 import { createItemRoutes } from "./item-routes.ts";
 import { getItem, listView } from "./lists.ts";
+import { createDriveDataHandler } from "./personal-data.ts";
 import { createDriveFilePolicy } from "./recents.ts";
+import { createDriveRetentionRules } from "./retention.ts";
 import {
     folderQuerySchema,
     itemDetailsSchema,
@@ -23,9 +24,6 @@ import {
 } from "./schemas.ts";
 import { searchItems } from "./search.ts";
 import { listShares, revokeShare, shareItem } from "./shares.ts";
-
-import { createDriveDataHandler } from "./personal-data.ts";
-import { createDriveRetentionRules } from "./retention.ts";
 
 export function createDriveModule(context: ServerContext): ServerModule {
     return {

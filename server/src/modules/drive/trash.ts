@@ -3,7 +3,6 @@ import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
 
 import { ApiError } from "../../api/api-error.ts";
-
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { removeFileReferences } from "../files/index.ts";
 import { removeRecords } from "../search/index.ts";

@@ -8,6 +8,7 @@ import { defineRoute } from "../../http/route.ts";
 import { defineJob, defineJobHandler } from "../../jobs/job.ts";
 import { cleanUpFiles } from "./clean-up.ts";
 import { sendFile } from "./download.ts";
+import { createFileDataHandler } from "./personal-data.ts";
 import {
     fileInfoSchema,
     partHeadersSchema,
@@ -15,7 +16,6 @@ import {
     uploadStateSchema,
 } from "./schemas.ts";
 import { startUpload, uploadPart } from "./upload.ts";
-import { createFileDataHandler } from "./personal-data.ts";
 
 const cleanUpJob = defineJob({
     name: "clean-up-files",

@@ -1,10 +1,11 @@
+import type { Expression } from "kysely";
+
 import type { Caller } from "../../api/caller.ts";
 import type { FileAccessPolicy } from "../../api/file-access.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
 import type { RateLimit } from "../rate-limits/index.ts";
 import type { ExportState } from "./schemas.ts";
-import type { Expression } from "kysely";
 
 import { randomUUID } from "node:crypto";
 

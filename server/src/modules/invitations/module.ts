@@ -9,13 +9,13 @@ import { definePublicRoute, defineRoute } from "../../http/route.ts";
 import { sessionTokensSchema } from "../sessions/index.ts";
 import { acceptInvitation, previewInvitation } from "./accept.ts";
 import { INVITATION_PAGE_PATH, inviteMembers } from "./invite.ts";
+import { createInvitationDataHandler } from "./personal-data.ts";
 import {
     acceptanceSchema,
     invitationBatchSchema,
     invitationPreviewSchema,
     invitationRequestSchema,
 } from "./schemas.ts";
-import { createInvitationDataHandler } from "./personal-data.ts";
 
 export function createInvitationsModule(context: ServerContext): ServerModule {
     return {

@@ -8,9 +8,9 @@ import { sendEventMail } from "./itip/send-event-mail.ts";
 import { findOwnMailId } from "./mailbox/policy.ts";
 import { relayJob } from "./outbound/queue.ts";
 import { relayOutgoingMail } from "./outbound/relay-worker.ts";
-import { createMailRoutes } from "./routes.ts";
 import { createMailDataHandler } from "./personal-data.ts";
 import { createMailRetentionRules } from "./retention.ts";
+import { createMailRoutes } from "./routes.ts";
 
 export function createMailModule(context: ServerContext): ServerModule {
     let listener: SmtpListener | undefined;

@@ -8,6 +8,7 @@ import { defineRoute } from "../../http/route.ts";
 import { getAccount, renameMember } from "./account.ts";
 import { changeMemberRole, deactivateMember, reactivateMember } from "./administration.ts";
 import { listMembers } from "./directory.ts";
+import { createMemberDataHandler } from "./personal-data.ts";
 import { photoAccessPolicy, setProfilePhoto } from "./photo.ts";
 import {
     accountSchema,
@@ -17,7 +18,6 @@ import {
     memberRoleSchema,
     profilePhotoSchema,
 } from "./schemas.ts";
-import { createMemberDataHandler } from "./personal-data.ts";
 
 export function createMembersModule(context: ServerContext): ServerModule {
     return {

@@ -1,13 +1,16 @@
-import type { PersonalDataHandler } from "../../api/personal-data.ts";
+import type { Readable } from "node:stream";
+
+import type { DataSubject, PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
 
 import { ApiError } from "../../api/api-error.ts";
 import { createJsonEntry } from "../../api/personal-data.ts";
+import { openFile, removeFileReferences } from "../files/index.ts";
 
 const PROFILE_PATH = "account/profile.json";
 
-export function createMemberDataHandler({ database }: ServerContext): PersonalDataHandler {
+export function createMemberDataHandler(context: ServerContext): PersonalDataHandler {
     return {
         tables: {
             users: {
@@ -15,12 +18,16 @@ export function createMemberDataHandler({ database }: ServerContext): PersonalDa
                 keepReason: "Audit entries reference the row, which loses its name and address.",
             },
         },
-        listArchiveEntries: ({ userId }) => [
+        listArchiveEntries: (subject) => [
+            {
+                pathSegments: ["account", "photo.jpg"],
+                openContent: () => openPhoto(context, subject),
+            },
             createJsonEntry(PROFILE_PATH, () =>
-                database
+                context.database
                     .selectFrom("users")
                     .select(["id", "displayName", "email", "role", "status", "createdAt"])
-                    .where("id", "=", userId)
+                    .where("id", "=", subject.userId)
                     .executeTakeFirstOrThrow(),
             ),
         ],
@@ -35,6 +42,8 @@ export async function anonymizeMember(transaction: Transaction, userId: string):
             displayName: "Former member",
             email: `${userId}@erased.invalid`,
             passwordHash: null,
+            photoFileId: null,
+            photoSizeBytes: null,
             role: "member",
             status: "erased",
         })
@@ -44,4 +53,17 @@ export async function anonymizeMember(transaction: Transaction, userId: string):
         .executeTakeFirstOrThrow(
             () => new ApiError("member_not_deactivated", `Member ${userId} is not deactivated`),
         );
+    await removeFileReferences(transaction, "profile_photo", [userId]);
+}
+
+async function openPhoto(
+    context: ServerContext,
+    { orgId, userId }: DataSubject,
+): Promise<Readable | null> {
+    const { photoFileId } = await context.database
+        .selectFrom("users")
+        .select("photoFileId")
+        .where("id", "=", userId)
+        .executeTakeFirstOrThrow();
+    return photoFileId === null ? null : openFile(context, orgId, photoFileId);
 }

@@ -4,11 +4,13 @@ import type { ServerModule } from "../../server-module.ts";
 import { z } from "zod";
 
 import { defineRoute } from "../../http/route.ts";
+import { createNotificationDataHandler } from "./personal-data.ts";
 import { deleteRegistrations, upsertRegistration } from "./repository.ts";
 import { notificationEvent, pushRegistrationSchema } from "./schemas.ts";
 
-export function createNotificationsModule({ database }: ServerContext): ServerModule {
+export function createNotificationsModule(context: ServerContext): ServerModule {
     return {
+        personalData: createNotificationDataHandler(context),
         routes: [
             defineRoute({
                 operationId: "registerPushToken",
@@ -18,7 +20,7 @@ export function createNotificationsModule({ database }: ServerContext): ServerMo
                 access: "member",
                 input: { body: pushRegistrationSchema },
                 output: z.void(),
-                handle: ({ body, caller }) => upsertRegistration(database, caller, body),
+                handle: ({ body, caller }) => upsertRegistration(context.database, caller, body),
             }),
         ],
         serverEvents: [notificationEvent],

@@ -7,6 +7,7 @@ import { idParamsSchema } from "../../api/schemas.ts";
 import { definePublicRoute, defineRoute } from "../../http/route.ts";
 import { sessionTokensSchema } from "../sessions/index.ts";
 import { changePassword } from "./change.ts";
+import { createPasswordDataHandler } from "./personal-data.ts";
 import { deleteResetCode } from "./repository.ts";
 import { acknowledgePasswordReset, issueResetCode, resetPassword } from "./reset.ts";
 import {
@@ -16,7 +17,6 @@ import {
     signInSchema,
 } from "./schemas.ts";
 import { signInWithPassword } from "./sign-in.ts";
-import { createPasswordDataHandler } from "./personal-data.ts";
 
 export function createPasswordsModule(context: ServerContext): ServerModule {
     return {

@@ -6,9 +6,9 @@ import { z } from "zod";
 
 import { idSchema } from "../../api/schemas.ts";
 import { defineSocketHandler } from "../../realtime/socket-handler.ts";
+import { createPresenceDataHandler } from "./personal-data.ts";
 import { presenceReportSchema, presenceUpdateEvent, presenceWatchSchema } from "./schemas.ts";
 import { reportPresence, watchPresence } from "./service.ts";
-import { createPresenceDataHandler } from "./personal-data.ts";
 
 export function createPresenceModule(context: ServerContext): ServerModule {
     const pendingReports = new Set<Promise<void>>();

@@ -13,6 +13,7 @@ import {
     unlinkMember,
     updateSso,
 } from "./administration.ts";
+import { createSsoDataHandler } from "./personal-data.ts";
 import {
     authorizationRequestSchema,
     authorizationResultSchema,
@@ -22,7 +23,6 @@ import {
     ssoStateSchema,
 } from "./schemas.ts";
 import { completeSsoSignIn, startSsoSignIn } from "./sign-in.ts";
-import { createSsoDataHandler } from "./personal-data.ts";
 
 export function createSsoModule(context: ServerContext): ServerModule {
     return {

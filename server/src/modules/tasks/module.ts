@@ -6,6 +6,7 @@ import { z } from "zod";
 import { createPageSchema } from "../../api/pagination.ts";
 import { idParamsSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
+import { createTaskDataHandler } from "./personal-data.ts";
 import { getTask, listTasks } from "./queries.ts";
 import {
     newTaskSchema,
@@ -15,7 +16,6 @@ import {
     taskSchema,
 } from "./schemas.ts";
 import { createTask, deleteTask, updateTask } from "./service.ts";
-import { createTaskDataHandler } from "./personal-data.ts";
 
 export function createTasksModule(context: ServerContext): ServerModule {
     return {

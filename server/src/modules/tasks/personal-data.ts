@@ -49,10 +49,11 @@ async function transferTasks(
             .deleteFrom("tasks")
             .where(matchOwnTasks(erasure))
             .where("channelId", "is not", null)
-            .where(({ exists, not, selectFrom }) =>
-                not(
-                    exists(
-                        selectFrom("channelMembers")
+            .where((builder) =>
+                builder.not(
+                    builder.exists(
+                        builder
+                            .selectFrom("channelMembers")
                             .whereRef("channelId", "=", "tasks.channelId")
                             .where("userId", "<>", userId),
                     ),

@@ -8,8 +8,8 @@ import { AuditLogRow } from "./audit/AuditLogRow";
 import { E2eDefaultRow } from "./E2eDefaultRow";
 import { OrgKeySection } from "./key/OrgKeySection";
 import { MembersRow } from "./members/MembersRow";
-import { SsoRow } from "./sso/SsoRow";
 import { RetentionRow } from "./retention/RetentionRow";
+import { SsoRow } from "./sso/SsoRow";
 
 export function AdminScreen(): ReactNode {
     const { t } = useTranslation("admin");

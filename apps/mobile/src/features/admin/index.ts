@@ -2,16 +2,16 @@ import { modalScreenOptions } from "../../components";
 import { renderAdminLayout } from "./AdminGuard";
 import { AdminScreen } from "./AdminScreen";
 import { AuditLogScreen } from "./audit/AuditLogScreen";
+import { EraseMemberScreen } from "./erasure/EraseMemberScreen";
 import { ConnectKeyScreen } from "./key/ConnectKeyScreen";
 import { OrgKeyScreen } from "./key/OrgKeyScreen";
 import { ReplaceKeyTokenScreen } from "./key/ReplaceKeyTokenScreen";
 import { InviteMembersScreen } from "./members/InviteMembersScreen";
 import { MemberDetailsScreen } from "./members/MemberDetailsScreen";
 import { MembersScreen } from "./members/MembersScreen";
+import { RetentionScreen } from "./retention/RetentionScreen";
 import { SsoScreen } from "./sso/SsoScreen";
 import { SsoSetupScreen } from "./sso/SsoSetupScreen";
-import { EraseMemberScreen } from "./erasure/EraseMemberScreen";
-import { RetentionScreen } from "./retention/RetentionScreen";
 
 const adminOnly = { layout: renderAdminLayout };
 const adminForm = { ...adminOnly, options: modalScreenOptions };

@@ -7,10 +7,10 @@ import { DeviceSyncSection } from "../calendar";
 import { MailSettingsSection } from "../mail";
 import { NotificationsSection } from "../notifications";
 import { AppearanceSection } from "./AppearanceSection";
+import { ExportSection } from "./export/ExportSection";
 import { ProfileRow } from "./ProfileRow";
 import { SecuritySection } from "./SecuritySection";
 import { SignOutSection } from "./SignOutSection";
-import { ExportSection } from "./export/ExportSection";
 
 export function SettingsScreen(): ReactNode {
     const { t } = useTranslation("settings");

@@ -1,10 +1,10 @@
 import { modalScreenOptions } from "../../components";
 import { ChangePasswordScreen } from "./ChangePasswordScreen";
 import { DevicesScreen } from "./DevicesScreen";
+import { ExportScreen } from "./export/ExportScreen";
 import { ProfileScreen } from "./ProfileScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { SignOutRequiredScreen } from "./SignOutRequiredScreen";
-import { ExportScreen } from "./export/ExportScreen";
 
 export { PasswordResetNotice } from "./PasswordResetNotice";
 export { ProfileRow } from "./ProfileRow";

@@ -11,12 +11,12 @@ import type { TimelineWindow, WindowState } from "./timeline-window";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 
+import { findCutoff } from "../../retention";
 import { createIdentityCache } from "../identity-cache";
 import { listUnreadSequenceNumbers, MAX_UNREAD_COUNT } from "../storage/read-state";
 import { attachNotices } from "./attach-notices";
 import { createConversationItems, readTimeline } from "./conversation-items";
 import { createTimelineWindow, INITIAL_WINDOW_STATE, PAGE_SIZE } from "./timeline-window";
-import { findCutoff } from "../../retention";
 
 export interface ConversationContent {
     /** Oldest first. An unchanged item is the same object as in the previous content. */

@@ -19,14 +19,14 @@ import {
     useOpenMoreScreen,
 } from "../../../components";
 import { MemberAvatar } from "../../people";
+import { EraseSection } from "../erasure/EraseSection";
+import { ErasureStatus } from "../erasure/ErasureStatus";
 import { UnlinkSsoRow } from "../sso/UnlinkSsoRow";
 import { MemberBadge } from "./MemberBadge";
 import { MemberStatusSection } from "./MemberStatusSection";
 import { RenewInvitationRow } from "./RenewInvitationRow";
 import { ResetCodeRow } from "./ResetCodeRow";
 import { RoleRow } from "./RoleRow";
-import { EraseSection } from "../erasure/EraseSection";
-import { ErasureStatus } from "../erasure/ErasureStatus";
 
 export function MemberDetailsScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
     const { t } = useTranslation("admin");

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
+import { useRetentionPolicy } from "@kontor/client/retention";
 import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Text, useConfirm } from "../../../components";
-import { useRetentionPolicy } from "@kontor/client/retention";
 
 export function TrashNotice(): ReactNode {
     const { t } = useTranslation("drive");
