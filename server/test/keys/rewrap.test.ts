@@ -87,6 +87,20 @@ test("resumes after an outage", async () => {
     await waitForRewrap(admin);
 });
 
+test("rewraps every data key except a corrupt one", async () => {
+    const { admin } = await connectWithoutJobs(5);
+    const wrappedKey = Buffer.alloc(60);
+    await insertFiles(admin.orgId, { orgKeyVersion: 1, wrappedKey }, 1);
+    onTestFinished(async () => {
+        await context.database.deleteFrom("files").where("wrappedKey", "=", wrappedKey).execute();
+    });
+    vi.spyOn(context.logger, "error").mockReturnValueOnce();
+
+    await rewrapNextBatch(context, admin.orgId);
+
+    expect((await getKeyState(admin)).rewrap).toMatchObject({ remainingCount: 1 });
+});
+
 test("rewraps a file that a slow request stores after the last batch", async () => {
     const admin = await createMember(server, { role: "admin" });
     const dataKey = await context.keyRing.wrapKey(admin.orgId, generateKey());
