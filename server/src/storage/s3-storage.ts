@@ -1,7 +1,6 @@
 import type { ObjectStorage } from "./object-storage.ts";
 
 import assert from "node:assert";
-import { buffer } from "node:stream/consumers";
 
 import { S3 } from "@aws-sdk/client-s3";
 
@@ -40,7 +39,12 @@ export function createS3Storage({
     return {
         async writeObject(key, content) {
             // An object is one upload part. The SDK can sign and retry only a buffered body.
-            await client.putObject({ Body: await buffer(content), Bucket: bucket, Key: key });
+            // `buffer` of node:stream/consumers copies it several times, through a Blob.
+            const chunks: Uint8Array[] = [];
+            for await (const chunk of content) {
+                chunks.push(chunk);
+            }
+            await client.putObject({ Body: Buffer.concat(chunks), Bucket: bucket, Key: key });
         },
         async *readObject(key, { end, start }) {
             const { Body } = await client.getObject({
