@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { expect, test } from "@playwright/test";
+import JSZip from "jszip";
 
 import { createOpenDocument, openDocument, readSeedFile } from "./page-host";
 
@@ -104,6 +105,35 @@ test("joins the one-item lists of an odp that PowerPoint wrote", async ({ page }
     );
 
     await expect(page.getByRole("list")).toHaveText("OneTwo");
+});
+
+for (const format of ["csv", "text"] as const) {
+    for (const encoding of ["utf8", "utf16le"] as const) {
+        test(`decodes ${format} in ${encoding} with a byte order mark`, async ({ page }) => {
+            await openDocument(page, format, Buffer.from("\ufeffMüller;Größe\r\n", encoding));
+
+            await expect(page.getByText(/^Müller/)).toBeVisible();
+        });
+    }
+}
+
+test("reports a docx with a password as encrypted", async ({ page }) => {
+    const signature = Buffer.from("d0cf11e0a1b11ae1", "hex");
+    const docx = Buffer.concat([signature, Buffer.from("EncryptedPackage", "utf16le")]);
+
+    const { messages } = await openDocument(page, "docx", docx);
+
+    await expect.poll(() => messages).toContainEqual({ type: "encrypted" });
+});
+
+test("reports an odt with a password as encrypted", async ({ page }) => {
+    const odt = await new JSZip()
+        .file("META-INF/manifest.xml", "<manifest:encryption-data/>")
+        .generateAsync({ type: "nodebuffer" });
+
+    const { messages } = await openDocument(page, "odt", odt);
+
+    await expect.poll(() => messages).toContainEqual({ type: "encrypted" });
 });
 
 for (const format of ["pdf", "workbook"] as const) {

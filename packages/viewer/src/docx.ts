@@ -3,6 +3,7 @@ import type { FileSource } from "./file-source";
 import { renderAsync } from "docx-preview";
 
 import { createElement } from "./dom";
+import { readOfficeFile } from "./office-file";
 import { appendScaledLayer, createPage, setPageSize, showPages } from "./pages";
 
 /** Word's bullets are private-use characters of Symbol and Wingdings, which phones lack. */
@@ -19,7 +20,8 @@ const BULLETS_BY_SYMBOL: Partial<Record<string, string>> = {
 export async function renderDocx(source: FileSource, container: HTMLElement): Promise<void> {
     const body = createElement("div");
     const styles = createElement("div");
-    await renderAsync(await source.readBytes(), body, styles, {
+    const { bytes } = await readOfficeFile(source);
+    await renderAsync(bytes, body, styles, {
         ignoreLastRenderedPageBreak: false,
         inWrapper: false,
         // An altChunk is HTML that the document embeds.

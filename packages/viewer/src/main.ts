@@ -5,6 +5,7 @@ import { addMessageListener, sendMessage } from "./bridge";
 import { createElement } from "./dom";
 import { createFileSource } from "./file-source";
 import { interceptLinks } from "./links";
+import { EncryptedFileError } from "./office-file";
 
 type Renderer = (source: FileSource, container: HTMLElement) => Promise<void>;
 
@@ -29,7 +30,7 @@ async function openFile(format: DocumentFormat, sizeBytes: number): Promise<void
     } catch (error) {
         // A parser's message can quote the file, so it stays out of the app's log.
         console.warn(error);
-        sendMessage({ type: "failed" });
+        sendMessage({ type: error instanceof EncryptedFileError ? "encrypted" : "failed" });
     }
 }
 

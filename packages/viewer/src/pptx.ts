@@ -8,10 +8,11 @@ import {
 } from "@aiden0z/pptx-renderer";
 
 import { followLink } from "./links";
+import { readOfficeFile } from "./office-file";
 import { appendScaledLayer, createPage, getPageId, mountWhenNear, showPages } from "./pages";
 
 export async function renderPptx(source: FileSource, container: HTMLElement): Promise<void> {
-    const { buffer } = await source.readBytes();
+    const { buffer } = (await readOfficeFile(source)).bytes;
     const presentation = buildPresentation(await parseZipLazyMedia(buffer, RECOMMENDED_ZIP_LIMITS));
     const pages = presentation.slides.map((slide) => {
         const page = createPage(presentation);

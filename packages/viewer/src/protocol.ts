@@ -19,6 +19,7 @@ export const pageMessageSchema = z.discriminatedUnion("type", [
     z.object({ type: z.literal("passwordRequired"), isRetry: z.boolean() }),
     z.object({ type: z.literal("rendered") }),
     z.object({ type: z.literal("failed") }),
+    z.object({ type: z.literal("encrypted") }),
     z.object({ type: z.literal("pageFailed") }),
     z.object({ type: z.literal("position"), pageNumber: z.int(), pageCount: z.int() }),
     z.object({ type: z.literal("sheets"), names: z.array(z.string()), selectedName: z.string() }),

@@ -84,7 +84,7 @@ const SEED_ITEMS: SeedItem[] = [
         items: [{ name: "Fire safety.pdf", owner: "elise", ageDays: 2, source: "fire-safety.pdf" }],
     },
     {
-        name: "Infusion pump offers.pptx",
+        name: "Budget review draft.pptx",
         owner: "jonas",
         ageDays: 1,
         source: "budget-review.pptx",

@@ -2,9 +2,8 @@
 import type { FileSource } from "../file-source";
 import type { ConversionContext } from "./elements";
 
-import JSZip from "jszip";
-
 import { createElement } from "../dom";
+import { readOfficeFile } from "../office-file";
 import { showPages } from "../pages";
 import { parseEntry } from "./archive";
 import { convertChildren, convertNotes } from "./elements";
@@ -35,7 +34,7 @@ async function loadPackage(
     source: FileSource,
     rules: readonly StyleRule[],
 ): Promise<{ body: Element; context: ConversionContext }> {
-    const archive = await JSZip.loadAsync(await source.readBytes());
+    const { archive } = await readOfficeFile(source);
     const content = await parseEntry(archive, "content.xml");
     const styles = await parseEntry(archive, "styles.xml");
     const body = content.getElementsByTagName("office:body")[0];

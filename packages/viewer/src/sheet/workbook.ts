@@ -3,18 +3,18 @@ import type { WorkBook } from "@e965/xlsx";
 import type { FileSource } from "../file-source";
 
 import { read } from "@e965/xlsx";
-import JSZip from "jszip";
 
 import { addMessageListener, sendMessage } from "../bridge";
+import { decodeText } from "../decode-text";
+import { readOfficeFile } from "../office-file";
 import { createGrid, MAX_SHEET_ROW_COUNT } from "./grid";
 
 // One further row reveals that a sheet is truncated.
 const PARSING_OPTIONS = { dense: true, sheetRows: MAX_SHEET_ROW_COUNT + 1 };
 
 export async function renderWorkbook(source: FileSource, container: HTMLElement): Promise<void> {
-    const bytes = await source.readBytes();
-    // Rejects a damaged file, which SheetJS would parse as plain text.
-    await JSZip.loadAsync(bytes);
+    // SheetJS alone would parse a damaged file as plain text.
+    const { bytes } = await readOfficeFile(source);
     showWorkbook(
         read(bytes, { ...PARSING_OPTIONS, cellStyles: true, dateNF: "yyyy-mm-dd" }),
         container,
@@ -22,7 +22,7 @@ export async function renderWorkbook(source: FileSource, container: HTMLElement)
 }
 
 export async function renderCsv(source: FileSource, container: HTMLElement): Promise<void> {
-    const text = new TextDecoder().decode(await source.readBytes());
+    const text = await decodeText(await source.readBytes());
     showWorkbook(read(text, { ...PARSING_OPTIONS, raw: true, type: "string" }), container);
 }
 

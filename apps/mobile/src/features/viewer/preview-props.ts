@@ -1,6 +1,6 @@
 import type { FileInfo } from "@kontor/client/api";
 
-export type PreviewFailure = "damaged" | "outOfMemory" | "undecodable" | "unreadable";
+export type PreviewFailure = "damaged" | "encrypted" | "outOfMemory" | "undecodable" | "unreadable";
 
 export interface PreviewProps {
     file: FileInfo;

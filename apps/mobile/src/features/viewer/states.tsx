@@ -11,6 +11,7 @@ import { FileIcon } from "../files";
 const iconsByReason = {
     damaged: "alert-circle-outline",
     empty: "document-outline",
+    encrypted: "lock-closed-outline",
     outOfMemory: "alert-circle-outline",
     undecodable: "alert-circle-outline",
     unsupported: "open-outline",

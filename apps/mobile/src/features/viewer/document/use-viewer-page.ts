@@ -64,6 +64,9 @@ export function useViewerPage({ file, format, onFailure }: ViewerPageOptions): V
             return;
         }
         switch (message.type) {
+            case "encrypted":
+                onFailure("encrypted");
+                break;
             case "failed":
                 onFailure("damaged");
                 break;
