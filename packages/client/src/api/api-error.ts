@@ -10,6 +10,7 @@ export type ClientErrorCode =
     | "device_not_accepted"
     | "group_broken"
     | "network_error"
+    | "photo_undecodable"
     | "timeout"
     | "unexpected_error";
 

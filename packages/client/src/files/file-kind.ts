@@ -18,7 +18,14 @@ const KINDS = [
     { kind: "text", extension: /^(csv|json|log|md|txt|xml|ya?ml)$/, mimeType: /^text\// },
 ] as const;
 
+const PHOTO_FORMAT_PATTERN = /^(image\/)?(avif|hei[cf]|jpe?g)$/;
+
 export type FileKind = (typeof KINDS)[number]["kind"] | "other";
+
+/** Whether `file` has a format in which phone cameras record the location. */
+export function isPhoto({ mimeType, name }: Pick<FileInfo, "mimeType" | "name">): boolean {
+    return [getFileExtension(name), mimeType].some((format) => PHOTO_FORMAT_PATTERN.test(format));
+}
 
 /** The extension takes precedence, because mail programs and pickers often state a generic type. */
 export function getFileKind(file: Pick<FileInfo, "mimeType" | "name">): FileKind {

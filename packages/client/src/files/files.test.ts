@@ -131,6 +131,23 @@ test("imports a photo as a new JPEG", async () => {
     expect(String(await downloadContent(device, file))).toBe("jpeg 4096");
 });
 
+test("removes the metadata of a photo that is stored on the server", async () => {
+    const device = await signInDevice(member);
+    const photo = { ...(await storeFile(device, "GPS")), name: "Ward.jpg" };
+
+    const copy = await device.session.services.files.removePhotoMetadata(photo);
+
+    expect(String(await downloadContent(device, copy))).toBe("jpeg 4096");
+});
+
+test("does not encode an imported photo twice", async () => {
+    const { platform, session } = await signInDevice(member);
+    const { importPhoto, removePhotoMetadata } = session.services.files;
+    const photo = await importPhoto(platform.fileSystem.createDeviceFile("IMG_1.jpg", "GPS"));
+
+    expect(await removePhotoMetadata(photo)).toEqual(photo);
+});
+
 test.each([
     ["Αναφορά.pdf", "Αναφορά.pdf"],
     ["Отчёт.pdf", "Отчёт.pdf"],

@@ -28,10 +28,15 @@ export async function importFile({ fileSystem }: Platform, source: DeviceFile): 
 export async function importPhoto(platform: Platform, source: DeviceFile): Promise<FileInfo> {
     if (/^(image\/gif|video\/)/.test(source.mimeType)) return importFile(platform, source);
     const format = source.mimeType === "image/png" ? "png" : "jpeg";
-    const { uri } = await platform.imageEncoder.encodeImage(source.uri, {
-        format,
-        maxEdge: MAX_PHOTO_EDGE,
-    });
+    const { uri } = await platform.imageEncoder
+        .encodeImage(source.uri, {
+            format,
+            maxEdge: MAX_PHOTO_EDGE,
+        })
+        .catch(() => {
+            // The native error quotes the URI, which contains the file's name.
+            throw new ApiError("photo_undecodable", `Encoding mimeType ${source.mimeType} failed`);
+        });
     const name = source.name.replace(/(\.[a-z\d]+)?$/i, format === "png" ? ".png" : ".jpg");
     return importFile(platform, { mimeType: `image/${format}`, name, uri });
 }

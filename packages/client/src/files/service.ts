@@ -8,6 +8,7 @@ import type { ReadBytes } from "./upload";
 import { downloadFile } from "./download";
 import { findOnlyCopy, reserveEncryptedCopy } from "./encrypted-copies";
 import { encryptSource } from "./encrypted-segments";
+import { isPhoto } from "./file-kind";
 import { getFilePath } from "./file-name";
 import { importFile, importPhoto } from "./import-file";
 import { findLocalFile, releaseImportedFiles, trimCache } from "./local-files";
@@ -25,6 +26,8 @@ export interface FileService extends SessionService {
     importFile: (source: DeviceFile) => Promise<FileInfo>;
     /** `importFile` without the photo's location and other metadata. */
     importPhoto: (source: DeviceFile) => Promise<FileInfo>;
+    /** Resolves a copy without metadata if `file` is a photo that can have some, and else `file`. */
+    removePhotoMetadata: (file: FileInfo) => Promise<FileInfo>;
     /** Idempotent and resumable. An outbox handler calls it before the request that attaches `files`. */
     uploadFiles: (files: readonly FileInfo[], signal?: AbortSignal) => Promise<void>;
     /** `uploadFiles` for an E2E message. The server gets a new id, and neither name nor type. */
@@ -44,6 +47,14 @@ export function createFileService(context: SessionContext): FileService {
     const { database, platform } = context;
     const downloads = createTransfers();
     const uploads = createTransfers();
+    // Encoding is lossy, so no photo is encoded twice.
+    const encodedPhotoIds = new Set<string>();
+
+    async function importEncodedPhoto(source: DeviceFile): Promise<FileInfo> {
+        const photo = await importPhoto(platform, source);
+        encodedPhotoIds.add(photo.id);
+        return photo;
+    }
 
     async function loadEntry(file: FileInfo, signal?: AbortSignal): Promise<FileEntry> {
         return (
@@ -67,7 +78,11 @@ export function createFileService(context: SessionContext): FileService {
 
     return {
         importFile: (source) => importFile(platform, source),
-        importPhoto: (source) => importPhoto(platform, source),
+        importPhoto: importEncodedPhoto,
+        async removePhotoMetadata(file) {
+            if (!isPhoto(file) || encodedPhotoIds.has(file.id)) return file;
+            return importEncodedPhoto({ ...file, uri: (await loadEntry(file)).uri });
+        },
         async uploadFiles(files, signal) {
             for (const file of files) {
                 if (await isStoredOnServer(file)) continue;

@@ -5,10 +5,10 @@ import type { ReactNode } from "react";
 import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
-import { ActionSheet, type SheetAction, useToast } from "../../components";
-import { useErrorText } from "../../i18n";
+import { ActionSheet, type SheetAction } from "../../components";
 import { usePlatform } from "../../platform";
 import { useCameraDeniedToast } from "./use-camera-denied-toast";
+import { useProcessFiles } from "./use-process-files";
 
 interface FileSourceSheetProps {
     extraActions?: readonly (false | SheetAction)[];
@@ -30,11 +30,9 @@ export function FileSourceSheet({
     const { t } = useTranslation("files");
     const { filePicker } = usePlatform();
     const { importFile, importPhoto } = useSession().services.files;
-    const { showToast } = useToast();
     const showCameraDenied = useCameraDeniedToast();
-    const getErrorText = useErrorText();
+    const processFiles = useProcessFiles();
 
-    /** One refused file does not stop the others. */
     async function importSources(
         sources: "denied" | DeviceFile[],
         importSource: typeof importFile,
@@ -43,18 +41,7 @@ export function FileSourceSheet({
             showCameraDenied();
             return;
         }
-        const files: FileInfo[] = [];
-        const refusals: string[] = [];
-        for (const source of sources) {
-            try {
-                files.push(await importSource(source));
-            } catch (error) {
-                refusals.push(t("refused", { name: source.name, reason: getErrorText(error) }));
-            }
-        }
-        if (refusals.length > 0) {
-            showToast(refusals.join("\n"));
-        }
+        const files = await processFiles(sources, importSource);
         if (files.length > 0) {
             await onPick(files);
         }

@@ -49,6 +49,26 @@ test("sends an image with a thumbnail", async () => {
     expect(String(marek.platform.fileSystem.readUri(uri))).toBe("jpeg 800");
 });
 
+test("sends a photo from the document picker as a new JPEG", async () => {
+    const { anna, channelId, marek } = await createChat();
+
+    await queueFile(anna, channelId, "IMG_1.HEIC");
+
+    const uri = await marek.session.services.files.downloadFile(
+        await receiveAttachment(marek, channelId),
+    );
+    expect(String(marek.platform.fileSystem.readUri(uri))).toBe("jpeg 4096");
+});
+
+test("refuses a photo whose metadata cannot be removed", async () => {
+    const { anna, channelId } = await createChat();
+    vi.spyOn(anna.platform.imageEncoder, "encodeImage").mockRejectedValue(new Error("No decoder"));
+
+    await expect(queueFile(anna, channelId, "IMG_1.HEIC")).rejects.toMatchObject({
+        code: "photo_undecodable",
+    });
+});
+
 test("previews a message without text by its attachment's name", async () => {
     const { anna, channelId } = await createChat();
 

@@ -8,12 +8,16 @@ import { getFileKind } from "../../files";
 export const MAX_ATTACHMENTS_PER_MESSAGE = 10;
 const MAX_THUMBNAIL_EDGE = 800;
 
-/** Adds a thumbnail to an image. An image that the device cannot load or decode gets none. */
+/**
+ * Removes a photo's metadata, and rejects if that fails. Adds a thumbnail to an image that the
+ * device can load and decode.
+ */
 export async function createAttachment(
     platform: Platform,
     files: FileService,
-    file: FileInfo,
+    originalFile: FileInfo,
 ): Promise<MessageAttachment> {
+    const file = await files.removePhotoMetadata(originalFile);
     if (getFileKind(file) === "image") {
         try {
             return { ...file, thumbnail: await createThumbnail(platform, files, file) };

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDiscardGuard, useToast } from "../../../components";
+import { useProcessFiles } from "../../files";
 
 interface DraftAttachmentState {
     addFiles: (files: FileInfo[]) => Promise<void>;
@@ -18,6 +19,7 @@ export function useDraftAttachments(): DraftAttachmentState {
     const { t } = useTranslation("files");
     const { showToast } = useToast();
     const { createAttachment } = useMessageActions();
+    const processFiles = useProcessFiles();
     const [attachments, setAttachments] = useState<MessageAttachment[]>([]);
     const [isPreparing, setIsPreparing] = useState(false);
     useDiscardGuard(attachments.length > 0);
@@ -28,10 +30,10 @@ export function useDraftAttachments(): DraftAttachmentState {
         if (newFiles.length > freeCount)
             showToast(t("tooManyAttachments", { limit: MAX_ATTACHMENTS_PER_MESSAGE }));
         setIsPreparing(true);
-        for (const file of newFiles.slice(0, freeCount)) {
+        await processFiles(newFiles.slice(0, freeCount), async (file) => {
             const attachment = await createAttachment(file);
             setAttachments((current) => [...current, attachment]);
-        }
+        });
         setIsPreparing(false);
     }
 
