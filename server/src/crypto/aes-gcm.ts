@@ -30,8 +30,8 @@ export function decryptBytes(key: Buffer, ciphertext: Buffer, associatedData: st
     })
         .setAAD(Buffer.from(associatedData))
         .setAuthTag(ciphertext.subarray(-TAG_BYTES));
-    return Buffer.concat([
-        decipher.update(ciphertext.subarray(NONCE_BYTES, -TAG_BYTES)),
-        decipher.final(),
-    ]);
+    const plaintext = decipher.update(ciphertext.subarray(NONCE_BYTES, -TAG_BYTES));
+    // In GCM, this only verifies the tag and returns no bytes.
+    decipher.final();
+    return plaintext;
 }

@@ -64,6 +64,15 @@ test("filters by time", async () => {
     ]);
 });
 
+test("pages through a time range", async () => {
+    const { admin, splitTime } = await createLog();
+    const query = { from: splitTime, limit: 1 };
+
+    const { nextCursor: cursor } = (await admin.http.get("/audit").query(query)).body;
+
+    expect(await listActions(admin, { ...query, cursor })).toEqual(["member.rename"]);
+});
+
 test("exports a name that looks like a formula as text", async () => {
     const { admin, member } = await createLog();
 

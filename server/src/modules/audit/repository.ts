@@ -2,6 +2,7 @@ import type { Page, PageQuery } from "../../api/pagination.ts";
 import type { Database } from "../../database/database.ts";
 import type { AuditEntry, AuditFilter } from "./schemas.ts";
 
+import { sql } from "kysely";
 import { z } from "zod";
 
 import { createPage, parseCursor } from "../../api/pagination.ts";
@@ -28,8 +29,16 @@ export async function listAuditEntries(
             "at",
             "ipAddress as ip",
         ])
-        .where("auditEntries.orgId", "=", orgId)
-        .where("sequenceNumber", "<", parseCursor(z.int(), cursor) ?? Number.MAX_SAFE_INTEGER);
+        .where("auditEntries.orgId", "=", orgId);
+    // In sequence order, the first page of an old time range would scan every later entry.
+    const isSortedByTime = from !== undefined || to !== undefined;
+    const lastNumber = parseCursor(z.int(), cursor);
+    if (lastNumber !== null) {
+        const lastTime = sql`(SELECT at FROM audit_entries WHERE org_id = ${orgId} AND sequence_number = ${lastNumber})`;
+        query = isSortedByTime
+            ? query.where(sql<boolean>`(at, sequence_number) < (${lastTime}, ${lastNumber})`)
+            : query.where("sequenceNumber", "<", lastNumber);
+    }
     if (userId !== undefined) {
         query = query.where((where) => where.or({ actorId: userId, subjectId: userId }));
     }
@@ -43,6 +52,7 @@ export async function listAuditEntries(
         query = query.where("at", "<", new Date(to));
     }
     const rows = await query
+        .$if(isSortedByTime, (builder) => builder.orderBy("at", "desc"))
         .orderBy("sequenceNumber", "desc")
         .limit(limit + 1)
         .execute();

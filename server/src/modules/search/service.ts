@@ -10,7 +10,7 @@ import { idSchema, timestampSchema } from "../../api/schemas.ts";
 import { listCandidates } from "./repository.ts";
 import { extractWords, matchesWords, selectLookupWords } from "./tokens.ts";
 
-const CANDIDATE_BATCH_SIZE = 200;
+const SECOND_BATCH_SIZE = 200;
 const MAX_CANDIDATES_PER_REQUEST = 1000;
 
 const cursorSchema = z.object({
@@ -41,10 +41,17 @@ export async function searchRecords<Item extends { id: string }>(
         return { items, nextCursor: null };
     }
 
-    const lookup = { limit: CANDIDATE_BATCH_SIZE, scopeIds, words: selectLookupWords(queryWords) };
+    const lookup = { scopeIds, words: selectLookupWords(queryWords) };
     let before = parseCursor(cursorSchema, cursor);
-    for (let offset = 0; offset < MAX_CANDIDATES_PER_REQUEST; offset += CANDIDATE_BATCH_SIZE) {
-        const candidates = await listCandidates(database, index, { ...lookup, before });
+    // Most candidates match, so the first batch is only one page and the row that shows a next one.
+    const firstBatchSize = limit + 1;
+    const lastBatchSize = MAX_CANDIDATES_PER_REQUEST - firstBatchSize - SECOND_BATCH_SIZE;
+    for (const batchSize of [firstBatchSize, SECOND_BATCH_SIZE, lastBatchSize]) {
+        const candidates = await listCandidates(database, index, {
+            ...lookup,
+            before,
+            limit: batchSize,
+        });
         const loadedItems = await loadItems(candidates.map((candidate) => candidate.recordId));
         const itemsById = new Map(loadedItems.map((item) => [item.id, item]));
         for (const candidate of candidates) {
@@ -57,7 +64,7 @@ export async function searchRecords<Item extends { id: string }>(
             }
             before = candidate;
         }
-        if (candidates.length < CANDIDATE_BATCH_SIZE) {
+        if (candidates.length < batchSize) {
             return { items, nextCursor: null };
         }
     }

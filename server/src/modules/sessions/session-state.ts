@@ -7,7 +7,7 @@ import type { DB, SessionRefusalCode } from "../../database/schema.generated.ts"
 import { ApiError } from "../../api/api-error.ts";
 
 type SessionIdentity = Omit<Caller, "accessTokenExpiresAt" | "ipAddress">;
-type SessionState = SessionIdentity & { refusalCode: SessionRefusalCode | null };
+export type SessionState = SessionIdentity & { refusalCode: SessionRefusalCode | null };
 
 export function selectSessionStates(
     database: Database,

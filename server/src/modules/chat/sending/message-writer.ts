@@ -24,7 +24,7 @@ export function createMessageWriter(pool: Pool): MessageWriter {
     async function drainQueue(): Promise<void> {
         isWriting = true;
         while (queue.length > 0) {
-            await writeBatch(pool, takeBatch(queue));
+            await writeBatch(pool, queue.splice(0, MAX_SEND_BATCH_SIZE));
         }
         isWriting = false;
     }
@@ -36,18 +36,6 @@ export function createMessageWriter(pool: Pool): MessageWriter {
                 void drainQueue();
             }
         });
-}
-
-/** A batch ends before a resend of one of its messages, or a reply to one. */
-function takeBatch(queue: QueuedInsert[]): QueuedInsert[] {
-    const ids = new Set<string | null>();
-    for (const { insert } of queue) {
-        if (ids.size === MAX_SEND_BATCH_SIZE || ids.has(insert.id) || ids.has(insert.parentId)) {
-            break;
-        }
-        ids.add(insert.id);
-    }
-    return queue.splice(0, ids.size);
 }
 
 async function writeBatch(pool: Pool, batch: QueuedInsert[]): Promise<void> {
