@@ -4,12 +4,16 @@ import type { Authenticator } from "../api/caller.ts";
 import type { SocketHandler } from "./socket-handler.ts";
 import type { MemberSocket, SocketServer } from "./socket-server.ts";
 
+import pLimit from "p-limit";
 import proxyAddress from "proxy-addr";
 
 import { ApiError } from "../api/api-error.ts";
 import { reportError } from "../api/report-error.ts";
 import { createAcknowledgedListener } from "./acknowledged-listener.ts";
 import { getDeviceRoom, getOrgRoom, getUserRoom } from "./rooms.ts";
+
+/** Further handshakes wait outside the database pool, so a mass reconnection stalls no request. */
+const MAX_CONCURRENT_HANDSHAKE_COUNT = 8;
 
 export type ConnectionListener = (socket: MemberSocket) => Promise<void>;
 
@@ -24,6 +28,7 @@ interface ConnectionOptions {
 /** A refused handshake reaches the client as `connect_error`, with the error code as its message. */
 export function acceptConnections(io: SocketServer, options: ConnectionOptions): void {
     const { authenticator, connectionListeners, logger, trustedProxyCount } = options;
+    const limitHandshakes = pLimit(MAX_CONCURRENT_HANDSHAKE_COUNT);
     const handlersByName = new Map<unknown, SocketHandler>(
         options.handlers.map((handler) => [handler.name, handler]),
     );
@@ -68,7 +73,7 @@ export function acceptConnections(io: SocketServer, options: ConnectionOptions):
     }
 
     io.use((socket, next) => {
-        authenticateSocket(socket).then(
+        limitHandshakes(authenticateSocket, socket).then(
             () => {
                 next();
             },

@@ -2,6 +2,7 @@ import type { ServerContext } from "../../context.ts";
 import type { MemberSocket } from "../../realtime/socket-server.ts";
 import type { ServerModule } from "../../server-module.ts";
 
+import pLimit from "p-limit";
 import { z } from "zod";
 
 import { idSchema } from "../../api/schemas.ts";
@@ -10,11 +11,16 @@ import { createPresenceDataHandler } from "./personal-data.ts";
 import { presenceReportSchema, presenceUpdateEvent, presenceWatchSchema } from "./schemas.ts";
 import { reportPresence, watchPresence } from "./service.ts";
 
+/** Keeps a mass disconnection from occupying the database pool. */
+const MAX_CONCURRENT_DISCONNECTION_COUNT = 4;
+
 export function createPresenceModule(context: ServerContext): ServerModule {
+    const limitDisconnections = pLimit(MAX_CONCURRENT_DISCONNECTION_COUNT);
+    const reportingSockets = new WeakSet<MemberSocket>();
     const pendingReports = new Set<Promise<void>>();
 
     function reportDisconnection(socket: MemberSocket): void {
-        const report = reportPresence(context, socket, false)
+        const report = limitDisconnections(reportPresence, context, socket, false)
             .catch((error: unknown) => {
                 context.logger.warn({ err: error }, "Ending a presence lease failed");
             })
@@ -30,6 +36,10 @@ export function createPresenceModule(context: ServerContext): ServerModule {
                 payload: presenceReportSchema,
                 result: z.object({}),
                 async handle({ payload, socket }) {
+                    if (!reportingSockets.has(socket)) {
+                        reportingSockets.add(socket);
+                        socket.on("disconnect", () => reportDisconnection(socket));
+                    }
                     await reportPresence(context, socket, payload.isPresent);
                     return {};
                 },
@@ -44,10 +54,6 @@ export function createPresenceModule(context: ServerContext): ServerModule {
             }),
         ],
         serverEvents: [presenceUpdateEvent],
-        onConnection(socket) {
-            socket.on("disconnect", () => reportDisconnection(socket));
-            return Promise.resolve();
-        },
         async stop() {
             await Promise.all(pendingReports);
         },
