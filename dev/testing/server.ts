@@ -9,7 +9,7 @@ const addressesSchema = z.object({ url: z.string(), databaseUrl: z.string() });
 
 export interface TestServer extends z.infer<typeof addressesSchema> {
     /** Replaces the process, and keeps the address and the database. */
-    restart: () => Promise<void>;
+    restart: (signal?: NodeJS.Signals) => Promise<void>;
     /** Ends the process and drops its database. */
     stop: () => Promise<void>;
 }
@@ -21,8 +21,8 @@ export async function startServer(environment: Record<string, string> = {}): Pro
     return {
         url,
         databaseUrl,
-        async restart() {
-            server.child.kill("SIGTERM");
+        async restart(signal = "SIGTERM") {
+            server.child.kill(signal);
             await server.exit;
             server = await spawnServer({
                 ...environment,
@@ -41,6 +41,15 @@ export async function startServer(environment: Record<string, string> = {}): Pro
 export function getTestServerUrl(): string {
     const url = process.env.TEST_SERVER_URL;
     if (!url) throw new Error("TEST_SERVER_URL is not set: the global set-up has not run");
+    return url;
+}
+
+/** The address of the PostgreSQL server on which tests and benchmarks create their databases. */
+export function getDatabaseServerUrl(): URL {
+    const url = new URL(
+        process.env.DATABASE_URL ?? "postgres://postgres:postgres@localhost/kontor",
+    );
+    url.port ||= "5432";
     return url;
 }
 

@@ -71,7 +71,14 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     const urlPromise: Promise<string> = server
         .start(rootApp)
         .then((port) => `http://127.0.0.1:${port}`);
-    const url = await urlPromise;
+    async function stopServer(): Promise<void> {
+        await server.stop();
+        await relaySink.close();
+    }
+    const url = await urlPromise.catch(async (error: unknown) => {
+        await stopServer();
+        throw error;
+    });
 
     return {
         ...server,
@@ -80,10 +87,7 @@ export async function startDevServer(environment: Environment): Promise<DevServe
         relaySink,
         services,
         smtpPort: getSmtpPort(),
-        async stop() {
-            await server.stop();
-            await relaySink.close();
-        },
+        stop: stopServer,
         url,
     };
 }

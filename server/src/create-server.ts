@@ -3,11 +3,11 @@ import type { Express } from "express";
 import type { ServerContext, ServerDependencies } from "./context.ts";
 import type { ServerModule } from "./server-module.ts";
 
-import { createServer as createHttpServer } from "node:http";
-
 import { connectPool, createDatabase } from "./database/database.ts";
+import { assertRestoreConfirmed } from "./database/identity.ts";
 import { assertMigrated } from "./database/migrations.ts";
 import { createApp } from "./http/create-app.ts";
+import { createHttpServer } from "./http/http-server.ts";
 import { listenOnPort } from "./http/listen.ts";
 import { connectJobQueue } from "./jobs/job-queue.ts";
 import { createModules } from "./modules/index.ts";
@@ -92,6 +92,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         context,
         modules,
         async start(rootApp) {
+            await assertRestoreConfirmed(database);
             const httpServer = createHttpServer(rootApp);
             io.attach(httpServer);
             isStarted = true;

@@ -9,6 +9,7 @@ const STATUS_BY_CODE = {
     org_key_unavailable: 423,
     rate_limited: 429,
     internal_error: 500,
+    storage_full: 507,
 
     // Sessions
     unauthenticated: 401,

@@ -1,6 +1,7 @@
 import type { Environment } from "../config.ts";
 
 import { OperatorError } from "../operator-error.ts";
+import { confirmRestoreCommand } from "./confirm-restore.ts";
 import { createOrgCommand } from "./create-org.ts";
 import { disableSsoCommand } from "./disable-sso.ts";
 import { migrateCommand } from "./migrate.ts";
@@ -10,6 +11,7 @@ import { verifyAuditCommand } from "./verify-audit.ts";
 const COMMANDS = [
     migrateCommand,
     createOrgCommand,
+    confirmRestoreCommand,
     restoreAdminCommand,
     disableSsoCommand,
     verifyAuditCommand,

@@ -1,4 +1,4 @@
-import type { Pool } from "pg";
+import type { Pool, PoolClient } from "pg";
 import type { Logger } from "pino";
 
 import type { RoomCommand } from "./room-command.ts";
@@ -31,7 +31,13 @@ export function connectProcessRelay(
         logger.error({ err: error }, "The relay between server processes failed");
     }
 
-    io.adapter(createAdapter(pool, { errorHandler: logRelayError }));
+    // A lost command can be a removal or a revocation. Clients reconnect, rejoin and catch up.
+    const adapterPool = createAdapterPool(pool, () => {
+        for (const socket of io.sockets.sockets.values()) {
+            socket.conn.close();
+        }
+    });
+    io.adapter(createAdapter(adapterPool, { errorHandler: logRelayError }));
     io.on(RELAY_EVENT_NAME, (ciphertext: string) => {
         try {
             const json = decryptBytes(key, Buffer.from(ciphertext, "base64"), RELAY_EVENT_NAME);
@@ -49,4 +55,19 @@ export function connectProcessRelay(
         );
         io.serverSideEmit(RELAY_EVENT_NAME, ciphertext.toString("base64"));
     };
+}
+
+/**
+ * The adapter calls `connect` only for its LISTEN connection, and never releases a lost one. Without
+ * the release here, each PostgreSQL restart would cost the pool one slot.
+ */
+function createAdapterPool(pool: Pool, onListenerConnect: () => void): Pool {
+    async function connectListener(): Promise<PoolClient> {
+        const client = await pool.connect();
+        client.once("end", () => client.release(true));
+        onListenerConnect();
+        return client;
+    }
+    const overrides = { connect: connectListener, query: pool.query.bind(pool) };
+    return Object.assign(Object.create(pool) as Pool, overrides);
 }

@@ -12,7 +12,7 @@ export interface Scenario {
 /** The method and path come from openapi.json. */
 export interface OperationInput {
     /** The JSON or binary request body, or the payload of a socket event. */
-    body?: object;
+    body?: unknown;
     headers?: Record<string, string>;
     params?: Record<string, number | string>;
     /** Ids or text of the owner's records. They must appear in the owner's response. */

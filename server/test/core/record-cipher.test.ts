@@ -34,12 +34,16 @@ test("rejects another org's ciphertext", async () => {
 
 test("decrypts text written under an earlier key version", () => {
     const firstKey = { key: generateKey(), version: 1 };
-    const ciphertext = createRecordCipher("org", [firstKey], 1).encryptText("row", "text");
+    const ciphertext = createRecordCipher("org", [firstKey], 1, context.logger).encryptText(
+        "row",
+        "text",
+    );
 
     const rotatedCipher = createRecordCipher(
         "org",
         [firstKey, { key: generateKey(), version: 2 }],
         2,
+        context.logger,
     );
 
     expect(rotatedCipher.decryptText("row", ciphertext)).toBe("text");

@@ -13,6 +13,7 @@ const TRANSIENT_CODES = new Set<ClientErrorCode>([
     "rate_limited",
     "org_key_unavailable",
     "stale_epoch",
+    "storage_full",
     "token_expired",
     "session_expired",
     "unauthenticated",

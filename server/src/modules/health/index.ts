@@ -4,7 +4,15 @@ import type { ServerModule } from "../../server-module.ts";
 import { sql } from "kysely";
 import { z } from "zod";
 
+import { acceptFailover } from "../../database/identity.ts";
 import { definePublicRoute } from "../../http/route.ts";
+import { defineJob, defineJobHandler } from "../../jobs/job.ts";
+
+const failoverJob = defineJob({
+    name: "accept-database-failover",
+    payload: z.object({}),
+    schedule: "* * * * *",
+});
 
 const healthSchema = z.object({ status: z.literal("ok") }).meta({ id: "Health" });
 const HEALTHY = { status: "ok" } as const;
@@ -34,5 +42,6 @@ export function createHealthModule(context: ServerContext): ServerModule {
                 },
             }),
         ],
+        jobHandlers: [defineJobHandler(failoverJob, () => acceptFailover(context.database))],
     };
 }

@@ -1,3 +1,5 @@
+import type { Logger } from "pino";
+
 import { decryptBytes, deriveKey, encryptBytes } from "../../crypto/aes-gcm.ts";
 
 const VERSION_BYTES = 2;
@@ -14,6 +16,8 @@ export interface RecordKey {
 export interface RecordCipher {
     encryptText: (recordId: string, text: string) => Buffer;
     decryptText: (recordId: string, ciphertext: Buffer) => string;
+    /** Logs a damaged ciphertext and returns null, so that one row does not fail a whole list. */
+    tryDecryptText: (recordId: string, ciphertext: Buffer) => string | null;
     /** The blind-index key for new records. */
     currentIndexKey: Buffer;
     /** The blind-index keys of all record key versions. A search must cover each of them. */
@@ -25,6 +29,7 @@ export function createRecordCipher(
     orgId: string,
     recordKeys: RecordKey[],
     activeVersion: number,
+    logger: Logger,
 ): RecordCipher {
     const keys = recordKeys.map(({ key, version }) => ({
         indexKey: deriveKey(key, "blind-index"),
@@ -38,23 +43,29 @@ export function createRecordCipher(
     const versionPrefix = Buffer.alloc(VERSION_BYTES);
     versionPrefix.writeUInt16BE(currentKey.version);
 
+    function decryptText(recordId: string, ciphertext: Buffer): string {
+        const version = ciphertext.readUInt16BE();
+        const key = keys.find((candidate) => candidate.version === version);
+        if (key === undefined) {
+            throw new Error(`Org ${orgId} has no record key with version ${version}`);
+        }
+        return decryptBytes(key.textKey, ciphertext.subarray(VERSION_BYTES), recordId).toString();
+    }
+
     return {
         encryptText: (recordId, text) =>
             Buffer.concat([
                 versionPrefix,
                 encryptBytes(currentKey.textKey, Buffer.from(text), recordId),
             ]),
-        decryptText(recordId, ciphertext) {
-            const version = ciphertext.readUInt16BE();
-            const key = keys.find((candidate) => candidate.version === version);
-            if (key === undefined) {
-                throw new Error(`Org ${orgId} has no record key with version ${version}`);
+        decryptText,
+        tryDecryptText(recordId, ciphertext) {
+            try {
+                return decryptText(recordId, ciphertext);
+            } catch (error) {
+                logger.error({ err: error, orgId, recordId }, "Decrypting a record failed");
+                return null;
             }
-            return decryptBytes(
-                key.textKey,
-                ciphertext.subarray(VERSION_BYTES),
-                recordId,
-            ).toString();
         },
         currentIndexKey: currentKey.indexKey,
         indexKeys: keys.map((key) => key.indexKey),

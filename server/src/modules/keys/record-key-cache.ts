@@ -72,7 +72,7 @@ export function createRecordKeyCache(
         const activeRow = rows.findLast(
             (row) => row.createdAt.getTime() + RECORD_KEY_ACTIVATION_DELAY_MS <= nowMs,
         );
-        return createRecordCipher(orgId, keys, activeRow?.version ?? 1);
+        return createRecordCipher(orgId, keys, activeRow?.version ?? 1, logger);
     }
 
     // Concurrent callers share one promise, so they continue in the order in which they called.

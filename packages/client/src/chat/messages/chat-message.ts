@@ -11,8 +11,6 @@ export interface LocalMessage extends Omit<
     "sequenceNumber" | "timelineIndex" | "version"
 > {
     sequenceNumber: number | null;
-    /** Why a message of an E2E channel has no content on this device. */
-    unreadableReason?: "not_joined" | "undecryptable";
 }
 
 /** A message as the screens show it, with the member's queued changes applied. */

@@ -41,11 +41,9 @@ export function decryptAttachments(
     cipher: RecordCipher,
     { encryptedAttachments, id }: MessageRow,
 ): Attachment[] {
-    return encryptedAttachments
-        ? attachmentListSchema.parse(
-              JSON.parse(cipher.decryptText(getRecordId(id), encryptedAttachments)),
-          )
-        : [];
+    const json =
+        encryptedAttachments && cipher.tryDecryptText(getRecordId(id), encryptedAttachments);
+    return json === null ? [] : attachmentListSchema.parse(JSON.parse(json));
 }
 
 /** The current members of a message's channel may read its files. */

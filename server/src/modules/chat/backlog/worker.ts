@@ -79,7 +79,7 @@ async function processOldestRows(
         const rows = await takeBacklogRows(transaction, orgId, MAX_BACKLOG_ROWS_PER_TRANSACTION);
         const messageIds = rows.flatMap((row) => row.messageIds);
         const messages = await listMessageRows(transaction, messageIds);
-        await indexMessages(context, transaction, { cipher, orgId }, messages);
+        await indexMessages(transaction, { cipher, orgId }, messages);
 
         const newMessageIds = rows.filter((row) => row.isNew).flatMap((row) => row.messageIds);
         const recipients = await listRecipients(transaction, newMessageIds);

@@ -17,12 +17,24 @@ export async function presentMessages(
     for (const reaction of await listReactionRows(database, {
         messageIds: rows.map(({ id }) => id),
     })) {
-        const reactions = reactionsByMessageId.get(reaction.messageId) ?? {};
-        (reactions[decryptEmoji(cipher, reaction)] ??= []).push(reaction.userId);
-        reactionsByMessageId.set(reaction.messageId, reactions);
+        const emoji = decryptEmoji(cipher, reaction);
+        if (emoji !== null) {
+            const reactions = reactionsByMessageId.get(reaction.messageId) ?? {};
+            (reactions[emoji] ??= []).push(reaction.userId);
+            reactionsByMessageId.set(reaction.messageId, reactions);
+        }
     }
 
-    return rows.map((row) => ({
+    return rows.map((row) => presentMessage(cipher, row, reactionsByMessageId.get(row.id) ?? {}));
+}
+
+function presentMessage(
+    cipher: RecordCipher,
+    row: MessageRow,
+    reactions: Message["reactions"],
+): Message {
+    const body = decryptBody(cipher, row);
+    return {
         id: row.id,
         channelId: row.channelId,
         senderId: row.senderId,
@@ -30,11 +42,12 @@ export async function presentMessages(
         sequenceNumber: row.sequenceNumber,
         version: row.version,
         timelineIndex: row.timelineIndex,
-        body: decryptBody(cipher, row),
+        body,
+        unreadableReason: row.encryptedBody && body === null ? "undecryptable" : undefined,
         attachments: decryptAttachments(cipher, row),
         ciphertext: row.ciphertext?.toString("base64"),
         mentionedUserIds: row.mentionedUserIds,
-        reactions: reactionsByMessageId.get(row.id) ?? {},
+        reactions,
         replyCount: row.replyCount,
         replierIds: row.replierIds,
         lastReplyAt: row.lastReplyAt?.toISOString() ?? null,
@@ -42,7 +55,7 @@ export async function presentMessages(
         deleted: row.deleted,
         editedAt: row.editedAt?.toISOString() ?? null,
         createdAt: row.createdAt.toISOString(),
-    }));
+    };
 }
 
 export async function loadMessagesById(
@@ -59,5 +72,5 @@ export function decryptBody(
     cipher: RecordCipher,
     { encryptedBody, id }: MessageRow,
 ): string | null {
-    return encryptedBody && cipher.decryptText(id, encryptedBody);
+    return encryptedBody && cipher.tryDecryptText(id, encryptedBody);
 }

@@ -16,6 +16,10 @@ export const messageSchema = z
         version: z.int32().describe("The last event that changed the message"),
         timelineIndex: z.int32().describe("Gapless from 1 in the thread, or else in the channel"),
         body: z.string().nullable(),
+        unreadableReason: z
+            .enum(["not_joined", "undecryptable"])
+            .optional()
+            .describe("Why there is no content. Only a device sets not_joined, in an E2E channel"),
         ciphertext: z
             .string()
             .optional()

@@ -21,8 +21,8 @@ export function encryptEmoji(
 export function decryptEmoji(
     cipher: RecordCipher,
     reaction: ReactionKey & { encryptedEmoji: Buffer },
-): string {
-    return cipher.decryptText(getRecordId(reaction), reaction.encryptedEmoji).trimEnd();
+): string | null {
+    return cipher.tryDecryptText(getRecordId(reaction), reaction.encryptedEmoji)?.trimEnd() ?? null;
 }
 
 function getRecordId({ messageId, userId }: ReactionKey): string {

@@ -35,12 +35,8 @@ export async function searchMessages(
     });
 }
 
-/**
- * Makes the index entries of `messages` match their current text. It logs and skips a message that
- * does not decrypt, which would otherwise block the org's backlog.
- */
+/** Makes the index entries of `messages` match their current text. */
 export async function indexMessages(
-    { logger }: ServerContext,
     transaction: Transaction,
     org: { cipher: RecordCipher; orgId: string },
     messages: MessageRow[],
@@ -48,24 +44,22 @@ export async function indexMessages(
     const index = { ...org, recordType: "message" } as const;
     const records = messages
         .filter((message) => message.encryptedBody !== null)
-        .flatMap((message) => {
-            const { channelId, createdAt, id } = message;
-            try {
-                const text = getSearchText({
-                    attachments: decryptAttachments(org.cipher, message),
-                    body: decryptBody(org.cipher, message),
-                });
-                return { id, scopeId: channelId, sortTime: createdAt, text };
-            } catch (error) {
-                logger.error({ err: error, messageId: id }, "Decrypting a message failed");
-                return [];
-            }
-        });
+        .map((message) => ({
+            id: message.id,
+            scopeId: message.channelId,
+            sortTime: message.createdAt,
+            text: getSearchText({
+                attachments: decryptAttachments(org.cipher, message),
+                body: decryptBody(org.cipher, message),
+            }),
+        }));
     const blankIds = messages
         .filter((message) => message.encryptedBody === null)
         .map(({ id }) => id);
     await indexRecords(transaction, index, records);
-    await removeRecords(transaction, index, blankIds);
+    if (blankIds.length > 0) {
+        await removeRecords(transaction, index, blankIds);
+    }
 }
 
 function getSearchText({ attachments, body }: Pick<Message, "attachments" | "body">): string {

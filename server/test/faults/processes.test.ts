@@ -1,0 +1,71 @@
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+
+import { connectMember, createChannel, sendMessage } from "../support/chat.ts";
+import { connectSocket, recordEvents } from "../support/sockets.ts";
+import { startTestServer } from "../support/test-server.ts";
+
+const environment = { LOG_LEVEL: "silent", MULTI_PROCESS: "true" };
+const server = await startTestServer(environment);
+const secondServer = await startTestServer({
+    ...environment,
+    DATABASE_URL: server.context.config.DATABASE_URL,
+});
+
+async function connectToBothProcesses() {
+    const admin = await connectMember(server, { role: "admin" });
+    return { admin, member: await connectMember(secondServer, { orgId: admin.orgId }) };
+}
+
+/** Ends the connections on which the processes listen to each other, and waits for new ones. */
+async function interruptRelay(): Promise<void> {
+    const { database } = server.context;
+    const listeners = sql`pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN "socket.io%'`;
+    await sql`SELECT pg_terminate_backend(pid, 10000) FROM ${listeners}`.execute(database);
+    await expect
+        .poll(async () => (await sql`SELECT pid FROM ${listeners}`.execute(database)).rows)
+        .toHaveLength(2);
+}
+
+test("delivers a message of a new channel to a member on another process", async () => {
+    const { admin, member } = await connectToBothProcesses();
+    const memberships = recordEvents(member.socket, "channel:membership");
+    const messages = recordEvents(member.socket, "message:new");
+    const channelId = await createChannel(admin, [member]);
+    await expect.poll(() => memberships).toEqual([{ channelId }]);
+
+    const id = await sendMessage(admin, { channelId });
+
+    await expect.poll(() => messages).toMatchObject([{ message: { id } }]);
+});
+
+test("closes a deactivated member's socket on another process", async () => {
+    const { admin, member } = await connectToBothProcesses();
+    const events = recordEvents(member.socket, "session:ended");
+
+    await admin.http.post(`/members/${member.id}/deactivate`).expect(204);
+
+    await expect.poll(() => member.socket.connected).toBe(false);
+    expect(events).toEqual([{ code: "deactivated" }]);
+});
+
+test("closes the sockets that can have missed a removal while the relay was down", async () => {
+    const { member } = await connectToBothProcesses();
+
+    await interruptRelay();
+
+    await expect.poll(() => member.socket.connected).toBe(false);
+});
+
+test("relays again after an interruption, without keeping the dead connection in the pool", async () => {
+    const { admin, member } = await connectToBothProcesses();
+    const channelId = await createChannel(admin, [member]);
+    await interruptRelay();
+    const messages = recordEvents(await connectSocket(secondServer, member), "message:new");
+
+    await sendMessage({ ...admin, socket: await connectSocket(server, admin) }, { channelId });
+
+    const { pool } = secondServer.context;
+    await expect.poll(() => messages).toHaveLength(1);
+    await expect.poll(() => pool.totalCount - pool.idleCount).toBe(1);
+});
