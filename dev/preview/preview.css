@@ -28,3 +28,8 @@ body,
 #root textarea {
     field-sizing: content;
 }
+
+/* Tailwind's base styles would override `placeholderTextColor`. */
+#root ::placeholder {
+    color: var(--placeholderTextColor);
+}

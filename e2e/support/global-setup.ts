@@ -9,10 +9,14 @@ import sirv from "sirv";
 
 /** Workers receive the addresses through E2E_PREVIEW_URL and TEST_SERVER_URL. */
 export default async function startServers(): Promise<() => Promise<void>> {
+    await servePreview();
+    return startSharedServer();
+}
+
+export async function servePreview(): Promise<void> {
     process.env.E2E_PREVIEW_URL ??= await serveExport(
         process.env.E2E_EXPORT_DIRECTORY ?? exportPreview(),
     );
-    return startSharedServer();
 }
 
 /** Returns the output directory. */

@@ -1,0 +1,84 @@
+import type { Page, Request } from "@playwright/test";
+
+import type { Step } from "./screen";
+
+import { expect } from "@playwright/test";
+
+import { setAirplaneMode } from "../support/actions";
+import { getTextPattern } from "./translations";
+
+/** Exceeds the debounce delay of the search fields. */
+const MIN_IDLE_MS = 450;
+/** The centre of a backdrop can lie behind its sheet. */
+const CLICK_POSITION = { x: 16, y: 16 };
+
+export interface Device {
+    /** Closes an open overlay and replaces the navigation state without reloading the app. */
+    openPath: (path: string) => Promise<void>;
+    reconnect: () => Promise<void>;
+    runSteps: (steps?: Step[]) => Promise<void>;
+    signIn: (email: string) => Promise<void>;
+    waitUntilLoaded: () => Promise<void>;
+}
+
+export function createDevice(page: Page, language: string): Device {
+    const pendingRequests = new Set<Request>();
+    page.on("request", (request) => {
+        if (["fetch", "xhr"].includes(request.resourceType())) pendingRequests.add(request);
+    });
+    page.on("requestfinished", (request) => pendingRequests.delete(request));
+    page.on("requestfailed", (request) => pendingRequests.delete(request));
+    const loadingIndicators = page.getByRole("progressbar", {
+        name: getTextPattern(language, "common:loading"),
+    });
+
+    async function openPath(path: string): Promise<void> {
+        await page.keyboard.press("Escape");
+        await page.evaluate((url) => {
+            history.replaceState(null, "", url);
+            dispatchEvent(new PopStateEvent("popstate"));
+            return new Promise(requestAnimationFrame);
+        }, path);
+    }
+
+    async function runSteps(steps: Step[] = []): Promise<void> {
+        for (const [role, keyOrText, text] of steps) {
+            const isKey = /^\w+:\S+$/.test(keyOrText);
+            const name = isKey ? getTextPattern(language, keyOrText) : keyOrText;
+            const control = page.getByRole(role, { name }).first();
+            await (text === undefined
+                ? control.click({ position: CLICK_POSITION })
+                : control.fill(text));
+        }
+    }
+
+    return {
+        openPath,
+        async reconnect() {
+            await setAirplaneMode(page, true);
+            await setAirplaneMode(page, false);
+        },
+        runSteps,
+        async signIn(email) {
+            await runSteps([
+                ["textbox", "auth:email.label", email],
+                ["button", "auth:continue"],
+                ["textbox", "auth:password.label", "kontor-dev-password"],
+                ["button", "auth:signIn"],
+            ]);
+            await page.getByRole("tablist").waitFor();
+        },
+        async waitUntilLoaded() {
+            let lastBusyTime = Date.now();
+            async function getIdleMs(): Promise<number> {
+                if ((await loadingIndicators.count()) + pendingRequests.size > 0) {
+                    lastBusyTime = Date.now();
+                }
+                return Date.now() - lastBusyTime;
+            }
+            await expect
+                .poll(getIdleMs, { intervals: [150], message: "the screen finishes loading" })
+                .toBeGreaterThan(MIN_IDLE_MS);
+        },
+    };
+}

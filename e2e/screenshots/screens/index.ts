@@ -1,0 +1,28 @@
+import type { Screen } from "../screen";
+
+import { adminScreens } from "./admin";
+import { authScreens } from "./auth";
+import { calendarScreens } from "./calendar";
+import { callScreens } from "./calls";
+import { chatScreens } from "./chat";
+import { driveScreens } from "./drive";
+import { mailScreens } from "./mail";
+import { searchScreens } from "./search";
+import { settingsScreens } from "./settings";
+import { taskScreens } from "./tasks";
+import { viewerScreens } from "./viewer";
+
+/** A screen with an `apiPath` must precede the screens whose steps need that response. */
+export const screens: Screen[] = [
+    ...authScreens,
+    ...adminScreens,
+    ...chatScreens,
+    ...driveScreens,
+    ...viewerScreens,
+    ...calendarScreens,
+    ...taskScreens,
+    ...mailScreens,
+    ...searchScreens,
+    ...settingsScreens,
+    ...callScreens,
+];

@@ -1,0 +1,27 @@
+import type { Screen } from "../screen";
+
+export const settingsScreens: Screen[] = [
+    { name: "settings-more", path: "/more", states: ["filled", "empty", "offline"] },
+    { name: "settings-menu", path: "/settings", states: ["filled", "offline"] },
+    {
+        name: "settings-sign-out",
+        path: "/settings",
+        steps: [["button", "settings:signOut.action"]],
+    },
+    { name: "settings-profile", path: "/settings/profile", states: ["filled", "offline"] },
+    { name: "settings-password", path: "/settings/password" },
+    { name: "settings-notifications", path: "/settings/notifications" },
+    {
+        name: "settings-devices",
+        path: "/settings",
+        steps: [["button", "settings:devices.title"]],
+        states: ["filled", "offline"],
+        apiPath: /\/devices$/,
+    },
+    {
+        name: "settings-export",
+        path: "/settings/export",
+        states: ["filled", "offline"],
+        apiPath: /^\/me\/export$/,
+    },
+];
