@@ -30,6 +30,7 @@ body,
 }
 
 /* Tailwind's base styles would override `placeholderTextColor`. */
+#root :placeholder-shown,
 #root ::placeholder {
     color: var(--placeholderTextColor);
 }

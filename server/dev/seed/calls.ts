@@ -13,9 +13,10 @@ import { backdateContext } from "./seeded-org.ts";
 
 const LIVE_CHANNEL_NAME = "ward-4-handover";
 
+/** Recent and oldest first, because the audit log lists entries in the order of their insertion. */
 const PAST_DM_CALLS = [
-    { ageMs: 2 * HOUR_MS, durationMs: 0.5 * MINUTE_MS, joinedBy: ["sofia"], peer: "sofia" },
-    { ageMs: 26 * HOUR_MS, durationMs: 14 * MINUTE_MS, joinedBy: ["anna", "sofia"], peer: "sofia" },
+    { ageMs: HOUR_MS, durationMs: 14 * MINUTE_MS, joinedBy: ["anna", "sofia"], peer: "sofia" },
+    { ageMs: 25 * MINUTE_MS, durationMs: 0.5 * MINUTE_MS, joinedBy: ["sofia"], peer: "sofia" },
 ];
 
 export async function seedCalls(context: ServerContext, org: SeededOrg): Promise<void> {

@@ -62,3 +62,15 @@ test("keeps cached items when a refetch fails", async () => {
 
     expect(await screen.findByText("Rota.xlsx")).toBeOnTheScreen();
 });
+
+test("offers a retry above cached items when a refetch fails", async () => {
+    const refetch = jest.fn();
+    await renderList({
+        items: ["Rota.xlsx"],
+        query: { error: new Error("request failed"), refetch },
+    });
+
+    await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+
+    expect(refetch).toHaveBeenCalledTimes(1);
+});

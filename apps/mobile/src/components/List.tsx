@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { getErrorCode } from "@kontor/client/api";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, View } from "react-native";
@@ -10,6 +11,7 @@ import { useBottomInset } from "./layout/Screen";
 import { Spinner } from "./Spinner";
 import { EmptyState } from "./states/EmptyState";
 import { QueryFallback, type QueryState } from "./states/QueryFallback";
+import { RefreshFailedBanner } from "./states/RefreshFailedBanner";
 import { useAsyncAction } from "./use-async-action";
 
 interface ListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "testID"> {
@@ -77,26 +79,36 @@ export function List<Item>({
         );
     }
     return (
-        <FlashList
-            contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
-            data={items}
-            getItemType={getItemType}
-            keyExtractor={getKey}
-            ListFooterComponent={query && <PagingFooter query={query} />}
-            ListHeaderComponent={header}
-            // FlashList's default anchors the first visible row, which hides a row that moves to index 0.
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() => {
-                if (query?.hasNextPage && !query.isFetchingNextPage) {
-                    query.fetchNextPage?.();
-                }
-            }}
-            renderItem={({ index, item }) => (
-                <View className="px-4 py-1">{renderItem(item, index)}</View>
+        <>
+            {query && !isFiltered && hasRefreshFailed(query) && (
+                <RefreshFailedBanner onRetry={query.refetch} />
             )}
-            {...scrollProps}
-        />
+            <FlashList
+                contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
+                data={items}
+                getItemType={getItemType}
+                keyExtractor={getKey}
+                ListFooterComponent={query && <PagingFooter query={query} />}
+                ListHeaderComponent={header}
+                // FlashList's default anchors the first visible row, which hides a row that moves to index 0.
+                maintainVisibleContentPosition={{ disabled: true }}
+                onEndReached={() => {
+                    if (query?.hasNextPage && !query.isFetchingNextPage) {
+                        query.fetchNextPage?.();
+                    }
+                }}
+                renderItem={({ index, item }) => (
+                    <View className="px-4 py-1">{renderItem(item, index)}</View>
+                )}
+                {...scrollProps}
+            />
+        </>
     );
+}
+
+/** Excludes the failures that `OfflineBanner` and `PagingFooter` report. */
+function hasRefreshFailed({ error, isFetchNextPageError }: PagedQueryState): boolean {
+    return Boolean(error) && !isFetchNextPageError && getErrorCode(error) !== "network_error";
 }
 
 function NoResults(): ReactNode {

@@ -1,6 +1,6 @@
 export { Avatar, AvatarPhotoContext, AvatarStack } from "./Avatar";
 export { CountBadge, StatusBadge } from "./Badge";
-export { Button } from "./Button";
+export { Button, type ButtonAction } from "./Button";
 export { Chip, ChipRow, FilterChips } from "./Chip";
 export { CornerBrackets } from "./CornerBrackets";
 export { DateTimeField } from "./forms/DateTimeField";
@@ -48,6 +48,7 @@ export { EmptyState } from "./states/EmptyState";
 export { ErrorState } from "./states/ErrorState";
 export { OfflineBanner } from "./states/OfflineBanner";
 export { QueryFallback } from "./states/QueryFallback";
+export { RefreshFailedBanner } from "./states/RefreshFailedBanner";
 export { Skeleton, SkeletonList } from "./states/Skeleton";
 export { Span, Text } from "./Text";
 export { useCopyText } from "./use-copy-text";

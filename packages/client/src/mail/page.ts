@@ -59,7 +59,7 @@ function buildStyles({ fontScale, palettes, scheme }: PageOptions): string {
 :root { --dark-text: ${dark.textBody}; --dark-link: ${dark.link};
     --light-text: ${light.textBody}; --light-link: ${light.link}; -webkit-text-size-adjust: 100%; }
 body { margin: 0; background: ${colors.background}; color: ${colors.textBody};
-    font: ${String(15 * fontScale)}px/1.45 -apple-system, Roboto, Helvetica, sans-serif;
+    font: ${String(15 * fontScale)}px/1.45 -apple-system, Roboto, Inter, Helvetica, sans-serif;
     overflow-wrap: break-word; }
 main { overflow: auto hidden; }
 main > :first-child { margin-top: 0; }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { IconBadge, type IconName } from "../Icon";
 import { Text } from "../Text";
 import { FieldError } from "./FieldError";
 import { PlainInput, type PlainInputProps } from "./PlainInput";
@@ -11,7 +12,8 @@ interface InlineFieldProps extends PlainInputProps {
     /** Chips that precede the input and wrap with it. */
     children?: ReactNode;
     error?: string;
-    hasRule?: boolean;
+    /** Styles the field like a menu row, without the rule, for use in a card. */
+    icon?: IconName;
     trailing?: ReactNode;
 }
 
@@ -19,21 +21,24 @@ interface InlineFieldProps extends PlainInputProps {
 export function InlineField({
     children,
     error,
-    hasRule = true,
+    icon,
     trailing,
     ...props
 }: InlineFieldProps): ReactNode {
     return (
         <View
             className={twMerge(
-                hasRule && "border-b border-border",
+                !icon && "border-b border-border",
                 Boolean(error) && "border-accent-text pb-2",
             )}
         >
             <View className="flex-row items-start gap-2">
-                <Text aria-hidden className="min-w-8 py-3" tone="muted">
-                    {props.label}
-                </Text>
+                <View aria-hidden className="min-h-11 min-w-8 flex-row items-center gap-3">
+                    {icon && <IconBadge name={icon} />}
+                    <Text tone={icon ? "primary" : "muted"} variant={icon ? "rowTitle" : "body"}>
+                        {props.label}
+                    </Text>
+                </View>
                 <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
                     {children}
                     <PlainInput

@@ -49,7 +49,8 @@ export function BarHeader({
                         <Text
                             className="shrink"
                             maxFontSizeMultiplier={1.5}
-                            numberOfLines={1}
+                            // A form's submit button leaves little room for a long translation.
+                            numberOfLines={backKind === "close" ? 2 : 1}
                             role="heading"
                             variant="barTitle"
                         >

@@ -30,7 +30,13 @@ export function Skeleton({ className }: { className: string }): ReactNode {
 export function SkeletonList({ rowCount = 6 }: { rowCount?: number }): ReactNode {
     const { t } = useTranslation();
     return (
-        <View accessible aria-label={t("loading")} className="gap-2 px-4 py-2" role="progressbar">
+        <View
+            accessible
+            aria-label={t("loading")}
+            className="gap-2 px-4 py-2"
+            role="progressbar"
+            tabIndex={0}
+        >
             {Array.from({ length: rowCount }, (_, index) => (
                 <Card className="flex-row items-center gap-3 py-2.5" key={index}>
                     <Skeleton className="h-10 w-10 rounded-full" />

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 
 import { previewInvitation } from "@kontor/client/auth";
 import { normalizeServerUrl } from "@kontor/client/session";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,6 +19,7 @@ export function AcceptInvitationScreen({
     route,
 }: StaticScreenProps<{ server?: string; token?: string } | undefined>): ReactNode {
     const { t } = useTranslation("auth");
+    const navigation = useNavigation();
     const serverUrl = normalizeServerUrl(route.params?.server ?? "");
     const token = route.params?.token;
     if (serverUrl === null || !token) {
@@ -25,6 +27,10 @@ export function AcceptInvitationScreen({
             <Screen>
                 <BarHeader />
                 <EmptyState
+                    action={{
+                        label: t("invitation.enterLink"),
+                        onPress: () => navigation.dispatch(StackActions.replace("PasteInvitation")),
+                    }}
                     icon="link-outline"
                     message={t("invitation.invalidLink")}
                     title={t("invitation.invalidTitle")}

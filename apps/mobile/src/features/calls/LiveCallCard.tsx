@@ -34,7 +34,7 @@ export function LiveCallCard({ call, children }: LiveCallCardProps): ReactNode {
                 </View>
             )}
             <View className="flex-row items-center gap-3">
-                <AvatarStack maxCount={children ? 4 : 2} people={people} size={28} />
+                <AvatarStack maxCount={children ? 3 : 2} people={people} size={28} />
                 <View className="flex-1">
                     {!children && <LiveLabel startedAt={call.startedAt} />}
                     <Text variant="caption">

@@ -15,6 +15,7 @@ export function MailMenuRow(): ReactNode {
         <MenuRow
             badgeCount={unreadCount}
             icon="mail-outline"
+            numberOfLines={1}
             onPress={() => openMoreScreen({ screen: "Mail" })}
             subtitle={ownEmail}
             title={t("title")}

@@ -11,7 +11,7 @@ export function MailSettingsSection(): ReactNode {
     return (
         <Section label={t("title")}>
             <MenuRow
-                icon="pencil-outline"
+                icon="create-outline"
                 onPress={() => navigation.navigate("MailSignature")}
                 title={t("signature.title")}
             />

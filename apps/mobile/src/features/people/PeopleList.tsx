@@ -8,9 +8,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { EmptyState, QueryFallback, SearchField, useBottomInset } from "../../components";
+import {
+    type ButtonAction,
+    EmptyState,
+    QueryFallback,
+    SearchField,
+    useBottomInset,
+} from "../../components";
 
 export interface PeopleListOptions {
+    /** Offered when there is no member to choose. */
+    emptyAction?: ButtonAction;
     excludedIds?: readonly string[];
     /** Scrolls above the search field, sets its own padding, and stays mounted while searching. */
     header?: ReactNode;
@@ -24,6 +32,7 @@ interface PeopleListProps extends PeopleListOptions {
 }
 
 export function PeopleList({
+    emptyAction,
     excludedIds,
     header,
     includesInactive = false,
@@ -47,7 +56,9 @@ export function PeopleList({
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             keyExtractor={(member) => member.id}
-            ListEmptyComponent={<NoPeople isSearching={searchText.trim() !== ""} />}
+            ListEmptyComponent={
+                <NoPeople action={emptyAction} isSearching={searchText.trim() !== ""} />
+            }
             ListHeaderComponent={
                 <>
                     {header}
@@ -66,7 +77,13 @@ export function PeopleList({
     );
 }
 
-function NoPeople({ isSearching }: { isSearching: boolean }): ReactNode {
+function NoPeople({
+    action,
+    isSearching,
+}: {
+    action?: ButtonAction;
+    isSearching: boolean;
+}): ReactNode {
     const { t } = useTranslation("people");
     const directory = useDirectorySync();
     if (!directory.isLoaded) {
@@ -75,6 +92,7 @@ function NoPeople({ isSearching }: { isSearching: boolean }): ReactNode {
     const state = isSearching ? "noMatch" : "empty";
     return (
         <EmptyState
+            action={isSearching ? undefined : action}
             icon="people-outline"
             message={t(`${state}.message`)}
             title={t(`${state}.title`)}

@@ -7,7 +7,7 @@ import { isValidRecipient, listRecipients, parseRecipients } from "@kontor/clien
 import { useMemberSearch } from "@kontor/client/members";
 import { View } from "react-native";
 
-import { InlineField, ListRow } from "../../components";
+import { type IconName, InlineField, ListRow } from "../../components";
 import { MemberAvatar } from "./MemberAvatar";
 import { RecipientChip } from "./RecipientChip";
 
@@ -18,7 +18,7 @@ const COMPLETED_ADDRESS = /@.*[\s,;>]/;
 interface RecipientFieldProps {
     autoFocus?: boolean;
     error?: string;
-    hasRule?: boolean;
+    icon?: IconName;
     label: string;
     onChange: (value: RecipientInput) => void;
     /** Runs when the return key is pressed in the empty input. */

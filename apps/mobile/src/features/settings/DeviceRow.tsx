@@ -10,7 +10,7 @@ import { useFormats } from "../../i18n";
 
 export function DeviceRow({ device }: { device: Device }): ReactNode {
     const { t } = useTranslation("settings");
-    const { formatDate, formatDateTime } = useFormats();
+    const { formatDate, formatRelativeTime } = useFormats();
     const confirm = useConfirm();
     const { showToast } = useToast();
     const revokeDevice = useRevokeDevice();
@@ -47,7 +47,7 @@ export function DeviceRow({ device }: { device: Device }): ReactNode {
             subtitle={
                 isCurrent
                     ? t("devices.current")
-                    : t("devices.lastActive", { time: formatDateTime(device.lastActiveAt) })
+                    : t("devices.lastActive", { time: formatRelativeTime(device.lastActiveAt) })
             }
             subtitleTone={isCurrent ? "success" : undefined}
             title={name}

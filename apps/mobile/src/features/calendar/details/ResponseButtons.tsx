@@ -9,7 +9,7 @@ import { twMerge } from "tailwind-merge";
 
 import { Button, Section } from "../../../components";
 
-const ANSWERS = ["yes", "no", "maybe"] as const;
+const ANSWERS = ["yes", "maybe", "no"] as const;
 
 export function ResponseButtons({
     occurrence: { event, response },
@@ -31,7 +31,6 @@ export function ResponseButtons({
                 {ANSWERS.map((answer) => (
                     <Button
                         className={twMerge("flex-1 px-1", answer === response && "bg-accent-tint")}
-
                         isCompact
                         key={answer}
                         label={t(`answer.${answer}`)}

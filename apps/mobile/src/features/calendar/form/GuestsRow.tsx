@@ -18,7 +18,7 @@ export function GuestsRow({ control }: { control: Control<EventFormValues> }): R
         <Card className="py-1">
             <RecipientField
                 error={fieldState.error && t("guests.invalid")}
-                hasRule={false}
+                icon="mail-outline"
                 label={t("guests.title")}
                 onChange={onChange}
                 placeholder={t("guests.placeholder")}

@@ -106,9 +106,9 @@ function StartButtons(): ReactNode {
     const isOnline = useIsOnline();
     const startCall = useStartCall();
     return (
-        <View className="flex-row gap-3 px-4 pb-1.5 pt-2">
+        <View className="flex-row flex-wrap gap-3 px-4 pb-1.5 pt-2">
             <Button
-                className="flex-1 px-2"
+                className="min-w-[45%] grow px-2"
                 hasBrackets
                 icon="videocam"
                 isDisabled={!isOnline}
@@ -116,7 +116,7 @@ function StartButtons(): ReactNode {
                 onPress={() => startCall()}
             />
             <Button
-                className="flex-1 px-2"
+                className="min-w-[45%] grow px-2"
                 icon="link-outline"
                 isDisabled={!isOnline}
                 label={t("link.join")}

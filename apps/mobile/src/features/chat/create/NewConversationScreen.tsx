@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useOpenDirectMessage } from "@kontor/client/chat";
+import { useMember } from "@kontor/client/members";
 import { useSession } from "@kontor/client/session";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -13,21 +14,27 @@ import { useEncryptionChoice } from "../encryption/use-encryption-choice";
 import { useShowNewConversation } from "./use-show-new-conversation";
 
 export function NewConversationScreen(): ReactNode {
-    const { t } = useTranslation(["chat", "encryption"]);
+    const { t } = useTranslation(["chat", "admin", "encryption"]);
     const navigation = useNavigation();
     const { userId } = useSession();
     const [e2e, setE2e] = useEncryptionChoice();
     const openDirectMessage = useOpenDirectMessage(e2e);
     const showConversation = useShowNewConversation();
+    const isAdmin = useMember(userId)?.role === "admin";
+    const inviteAction = {
+        label: t("admin:invite.title"),
+        onPress: () => navigation.navigate("InviteMembers"),
+    };
 
     return (
         <Screen>
             <FormHeader title={t("create.conversation")} />
             <OfflineBanner message={t("create.offline")} />
             <PersonPicker
+                emptyAction={isAdmin ? inviteAction : undefined}
                 excludedIds={[userId]}
                 header={
-                    <View className="gap-2 px-4 pt-4">
+                    <View className="gap-2 px-4 pb-2 pt-4">
                         <MenuRow
                             icon="people-outline"
                             iconTone="accent"

@@ -11,7 +11,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, List, QueryFallback } from "../../../components";
+import { EmptyState, List, QueryFallback, RefreshFailedBanner } from "../../../components";
 import { ChannelActionSheet } from "./ChannelActionSheet";
 import { ChannelRow } from "./ChannelRow";
 
@@ -23,9 +23,13 @@ interface ChannelListProps {
 export function ChannelList({ filter, query }: ChannelListProps): ReactNode {
     const refreshChannels = useRefreshChannels();
     const [selectedChannel, setSelectedChannel] = useState<ChannelSummary | null>(null);
+    const { status } = useChannelSyncState();
 
     return (
         <>
+            {status === "failed" && Boolean(query.data?.length) && (
+                <RefreshFailedBanner onRetry={() => refreshChannels.mutateAsync()} />
+            )}
             <List
                 empty={<NoChannels filter={filter} />}
                 getKey={(channel) => channel.id}

@@ -44,7 +44,11 @@ export function ChatListScreen(): ReactNode {
                 title={t("title")}
             />
             {!hasNoChannels && (
-                <SearchField className="px-4" onChangeText={setSearchText} value={searchText} />
+                <SearchField
+                    className="px-4 pt-2"
+                    onChangeText={setSearchText}
+                    value={searchText}
+                />
             )}
             {!hasNoChannels && !isSearching && (
                 <FilterChips

@@ -29,7 +29,7 @@ export function MailSearchScreen(): ReactNode {
             <OfflineBanner message={t("search.offline")} />
             <SearchField
                 autoFocus
-                className="px-4 py-2"
+                className="px-4 pb-1 pt-3"
                 maxLength={searchMailQueryQueryMax}
                 onChangeText={setText}
                 value={text}

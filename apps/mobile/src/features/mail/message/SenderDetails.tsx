@@ -33,8 +33,8 @@ export function SenderDetails({ mail }: { mail: MailMessage }): ReactNode {
             >
                 <CorrespondentAvatar address={mail.from} memberId={mail.senderId} />
                 <View className="flex-1">
-                    <View className="flex-row flex-wrap items-center gap-x-2">
-                        <Text className="max-w-full" numberOfLines={1} variant="rowTitle">
+                    <View className="flex-row items-center gap-2">
+                        <Text className="shrink" numberOfLines={1} variant="rowTitle">
                             {getDisplayName(mail.from) || t("unknownSender")}
                         </Text>
                         {isExternal && <StatusBadge label={t("external")} tone="warning" />}
@@ -48,9 +48,11 @@ export function SenderDetails({ mail }: { mail: MailMessage }): ReactNode {
                             size={13}
                             tone="muted"
                         />
+                        <Text className="ml-auto pl-2" variant="metadata">
+                            {formatTimestamp(mail.receivedAt)}
+                        </Text>
                     </View>
                 </View>
-                <Text variant="metadata">{formatTimestamp(mail.receivedAt)}</Text>
             </Pressable>
             {isExpanded && (
                 <Card className="gap-2">
