@@ -5,7 +5,9 @@ const { withNativeWind } = require("nativewind/metro");
 
 /** Builds the Metro configuration of the entry point in `projectRoot`. */
 function createMetroConfig(projectRoot) {
-    return withNativeWind(getDefaultConfig(projectRoot), {
+    const config = getDefaultConfig(projectRoot);
+    config.resolver.assetExts.push("tsv");
+    return withNativeWind(config, {
         configPath: path.join(projectRoot, "tailwind.config.js"),
         disableTypeScriptGeneration: true,
         inlineRem: 16,

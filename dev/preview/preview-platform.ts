@@ -24,9 +24,10 @@ import { localDatabase } from "./stand-ins/local-database";
 import { createAudioPlayer, VideoPlayer } from "./stand-ins/media-players";
 import { network } from "./stand-ins/network";
 import { createNotifier } from "./stand-ins/notifier";
+import { readTextAsset } from "./stand-ins/read-text-asset";
 import { systemUi } from "./stand-ins/system-ui";
 import { createTabStorage, createTabStore } from "./stand-ins/tab-storage";
-import { loadViewerPage, WebView } from "./stand-ins/web-view";
+import { WebView } from "./stand-ins/web-view";
 
 /** A stand-in that the panel controls narrows its field here. */
 export interface PreviewPlatform extends AppPlatform {
@@ -65,7 +66,7 @@ export function createPreviewPlatform(): PreviewPlatform {
         secureStorage: createTabStorage("secure"),
         systemUi,
         createAudioPlayer,
-        loadViewerPage,
+        readTextAsset,
         VideoPlayer,
         WebView,
     };

@@ -34,14 +34,11 @@ function listGroupRows(dataset: typeof english, groupIndex: number): string[][] 
 }
 
 for (const [language, dataset] of Object.entries({ de: german, en: english, fr: french })) {
-    const catalog = Object.fromEntries(
-        Object.entries(groupIndexByCategory).map(([category, groupIndex]) => [
-            category,
-            listGroupRows(dataset, groupIndex),
-        ]),
+    const lines = Object.entries(groupIndexByCategory).flatMap(([category, groupIndex]) =>
+        listGroupRows(dataset, groupIndex).map((row) => `${[category, ...row].join("\t")}\n`),
     );
     await writeFile(
-        new URL(`src/emoji/generated/${language}.json`, import.meta.url),
-        `${JSON.stringify(catalog)}\n`,
+        new URL(`src/emoji/generated/${language}.tsv`, import.meta.url),
+        lines.join(""),
     );
 }

@@ -4,6 +4,7 @@ import type { AppPlatform } from "../src/platform";
 
 import { createFakeCallCapabilities } from "./fake-call-capabilities";
 import { createFakeViewerCapabilities } from "./fake-viewer-capabilities";
+import { readTextAsset } from "./read-text-asset";
 
 export type FakeAppPlatform = FakePlatform & AppPlatform;
 
@@ -45,6 +46,7 @@ export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlat
             requestPermission: jest.fn(() => Promise.resolve()),
             setChannels: jest.fn(() => Promise.resolve()),
         },
+        readTextAsset,
         systemUi: { hideSplashScreen: jest.fn(), setAppearance: jest.fn() },
     };
 }

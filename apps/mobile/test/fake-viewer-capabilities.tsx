@@ -12,7 +12,6 @@ export function createFakeViewerCapabilities(): ViewerCapabilities {
             seekTo: jest.fn(() => Promise.resolve()),
             setRate: jest.fn(),
         })),
-        loadViewerPage: () => Promise.resolve("<!doctype html>"),
         VideoPlayer: (props) => <View aria-label={props.label} {...props} />,
         WebView: FakeWebView,
     };

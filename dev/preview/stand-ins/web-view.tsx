@@ -1,7 +1,5 @@
 import type { WebViewProps } from "@kontor/mobile/src/platform";
 
-import viewerPage from "@kontor/viewer/viewer.html";
-import { Asset } from "expo-asset";
 import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef } from "react";
 
 // It precedes the document's Content Security Policy, which therefore does not apply to it.
@@ -39,8 +37,4 @@ export function WebView({ html, label, onMessage, ref }: WebViewProps): ReactNod
             title={label}
         />
     );
-}
-
-export async function loadViewerPage(): Promise<string> {
-    return (await fetch(Asset.fromModule(viewerPage).uri)).text();
 }

@@ -13,15 +13,13 @@ const server = await startTestServer();
 const { context } = server;
 
 function appendEntry(caller: Caller) {
-    return context.database
-        .transaction()
-        .execute((transaction) =>
-            appendAuditEntry(context, transaction, caller, {
-                action: "task.assign",
-                subjectId: caller.userId,
-                targetId: randomUUID(),
-            }),
-        );
+    return context.database.transaction().execute((transaction) =>
+        appendAuditEntry(context, transaction, caller, {
+            action: "task.assign",
+            subjectId: caller.userId,
+            targetId: randomUUID(),
+        }),
+    );
 }
 
 async function createLog(entryCount: number) {

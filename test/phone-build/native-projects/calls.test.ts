@@ -50,11 +50,11 @@ test("iOS embeds a broadcast upload extension", async () => {
     });
 });
 
-test.each(["ios/Kontor/Kontor.entitlements", "ios/.targets/KontorBroadcast/generated.entitlements"])(
-    "%s grants the App Group",
-    async (filePath) => {
-        expect(await readPlist(filePath)).toMatchObject({
-            "com.apple.security.application-groups": [APP_GROUP_ID],
-        });
-    },
-);
+test.each([
+    "ios/Kontor/Kontor.entitlements",
+    "ios/.targets/KontorBroadcast/generated.entitlements",
+])("%s grants the App Group", async (filePath) => {
+    expect(await readPlist(filePath)).toMatchObject({
+        "com.apple.security.application-groups": [APP_GROUP_ID],
+    });
+});

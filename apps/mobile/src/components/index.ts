@@ -49,6 +49,6 @@ export { ErrorState } from "./states/ErrorState";
 export { OfflineBanner } from "./states/OfflineBanner";
 export { QueryFallback } from "./states/QueryFallback";
 export { RefreshFailedBanner } from "./states/RefreshFailedBanner";
-export { Skeleton, SkeletonList } from "./states/Skeleton";
+export { Skeleton } from "./states/Skeleton";
 export { Span, Text } from "./Text";
 export { useCopyText } from "./use-copy-text";

@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 import type { ColorScheme } from "../theme";
 import type { CallCapabilities } from "./call-capabilities";
 import type { Notifier } from "./notification-capabilities";
+import type { TextAssetName } from "./text-assets";
 import type { ViewerCapabilities } from "./viewer-capabilities";
 
 /** Every device capability that an entry point provides to `App`. */
@@ -19,6 +20,7 @@ export interface AppPlatform extends CallCapabilities, Platform, ViewerCapabilit
     links: Links;
     localization: Localization;
     notifier: Notifier;
+    readTextAsset: (name: TextAssetName) => Promise<string>;
     systemUi: SystemUi;
 }
 

@@ -14,9 +14,9 @@ import { links } from "./links";
 import { localization } from "./localization";
 import { createCallCapabilities } from "./native-call-capabilities";
 import { createNotifier } from "./notifier";
+import { readTextAsset } from "./read-text-asset";
 import { createSystemUi } from "./system-ui";
 import { VideoPlayer } from "./video-player";
-import { loadViewerPage } from "./viewer-page";
 import { WebView } from "./web-view";
 
 export function createNativePlatform(): AppPlatform {
@@ -37,7 +37,7 @@ export function createNativePlatform(): AppPlatform {
         notifier: createNotifier(),
         systemUi: createSystemUi(),
         createAudioPlayer,
-        loadViewerPage,
+        readTextAsset,
         VideoPlayer,
         WebView,
     };

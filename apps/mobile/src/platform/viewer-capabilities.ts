@@ -2,8 +2,6 @@ import type { ComponentType, Ref } from "react";
 
 export interface ViewerCapabilities {
     createAudioPlayer: (uri: string, listener: AudioListener) => AudioPlayer;
-    /** Resolves the HTML of `@kontor/viewer`. */
-    loadViewerPage: () => Promise<string>;
     /** Plays at once, with the system's controls, and fills its parent. */
     VideoPlayer: ComponentType<VideoPlayerProps>;
     /**

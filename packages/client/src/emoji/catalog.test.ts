@@ -1,6 +1,14 @@
+import { readFileSync } from "node:fs";
+
 import { expect, it } from "vitest";
 
-import { listEmoji, searchEmoji } from "./catalog";
+import { parseEmojiCatalog, searchEmoji } from "./catalog";
+
+function listEmoji(language = "en") {
+    return parseEmojiCatalog(
+        readFileSync(new URL(`generated/${language}.tsv`, import.meta.url), "utf8"),
+    );
+}
 
 function findCharacters(language: string, text: string): string[] {
     return searchEmoji(listEmoji(language), text).map(({ character }) => character);

@@ -1,7 +1,4 @@
 import { foldText } from "../text";
-import german from "./generated/de.json";
-import english from "./generated/en.json";
-import french from "./generated/fr.json";
 
 export const EMOJI_CATEGORIES = [
     "smileys",
@@ -24,17 +21,18 @@ export interface Emoji {
     label: string;
 }
 
-const catalogByLanguage: Record<string, typeof english> = { de: german, en: english, fr: french };
-
-export function listEmoji(language = "en"): Emoji[] {
-    const catalog = catalogByLanguage[language] ?? english;
+/** Each line of `catalogText` holds category, character, label and keywords, separated by tabs. */
+export function parseEmojiCatalog(catalogText: string): Emoji[] {
+    const rows = catalogText.split("\n").map((line) => line.split("\t"));
     return EMOJI_CATEGORIES.flatMap((category) =>
-        catalog[category].map(([character = "", label = "", keywords = ""]) => ({
-            category,
-            character,
-            keywords,
-            label,
-        })),
+        rows
+            .filter(([rowCategory]) => rowCategory === category)
+            .map(([, character = "", label = "", keywords = ""]) => ({
+                category,
+                character,
+                keywords,
+                label,
+            })),
     );
 }
 

@@ -2,7 +2,7 @@ export {
     type Emoji,
     EMOJI_CATEGORIES,
     type EmojiCategory,
-    listEmoji,
+    parseEmojiCatalog,
     searchEmoji,
 } from "./catalog";
 export { emojiMigrations, useRecentEmoji } from "./use-recent-emoji";

@@ -27,7 +27,7 @@ export const addressSchema = z
     .object({ name: z.string(), email: z.string() })
     .meta({ id: "MailAddress" });
 
-export const sourceSchema = z
+const sourceSchema = z
     .object({
         mailId: idSchema,
         mode: z.enum(["reply", "forward"]),

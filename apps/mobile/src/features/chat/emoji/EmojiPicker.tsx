@@ -1,19 +1,32 @@
 import type { FlashListRef } from "@shopify/flash-list";
 
-import { EMOJI_CATEGORIES, listEmoji, searchEmoji, useRecentEmoji } from "@kontor/client/emoji";
+import { type Emoji, EMOJI_CATEGORIES, searchEmoji, useRecentEmoji } from "@kontor/client/emoji";
 import { type ReactNode, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SearchField } from "../../../components";
+import { QueryFallback, SearchField } from "../../../components";
 import { createGridRows, EmojiGrid, type GridRow } from "./EmojiGrid";
 import { type EmojiTab, EmojiTabs } from "./EmojiTabs";
+import { useEmojiCatalog } from "./use-emoji-catalog";
 
-export function EmojiPicker({ onSelect }: { onSelect: (character: string) => void }): ReactNode {
-    const { i18n, t } = useTranslation("chat");
+interface EmojiPickerProps {
+    onSelect: (character: string) => void;
+}
+
+export function EmojiPicker({ onSelect }: EmojiPickerProps): ReactNode {
+    const catalogQuery = useEmojiCatalog();
+    return catalogQuery.data ? (
+        <CatalogPicker catalog={catalogQuery.data} onSelect={onSelect} />
+    ) : (
+        <QueryFallback query={catalogQuery} />
+    );
+}
+
+function CatalogPicker({ catalog, onSelect }: EmojiPickerProps & { catalog: Emoji[] }): ReactNode {
+    const { t } = useTranslation("chat");
     const gridRef = useRef<FlashListRef<GridRow>>(null);
     const [searchText, setSearchText] = useState("");
     const [activeTab, setActiveTab] = useState<EmojiTab>("recent");
-    const catalog = useMemo(() => listEmoji(i18n.resolvedLanguage), [i18n.resolvedLanguage]);
     const { recentEmoji, recordEmoji } = useRecentEmoji(catalog);
     const categoryRows = useMemo(
         () =>

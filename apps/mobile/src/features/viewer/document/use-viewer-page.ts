@@ -30,7 +30,7 @@ interface ViewerPage {
 
 /** The app's side of the protocol of `@kontor/viewer`. The page can read `file` and nothing else. */
 export function useViewerPage({ file, format, onFailure }: ViewerPageOptions): ViewerPage {
-    const { loadViewerPage, logger } = usePlatform();
+    const { logger, readTextAsset } = usePlatform();
     const { files } = useSession().services;
     const openLink = useOpenLink();
     const webViewRef = useRef<WebViewHandle>(null);
@@ -49,8 +49,8 @@ export function useViewerPage({ file, format, onFailure }: ViewerPageOptions): V
     );
 
     useEffect(() => {
-        loadViewerPage().then(setHtml, handleReadError);
-    }, [handleReadError, loadViewerPage]);
+        readTextAsset("viewer-page").then(setHtml, handleReadError);
+    }, [handleReadError, readTextAsset]);
 
     async function sendChunk(offset: number, length: number): Promise<void> {
         const bytes = await files.readFile(file, offset, Math.min(length, MAX_CHUNK_BYTES));
