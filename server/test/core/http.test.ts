@@ -31,3 +31,9 @@ test("forbids caching of responses", async () => {
 
     expect(response.get("Cache-Control")).toBe("no-store");
 });
+
+test("keeps an idle connection open for longer than proxies and phones do", async () => {
+    const response = await http.get("/health").set("Connection", "keep-alive");
+
+    expect(response.get("Keep-Alive")).toBe("timeout=360");
+});
