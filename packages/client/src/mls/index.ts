@@ -39,3 +39,4 @@ export {
 export { parseKeyPackage } from "./protocol/key-packages";
 export { applyCommit, parseCommit, type ParsedCommit } from "./protocol/process-commit";
 export { mlsMigrations } from "./tables";
+export { isWelcomeUsed, markWelcomeUsed } from "./used-welcomes";

@@ -1,5 +1,6 @@
 import type { Migration } from "../database";
 import type { DeviceCredential } from "./protocol/credentials";
+import type { GroupVersion } from "./protocol/group-state";
 
 /** `accepted`: the member allowed sends to the device without comparing its fingerprint. */
 export type DeviceTrust = "accepted" | "unverified" | "verified";
@@ -15,6 +16,8 @@ declare module "../database/tables" {
             /** Epoch milliseconds on the server's clock. */
             expiresAt: number;
         };
+        /** The epochs that this device has entered by Welcome. They outlast their channel. */
+        mlsUsedWelcomes: GroupVersion;
     }
 }
 
@@ -36,6 +39,16 @@ export const mlsMigrations: Migration[] = [
                 is_last_resort integer not null,
                 expires_at integer not null
             )`,
+        ],
+    },
+    {
+        name: "mls-0002-used-welcomes",
+        statements: [
+            `create table mls_used_welcomes (
+                mls_group_id text not null,
+                epoch integer not null,
+                primary key (mls_group_id, epoch)
+            ) without rowid`,
         ],
     },
 ];

@@ -10,6 +10,7 @@ import {
 import {
     addMember,
     copyGroupSecrets,
+    createEncryptedChannel,
     createEncryptedChat,
     fetchBodies,
     fetchCiphertext,
@@ -132,6 +133,16 @@ it("replaces its own leaf after a removal and an addition that nobody committed"
     await sendMessage(marek, { body: "back", channelId });
 
     expect(await fetchBodies(anna, channelId)).toEqual(["back"]);
+});
+
+it("sends again after it lost the state of a group that has no other device", async () => {
+    const { anna } = await createEncryptedChat();
+    const channelId = await createEncryptedChannel(anna, []);
+    await anna.session.database.updateTable("mlsGroups").set({ state: null }).execute();
+
+    await sendMessage(anna, { body: "note", channelId });
+
+    expect(await readMessages(anna, { channelId })).toMatchObject([{ sendState: "sent" }]);
 });
 
 it("revokes a device that signed out offline once its network returns", async () => {

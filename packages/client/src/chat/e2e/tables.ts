@@ -5,6 +5,8 @@ export type NoticeKind = "devices_added" | "group_reset" | "history_hidden" | "m
 
 declare module "../../database/tables" {
     interface LocalTables {
+        /** Every E2E channel that was ever stored, so that none can return as a plain one. */
+        encryptedChannels: { id: string };
         /** `Group` in stored form. */
         mlsGroups: {
             channelId: string;
@@ -95,6 +97,13 @@ export const e2eMigrations: Migration[] = [
                 user_ids text not null,
                 primary key (channel_id, sequence_number, kind)
             ) without rowid`,
+        ],
+    },
+    {
+        name: "chat-e2e-0002-encrypted-channels",
+        statements: [
+            "create table encrypted_channels (id text primary key) without rowid",
+            "insert into encrypted_channels select id from channels where e2e = 1",
         ],
     },
 ];

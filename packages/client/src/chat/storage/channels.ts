@@ -27,11 +27,11 @@ export function findMemberChannel(
 /** Also covers a channel that the member has lost access to. */
 export async function isEncryptedChannel(database: Database, channelId: string): Promise<boolean> {
     const row = await database
-        .selectFrom("channels")
-        .select("e2e")
+        .selectFrom("encryptedChannels")
+        .select("id")
         .where("id", "=", channelId)
         .executeTakeFirst();
-    return row?.e2e === 1;
+    return row !== undefined;
 }
 
 /** Without `e2e`, an encrypted DM takes precedence over a plain one. */
@@ -60,6 +60,9 @@ export async function replaceChannel(
     channel: Channel,
 ): Promise<void> {
     const peerId = channel.memberIds.find((id) => id !== userId) ?? userId;
+    if (channel.e2e) {
+        await database.replaceInto("encryptedChannels").values({ id: channel.id }).execute();
+    }
     await database
         .replaceInto("channels")
         .values({

@@ -22,7 +22,7 @@ export function storeNewChannels(
     return database.transaction().execute(async (transaction) => {
         for (const channel of channels) {
             if (await findMemberChannel(transaction, channel.id)) continue;
-            // Unsent messages can remain from an earlier membership, and must stay encrypted.
+            // The server must not be able to turn encryption off by evicting a channel first.
             const e2e = channel.e2e || (await isEncryptedChannel(transaction, channel.id));
             await replaceChannel(transaction, userId, { ...channel, e2e });
             await insertMembers(transaction, channel.id, channel.memberIds);

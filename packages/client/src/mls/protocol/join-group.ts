@@ -13,7 +13,7 @@ import { emptyPskIndex } from "ts-mls/pskIndex.js";
 
 import { createGroupInfo } from "./create-commit";
 import { isSameCredential, listLeaves } from "./credentials";
-import { CLIENT_CONFIG, getGroupVersion } from "./group-state";
+import { CLIENT_CONFIG, getGroupVersion, isSameVersion } from "./group-state";
 import { generateKeyPackage } from "./key-packages";
 import { decodeMessage, encodeMessage } from "./wire-format";
 
@@ -45,23 +45,34 @@ export async function createInitialState(
     return createGroup(groupId, publicPackage, privatePackage, [], client.suite, CLIENT_CONFIG);
 }
 
-export function joinByWelcome(
+/** Throws unless the Welcome leads to `groupInfo`, whose credentials the caller has checked. */
+export async function joinByWelcome(
     { suite }: MlsClient,
     encodedWelcome: string,
-    { tree }: ParsedGroupInfo,
+    groupInfo: ParsedGroupInfo,
     { privatePackage, publicPackage }: OwnKeyPackage,
 ): Promise<GroupState> {
     const { welcome } = decodeMessage("mls_welcome", encodedWelcome);
-    return joinGroup(
+    const state = await joinGroup(
         welcome,
         publicPackage,
         privatePackage,
         emptyPskIndex,
         suite,
-        tree,
+        groupInfo.tree,
         undefined,
         CLIENT_CONFIG,
     );
+    // ts-mls prefers a tree inside the Welcome to the one that it is given.
+    if (state.ratchetTree !== groupInfo.tree) {
+        throw new Error("encodedWelcome has a ratchet_tree extension");
+    }
+    if (!isSameVersion(getGroupVersion(state.groupContext), groupInfo)) {
+        throw new Error(
+            `encodedWelcome is not of the group and epoch ${groupInfo.epoch} of groupInfo`,
+        );
+    }
+    return state;
 }
 
 /** Replaces this device's former leaf, if the group has one. */

@@ -38,35 +38,45 @@ export async function planCommit(
 ): Promise<OutgoingCommit | null> {
     const { isReset, reportProgress, serverGroup } = input;
     const { channelId, keyUpdatedAt, state } = group;
-    const identity = await context.device.getIdentity();
 
-    if (isReset || serverGroup.version === null) {
-        const initialState = await createInitialState(identity, createGroupId(channelId));
-        const changes = await collectChanges(context, channelId, initialState, input);
-        return createMemberCommit(identity, initialState, changes);
-    }
+    if (isReset || serverGroup.version === null) return planNewGroup(context, channelId, input);
     // The leaf of a member who was removed and added again is stale until it is replaced.
     const ownDevice = serverGroup.devices.find(({ deviceId }) => deviceId === context.deviceId);
     if (!state || !ownDevice?.hasLeaf) {
         reportProgress(0);
-        return planExternalJoin(context, group, serverGroup);
+        return planExternalJoin(context, group, input);
     }
     assertCurrentVersion(getGroupVersion(state.groupContext), serverGroup);
     const changes = await collectChanges(context, channelId, state, input);
     const hasChanges = changes.keyPackages.length + changes.removedLeafIndexes.length > 0;
     if (!hasChanges && !isKeyUpdateDue(state, keyUpdatedAt)) return null;
-    return createMemberCommit(identity, state, changes);
+    return createMemberCommit(await context.device.getIdentity(), state, changes);
+}
+
+async function planNewGroup(
+    context: E2eContext,
+    channelId: string,
+    input: CommitPlanInput,
+): Promise<OutgoingCommit> {
+    const identity = await context.device.getIdentity();
+    const initialState = await createInitialState(identity, createGroupId(channelId));
+    const changes = await collectChanges(context, channelId, initialState, input);
+    return createMemberCommit(identity, initialState, changes);
 }
 
 async function planExternalJoin(
     context: E2eContext,
     group: Group,
-    serverGroup: MlsGroup,
+    input: CommitPlanInput,
 ): Promise<OutgoingCommit> {
     const identity = await context.device.getIdentity();
     const { groupInfo } = await fetchGroupInfo(context, group.channelId);
     if (groupInfo) {
-        assertCurrentVersion(groupInfo, serverGroup);
+        assertCurrentVersion(groupInfo, input.serverGroup);
+        // ts-mls cannot replace a group's only leaf by external commit.
+        if (groupInfo.leaves.every(({ deviceId }) => deviceId === context.deviceId)) {
+            return planNewGroup(context, group.channelId, input);
+        }
         const commit = await tryProtocolOperation(context, () =>
             createExternalCommit(identity, groupInfo),
         );

@@ -10,8 +10,11 @@ import {
     consumeKeyPackage,
     findKeyPackage,
     findRefusedCredentials,
+    getGroupVersion,
+    isWelcomeUsed,
     joinByWelcome,
     listLeaves,
+    markWelcomeUsed,
     parseCommit,
 } from "../../../mls";
 import { getNewestStoredIndex } from "../../storage/messages";
@@ -57,7 +60,10 @@ export async function readCommit(
                 .deleteFrom("mlsOutgoingMessages")
                 .where("channelId", "=", channelId)
                 .execute();
-            if (keyPackageReference) await consumeKeyPackage(transaction, keyPackageReference);
+            if (state && keyPackageReference) {
+                await consumeKeyPackage(transaction, keyPackageReference);
+                await markWelcomeUsed(transaction, getGroupVersion(state.groupContext));
+            }
             if (leaves.length > 0) {
                 if (isNewGroup)
                     await insertNotice(transaction, event, "group_reset", [event.actorId]);
@@ -101,6 +107,7 @@ async function getTransition(
             event.sequenceNumber,
         );
         if (!keyPackage || !groupInfo || !welcome) return { state: undefined };
+        if (await isWelcomeUsed(context.database, groupInfo)) return { state: undefined };
         return {
             state: await tryProtocolOperation(context, () =>
                 joinByWelcome(identity, welcome, groupInfo, keyPackage),
