@@ -63,6 +63,28 @@ test.each([{ aud: "other" }, { exp: 1 }, { iss: "https://other.example" }, { non
     },
 );
 
+test("asks the provider for a new login", async () => {
+    const { member } = await createSsoOrg(server);
+
+    const { parameters } = await startSignIn(server, member.email);
+
+    expect(parameters).toMatchObject({ max_age: "30", prompt: "login" });
+});
+
+test("refuses a login at the provider that precedes the attempt", async () => {
+    const { member } = await createSsoOrg(server);
+    alterIdToken({ auth_time: Math.floor(Date.now() / 1000) - 600 });
+
+    expect((await signInWithSso(server, member.email)).body.code).toBe("sso_failed");
+});
+
+test.each([0, undefined])("accepts an ID token with auth_time %s", async (authTime) => {
+    const { member } = await createSsoOrg(server);
+    alterIdToken({ auth_time: authTime });
+
+    expect((await signInWithSso(server, member.email)).body.userId).toBe(member.id);
+});
+
 test("refuses an ID token that another key signed", async () => {
     const { member } = await createSsoOrg(server);
     alterIdToken({}, generateKeyPairSync("ec", { namedCurve: "P-256" }).privateKey);

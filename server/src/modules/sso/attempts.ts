@@ -46,15 +46,17 @@ export async function completeAttempt(
     filter: { isTest: boolean; orgId?: string },
 ): Promise<Attempt & { identity: ProviderIdentity }> {
     const state = new URL(result.callbackUrl).searchParams.get("state") ?? "";
-    const { encryptedSettings, isTest, nonce, orgId } = await context.database
+    const now = context.clock.now();
+    const { encryptedSettings, expiresAt, isTest, nonce, orgId } = await context.database
         .deleteFrom("ssoAttempts")
         .where((where) => where.and({ ...filter, stateHash: hashToken(state) }))
-        .where("expiresAt", ">", context.clock.now())
+        .where("expiresAt", ">", now)
         .returningAll()
         .executeTakeFirstOrThrow(
             () => new ApiError("sso_attempt_expired", "state is unknown, used or expired"),
         );
     const settings = settingsCipher.decrypt(context.config, orgId, encryptedSettings);
-    const identity = await fetchIdentity(context, { nonce, settings, state }, result);
+    const elapsedMs = SSO_ATTEMPT_LIFETIME_MS - (expiresAt.getTime() - now.getTime());
+    const identity = await fetchIdentity(context, { elapsedMs, nonce, settings, state }, result);
     return { identity, isTest, orgId, settings };
 }

@@ -13,6 +13,9 @@ import { displayNameSchema } from "../members/index.ts";
 
 const PROVIDER_TIMEOUT_MS = 8000;
 
+/** Glewlwyd refuses 0, and counts the time that a member spends on its consent page. */
+const MAX_LOGIN_AGE_SECONDS = 30;
+
 // Providers that take addresses from a staff directory omit email_verified.
 const emailClaimsSchema = z.object({
     email: emailSchema,
@@ -43,6 +46,7 @@ export async function buildAuthorizationRequest(
             login_hint: loginHint,
             nonce,
             // The provider's browser session outlives a sign-out, and phones are shared.
+            max_age: String(MAX_LOGIN_AGE_SECONDS),
             prompt: "login",
             scope: "openid email profile",
         });
@@ -57,10 +61,10 @@ export async function buildAuthorizationRequest(
     }
 }
 
-/** Redeems the code, and checks state, nonce, issuer, audience, expiry and signature. */
+/** Redeems the code, and checks state, nonce, issuer, audience, expiry, signature and auth_time. */
 export async function fetchIdentity(
     dependencies: ServerDependencies,
-    { nonce, settings, state }: AttemptValues,
+    { elapsedMs, nonce, settings, state }: AttemptValues & { elapsedMs: number },
     { callbackUrl, codeVerifier }: AuthorizationResult,
 ): Promise<ProviderIdentity> {
     try {
@@ -72,6 +76,7 @@ export async function fetchIdentity(
         });
         const idToken = tokens.claims();
         assert(idToken);
+        assertRecentLogin(idToken, elapsedMs);
         const claims =
             idToken.email === undefined
                 ? await openid.fetchUserInfo(provider, tokens.access_token, idToken.sub)
@@ -84,6 +89,13 @@ export async function fetchIdentity(
         };
     } catch (error) {
         throw convertProviderError(dependencies, error, "sso_failed");
+    }
+}
+
+/** The library's `maxAge` would refuse a provider that omits auth_time, or sends 0 like Glewlwyd. */
+function assertRecentLogin({ auth_time: authTime, iat }: openid.IDToken, elapsedMs: number): void {
+    if (authTime && iat - authTime > MAX_LOGIN_AGE_SECONDS + elapsedMs / 1000) {
+        throw new Error(`auth_time ${authTime} precedes the attempt that ended at iat ${iat}`);
     }
 }
 
