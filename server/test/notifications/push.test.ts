@@ -14,9 +14,13 @@ import { addDevice, createMember } from "../support/members.ts";
 import { startTestServer } from "../support/test-server.ts";
 
 const receivedPushes: { data: object; token: string }[] = [];
+/** The gateway answers 503 to the first request for each of these tokens. */
+const failingTokens = new Set<string>();
 const gateway = createServer(
     express().use(express.json(), (request, response) => {
-        if (request.headers.authorization === "Bearer gateway-secret") {
+        if (failingTokens.delete(request.body.pushes[0].token)) {
+            response.status(503);
+        } else if (request.headers.authorization === "Bearer gateway-secret") {
             receivedPushes.push(...request.body.pushes);
         }
         response.end();
@@ -74,6 +78,16 @@ test("pushes only the kind and the id, and only of the registered kinds", async 
 
     await waitForPush(member);
     expect(listPushes(member)).toEqual([{ kind: "task", targetId: task.targetId }]);
+});
+
+test("repeats a request that the gateway refused", async () => {
+    const member = await createMember(server);
+    await registerDevice(member);
+    failingTokens.add(member.caller.deviceId);
+
+    notifyMember(server.context, member.id, task);
+
+    await expect.poll(() => listPushes(member)).toHaveLength(1);
 });
 
 test("does not push to a device whose app is open", async () => {

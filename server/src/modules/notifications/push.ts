@@ -1,11 +1,15 @@
 import type { ServerContext } from "../../context.ts";
 import type { Delivery, MemberNotification } from "./schemas.ts";
 
+import pRetry from "p-retry";
+
 import { fetchWithTimeout } from "../../http/outbound.ts";
 import { listDisconnectedDevices } from "./repository.ts";
 
 const MAX_PUSHES_PER_REQUEST = 500;
 const PUSH_TIMEOUT_MS = 5000;
+/** The retries wait 1, 2 and 4 seconds, so that the push of a call arrives while it rings. */
+const PUSH_RETRY_LIMIT = 3;
 
 interface Push {
     data: Omit<MemberNotification, "actorId">;
@@ -14,7 +18,7 @@ interface Push {
 
 /**
  * Posts `deliveries` to PUSH_GATEWAY_URL for the devices without a socket. It does not wait, and a
- * failure is logged but not retried: the app shows the item as unread when it next connects.
+ * final failure is only logged: the app shows the item as unread when it next connects.
  */
 export function sendPushes(context: ServerContext, deliveries: Delivery[]): void {
     const gatewayUrl = context.config.PUSH_GATEWAY_URL;
@@ -59,20 +63,32 @@ async function postPushes(
     gatewayUrl: string,
     pushes: Push[],
 ): Promise<void> {
-    const secret = context.config.PUSH_GATEWAY_SECRET;
     for (let offset = 0; offset < pushes.length; offset += MAX_PUSHES_PER_REQUEST) {
-        const response = await fetchWithTimeout(context, gatewayUrl, {
-            body: JSON.stringify({ pushes: pushes.slice(offset, offset + MAX_PUSHES_PER_REQUEST) }),
-            headers: {
-                "content-type": "application/json",
-                ...(secret !== undefined && { authorization: `Bearer ${secret}` }),
-            },
-            method: "POST",
-            timeoutMs: PUSH_TIMEOUT_MS,
+        const batch = pushes.slice(offset, offset + MAX_PUSHES_PER_REQUEST);
+        await pRetry(() => postBatch(context, gatewayUrl, batch), {
+            retries: PUSH_RETRY_LIMIT,
+            unref: true,
         });
-        await response.body?.cancel();
-        if (!response.ok) {
-            throw new Error(`The push gateway answered with status ${response.status}`);
-        }
+    }
+}
+
+async function postBatch(
+    context: ServerContext,
+    gatewayUrl: string,
+    pushes: Push[],
+): Promise<void> {
+    const secret = context.config.PUSH_GATEWAY_SECRET;
+    const response = await fetchWithTimeout(context, gatewayUrl, {
+        body: JSON.stringify({ pushes }),
+        headers: {
+            "content-type": "application/json",
+            ...(secret !== undefined && { authorization: `Bearer ${secret}` }),
+        },
+        method: "POST",
+        timeoutMs: PUSH_TIMEOUT_MS,
+    });
+    await response.body?.cancel();
+    if (!response.ok) {
+        throw new Error(`The push gateway answered with status ${response.status}`);
     }
 }
