@@ -1,5 +1,19 @@
+import type { Page } from "@playwright/test";
+
 import { confirmDialog, openMoreRows, setPanelSwitch } from "../support/actions";
 import { expect, test } from "../support/fixtures";
+
+async function enableAppLock(page: Page) {
+    await openMoreRows(page, "Settings");
+    await page.getByRole("switch", { name: "App lock" }).click();
+    await expect(page.getByRole("switch", { name: "App lock" })).toBeChecked();
+}
+
+async function submitNewPassword(page: Page, currentPassword: string) {
+    await page.getByRole("textbox", { name: "Current password" }).fill(currentPassword);
+    await page.getByRole("textbox", { name: "New password" }).fill("a new long password");
+    await page.getByRole("button", { name: "Save" }).click();
+}
 
 test("shows a changed name in More", async ({ createSignedInMember }) => {
     const { page } = await createSignedInMember({ displayName: "Anna Lindqvist" });
@@ -29,9 +43,7 @@ test("asks another device to sign in after a password change", async ({
     const otherPage = await signIn(member);
     await openMoreRows(page, "Settings", "Change password");
 
-    await page.getByRole("textbox", { name: "Current password" }).fill(member.password);
-    await page.getByRole("textbox", { name: "New password" }).fill("a new long password");
-    await page.getByRole("button", { name: "Save" }).click();
+    await submitNewPassword(page, member.password);
 
     await expect(otherPage.getByText("Your session has ended.")).toBeVisible();
 });
@@ -64,9 +76,7 @@ test("stays locked after a restart until the fingerprint is accepted", async ({
     createSignedInMember,
 }) => {
     const { page } = await createSignedInMember();
-    await openMoreRows(page, "Settings");
-    await page.getByRole("switch", { name: "App lock" }).click();
-    await expect(page.getByRole("switch", { name: "App lock" })).toBeChecked();
+    await enableAppLock(page);
     await setPanelSwitch(page, "Accept the fingerprint", false);
 
     await page.reload();
@@ -76,6 +86,24 @@ test("stays locked after a restart until the fingerprint is accepted", async ({
     await page.getByRole("button", { name: "Unlock" }).click();
 
     await expect(page.getByRole("tablist")).toBeVisible();
+});
+
+test("hides a toast under the app lock", async ({ createSignedInMember }) => {
+    const { page, password } = await createSignedInMember();
+    await enableAppLock(page);
+    await page.getByRole("button", { name: "Change password" }).click();
+    await submitNewPassword(page, password);
+    const toast = page.getByRole("status").filter({ hasText: "Password changed" });
+    await toast.waitFor();
+
+    await page.evaluate(() => {
+        Object.defineProperty(document, "hidden", { value: true });
+        window.dispatchEvent(new Event("visibilitychange"));
+    });
+
+    await expect(page.getByRole("tablist")).toBeHidden();
+    // A retrying assertion would also pass when the toast times out.
+    expect(await toast.all()).toEqual([]);
 });
 
 test("asks for an update when the server needs a newer app", async ({ createSignedInMember }) => {

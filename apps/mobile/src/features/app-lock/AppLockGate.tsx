@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { Button, Logo, Text, useToast } from "../../components";
+import { Button, Logo, Text, ToastProvider, useToast } from "../../components";
 import { usePlatform } from "../../platform";
 import { usePreferences } from "../../preferences";
 import { useLockState } from "./use-lock-state";
@@ -26,7 +26,8 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
     return (
         <>
             <View aria-hidden={lockState !== "unlocked"} className="flex-1" collapsable={false}>
-                {children}
+                {/* The outer provider would draw their toasts, which name files, over the lock. */}
+                <ToastProvider>{children}</ToastProvider>
             </View>
             {lockState !== "unlocked" && (
                 <View className="absolute inset-0 items-center justify-center gap-2 bg-background px-8">
