@@ -9,5 +9,5 @@ export interface FileAccessPolicy {
     /** Returns one of `referrerIds` that `caller` may read. All belong to the caller's org. */
     findReadableReferrer: (caller: Caller, referrerIds: string[]) => Promise<string | undefined>;
     /** Runs before the content is sent to `caller`, or attached by them to another record. */
-    recordRead?: (caller: Caller, referrerId: string) => Promise<void>;
+    recordRead?: (caller: Caller, referrerId: string, uploaderId: string | null) => Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { listAuditActions } from "../support/accounts.ts";
 import {
     createChat,
     getMessage,
@@ -33,6 +34,23 @@ test("delivers a message that has only an attachment", async () => {
 
     expect((await getMessage(marek, messageId)).attachments).toEqual([attachment]);
     expect(String((await marek.http.get(path)).body)).toBe("notes");
+});
+
+test("audits the range requests for an attachment as one download", async () => {
+    const { marek, path } = await sendAttachment();
+
+    await marek.http.get(path).set("Range", "bytes=0-1").expect(206);
+    await marek.http.get(path).set("Range", "bytes=2-").expect(206);
+
+    expect(await listAuditActions(server, marek.orgId)).toEqual(["file.download_attachment"]);
+});
+
+test("does not audit the uploader's download of an attachment", async () => {
+    const { anna, path } = await sendAttachment();
+
+    await anna.http.get(path).expect(200);
+
+    expect(await listAuditActions(server, anna.orgId)).toEqual([]);
 });
 
 test("hides an attachment from an admin outside the channel", async () => {

@@ -83,12 +83,15 @@ test("refuses the archive to an admin", async () => {
     expect((await admin.http.get(downloadPath)).status).toBe(404);
 });
 
-test("audits the export", async () => {
+test("audits the export and its download", async () => {
     const member = await createMember(server);
 
     await exportData(member);
 
-    expect(await listAuditActions(server, member.orgId)).toEqual(["member.export"]);
+    expect(await listAuditActions(server, member.orgId)).toEqual([
+        "member.export",
+        "member.download_export",
+    ]);
 });
 
 test("deletes the archive after 7 days", async () => {

@@ -6,6 +6,7 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { HOUR_MS } from "../../src/clock.ts";
 import { MAX_INBOUND_MESSAGE_BYTES } from "../../src/modules/mail/limits.ts";
+import { listAuditActions } from "../support/accounts.ts";
 import { findTextsInDump } from "../support/database-dump.ts";
 import {
     deliverMail,
@@ -142,6 +143,17 @@ describe("storing", () => {
             const response = await member.http.get(`/files/${String(attachments[0]?.id)}`);
             expect(String(response.body).trim()).toBe("Findings");
         }
+    });
+
+    test("audits the download of an attachment", async () => {
+        const member = await createMember(server);
+        const { attachments } = await receiveMail(server, member, {
+            attachments: [{ filename: "a.txt", content: "Findings" }],
+        });
+
+        await member.http.get(`/files/${String(attachments[0]?.id)}`).expect(200);
+
+        expect(await listAuditActions(server, member.orgId)).toEqual(["file.download_attachment"]);
     });
 
     test("hides an attachment from an admin of the same org", async () => {

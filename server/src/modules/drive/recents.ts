@@ -6,15 +6,12 @@ import type { Transaction } from "../../database/database.ts";
 
 import { sql } from "kysely";
 
-import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
+import { addMilliseconds } from "../../clock.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
-import { appendAuditEntry } from "../audit/index.ts";
+import { appendAuditEntry, DOWNLOAD_WINDOW_MS } from "../audit/index.ts";
 import { DRIVE_RESOURCE } from "./change-drive.ts";
 import { authorizeItem } from "./policy.ts";
 import { listReadableItems } from "./repository.ts";
-
-/** The range requests of one device for one content within this time are one download. */
-const DOWNLOAD_WINDOW_MS = 10 * MINUTE_MS;
 
 export function createDriveFilePolicy(context: ServerContext): FileAccessPolicy {
     return {

@@ -56,7 +56,10 @@ export async function authorizeRead(
         const referrerId =
             referrerIds.length > 0 && (await policy.findReadableReferrer(caller, referrerIds));
         if (referrerId) {
-            return { file, recordRead: () => policy.recordRead?.(caller, referrerId) };
+            return {
+                file,
+                recordRead: () => policy.recordRead?.(caller, referrerId, file.uploaderId),
+            };
         }
     }
     throw createNotFoundError(fileId);

@@ -12,7 +12,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 
 import { addMilliseconds, DAY_MS } from "../../clock.ts";
-import { appendAuditEntry } from "../audit/index.ts";
+import { appendAuditEntry, createDownloadRecorder } from "../audit/index.ts";
 import { removeFileReferences } from "../files/index.ts";
 import { enforceRateLimit } from "../rate-limits/index.ts";
 import { exportJob } from "./export-job.ts";
@@ -92,7 +92,8 @@ export function deleteMemberExport({ database }: ServerContext, userId: string):
 }
 
 /** Only its member may read an archive. The role admin grants no access. */
-export function createArchivePolicy({ clock, database }: ServerContext): FileAccessPolicy {
+export function createArchivePolicy(context: ServerContext): FileAccessPolicy {
+    const { clock, database } = context;
     return {
         referrerType: "export",
         async findReadableReferrer({ userId }, exportIds) {
@@ -105,6 +106,7 @@ export function createArchivePolicy({ clock, database }: ServerContext): FileAcc
                 .executeTakeFirst();
             return row?.id;
         },
+        recordRead: createDownloadRecorder(context, "member.download_export"),
     };
 }
 

@@ -3,6 +3,7 @@ import type { ServerModule } from "../../server-module.ts";
 import type { SmtpListener } from "./inbound/smtp-listener.ts";
 
 import { defineJobHandler } from "../../jobs/job.ts";
+import { createDownloadRecorder } from "../audit/index.ts";
 import { startSmtpListener } from "./inbound/smtp-listener.ts";
 import { sendEventMail } from "./itip/send-event-mail.ts";
 import { findOwnMailId } from "./mailbox/policy.ts";
@@ -22,6 +23,7 @@ export function createMailModule(context: ServerContext): ServerModule {
         fileAccessPolicy: {
             referrerType: "mail",
             findReadableReferrer: (caller, ids) => findOwnMailId(context.database, caller, ids),
+            recordRead: createDownloadRecorder(context, "file.download_attachment"),
         },
         eventChangeListener: (transaction, cipher, change) =>
             sendEventMail(context, transaction, cipher, change),

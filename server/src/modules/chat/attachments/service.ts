@@ -8,6 +8,7 @@ import type { Attachment, EncryptedFiles } from "./schemas.ts";
 
 import { sql } from "kysely";
 
+import { createDownloadRecorder } from "../../audit/index.ts";
 import { authorizeFiles } from "../../files/index.ts";
 import { attachmentListSchema } from "./schemas.ts";
 
@@ -47,11 +48,11 @@ export function decryptAttachments(
 }
 
 /** The current members of a message's channel may read its files. */
-export function createAttachmentPolicy({ database }: ServerContext): FileAccessPolicy {
+export function createAttachmentPolicy(context: ServerContext): FileAccessPolicy {
     return {
         referrerType: "message",
         async findReadableReferrer({ userId }, messageIds) {
-            const message = await database
+            const message = await context.database
                 .selectFrom("messages")
                 .innerJoin("channelMembers", "channelMembers.channelId", "messages.channelId")
                 .select("id")
@@ -61,6 +62,7 @@ export function createAttachmentPolicy({ database }: ServerContext): FileAccessP
                 .executeTakeFirst();
             return message?.id;
         },
+        recordRead: createDownloadRecorder(context, "file.download_attachment"),
     };
 }
 
