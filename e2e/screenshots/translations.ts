@@ -15,7 +15,7 @@ export function getTextPattern(language: string, key: string): RegExp {
     const filePath = `apps/mobile/src/i18n/locales/${language}/${namespace}.json`;
     const text = segments.reduce<string | Translations | undefined>(
         (node, segment) => (typeof node === "object" ? node[segment] : undefined),
-        JSON.parse(readFileSync(filePath, "utf8")) as Translations,
+        JSON.parse(readFileSync(filePath, "utf8")),
     );
     if (typeof text !== "string") throw new Error(`${filePath} has no text for the key ${key}`);
     const source = text.replaceAll(/[.?+()]/g, "\\$&").replaceAll(/{{.+?}}/g, ".+");

@@ -1,10 +1,10 @@
 export { authorizeChannelAccess } from "./channels/policy.ts";
 export { createChannel, openDirectMessage } from "./channels/service.ts";
 export { markChannelRead } from "./member-state/service.ts";
+export { listChannelIds } from "./members/repository.ts";
+export { authorizeMessageAccess } from "./messages/policy.ts";
 export { deleteMessage, editMessage, pinMessage } from "./messages/service.ts";
 export { createChatModule } from "./module.ts";
 export { setReaction } from "./reactions/service.ts";
 export { getChannelRoom } from "./rooms.ts";
 export { createMessageSender } from "./sending/service.ts";
-export { listChannelIds } from "./members/repository.ts";
-export { authorizeMessageAccess } from "./messages/policy.ts";
