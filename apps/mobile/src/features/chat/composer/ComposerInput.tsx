@@ -30,7 +30,6 @@ export function ComposerInput({
     label,
     submit,
 }: ComposerInputProps): ReactNode {
-    const { t } = useTranslation("chat");
     const inputRef = useRef<TextInput>(null);
     const { body, insertMention, mentionQuery, setCaretIndex, setText, text } = composerText;
     // The first focus puts the caret after the existing text.
