@@ -1,5 +1,4 @@
 import type { Express } from "express";
-import type { Server } from "node:http";
 
 import type { ServerContext, ServerDependencies } from "./context.ts";
 import type { ServerModule } from "./server-module.ts";
@@ -19,12 +18,6 @@ import { connectProcessRelay } from "./realtime/process-relay.ts";
 import { createProcessSignals } from "./realtime/process-signals.ts";
 import { createRealtime } from "./realtime/realtime.ts";
 import { createSocketServer } from "./realtime/socket-server.ts";
-
-/**
- * Exceeds the idle timeouts of Caddy (2 minutes) and Android (5 minutes). If the server closed an
- * idle connection first, a request that is already in transit on it would fail.
- */
-const KEEP_ALIVE_TIMEOUT_MS = 6 * 60_000;
 
 export interface KontorServer {
     app: Express;
@@ -93,15 +86,16 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         namespace.acceptConnections(io.of(namespace.path));
     }
 
-    let httpServer: Server | undefined;
+    let isStarted = false;
     return {
         app,
         context,
         modules,
         async start(rootApp) {
             await assertRestoreConfirmed(database);
-            httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, rootApp);
+            const httpServer = createHttpServer(rootApp);
             io.attach(httpServer);
+            isStarted = true;
             for (const module of modules) {
                 await module.start?.();
             }
@@ -113,9 +107,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
             });
         },
         async stop() {
-            if (httpServer) {
-                // Otherwise the connection of a running request would delay the stop by its timeout.
-                httpServer.keepAliveTimeout = 1;
+            if (isStarted) {
                 await io.close();
                 for (const module of modules) {
                     await module.stop?.();

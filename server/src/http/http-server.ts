@@ -2,9 +2,15 @@ import type { RequestListener, Server } from "node:http";
 
 import { createServer } from "node:http";
 
+/**
+ * Exceeds the idle timeouts of Caddy (2 minutes) and Android (5 minutes). If the server closed an
+ * idle connection first, a request that is already in transit on it would fail.
+ */
+const KEEP_ALIVE_TIMEOUT_MS = 6 * 60_000;
+
 /** `close` alone waits for a busy keep-alive connection, on which a proxy can keep sending requests. */
 export function createHttpServer(listener: RequestListener): Server {
-    const server = createServer(listener);
+    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
 
     function closeDrainedConnections(): void {
         if (!server.listening) {
