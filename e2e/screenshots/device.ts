@@ -2,20 +2,20 @@ import type { Page, Request } from "@playwright/test";
 
 import type { Step } from "./screen";
 
+import { getTestServerUrl } from "@kontor/testing/server";
 import { expect } from "@playwright/test";
 
-import { setAirplaneMode } from "../support/actions";
+import { installAxe } from "./accessibility";
 import { getTextPattern } from "./translations";
 
 /** Exceeds the debounce delay of the search fields. */
 const MIN_IDLE_MS = 450;
-/** The centre of a backdrop can lie behind its sheet. */
-const CLICK_POSITION = { x: 16, y: 16 };
 
 export interface Device {
-    /** Closes an open overlay and replaces the navigation state without reloading the app. */
+    /** Starts or restarts the app. */
+    launchApp: (path: string) => Promise<void>;
+    /** Replaces the navigation state without reloading the app. */
     openPath: (path: string) => Promise<void>;
-    reconnect: () => Promise<void>;
     runSteps: (steps?: Step[]) => Promise<void>;
     signIn: (email: string) => Promise<void>;
     waitUntilLoaded: () => Promise<void>;
@@ -33,7 +33,6 @@ export function createDevice(page: Page, language: string): Device {
     });
 
     async function openPath(path: string): Promise<void> {
-        await page.keyboard.press("Escape");
         await page.evaluate((url) => {
             history.replaceState(null, "", url);
             dispatchEvent(new PopStateEvent("popstate"));
@@ -46,18 +45,21 @@ export function createDevice(page: Page, language: string): Device {
             const isKey = /^\w+:\S+$/.test(keyOrText);
             const name = isKey ? getTextPattern(language, keyOrText) : keyOrText;
             const control = page.getByRole(role, { name }).first();
-            await (text === undefined
-                ? control.click({ position: CLICK_POSITION })
-                : control.fill(text));
+            await (text === undefined ? control.click() : control.fill(text));
         }
     }
 
     return {
-        openPath,
-        async reconnect() {
-            await setAirplaneMode(page, true);
-            await setAirplaneMode(page, false);
+        async launchApp(path) {
+            const url = new URL(path, process.env.E2E_PREVIEW_URL);
+            url.searchParams.set("server", getTestServerUrl());
+            await page.goto(url.href);
+            // The requests of an unloaded document report no end.
+            pendingRequests.clear();
+            await installAxe(page);
+            await page.getByRole("main").getByRole("button").first().waitFor();
         },
+        openPath,
         runSteps,
         async signIn(email) {
             await runSteps([

@@ -29,4 +29,10 @@ export const calendarScreens: Screen[] = [
         ],
     },
     { name: "calendar-new-event", path: "/new-event", states: ["filled", "offline"] },
+    {
+        name: "calendar-attendees",
+        path: "/new-event",
+        steps: [["button", "calendar:attendees.title"]],
+    },
+    { name: "calendar-month", path: "/calendar", steps: [["button", "calendar:chooseDate"]] },
 ];

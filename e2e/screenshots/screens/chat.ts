@@ -5,7 +5,7 @@ export const chatScreens: Screen[] = [
         name: "chat-list",
         path: "/chat",
         states: ["filled", "empty", "offline"],
-        apiPath: /^\/channels$/,
+        apiPath: /^\/channels/,
     },
     {
         name: "chat-list-search",

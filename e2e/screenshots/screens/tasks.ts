@@ -23,4 +23,12 @@ export const taskScreens: Screen[] = [
         ],
     },
     { name: "tasks-new", path: "/tasks", steps: [["button", "tasks:newTask"]] },
+    {
+        name: "tasks-new-invalid",
+        path: "/tasks",
+        steps: [
+            ["button", "tasks:newTask"],
+            ["button", "common:save"],
+        ],
+    },
 ];

@@ -9,6 +9,7 @@ import { BarHeader, IconButton } from "../../../components";
 import { ChannelCallButton, ChannelCallCard } from "../../calls";
 import { ChannelLoader } from "../ChannelLoader";
 import { ChannelStatusIcons } from "../ChannelStatusIcons";
+import { ConnectionBanner } from "./ConnectionBanner";
 import { ConversationView } from "./ConversationView";
 
 type ConversationScreenProps = StaticScreenProps<{ channelId: string; messageId?: string }>;
@@ -20,6 +21,7 @@ export function ConversationScreen({ route }: ConversationScreenProps): ReactNod
             {(channel) => (
                 <>
                     <ConversationHeader channel={channel} />
+                    <ConnectionBanner />
                     <ChannelCallCard channelId={channel.id} />
                     <ConversationView anchorMessageId={messageId} channel={channel} />
                 </>

@@ -14,7 +14,6 @@ import { DraftComposer } from "../composer/DraftComposer";
 import { EditComposer } from "../composer/EditComposer";
 import { EncryptionBanners } from "../encryption/EncryptionBanners";
 import { MessageSheet, type MessageSheetRequest } from "../message/MessageSheet";
-import { ConnectionBanner } from "./ConnectionBanner";
 import { MessageHistory } from "./MessageHistory";
 import { TypingIndicator } from "./TypingIndicator";
 
@@ -74,7 +73,6 @@ export function ConversationView({
             keyboardVerticalOffset={-bottomInset}
             style={{ flex: 1 }}
         >
-            <ConnectionBanner />
             <KeyboardGestureArea interpolator="ios" style={{ flex: 1 }}>
                 <MessageHistory
                     anchorMessageId={anchorMessageId}

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { BarHeader, IconButton } from "../../../components";
 import { getChannelLabel } from "../channel-label";
 import { ChannelLoader } from "../ChannelLoader";
+import { ConnectionBanner } from "./ConnectionBanner";
 import { ConversationView } from "./ConversationView";
 
 type ThreadScreenProps = StaticScreenProps<{
@@ -41,6 +42,7 @@ export function ThreadScreen({ route }: ThreadScreenProps): ReactNode {
                         subtitle={getChannelLabel(channel)}
                         title={t("thread.title")}
                     />
+                    <ConnectionBanner />
                     <ConversationView
                         anchorMessageId={messageId}
                         channel={channel}

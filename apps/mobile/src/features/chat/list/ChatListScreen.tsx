@@ -43,6 +43,7 @@ export function ChatListScreen(): ReactNode {
                 }
                 title={t("title")}
             />
+            <OfflineBanner message={isSearching ? t("search.offline") : undefined} />
             {!hasNoChannels && (
                 <SearchField
                     className="px-4 pt-2"
@@ -61,7 +62,6 @@ export function ChatListScreen(): ReactNode {
                 <SearchResults channels={channels.data} searchText={searchText} />
             ) : (
                 <>
-                    <OfflineBanner />
                     <ChannelList filter={filter} query={channels} />
                     {Boolean(channels.data?.length) && <PermissionPrompt />}
                 </>

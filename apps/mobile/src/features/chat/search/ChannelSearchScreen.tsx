@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BarHeader, SearchField } from "../../../components";
+import { BarHeader, OfflineBanner, SearchField } from "../../../components";
 import { getChannelLabel } from "../channel-label";
 import { ChannelLoader, type ChannelScreenProps } from "../ChannelLoader";
 import { SearchResults } from "./SearchResults";
@@ -15,6 +15,7 @@ export function ChannelSearchScreen({ route }: ChannelScreenProps): ReactNode {
             {(channel) => (
                 <>
                     <BarHeader subtitle={getChannelLabel(channel)} title={t("search.title")} />
+                    <OfflineBanner message={t("search.offline")} />
                     <SearchField
                         autoFocus
                         className="px-4 pt-3"

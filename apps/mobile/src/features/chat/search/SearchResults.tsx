@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDebounce } from "use-debounce";
 
-import { Banner, EmptyState, List, OfflineBanner, SectionLabel } from "../../../components";
+import { Banner, EmptyState, List, SectionLabel } from "../../../components";
 import { ChannelRow } from "../list/ChannelRow";
 import { type MessageResult, MessageResultRow } from "./MessageResultRow";
 
@@ -52,7 +52,6 @@ export function SearchResults({
 
     return (
         <View className="flex-1 pt-2">
-            <OfflineBanner message={t("search.offline")} />
             {search.isError && isOnline && channels.length > 0 && (
                 <Banner
                     action={{ label: t("common:retry"), onPress: () => search.refetch() }}

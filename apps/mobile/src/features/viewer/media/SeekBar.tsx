@@ -23,6 +23,10 @@ export function SeekBar({ durationSeconds, onSeek, positionSeconds }: SeekBarPro
         <View>
             <Slider
                 accessibilityLabel={t("audio.position")}
+                aria-valuemax={Math.ceil(durationSeconds)}
+                aria-valuemin={0}
+                aria-valuenow={Math.floor(displayedSeconds)}
+                aria-valuetext={formatDuration(displayedSeconds)}
                 disabled={durationSeconds === 0}
                 maximumTrackTintColor={colors.borderStrong}
                 // An empty range has no thumb position.
