@@ -8,9 +8,6 @@ import { expect } from "@playwright/test";
 import { installAxe } from "./accessibility";
 import { getTextPattern } from "./translations";
 
-/** Exceeds the debounce delay of the search fields. */
-const MIN_IDLE_MS = 450;
-
 export interface Device {
     /** Starts or restarts the app. */
     launchApp: (path: string) => Promise<void>;
@@ -18,7 +15,7 @@ export interface Device {
     openPath: (path: string) => Promise<void>;
     runSteps: (steps?: Step[]) => Promise<void>;
     signIn: (email: string) => Promise<void>;
-    waitUntilLoaded: () => Promise<void>;
+    waitUntilLoaded: (minIdleMs: number) => Promise<void>;
 }
 
 export function createDevice(page: Page, language: string): Device {
@@ -28,9 +25,11 @@ export function createDevice(page: Page, language: string): Device {
     });
     page.on("requestfinished", (request) => pendingRequests.delete(request));
     page.on("requestfailed", (request) => pendingRequests.delete(request));
-    const loadingIndicators = page.getByRole("progressbar", {
-        name: getTextPattern(language, "common:loading"),
-    });
+    const loadingIndicators = page
+        .getByRole("progressbar", {
+            name: getTextPattern(language, "common:loading"),
+        })
+        .or(page.getByText(getTextPattern(language, "calls:phase.connecting")));
 
     async function openPath(path: string): Promise<void> {
         await page.evaluate((url) => {
@@ -70,7 +69,7 @@ export function createDevice(page: Page, language: string): Device {
             ]);
             await page.getByRole("tablist").waitFor();
         },
-        async waitUntilLoaded() {
+        async waitUntilLoaded(minIdleMs) {
             let lastBusyTime = Date.now();
             async function getIdleMs(): Promise<number> {
                 if ((await loadingIndicators.count()) + pendingRequests.size > 0) {
@@ -80,7 +79,7 @@ export function createDevice(page: Page, language: string): Device {
             }
             await expect
                 .poll(getIdleMs, { intervals: [150], message: "the screen finishes loading" })
-                .toBeGreaterThan(MIN_IDLE_MS);
+                .toBeGreaterThan(minIdleMs);
         },
     };
 }

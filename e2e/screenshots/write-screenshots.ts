@@ -20,6 +20,9 @@ const VIEWPORTS = [
 ];
 const SEEDED_ADMIN_EMAIL = "anna.lindqvist@klinikum.example";
 const EMPTY_ORG_ADMIN_EMAIL = "nora.jansen@stadtwerke.example";
+// A screen has settled after an idle time above the search debounce, or above the last retry delay.
+const DEBOUNCE_IDLE_MS = 450;
+const RETRY_IDLE_MS = 3500;
 
 const screenFilter = new RegExp(process.env.SCREENS ?? "");
 const variantFilter = new RegExp(process.env.VARIANTS ?? "");
@@ -89,7 +92,7 @@ async function visitScreens(
         }
         await device.runSteps(screen.steps);
         if (state === "loading") await page.getByRole("progressbar").first().waitFor();
-        else await device.waitUntilLoaded();
+        else await device.waitUntilLoaded(state === "error" ? RETRY_IDLE_MS : DEBOUNCE_IDLE_MS);
         if (state === "offline") await setAirplaneMode(page, true);
         for (const variant of variants) await captureVariant(page, name, variant);
         if (state === "offline") await setAirplaneMode(page, false);

@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 
+import { useTranslation } from "react-i18next";
+
 import { Button, type ButtonAction } from "../Button";
+import { OfflineBanner } from "../states/OfflineBanner";
 import { BarHeader } from "./BarHeader";
 import { Screen } from "./Screen";
 import { ScrollBody } from "./ScrollBody";
@@ -23,11 +26,14 @@ export function FormHeader({ submit, ...props }: FormHeaderProps): ReactNode {
 
 export function FormScreen({
     children,
+    offlineMessage,
     ...props
-}: FormHeaderProps & { children: ReactNode }): ReactNode {
+}: FormHeaderProps & { children: ReactNode; offlineMessage?: string }): ReactNode {
+    const { t } = useTranslation();
     return (
         <Screen>
             <FormHeader {...props} />
+            <OfflineBanner message={offlineMessage ?? t("reconnectToSave")} />
             <ScrollBody>{children}</ScrollBody>
         </Screen>
     );

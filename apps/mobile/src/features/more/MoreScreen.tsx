@@ -36,7 +36,7 @@ export function MoreScreen(): ReactNode {
                 title={t("title")}
             />
             <OfflineBanner />
-            <ScrollBody className="pt-1">
+            <ScrollBody className="pt-2">
                 <ProfileRow />
                 <Section label={t("work")}>
                     <TasksMenuRow />

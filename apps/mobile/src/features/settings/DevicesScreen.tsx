@@ -2,6 +2,7 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { useDevices, useMember } from "@kontor/client/members";
+import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
 import { BarHeader, EmptyState, List, OfflineBanner, Screen, Text } from "../../components";
@@ -12,6 +13,10 @@ export function DevicesScreen({ route }: StaticScreenProps<{ userId: string }>):
     const { t } = useTranslation("settings");
     const member = useMember(route.params.userId);
     const devices = useDevices(route.params.userId);
+    const { deviceId } = useSession();
+    const sortedDevices = devices.data
+        ?.slice()
+        .sort((first, second) => Number(second.id === deviceId) - Number(first.id === deviceId));
     return (
         <Screen>
             <BarHeader subtitle={member?.displayName} title={t("devices.title")} />
@@ -30,7 +35,7 @@ export function DevicesScreen({ route }: StaticScreenProps<{ userId: string }>):
                         {t("devices.hint")}
                     </Text>
                 }
-                items={devices.data}
+                items={sortedDevices}
                 query={devices}
                 renderItem={(device) => <DeviceRow device={device} />}
             />

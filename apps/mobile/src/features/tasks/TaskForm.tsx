@@ -62,6 +62,7 @@ export function TaskForm({ initialValues, onSave, statuses, title }: TaskFormPro
 
     return (
         <FormScreen
+            offlineMessage={t("offline")}
             submit={{ isDisabled: isAssigneeExcluded, label: t("common:save"), ...submit }}
             title={title}
         >

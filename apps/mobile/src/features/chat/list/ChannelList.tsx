@@ -68,10 +68,11 @@ function NoChannels({ filter }: { filter: ChannelFilter }): ReactNode {
         );
     }
     if (filter === "all" && status !== "synced") {
+        const errorCode = isOnline ? "unexpected_error" : "network_error";
         return (
             <QueryFallback
                 query={{
-                    error: status === "failed" || !isOnline ? new ApiError("network_error") : null,
+                    error: status === "failed" || !isOnline ? new ApiError(errorCode) : null,
                     refetch: () => refreshChannels.mutateAsync(),
                 }}
             />
