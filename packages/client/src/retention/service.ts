@@ -23,7 +23,7 @@ interface RetentionService extends SessionService {
 /** Deletes one feature's expired content from the device. */
 type RetentionRule = (context: SessionContext) => Promise<void> | void;
 
-/** Applies the org's retention policy to this device, also while it is offline. */
+/** Applies the org's retention policy to this device, at start and after each fetch. */
 export function createRetentionService(
     context: SessionContext,
     rules: RetentionRule[],
@@ -52,12 +52,12 @@ export function createRetentionService(
                 ...createPolicyQuery(api),
                 notifyOnChangeProps: ["data"],
             });
-            const timer = setInterval(() => void deleteExpiredContent(), EXPIRY_CHECK_INTERVAL_MS);
+            const timer = setInterval(() => void observer.refetch(), EXPIRY_CHECK_INTERVAL_MS);
             unsubscribe = combineSubscriptions([
                 () => clearInterval(timer),
                 observer.subscribe(() => void deleteExpiredContent()),
                 platform.lifecycle.subscribe((isForeground) => {
-                    if (isForeground) void deleteExpiredContent();
+                    if (isForeground) void observer.refetch();
                 }),
             ]);
         },

@@ -26,6 +26,6 @@ export function useSetRetentionPolicy(): UseMutationResult<unknown, Error, Reten
     const { api, queryClient } = useSession();
     return useMutation({
         mutationFn: (policy) => api.setRetentionPolicy(policy),
-        onSuccess: (_response, policy) => queryClient.setQueryData(POLICY_KEY, policy),
+        onSuccess: () => queryClient.invalidateQueries({ queryKey: POLICY_KEY }),
     });
 }

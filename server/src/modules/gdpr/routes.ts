@@ -13,6 +13,7 @@ import {
     expiredCountsSchema,
     exportStateSchema,
     retentionPolicySchema,
+    retentionStateSchema,
 } from "./schemas.ts";
 
 export function createGdprRoutes(context: ServerContext): Route[] {
@@ -66,8 +67,11 @@ export function createGdprRoutes(context: ServerContext): Route[] {
             summary: "Get the org's retention periods, which devices also apply",
             access: "member",
             input: {},
-            output: retentionPolicySchema,
-            handle: ({ caller }) => getRetentionPolicy(context.database, caller.orgId),
+            output: retentionStateSchema,
+            handle: async ({ caller }) => ({
+                serverTime: context.clock.now().toISOString(),
+                ...(await getRetentionPolicy(context.database, caller.orgId)),
+            }),
         }),
         defineRoute({
             operationId: "previewRetentionPolicy",

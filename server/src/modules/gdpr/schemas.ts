@@ -28,6 +28,10 @@ export const retentionPolicySchema = z
     .object({ messageDays: periodSchema, mailDays: periodSchema, trashDays: periodSchema })
     .meta({ id: "RetentionPolicy" });
 
+export const retentionStateSchema = retentionPolicySchema
+    .extend({ serverTime: timestampSchema.describe("Devices count the periods from this time") })
+    .meta({ id: "RetentionState" });
+
 export const expiredCountsSchema = z
     .object({ messageCount: z.int(), mailCount: z.int(), trashCount: z.int() })
     .meta({ id: "ExpiredCounts" });
