@@ -33,9 +33,6 @@ export const callScreens: Screen[] = [
             ["button", "calls:preJoin.join"],
             ["button", "calls:participants.title"],
         ],
-        cleanupSteps: [
-            ["button", "common:close"],
-            ["button", "calls:controls.leave"],
-        ],
+        cleanupSteps: [["button", "calls:controls.leave"]],
     },
 ];

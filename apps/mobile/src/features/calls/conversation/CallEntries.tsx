@@ -61,8 +61,8 @@ function CallEntryRow({ call }: { call: RecentCall }): ReactNode {
     const isMissed = call.outcome === "missed";
 
     return (
-        <View className="flex-row items-center gap-3 py-2 pl-4 pr-1">
-            <IconBadge name="call-outline" size={36} tone={isMissed ? "accent" : "muted"} />
+        <View className="flex-row items-center gap-2.5 py-2 pl-4 pr-1">
+            <IconBadge name="call-outline" tone={isMissed ? "accent" : "muted"} />
             <View className="flex-1">
                 <Text tone={isMissed ? "accent" : "body"} variant="rowTitle">
                     {outcomeText}
