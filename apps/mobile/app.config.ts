@@ -9,11 +9,13 @@ import { version } from "./package.json";
 import { themeColors } from "./src/theme/tokens";
 
 const {
+    KONTOR_APPLE_TEAM_ID: appleTeamId,
     KONTOR_APPLICATION_ID: applicationId,
     KONTOR_BUILD_VARIANT: buildVariant,
     KONTOR_SERVER_URL: defaultServerUrl,
 } = z
     .object({
+        KONTOR_APPLE_TEAM_ID: z.string().optional(),
         KONTOR_APPLICATION_ID: z.string().default("eu.kontor.app"),
         KONTOR_BUILD_VARIANT: z.enum(["development", "release"]).default("release"),
         KONTOR_SERVER_URL: z.url().default("https://kontor.example"),
@@ -33,7 +35,7 @@ const config: ExpoConfig = {
     userInterfaceStyle: "automatic",
     extra: { defaultServerUrl },
     ios: {
-        appleTeamId: process.env.KONTOR_APPLE_TEAM_ID,
+        appleTeamId,
         bundleIdentifier: applicationId,
         infoPlist: {
             // A development build loads its bundle from Metro over the local network.
