@@ -2,7 +2,7 @@ import type { TestClient } from "@kontor/testing/test-client";
 
 import { createTestOrg } from "@kontor/testing/test-org";
 import dayjs from "dayjs";
-import { expect, it } from "vitest";
+import { assert, expect, it } from "vitest";
 
 import { signInDevice } from "../../../test/clients";
 import { toDay } from "../days";
@@ -14,6 +14,7 @@ import {
     updateEvent,
 } from "../event-actions";
 import { getNewEventValues } from "../event-form";
+import { reconcileEvents } from "./reconcile-events";
 
 const START = dayjs().add(1, "day").hour(10).startOf("hour");
 
@@ -109,6 +110,24 @@ it("does not duplicate an event whose id was not stored before a restart", async
     await getDeviceSync(marek).syncEvents();
 
     expect(getDeviceEvents(marek)).toHaveLength(1);
+});
+
+it("keeps the member's event of the same title after a failed write", async () => {
+    const { anna, marek, values } = await createSyncedEvent();
+    const occurrences = marek.session.services.calendar.occurrenceStore.getState();
+    const calendar = await anna.platform.deviceCalendar.open();
+    assert(calendar && occurrences);
+    anna.setOnline(false);
+    await getDeviceSync(anna).waitUntilIdle();
+    const id = await calendar.createEvent(values);
+    const failingCalendar = { ...calendar, createEvent: () => Promise.reject(new Error("Full")) };
+    await expect(
+        reconcileEvents(anna.session.database, failingCalendar, occurrences),
+    ).rejects.toThrow("Full");
+
+    await reconcileEvents(anna.session.database, calendar, []);
+
+    expect(getDeviceEvents(anna)).toMatchObject([{ id }]);
 });
 
 it("has the occurrences after a restart without a network", async () => {

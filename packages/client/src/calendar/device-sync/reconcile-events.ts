@@ -3,6 +3,7 @@ import type { DeviceEvent, LocalCalendar } from "../../platform";
 import type { Occurrence } from "../occurrences";
 
 import dayjs from "dayjs";
+import { z } from "zod";
 
 /** iOS lists at most four years at once. */
 const LISTED_MONTH_COUNT = 23;
@@ -16,7 +17,7 @@ export async function reconcileEvents(
     occurrences: Occurrence[],
 ): Promise<void> {
     const rows = await database.selectFrom("deviceEvents").selectAll().execute();
-    const findDeviceEvent = await createEventFinder(calendar, rows);
+    const { findDeviceEvent, foreignEventIds } = await readDeviceEvents(calendar, rows);
     const rowsByKey = new Map(rows.map((row) => [row.occurrenceKey, row]));
     const occurrencesByKey = new Map(occurrences.map((occurrence) => [occurrence.key, occurrence]));
 
@@ -30,7 +31,12 @@ export async function reconcileEvents(
 
     for (const { end, isAllDay, key, location, notes, start, title } of occurrencesByKey.values()) {
         const details = { end, isAllDay, location, notes, start, title };
-        const nextRow = { details: JSON.stringify(details), occurrenceKey: key, title };
+        const nextRow = {
+            details: JSON.stringify(details),
+            foreignEventIds,
+            occurrenceKey: key,
+            title,
+        };
         const row = rowsByKey.get(key);
         const deviceEvent = row && findDeviceEvent(row);
         if (!deviceEvent) {
@@ -44,18 +50,24 @@ export async function reconcileEvents(
     }
 }
 
-async function createEventFinder(calendar: LocalCalendar, rows: DeviceEventRow[]) {
+async function readDeviceEvents(calendar: LocalCalendar, rows: DeviceEventRow[]) {
     const events = await calendar.listEvents(
         dayjs().subtract(LISTED_MONTH_COUNT, "month").toDate(),
         dayjs().add(LISTED_MONTH_COUNT, "month").toDate(),
     );
     const eventsById = new Map(events.map((event) => [event.id, event]));
     const knownIds = new Set(rows.map((row) => row.deviceEventId));
-    // A row has no id if the app ended between creating the event and storing its id.
-    return ({ deviceEventId, title }: DeviceEventRow): DeviceEvent | undefined =>
-        deviceEventId === null
-            ? events.find((event) => !knownIds.has(event.id) && event.title === title)
-            : eventsById.get(deviceEventId);
+    const unknownEvents = events.filter((event) => !knownIds.has(event.id));
+
+    function findDeviceEvent(row: DeviceEventRow): DeviceEvent | undefined {
+        if (row.deviceEventId !== null) return eventsById.get(row.deviceEventId);
+        // The app ended between creating the event and storing its id.
+        const foreignIds = z.array(z.string()).parse(JSON.parse(row.foreignEventIds));
+        return unknownEvents.find(
+            ({ id, title }) => title === row.title && !foreignIds.includes(id),
+        );
+    }
+    return { findDeviceEvent, foreignEventIds: JSON.stringify(unknownEvents.map(({ id }) => id)) };
 }
 
 async function saveRow(database: Database, row: DeviceEventRow): Promise<void> {

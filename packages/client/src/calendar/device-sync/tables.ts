@@ -11,6 +11,8 @@ declare module "../../database/tables" {
             title: string;
             /** The JSON of the details that were written last. */
             details: string;
+            /** The JSON ids of the member's own events at the time of the write. */
+            foreignEventIds: string;
         };
     }
 }
@@ -27,7 +29,8 @@ export const calendarMigrations: Migration[] = [
                 occurrence_key text primary key,
                 device_event_id text,
                 title text not null,
-                details text not null
+                details text not null,
+                foreign_event_ids text not null
             )`,
         ],
     },
