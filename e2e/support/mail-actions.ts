@@ -1,6 +1,6 @@
 import type { FrameLocator, Page } from "@playwright/test";
 
-export async function openMailbox(page: Page): Promise<void> {
+async function openMailbox(page: Page): Promise<void> {
     await page.getByRole("tab", { name: /^More/ }).click();
     await page.getByRole("button", { name: /^Mail/ }).click();
 }

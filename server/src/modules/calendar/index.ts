@@ -7,7 +7,6 @@ export {
 } from "./change-event.ts";
 export {
     definitionSchema,
-    type EventContent,
     type EventDefinition,
     type EventRecord,
     type EventResponse,
@@ -26,10 +25,4 @@ export { createCalendarModule } from "./module.ts";
 export { isSupportedZone } from "./rule-limits.ts";
 export { type NewEvent, newEventSchema } from "./schemas.ts";
 export { createEvent, respondToEvent } from "./service.ts";
-export {
-    getTimeZoneDefinition,
-    isTimeZoneName,
-    parseTimeZone,
-    toInstant,
-    toZonedTime,
-} from "./time-zones.ts";
+export { isTimeZoneName, parseTimeZone, toInstant } from "./time-zones.ts";
