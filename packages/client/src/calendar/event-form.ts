@@ -147,3 +147,9 @@ export function toEventBody(values: EventFormValues): UpdateEventBody {
 function listGuestEmails(guests: RecipientInput): string[] {
     return listRecipients(guests).map(({ email }) => email);
 }
+
+/** The server drops the exceptions on dates that a changed series no longer has. */
+export function changesSeriesDates(previous: EventFormValues, next: EventFormValues): boolean {
+    const isMoved = toDay(next.start) !== toDay(previous.start);
+    return previous.repeat !== null && (isMoved || next.repeat !== previous.repeat);
+}

@@ -10,6 +10,7 @@ export {
     updateEvent,
 } from "./event-actions";
 export {
+    changesSeriesDates,
     eventFormSchema,
     type EventFormValues,
     getDefaultStart,

@@ -75,3 +75,22 @@ it("changes one occurrence of a series from the agenda", async () => {
         occurrence: { title: "Audit" },
     });
 });
+
+it("asks before it changes the dates of a series", async () => {
+    const member = await (await createTestOrg()).createMember();
+    const { api } = (await signInOtherDevice(member)).session;
+    const repeatUntil = START.add(2, "day").format("YYYY-MM-DD");
+    await api.createEvent({ ...EVENT, repeat: "weekly", repeatUntil });
+    await renderApp(member);
+    await pressControl("tab", "Calendar");
+    await pressControl("radio", "Agenda");
+    await pressControl("button", /Ward round/);
+    await pressControl("button", "Edit");
+    await pressControl("button", "The whole series");
+    await pressControl("button", /Repeat/);
+    await pressControl("radio", /Every month/);
+
+    await pressControl("button", "Save");
+
+    expect(await screen.findByText("Change the series’ dates?")).toBeOnTheScreen();
+});

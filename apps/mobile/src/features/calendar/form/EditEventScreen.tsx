@@ -1,11 +1,12 @@
-import type { EventKey } from "@kontor/client/calendar";
+import type { EventFormValues, EventKey } from "@kontor/client/calendar";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { getEventValues, updateEvent } from "@kontor/client/calendar";
+import { changesSeriesDates, getEventValues, updateEvent } from "@kontor/client/calendar";
 import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
+import { useConfirm } from "../../../components";
 import { OccurrenceLoader } from "../OccurrenceLoader";
 import { EventForm } from "./EventForm";
 
@@ -13,12 +14,29 @@ import { EventForm } from "./EventForm";
 export function EditEventScreen({ route }: StaticScreenProps<Readonly<EventKey>>): ReactNode {
     const { t } = useTranslation("calendar");
     const session = useSession();
+    const confirm = useConfirm();
     const isOccurrence = route.params.recurrenceId !== undefined;
     const scopeText = t(isOccurrence ? "scope.occurrence" : "scope.series");
+
+    async function confirmSeriesMove(
+        previous: EventFormValues,
+        next: EventFormValues,
+    ): Promise<boolean> {
+        if (isOccurrence || !changesSeriesDates(previous, next)) return true;
+        return confirm({
+            confirmLabel: t("move.confirm"),
+            message: t("move.message"),
+            title: t("move.title"),
+        });
+    }
+
     return (
         <OccurrenceLoader {...route.params}>
             {(occurrence) => (
                 <EventForm
+                    confirmSave={(values) =>
+                        confirmSeriesMove(getEventValues(occurrence.event), values)
+                    }
                     detailsKey={route.params}
                     eventId={occurrence.event.id}
                     initialValues={getEventValues(

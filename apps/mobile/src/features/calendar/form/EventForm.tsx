@@ -26,6 +26,8 @@ import { SeriesRows } from "./SeriesRows";
 import { TimeRows } from "./TimeRows";
 
 interface EventFormProps {
+    /** Resolves false to stay in the form without saving. */
+    confirmSave?: (values: EventFormValues) => Promise<boolean>;
     /** The details to return to. Moving a series changes the ids of its occurrences. */
     detailsKey?: EventKey;
     eventId: string;
@@ -38,6 +40,7 @@ interface EventFormProps {
 }
 
 export function EventForm({
+    confirmSave,
     detailsKey,
     eventId,
     initialValues,
@@ -53,6 +56,7 @@ export function EventForm({
     const { control } = form;
     const { disableGuard } = useDiscardGuard(form.formState.isDirty);
     const submit = useFormSubmit(form, async (values) => {
+        if (confirmSave && !(await confirmSave(values))) return;
         await onSave(values);
         haptics.play("success");
         disableGuard();
