@@ -7,8 +7,12 @@ import { randomUUID } from "node:crypto";
 
 import { z } from "zod";
 
+import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
 import { defineJob } from "../../jobs/job.ts";
 import { updateCall } from "./change-call.ts";
+
+// Janus 1.1.2 can crash when a room is destroyed while its last handles are still detaching.
+const ROOM_DESTRUCTION_DELAY_MS = MINUTE_MS;
 
 export const destroyRoomJob = defineJob({
     name: "calls.destroy-room",
@@ -81,7 +85,8 @@ export async function endCall({ clock, jobs }: ServerContext, change: CallChange
     }
     if (call.mediaInstanceId !== null) {
         const room = { instanceId: call.mediaInstanceId, roomName: call.roomName };
-        await jobs.enqueue(transaction, destroyRoomJob, room);
+        const startAfter = addMilliseconds(endedAt, ROOM_DESTRUCTION_DELAY_MS);
+        await jobs.enqueue(transaction, destroyRoomJob, room, { startAfter });
     }
 }
 
