@@ -55,12 +55,15 @@ export async function openSession(
         session: { ...context, services },
         async start() {
             await restoreQueries(context);
-            // A service can change the restored queries when it starts.
-            stopInfrastructure = startQueryPersistence(context);
+            // A service can change the restored queries when it starts, and its prefetch on
+            // connection must follow the invalidation, which cancels running fetches.
+            stopInfrastructure = combineSubscriptions([
+                startQueryPersistence(context),
+                startQueryInvalidation({ ...context, onCommit }),
+            ]);
             for (const service of Object.values<SessionService>(services)) await service.start?.();
             stopInfrastructure = combineSubscriptions([
                 stopInfrastructure,
-                startQueryInvalidation({ ...context, onCommit }),
                 context.outbox.start(),
                 realtime.start(),
             ]);

@@ -45,6 +45,18 @@ it("refetches a query when the server reports its resource changed", async () =>
     await expect.poll(getDeviceCount).toBe(1);
 });
 
+it("discards a prefetch that began before its resource changed", async () => {
+    const member = await createMember();
+    const [device, otherDevice] = [await signInDevice(member), await signInDevice(member)];
+    const { queryClient } = device.session;
+    const queryKey = ["devices", "prefetch"];
+    queryClient.query({ queryKey, queryFn: () => new Promise(vi.fn()) }).catch(vi.fn());
+
+    await otherDevice.client.signOut();
+
+    await expect.poll(() => queryClient.getQueryState(queryKey)?.fetchStatus).toBe("idle");
+});
+
 it("refetches server queries after a reconnection", async () => {
     const member = await createMember();
     const device = await signInDevice(member);

@@ -19,7 +19,7 @@ export function startQueryInvalidation(options: InvalidationOptions): Unsubscrib
 
     // Invalidation alone would adopt the result of a first fetch that began before the change.
     async function refetchQueries(filters: QueryFilters): Promise<void> {
-        await queryClient.cancelQueries({ ...filters, type: "active" });
+        await queryClient.cancelQueries(filters);
         await queryClient.invalidateQueries(filters);
     }
 

@@ -30,6 +30,7 @@ export async function loadUnreadPreview(
     const isRead = message.parentId === null && message.version <= channel.lastReadSequenceNumber;
     if (isRead || message.deleted) return null;
 
+    if (!services.members.getMember(message.senderId)) await services.members.syncMembers();
     const getName = (userId: string) => services.members.getMember(userId)?.displayName ?? "";
     return {
         channelName: channel.name ?? undefined,
