@@ -19,6 +19,7 @@ test("plays the audio attachment of a message that arrived by SMTP", async ({
     await member.page.getByRole("button", { name: /^Dictation\.wav/ }).click();
 
     await expect(member.page.getByRole("button", { name: "Pause" })).toBeVisible();
-    // The elapsed time, from 00:02 on. The duration reads 01:00.
-    await expect(member.page.getByText(/^00:(0[2-9]|[1-5]\d)$/)).toBeVisible();
+    // The duration reads 01:00, and the hidden mail screens show times of day.
+    const elapsedTime = member.page.getByText(/^00:(0[2-9]|[1-5]\d)$/).filter({ visible: true });
+    await expect(elapsedTime).toBeVisible();
 });
