@@ -1,5 +1,5 @@
 import type { Environment } from "../src/config.ts";
-import type { KontorServer } from "../src/create-server.ts";
+import type { BoundPorts, KontorServer } from "../src/create-server.ts";
 import type { AdjustableClock } from "./adjustable-clock.ts";
 import type { RelaySink } from "./mail/relay-sink.ts";
 import type { FakeServices } from "./services/index.ts";
@@ -23,6 +23,7 @@ export interface DevServer extends Pick<KontorServer, "context" | "modules" | "s
     clock: AdjustableClock;
     /** The TXT records that the SPF, DKIM and DMARC checks see, by name. */
     dnsRecords: Map<string, string>;
+    ports: BoundPorts;
     relaySink: RelaySink;
     services: FakeServices;
     smtpPort: number;
@@ -37,7 +38,7 @@ export async function startDevServer(environment: Environment): Promise<DevServe
 
     const clock = createAdjustableClock();
     const services = createFakeServices(
-        () => urlPromise,
+        async (): Promise<string> => getLocalUrl(await portsPromise),
         environment.PUBLIC_URL && config.PUBLIC_URL,
     );
     const dnsRecords = new Map<string, string>();
@@ -54,8 +55,6 @@ export async function startDevServer(environment: Environment): Promise<DevServe
         // Without a key, smtp-server uses its own self-signed certificate.
         smtpCertificate: {},
     });
-    const getSmtpPort = (): number =>
-        server.modules.find((module) => module.getSmtpPort)?.getSmtpPort?.() ?? 0;
 
     const rootApp = express();
     // The browser preview is served from another origin. Phones do not apply CORS.
@@ -63,31 +62,35 @@ export async function startDevServer(environment: Environment): Promise<DevServe
     rootApp.use(
         "/dev",
         createControlRouter(server.context, clock, services).use(
-            createMailControls(relaySink, getSmtpPort),
+            createMailControls(relaySink, () => smtpPort),
         ),
     );
     rootApp.use(services.router);
     rootApp.use(server.app);
-    const urlPromise: Promise<string> = server
-        .start(rootApp)
-        .then((port) => `http://127.0.0.1:${port}`);
+    const portsPromise: Promise<BoundPorts> = server.start(rootApp);
     async function stopServer(): Promise<void> {
         await server.stop();
         await relaySink.close();
     }
-    const url = await urlPromise.catch(async (error: unknown) => {
+    const ports = await portsPromise.catch(async (error: unknown) => {
         await stopServer();
         throw error;
     });
+    const smtpPort = ports.SMTP_PORT ?? 0;
 
     return {
         ...server,
         clock,
         dnsRecords,
+        ports,
         relaySink,
         services,
-        smtpPort: getSmtpPort(),
+        smtpPort,
         stop: stopServer,
-        url,
+        url: getLocalUrl(ports),
     };
+}
+
+function getLocalUrl({ PORT }: BoundPorts): string {
+    return `http://127.0.0.1:${PORT}`;
 }

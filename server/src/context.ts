@@ -1,17 +1,13 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
 
-import type { FileAccessPolicy } from "./api/file-access.ts";
-import type { PersonalDataHandler } from "./api/personal-data.ts";
-import type { RetentionRule } from "./api/retention.ts";
-import type { RevocationListener } from "./api/revocation.ts";
 import type { Clock } from "./clock.ts";
 import type { Config } from "./config.ts";
 import type { Database } from "./database/database.ts";
+import type { HookRegistry } from "./hooks/module-hooks.ts";
 import type { Fetch } from "./http/outbound.ts";
 import type { JobQueue } from "./jobs/job-queue.ts";
 import type { MediaServer } from "./media/media-server.ts";
-import type { EventChangeListener } from "./modules/calendar/index.ts";
 import type { KeyRing } from "./modules/keys/index.ts";
 import type { MailDependencies } from "./modules/mail/index.ts";
 import type { ProcessSignals } from "./realtime/process-signals.ts";
@@ -30,22 +26,12 @@ export interface ServerDependencies extends MailDependencies {
 }
 
 /** The first parameter of every module factory and service function. */
-export interface ServerContext extends ServerDependencies {
+export interface ServerContext extends HookRegistry, ServerDependencies {
     database: Database;
-    /** Collected from the modules' `eventChangeListener`. */
-    eventChangeListeners: EventChangeListener[];
-    /** Collected from the modules' `fileAccessPolicy`. */
-    fileAccessPolicies: FileAccessPolicy[];
     jobs: JobQueue;
     keyRing: KeyRing;
-    /** Collected from the modules' `personalData`. */
-    personalDataHandlers: PersonalDataHandler[];
     /** The pool behind `database`, for named prepared statements and libraries that take one. */
     pool: Pool;
     processSignals: ProcessSignals;
     realtime: Realtime;
-    /** Collected from the modules' `retentionRules`. */
-    retentionRules: RetentionRule[];
-    /** Collected from the modules' `revocationListener`. */
-    revocationListeners: RevocationListener[];
 }

@@ -1,11 +1,13 @@
 import type { Express } from "express";
 
 import type { ServerContext, ServerDependencies } from "./context.ts";
+import type { BoundListener, PortVariable } from "./http/listen.ts";
 import type { ServerModule } from "./server-module.ts";
 
 import { connectPool, createDatabase } from "./database/database.ts";
 import { assertRestoreConfirmed } from "./database/identity.ts";
 import { assertMigrated } from "./database/migrations.ts";
+import { collectHooks } from "./hooks/module-hooks.ts";
 import { createApp } from "./http/create-app.ts";
 import { createHttpServer } from "./http/http-server.ts";
 import { listenOnPort } from "./http/listen.ts";
@@ -19,12 +21,14 @@ import { createProcessSignals } from "./realtime/process-signals.ts";
 import { createRealtime } from "./realtime/realtime.ts";
 import { createSocketServer } from "./realtime/socket-server.ts";
 
+export type BoundPorts = Partial<Record<PortVariable, number>> & { PORT: number };
+
 export interface KontorServer {
     app: Express;
     context: ServerContext;
     modules: ServerModule[];
-    /** Serves `rootApp`, which is `app` or an application that mounts it, and returns the port. */
-    start: (rootApp: Express) => Promise<number>;
+    /** Serves `rootApp`, which is `app` or an application that mounts it. */
+    start: (rootApp: Express) => Promise<BoundPorts>;
     /** Finishes running requests and jobs, then releases all connections. */
     stop: () => Promise<void>;
 }
@@ -41,29 +45,18 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         : undefined;
     const context: ServerContext = {
         ...dependencies,
+        // The modules need the context, so their hooks are added below.
+        ...collectHooks([]),
         database,
-        eventChangeListeners: [],
-        fileAccessPolicies: [],
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
         keyRing: createKeyRing(() => context),
-        personalDataHandlers: [],
         pool,
         processSignals: createProcessSignals(io, config.MULTI_PROCESS),
         realtime: createRealtime(io, relayCommand),
-        retentionRules: [],
-        revocationListeners: [],
     };
 
     const modules = createModules(context);
-    context.revocationListeners.push(
-        ...modules.flatMap((module) => module.revocationListener ?? []),
-    );
-    context.eventChangeListeners.push(
-        ...modules.flatMap((module) => module.eventChangeListener ?? []),
-    );
-    context.fileAccessPolicies.push(...modules.flatMap((module) => module.fileAccessPolicy ?? []));
-    context.personalDataHandlers.push(...modules.flatMap((module) => module.personalData ?? []));
-    context.retentionRules.push(...modules.flatMap((module) => module.retentionRules ?? []));
+    Object.assign(context, collectHooks(modules));
     const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);
     await context.jobs.createQueues(jobHandlers);
 
@@ -86,6 +79,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         namespace.acceptConnections(io.of(namespace.path));
     }
 
+    const portListeners = modules.flatMap((module) => module.portListener ?? []);
+    const boundListeners: BoundListener[] = [];
     let isStarted = false;
     return {
         app,
@@ -99,16 +94,25 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
             for (const module of modules) {
                 await module.start?.();
             }
+            const ports: Partial<BoundPorts> = {};
+            for (const { listen, variableName } of portListeners) {
+                const port = config[variableName];
+                if (port !== undefined) {
+                    const listener = await listen(port);
+                    boundListeners.push(listener);
+                    ports[variableName] = listener.port;
+                }
+            }
             await context.jobs.startWorkers(jobHandlers);
-            return listenOnPort(httpServer, {
-                host: config.HOST,
-                port: config.PORT,
-                variableName: "PORT",
-            });
+            const options = { host: config.HOST, port: config.PORT, variableName: "PORT" };
+            return { ...ports, PORT: await listenOnPort(httpServer, options) };
         },
         async stop() {
             if (isStarted) {
                 await io.close();
+                for (const listener of boundListeners) {
+                    await listener.close();
+                }
                 for (const module of modules) {
                     await module.stop?.();
                 }

@@ -6,7 +6,7 @@ import { waitForShutdownSignal } from "./shutdown.ts";
 
 await runEntryPoint(async () => {
     const server = await createServer(createDependencies(parseConfig(process.env)));
-    const port = await server.start(server.app);
+    const { PORT: port } = await server.start(server.app);
     server.context.logger.info({ port }, "Kontor is listening");
 
     await waitForShutdownSignal();

@@ -6,6 +6,19 @@ import { z } from "zod";
 
 import { OperatorError } from "../operator-error.ts";
 
+export type PortVariable = "METRICS_PORT" | "PORT" | "SMTP_PORT";
+
+export interface BoundListener {
+    port: number;
+    close: () => Promise<void> | void;
+}
+
+/** A module's own TCP server. It is started only if the operator has set `variableName`. */
+export interface PortListener {
+    variableName: PortVariable;
+    listen: (port: number) => Promise<BoundListener>;
+}
+
 interface ListenOptions {
     host: string;
     port: number;

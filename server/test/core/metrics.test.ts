@@ -10,8 +10,9 @@ import { startTestServer } from "../support/test-server.ts";
 const server = await startTestServer({ METRICS_PORT: "0" });
 
 async function readMetrics() {
-    const [port] = server.modules.flatMap((module) => module.getMetricsPort?.() ?? []);
-    const response = await supertest(`http://127.0.0.1:${String(port)}`).get("/metrics");
+    const response = await supertest(`http://127.0.0.1:${String(server.ports.METRICS_PORT)}`).get(
+        "/metrics",
+    );
     return response.text;
 }
 

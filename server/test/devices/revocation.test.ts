@@ -1,4 +1,4 @@
-import type { RevocationListener } from "../../src/api/revocation.ts";
+import type { RevocationListener } from "../../src/hooks/revocation.ts";
 
 import { expect, onTestFinished, test, vi } from "vitest";
 

@@ -1,9 +1,9 @@
-import type { PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { PersonalDataHandler } from "../../hooks/personal-data.ts";
 
 import { sql } from "kysely";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 
 const AUDIT_LOG_PATH = "account/audit-log.json";
 

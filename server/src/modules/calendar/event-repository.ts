@@ -5,13 +5,12 @@ import type { EventRecord } from "./definition.ts";
 import { sql } from "kysely";
 
 import { ApiError } from "../../api/api-error.ts";
+import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { definitionSchema } from "./definition.ts";
 
 /** Serialises the writers of `eventId`, also before its row exists. */
 export async function lockEvent(transaction: Transaction, eventId: string): Promise<void> {
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`event:${eventId}`}, 0))`.execute(
-        transaction,
-    );
+    await acquireAdvisoryLock(transaction, `event:${eventId}`);
 }
 
 export async function loadEvents(

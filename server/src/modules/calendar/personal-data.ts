@@ -1,5 +1,5 @@
-import type { DataSubject, Erasure, PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { DataSubject, Erasure, PersonalDataHandler } from "../../hooks/personal-data.ts";
 import type { EventRecord } from "./definition.ts";
 
 import { getOrgRoom } from "../../realtime/rooms.ts";

@@ -4,9 +4,8 @@ import type { Transaction } from "../../database/database.ts";
 
 import { randomUUID } from "node:crypto";
 
-import { sql } from "kysely";
-
 import { addMilliseconds } from "../../clock.ts";
+import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { authorizeChannelAccess } from "../chat/index.ts";
 import { AD_HOC_LINK_LIFETIME_MS, CHANNEL_CALL_REUSE_MS } from "./limits.ts";
 import { issueCallLink } from "./links.ts";
@@ -53,7 +52,7 @@ async function findCurrentChannelCall(
     channelId: string,
     now: Date,
 ): Promise<{ id: string } | undefined> {
-    await sql`SELECT pg_advisory_xact_lock(hashtext(${`calls:${channelId}`}))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `calls:${channelId}`);
     return transaction
         .selectFrom("calls")
         .select("id")

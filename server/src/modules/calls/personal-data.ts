@@ -1,7 +1,7 @@
-import type { DataSubject, PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { DataSubject, PersonalDataHandler } from "../../hooks/personal-data.ts";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { createTitleDecryptor } from "./encryption.ts";
 
 const HISTORY_PATH = "calls/history.json";

@@ -1,5 +1,5 @@
-import type { DataSubject } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { DataSubject } from "../../hooks/personal-data.ts";
 
 import { sql } from "kysely";
 

@@ -1,10 +1,10 @@
-import type { ArchiveEntry, DataSubject } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../database/database.ts";
+import type { ArchiveEntry, DataSubject } from "../../hooks/personal-data.ts";
 
 import { sql } from "kysely";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { openFile } from "../files/index.ts";
 import { decryptAttachments } from "./attachments/service.ts";
 import { decryptChannelName } from "./channels/presenter.ts";

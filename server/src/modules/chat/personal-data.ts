@@ -1,5 +1,5 @@
-import type { PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { PersonalDataHandler } from "../../hooks/personal-data.ts";
 
 import { eraseChatData } from "./erasure.ts";
 import { CHANNELS_PATH, listChatEntries, MESSAGES_PATH, REACTIONS_PATH } from "./export.ts";

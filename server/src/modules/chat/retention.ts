@@ -1,5 +1,5 @@
-import type { RetentionRule } from "../../api/retention.ts";
 import type { ServerContext } from "../../context.ts";
+import type { RetentionRule } from "../../hooks/retention.ts";
 
 import { countRows } from "../../database/count-rows.ts";
 import { deleteSentMessages } from "./messages/bulk-change.ts";

@@ -1,6 +1,6 @@
-import type { Revocation } from "../../api/revocation.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
+import type { Revocation } from "../../hooks/revocation.ts";
 
 import { getDeviceRoom, getUserRoom } from "../../realtime/rooms.ts";
 

@@ -5,6 +5,7 @@ import type { RecordCipher } from "../keys/index.ts";
 
 import { sql } from "kysely";
 
+import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { selectSubtree } from "./repository.ts";
 
@@ -38,9 +39,7 @@ export async function changeDrive(
 
 /** An org's changes run one at a time, so that two of them cannot form a cycle or take one name. */
 export async function lockDrives(transaction: Transaction, orgId: string): Promise<void> {
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`drive:${orgId}`}, 0))`.execute(
-        transaction,
-    );
+    await acquireAdvisoryLock(transaction, `drive:${orgId}`);
 }
 
 async function listAffectedUserIds(

@@ -1,5 +1,5 @@
-import type { Erasure } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Erasure } from "../../hooks/personal-data.ts";
 import type { DriveChange } from "./change-drive.ts";
 
 import { getOrgRoom } from "../../realtime/rooms.ts";

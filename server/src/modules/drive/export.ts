@@ -1,7 +1,7 @@
-import type { ArchiveEntry, DataSubject } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { ArchiveEntry, DataSubject } from "../../hooks/personal-data.ts";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { openFile } from "../files/index.ts";
 import { decryptName } from "./presenter.ts";
 import { selectItems } from "./repository.ts";

@@ -1,5 +1,5 @@
-import type { PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { PersonalDataHandler } from "../../hooks/personal-data.ts";
 
 import { eraseDrive } from "./erasure.ts";
 import { ITEMS_PATH, listDriveEntries, RECENTS_PATH, SHARES_PATH } from "./export.ts";

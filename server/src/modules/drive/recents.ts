@@ -1,8 +1,8 @@
 import type { Caller } from "../../api/caller.ts";
-import type { FileAccessPolicy } from "../../api/file-access.ts";
 import type { Clock } from "../../clock.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
+import type { FileAccessPolicy } from "../../hooks/file-access.ts";
 
 import { sql } from "kysely";
 

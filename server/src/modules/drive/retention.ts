@@ -1,6 +1,6 @@
-import type { Expiry, RetentionRule } from "../../api/retention.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../database/database.ts";
+import type { Expiry, RetentionRule } from "../../hooks/retention.ts";
 
 import { countRows } from "../../database/count-rows.ts";
 import { getOrgRoom } from "../../realtime/rooms.ts";

@@ -1,5 +1,5 @@
-import type { ReferrerType } from "../../api/file-access.ts";
 import type { Transaction } from "../../database/database.ts";
+import type { ReferrerType } from "../../hooks/file-access.ts";
 
 import { sql } from "kysely";
 

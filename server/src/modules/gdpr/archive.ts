@@ -1,4 +1,4 @@
-import type { ArchiveEntry } from "../../api/personal-data.ts";
+import type { ArchiveEntry } from "../../hooks/personal-data.ts";
 
 import path from "node:path";
 

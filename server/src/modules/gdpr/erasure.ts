@@ -1,6 +1,6 @@
 import type { Caller } from "../../api/caller.ts";
-import type { DataSubject } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { DataSubject } from "../../hooks/personal-data.ts";
 import type { ErasureState } from "./schemas.ts";
 
 import { z } from "zod";

@@ -1,9 +1,9 @@
-import type { ArchiveEntry, DataSubject } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../database/database.ts";
+import type { ArchiveEntry, DataSubject } from "../../hooks/personal-data.ts";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
 import { idParamsSchema } from "../../api/schemas.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { defineJob } from "../../jobs/job.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { setFileReferences, storeFile } from "../files/index.ts";

@@ -1,9 +1,9 @@
 import type { Expression } from "kysely";
 
 import type { Caller } from "../../api/caller.ts";
-import type { FileAccessPolicy } from "../../api/file-access.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
+import type { FileAccessPolicy } from "../../hooks/file-access.ts";
 import type { RateLimit } from "../rate-limits/index.ts";
 import type { ExportState } from "./schemas.ts";
 

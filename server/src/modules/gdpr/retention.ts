@@ -1,7 +1,7 @@
 import type { Caller } from "../../api/caller.ts";
-import type { RetentionRule } from "../../api/retention.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../database/database.ts";
+import type { RetentionRule } from "../../hooks/retention.ts";
 import type { ExpiredCounts, RetentionPolicy } from "./schemas.ts";
 
 import { isDeepStrictEqual } from "node:util";

@@ -1,5 +1,5 @@
-import type { PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { PersonalDataHandler } from "../../hooks/personal-data.ts";
 
 export function createInvitationDataHandler({ database }: ServerContext): PersonalDataHandler {
     return {

@@ -3,8 +3,7 @@ import type { Transaction } from "../../database/database.ts";
 import type { OrgKey, OrgKeysInUse } from "./repository.ts";
 import type { ByokStatus, OrgKeyState } from "./schemas.ts";
 
-import { sql } from "kysely";
-
+import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { getOrgRoom } from "../../realtime/rooms.ts";
 import { notifyMember } from "../notifications/index.ts";
 import { rewrapJob } from "./jobs.ts";
@@ -39,8 +38,7 @@ export async function changeOrgKeys(
 ): Promise<void> {
     const changedStatus = await context.database.transaction().execute(async (transaction) => {
         const store = { config: context.config, database: transaction };
-        const lockId = sql`hashtextextended(${`org-keys:${orgId}`}, 0)`;
-        await sql`SELECT pg_advisory_xact_lock(${lockId})`.execute(transaction);
+        await acquireAdvisoryLock(transaction, `org-keys:${orgId}`);
         const previousKeys = await listOrgKeysInUse(store, orgId);
         await applyChange(transaction, previousKeys[0]);
 

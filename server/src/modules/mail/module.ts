@@ -1,6 +1,5 @@
 import type { ServerContext } from "../../context.ts";
 import type { ServerModule } from "../../server-module.ts";
-import type { SmtpListener } from "./inbound/smtp-listener.ts";
 
 import { defineJobHandler } from "../../jobs/job.ts";
 import { createDownloadRecorder } from "../audit/index.ts";
@@ -14,7 +13,6 @@ import { createMailRetentionRules } from "./retention.ts";
 import { createMailRoutes } from "./routes.ts";
 
 export function createMailModule(context: ServerContext): ServerModule {
-    let listener: SmtpListener | undefined;
     return {
         personalData: createMailDataHandler(context),
         retentionRules: createMailRetentionRules(context),
@@ -27,12 +25,9 @@ export function createMailModule(context: ServerContext): ServerModule {
         },
         eventChangeListener: (transaction, cipher, change) =>
             sendEventMail(context, transaction, cipher, change),
-        getSmtpPort: () => listener?.port,
-        async start() {
-            if (context.config.SMTP_PORT !== undefined) {
-                listener = await startSmtpListener(context, context.config.SMTP_PORT);
-            }
+        portListener: {
+            variableName: "SMTP_PORT",
+            listen: (port) => startSmtpListener(context, port),
         },
-        stop: () => listener?.close(),
     };
 }

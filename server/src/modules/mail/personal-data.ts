@@ -1,12 +1,12 @@
 import type { Readable } from "node:stream";
 
-import type { ArchiveEntry, DataSubject, PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { ArchiveEntry, DataSubject, PersonalDataHandler } from "../../hooks/personal-data.ts";
 
 import { sql } from "kysely";
 import MailComposer from "nodemailer/lib/mail-composer";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { removeFileReferences } from "../files/index.ts";
 import { buildMimeOptions, toMimeAddress } from "./content/mime-options.ts";
 import { findReceivedEvent } from "./itip/received-event.ts";

@@ -1,11 +1,11 @@
 import type { Readable } from "node:stream";
 
-import type { DataSubject, PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
+import type { DataSubject, PersonalDataHandler } from "../../hooks/personal-data.ts";
 
 import { ApiError } from "../../api/api-error.ts";
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { openFile, removeFileReferences } from "../files/index.ts";
 
 const PROFILE_PATH = "account/profile.json";

@@ -1,6 +1,6 @@
 import type { Caller } from "../../api/caller.ts";
-import type { FileAccessPolicy } from "../../api/file-access.ts";
 import type { ServerContext } from "../../context.ts";
+import type { FileAccessPolicy } from "../../hooks/file-access.ts";
 import type { RateLimit } from "../rate-limits/index.ts";
 import type { ProfilePhoto } from "./schemas.ts";
 

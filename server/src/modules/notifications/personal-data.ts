@@ -1,7 +1,7 @@
-import type { PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { PersonalDataHandler } from "../../hooks/personal-data.ts";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 
 const REGISTRATIONS_PATH = "account/push-registrations.json";
 

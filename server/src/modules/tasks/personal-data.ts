@@ -1,10 +1,10 @@
-import type { DataSubject, Erasure, PersonalDataHandler } from "../../api/personal-data.ts";
 import type { ServerContext } from "../../context.ts";
+import type { DataSubject, Erasure, PersonalDataHandler } from "../../hooks/personal-data.ts";
 import type { Task } from "./schemas.ts";
 
 import { sql } from "kysely";
 
-import { createJsonEntry } from "../../api/personal-data.ts";
+import { createJsonEntry } from "../../hooks/personal-data.ts";
 import { getOrgRoom } from "../../realtime/rooms.ts";
 import { listChannelIds } from "../chat/index.ts";
 import { removeRecords } from "../search/index.ts";

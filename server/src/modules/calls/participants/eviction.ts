@@ -1,5 +1,5 @@
-import type { Revocation } from "../../../api/revocation.ts";
 import type { ServerContext } from "../../../context.ts";
+import type { Revocation } from "../../../hooks/revocation.ts";
 
 import { changeCall } from "../change-call.ts";
 import { endCallIfEmpty, updateParticipant } from "./slots.ts";

@@ -1,6 +1,6 @@
 import type { Caller } from "../../../api/caller.ts";
-import type { FileAccessPolicy } from "../../../api/file-access.ts";
 import type { ServerContext } from "../../../context.ts";
+import type { FileAccessPolicy } from "../../../hooks/file-access.ts";
 import type { RecordCipher } from "../../keys/index.ts";
 import type { MessageRow } from "../messages/repository.ts";
 import type { MessageInsert } from "../sending/repository.ts";

@@ -1,6 +1,6 @@
 import type { Database, Transaction } from "../../../database/database.ts";
 
-import { sql } from "kysely";
+import { acquireAdvisoryLock } from "../../../database/advisory-lock.ts";
 
 interface BacklogRow {
     isNew: boolean;
@@ -32,8 +32,7 @@ export async function takeBacklogRows(
     orgId: string,
     limit: number,
 ): Promise<BacklogRow[]> {
-    const lockName = `message-backlog:${orgId}`;
-    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, `message-backlog:${orgId}`);
     const oldestIds = transaction
         .selectFrom("messageBacklog")
         .select("id")

@@ -1,5 +1,5 @@
-import type { Revocation, RevocationListener } from "../../../api/revocation.ts";
 import type { ServerContext } from "../../../context.ts";
+import type { Revocation, RevocationListener } from "../../../hooks/revocation.ts";
 import type { ChannelEvent } from "../events/schemas.ts";
 
 import { publishEvent } from "../events/publish-event.ts";

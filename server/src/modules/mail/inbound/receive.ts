@@ -8,12 +8,13 @@ import type { MessagePart } from "./message-parts.ts";
 import type { ParsedMessage } from "./parse-message.ts";
 
 import { storeFile } from "../../files/index.ts";
+import { getEmailDomain } from "../../orgs/index.ts";
 import { createContent } from "../content/mail-content.ts";
 import { deriveId } from "../derive-id.ts";
 import { parseCalendar } from "../itip/parse-calendar.ts";
 import { receiveCalendar } from "../itip/receive-calendar.ts";
 import { deliverMails } from "../mailbox/delivery.ts";
-import { getDomain, openMailbox } from "../mailbox/mailbox.ts";
+import { openMailbox } from "../mailbox/mailbox.ts";
 import { findOwnMailId } from "../mailbox/policy.ts";
 
 type StoredFiles = Pick<MailContent, "attachments" | "inlineImages">;
@@ -69,7 +70,7 @@ function getOrigin(
     if (verdict === "fail") {
         return "forged";
     }
-    const isOwnDomain = getDomain(senderEmail) === getDomain(recipient.email);
+    const isOwnDomain = getEmailDomain(senderEmail) === getEmailDomain(recipient.email);
     return verdict === "pass" && isOwnDomain ? "internal" : "external";
 }
 

@@ -1,6 +1,7 @@
 import type { SMTPServerDataStream, SMTPServerSession } from "smtp-server";
 
 import type { ServerContext } from "../../../context.ts";
+import type { BoundListener } from "../../../http/listen.ts";
 
 import { domainToASCII } from "node:url";
 
@@ -21,11 +22,6 @@ import { receiveMessage } from "./receive.ts";
 
 const CLOSE_TIMEOUT_MS = 10_000;
 
-export interface SmtpListener {
-    port: number;
-    close: () => Promise<void>;
-}
-
 /** smtp-server answers with the `responseCode` and `message` of an error. */
 export class SmtpError extends Error {
     readonly responseCode: number;
@@ -39,7 +35,7 @@ export class SmtpError extends Error {
 export async function startSmtpListener(
     context: ServerContext,
     port: number,
-): Promise<SmtpListener> {
+): Promise<BoundListener> {
     const { config, logger, smtpCertificate } = context;
     if (smtpCertificate === null) {
         throw new OperatorError("SMTP_PORT requires SMTP_TLS_CERT_FILE and SMTP_TLS_KEY_FILE.");
@@ -81,7 +77,11 @@ export async function startSmtpListener(
     server.on("error", (error) => {
         logger.info({ reason: error.message }, "An SMTP connection failed");
     });
-    const options = { host: config.SMTP_HOST ?? config.HOST, port, variableName: "SMTP_PORT" };
+    const options = {
+        host: config.SMTP_HOST ?? config.HOST,
+        port,
+        variableName: "SMTP_PORT",
+    };
     return {
         port: await listenOnPort(server.server, options),
         close: () => new Promise((resolve) => server.close(resolve)),

@@ -46,10 +46,6 @@ export function getOwnerAddress(database: Database, { ownerId }: Mailbox): Promi
         .executeTakeFirstOrThrow();
 }
 
-export function getDomain(email: string): string {
-    return email.slice(email.lastIndexOf("@") + 1);
-}
-
 export function announceMailboxChange({ realtime }: ServerContext, ownerId: string): void {
     realtime.invalidateResource(getUserRoom(ownerId), "mail");
 }

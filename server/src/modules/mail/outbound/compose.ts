@@ -6,9 +6,10 @@ import type { Draft } from "../schemas.ts";
 import { randomUUID } from "node:crypto";
 
 import { ApiError } from "../../../api/api-error.ts";
+import { getEmailDomain } from "../../orgs/index.ts";
 import { createContent } from "../content/mail-content.ts";
 import { convertTextToHtml, quoteHtml, quoteText } from "../content/text.ts";
-import { getDomain, getOwnerAddress } from "../mailbox/mailbox.ts";
+import { getOwnerAddress } from "../mailbox/mailbox.ts";
 import { findMail } from "../mailbox/repository.ts";
 
 /** Returns a new message from the owner of `mailbox`. */
@@ -18,7 +19,7 @@ export async function composeContent(
     fields: Partial<Draft> & Pick<Draft, "bodyText" | "subject">,
 ): Promise<MailContent> {
     const from = await getOwnerAddress(database, mailbox);
-    const messageId = `<${randomUUID()}@${getDomain(from.email)}>`;
+    const messageId = `<${randomUUID()}@${getEmailDomain(from.email)}>`;
     return createContent({ ...fields, from, messageId, origin: "own", senderId: mailbox.ownerId });
 }
 

@@ -6,8 +6,8 @@ import type { FailedRecipient } from "../schemas.ts";
 
 import { randomUUID } from "node:crypto";
 
+import { getEmailDomain } from "../../orgs/index.ts";
 import { createContent } from "../content/mail-content.ts";
-import { getDomain } from "../mailbox/mailbox.ts";
 
 /** For search and forwarding. The app shows `deliveryFailure` in the member's language. */
 const EXPLANATIONS: Record<FailedRecipient["reason"], string> = {
@@ -32,7 +32,7 @@ export function createFailureNotices(
     );
     const content = createContent({
         origin: "internal",
-        from: { name: "Kontor", email: `mailer-daemon@${getDomain(from.email)}` },
+        from: { name: "Kontor", email: `mailer-daemon@${getEmailDomain(from.email)}` },
         to: [from],
         subject: `Not delivered: ${subject}`,
         bodyText: ["Your message did not reach these recipients.", ...paragraphs].join("\n\n"),

@@ -5,9 +5,10 @@ import type { OutgoingMessage } from "./queue.ts";
 
 import { randomUUID } from "node:crypto";
 
+import { getEmailDomain } from "../../orgs/index.ts";
 import { readAttachedEvents } from "../itip/calendar-file.ts";
 import { receiveCalendar } from "../itip/receive-calendar.ts";
-import { findRecipients, getDomain } from "../mailbox/mailbox.ts";
+import { findRecipients } from "../mailbox/mailbox.ts";
 import { createFailureNotices } from "./failure-notice.ts";
 
 interface RoutedMail {
@@ -23,9 +24,9 @@ export async function routeMail(
 ): Promise<RoutedMail> {
     const content: NewMail["content"] = { ...fields, bcc: [], origin: "internal" };
     const emails = [...new Set([...content.to, ...content.cc, ...bcc].map(({ email }) => email))];
-    const ownDomain = getDomain(content.from.email);
-    const internalEmails = emails.filter((email) => getDomain(email) === ownDomain);
-    const externalEmails = emails.filter((email) => getDomain(email) !== ownDomain);
+    const ownDomain = getEmailDomain(content.from.email);
+    const internalEmails = emails.filter((email) => getEmailDomain(email) === ownDomain);
+    const externalEmails = emails.filter((email) => getEmailDomain(email) !== ownDomain);
 
     const members = (await findRecipients(context.database, internalEmails)).filter(
         ({ orgId }) => orgId === mailbox.orgId,

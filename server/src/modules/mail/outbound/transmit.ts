@@ -6,8 +6,8 @@ import type { OutgoingMessage } from "./queue.ts";
 
 import { z } from "zod";
 
+import { getEmailDomain } from "../../orgs/index.ts";
 import { buildMimeOptions } from "../content/mime-options.ts";
-import { getDomain } from "../mailbox/mailbox.ts";
 
 const relayErrorSchema = z.object({
     code: z.string().optional(),
@@ -67,7 +67,7 @@ async function buildMailOptions(
     context: ServerContext,
     { calendar, content, createdAt, orgId, recipients }: Transmission,
 ): Promise<SendMailOptions> {
-    const domainName = getDomain(content.from.email);
+    const domainName = getEmailDomain(content.from.email);
     const privateKey = context.dkimKeys.get(domainName);
     const keySelector = context.config.DKIM_SELECTOR;
     return {

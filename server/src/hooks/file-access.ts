@@ -1,4 +1,4 @@
-import type { Caller } from "./caller.ts";
+import type { Caller } from "../api/caller.ts";
 
 /** The kinds of record that reference stored files. */
 export type ReferrerType = "drive_item" | "export" | "mail" | "message" | "profile_photo";

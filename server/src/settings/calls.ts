@@ -1,17 +1,11 @@
 import { z } from "zod";
 
-function createUrlListSchema(pattern: RegExp, hint: string) {
-    return z
-        .string()
-        .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-        .refine((urls) => urls.every((url) => pattern.test(url) && URL.canParse(url)), hint)
-        .default([]);
-}
+import { createHttpUrlSchema, createUrlListSchema } from "./schemas.ts";
 
 export const callSettings = {
-    APP_DOWNLOAD_URL: z
-        .url({ protocol: /^https?$/, error: "must be the address from which guests get the app" })
-        .optional(),
+    APP_DOWNLOAD_URL: createHttpUrlSchema(
+        "must be the address from which guests get the app",
+    ).optional(),
     JANUS_API_SECRET: z.string().optional(),
     JANUS_URLS: createUrlListSchema(/^wss?:/, "must list addresses such as ws://127.0.0.1:8188"),
     TURN_SECRET: z.string().optional(),
