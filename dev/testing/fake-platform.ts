@@ -20,13 +20,14 @@ import {
     type FakeFileSystem,
 } from "./fake-file-system";
 import { createFakePushGateway, type FakePushGateway } from "./fake-push-gateway";
-import { createFileDatabase } from "./file-database";
+import { createFileDatabase, type FileDatabase } from "./file-database";
 import { webCryptoFileCipher } from "./web-crypto-file-cipher";
 
 export interface FakePlatform extends Platform {
     deviceCalendar: FakeDeviceCalendar;
     fileSystem: FakeFileSystem;
     lifecycle: AppLifecycle & { setForeground: (isForeground: boolean) => void };
+    localDatabase: FileDatabase;
     network: NetworkMonitor & { setOnline: (isOnline: boolean) => void };
     pushGateway: FakePushGateway;
 }

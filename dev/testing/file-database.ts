@@ -1,14 +1,20 @@
 import type { LocalDatabase, LocalDatabaseConnection, SqlValue } from "@kontor/client/platform";
 
-import { rm } from "node:fs/promises";
+import { copyFile, rm } from "node:fs/promises";
 
 import sqlite from "node-sqlite3-wasm";
 
+export interface FileDatabase extends LocalDatabase {
+    /** The database must be closed. */
+    replaceFile: (sourcePath: string) => Promise<void>;
+}
+
 /** Real SQLite in an unencrypted file. */
-export function createFileDatabase(filePath: string): LocalDatabase {
+export function createFileDatabase(filePath: string): FileDatabase {
     return {
         open: () => Promise.resolve(openConnection(filePath)),
         erase: () => rm(filePath, { force: true }),
+        replaceFile: (sourcePath) => copyFile(sourcePath, filePath),
     };
 }
 

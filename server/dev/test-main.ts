@@ -2,6 +2,7 @@
 // When its standard input closes, it drops its database. After a signal the database stays, so
 // that a second process can continue on it with TEST_DATABASE_URL and PORT.
 // TEST_SEED=true fills the database with the sample organisations.
+// TEST_UPGRADE=true starts on the data that the released version stored.
 import { once } from "node:events";
 
 import { runEntryPoint } from "../src/operator-error.ts";
@@ -9,10 +10,12 @@ import { waitForShutdownSignal } from "../src/shutdown.ts";
 import { dropDatabase, generateTestDatabaseUrl } from "./databases.ts";
 import { startDevServer } from "./dev-server.ts";
 import { seedDatabase } from "./seed/index.ts";
+import { startUpgradedServer } from "./upgrade/upgraded-server.ts";
 
 await runEntryPoint(async () => {
     const databaseUrl = process.env.TEST_DATABASE_URL ?? generateTestDatabaseUrl();
-    const server = await startDevServer({
+    const startServer = process.env.TEST_UPGRADE === "true" ? startUpgradedServer : startDevServer;
+    const server = await startServer({
         HOST: "127.0.0.1",
         PORT: "0",
         ...process.env,
