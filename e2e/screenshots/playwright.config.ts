@@ -6,10 +6,5 @@ export default defineConfig(baseConfig, {
     testDir: ".",
     testMatch: "write-screenshots.ts",
     globalSetup: "./global-setup.ts",
-    // One test visits every screen. Each action has its own timeout.
-    timeout: 0,
-    use: {
-        contextOptions: { reducedMotion: "reduce" },
-        permissions: ["camera", "clipboard-read", "clipboard-write", "microphone"],
-    },
+    workers: "100%",
 });

@@ -51,6 +51,11 @@ class InterruptibleWebSocket extends WebSocket {
             this.close();
         }
     }
+
+    /** A phone's socket drops data silently, whereas Chromium logs an error after `close`. */
+    override send(data: Parameters<WebSocket["send"]>[0]): void {
+        if (!isBlocked(this.url)) super.send(data);
+    }
 }
 
 const browserFetch = window.fetch.bind(window);

@@ -1,4 +1,10 @@
+import type { Call } from "@kontor/client/api";
+
 import type { Screen } from "../screen";
+
+import { patchResponses, restartApp, setPreviewSwitch, signInApi, waitForText } from "../actions";
+import { JOIN_STEPS, openColleagueCall } from "../call-actions";
+import { ADMIN_EMAIL } from "../visits";
 
 export const callScreens: Screen[] = [
     {
@@ -7,32 +13,74 @@ export const callScreens: Screen[] = [
         states: ["filled", "empty", "offline"],
         apiPath: /^\/calls\/(live|recent|upcoming)$/,
     },
-    { name: "calls-link", path: "/calls", steps: [["button", "calls:link.join"]] },
+    {
+        name: "calls-link",
+        path: "/calls",
+        steps: [["button", "calls:link.join"]],
+        states: ["filled", "offline"],
+    },
+    { name: "calls-invalid-link", path: "/call" },
     {
         name: "calls-pre-join",
         path: "/calls",
         steps: [["button", "calls:join$"]],
+        emptySteps: [openColleagueCall()],
         states: ["filled", "offline"],
+        apiPath: /^\/calls\/[\da-f-]{36}$/,
     },
     {
-        name: "calls-room",
+        name: "calls-permissions-denied",
         path: "/calls",
         steps: [
+            setPreviewSwitch("Camera permission", false),
+            setPreviewSwitch("Microphone permission", false),
             ["button", "calls:join$"],
-            ["button", "calls:controls.cameraOff"],
-            ["button", "calls:preJoin.join"],
+            waitForText("calls:devices.denied.both"),
         ],
-        cleanupSteps: [["button", "calls:controls.leave"]],
+        cleanupSteps: [
+            setPreviewSwitch("Camera permission", true),
+            setPreviewSwitch("Microphone permission", true),
+        ],
     },
     {
-        name: "calls-participants",
+        name: "calls-full",
         path: "/calls",
+        steps: [openColleagueCall({ isFull: true }), ...JOIN_STEPS, waitForText("errors:full")],
+    },
+    {
+        name: "calls-guest-pre-join",
+        path: "/sign-in",
+        steps: [openColleagueCall()],
+        states: ["signed-out", "offline"],
+        apiPath: /^\/call-links\/preview$/,
+    },
+    {
+        name: "calls-guest-lobby",
+        path: "/sign-in",
         steps: [
-            ["button", "calls:join$"],
-            ["button", "calls:controls.cameraOff"],
-            ["button", "calls:preJoin.join"],
-            ["button", "calls:participants.title"],
+            openColleagueCall({ isAdmissionRequired: true }),
+            ["textbox", "auth:name.label", "Francesca Bianchi"],
+            ...JOIN_STEPS,
+            waitForText("calls:lobby.title"),
         ],
         cleanupSteps: [["button", "calls:controls.leave"]],
+        states: ["signed-out", "offline"],
+    },
+    {
+        name: "calls-incoming",
+        path: "/chat",
+        steps: [
+            async (device) => {
+                const api = await signInApi(device, ADMIN_EMAIL);
+                const ringingUserId = (await api.getAccount()).data.member.id;
+                await patchResponses<{ items: Call[] }>(/^\/calls\/live$/, (page) => ({
+                    ...page,
+                    items: page.items.map((call) => ({ ...call, ringingUserId })),
+                }))(device);
+            },
+            restartApp,
+            waitForText("calls:incoming.title"),
+        ],
+        isIsolated: true,
     },
 ];

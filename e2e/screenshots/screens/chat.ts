@@ -1,111 +1,155 @@
-import type { Screen } from "../screen";
+import type { Screen, Step } from "../screen";
 
-export const chatScreens: Screen[] = [
-    {
-        name: "chat-list",
-        path: "/chat",
-        states: ["filled", "empty", "offline"],
-        apiPath: /^\/channels/,
-    },
+import { longPress, setPreviewSwitch, waitForText } from "../actions";
+
+const OPEN_CHANNEL: Step = ["button", "ward-4-handover"];
+const OPEN_DETAILS: Step = ["button", "chat:details.title"];
+const CLEAR_COMPOSER: Step = ["textbox", "chat:composer.placeholder", ""];
+
+const chatRows: Omit<Screen, "path">[] = [
+    { name: "chat-list", states: ["filled", "empty", "offline"], apiPath: /^\/channels/ },
     {
         name: "chat-list-search",
-        path: "/chat",
         steps: [["searchbox", "common:search", "rota"]],
+        emptySteps: [["searchbox", "common:search", "zeppelin"]],
         cleanupSteps: [["button", "common:clear"]],
+        states: ["filled", "offline"],
         apiPath: /^\/search\/messages$/,
     },
     {
-        name: "chat-pins",
-        path: "/chat",
-        steps: [
-            ["button", "ward-4-handover"],
-            ["button", "chat:details.title"],
-            ["button", "chat:pins.title"],
-        ],
-        apiPath: /\/pins$/,
+        name: "chat-list-actions",
+        steps: [longPress("procurement")],
     },
     {
         name: "chat-conversation",
-        path: "/chat",
-        steps: [["button", "ward-4-handover"]],
+        steps: [OPEN_CHANNEL],
+        emptySteps: [
+            ["button", "chat:create.conversation"],
+            ["button", "Elise Bernard"],
+        ],
         states: ["filled", "offline"],
         apiPath: /^\/channels\/.+\/messages$/,
     },
+    { name: "chat-direct-message", steps: [["button", "Sofia Duarte"]] },
     {
-        name: "chat-thread",
-        path: "/chat",
+        name: "chat-mention",
         steps: [
-            ["button", "ward-4-handover"],
-            ["button", "chat:thread.replies_other"],
+            OPEN_CHANNEL,
+            ({ page }) => page.getByRole("textbox").pressSequentially("Thanks, @"),
         ],
-        states: ["filled", "offline"],
+        cleanupSteps: [CLEAR_COMPOSER],
+    },
+    { name: "chat-attach", steps: [OPEN_CHANNEL, ["button", "files:attach"]] },
+    {
+        name: "chat-edit-message",
+        steps: [
+            ["button", "Jonas Visser"],
+            ["button", "Anna Lindqvist, "],
+            ["button", "common:edit"],
+        ],
     },
     {
-        name: "chat-message-actions",
-        path: "/chat",
-        steps: [
-            ["button", "ward-4-handover"],
+        name: "chat-thread",
+        steps: [OPEN_CHANNEL, ["button", "chat:thread.replies_other"]],
+        emptySteps: [
+            ["button", "it-operations"],
             ["button", "chat:message.actions"],
+            ["button", "chat:actions.reply"],
+        ],
+        states: ["filled", "offline"],
+        apiPath: /\/messages\?.*parentId=/,
+    },
+    { name: "chat-message-actions", steps: [OPEN_CHANNEL, ["button", "chat:message.actions"]] },
+    {
+        name: "chat-reactions",
+        steps: [
+            ["button", "announcements"],
+            ["button", "chat:message.actions"],
+            ["button", "chat:actions.showReactions"],
         ],
     },
     {
         name: "chat-emoji",
-        path: "/chat",
-        steps: [
-            ["button", "ward-4-handover"],
+        steps: [OPEN_CHANNEL, ["button", "chat:reactions.add"]],
+        emptySteps: [
+            OPEN_CHANNEL,
             ["button", "chat:reactions.add"],
+            ["searchbox", "chat:emoji.search", "xyz"],
         ],
     },
     {
         name: "chat-details",
-        path: "/chat",
-        steps: [
-            ["button", "ward-4-handover"],
-            ["button", "chat:details.title"],
-        ],
+        steps: [OPEN_CHANNEL, OPEN_DETAILS],
         states: ["filled", "offline"],
+        apiPath: /^\/channels\/[^/]+$/,
+    },
+    { name: "chat-direct-details", steps: [["button", "Sofia Duarte"], OPEN_DETAILS] },
+    { name: "chat-member", steps: [OPEN_CHANNEL, OPEN_DETAILS, ["button", "Elise Bernard"]] },
+    {
+        name: "chat-pins",
+        steps: [OPEN_CHANNEL, OPEN_DETAILS, ["button", "chat:pins.title"]],
+        emptySteps: [["button", "procurement"], OPEN_DETAILS, ["button", "chat:pins.title"]],
+        states: ["filled", "offline"],
+        apiPath: /\/pins$/,
     },
     {
         name: "chat-channel-search",
-        path: "/chat",
         steps: [
-            ["button", "ward-4-handover"],
-            ["button", "chat:details.title"],
+            OPEN_CHANNEL,
+            OPEN_DETAILS,
             ["button", "chat:search.title"],
+            ["searchbox", "common:search", "room"],
         ],
+        emptySteps: [OPEN_CHANNEL, OPEN_DETAILS, ["button", "chat:search.title"]],
+        states: ["filled", "offline"],
+        apiPath: /^\/search\/messages$/,
     },
     {
         name: "chat-rename",
-        path: "/chat",
-        steps: [
-            ["button", "ward-4-handover"],
-            ["button", "chat:details.title"],
-            ["button", "chat:details.rename"],
-        ],
+        steps: [OPEN_CHANNEL, OPEN_DETAILS, ["button", "chat:details.rename"]],
+        states: ["filled", "offline"],
     },
     {
         name: "chat-add-members",
-        path: "/chat",
-        steps: [
-            ["button", "it-operations"],
-            ["button", "chat:details.title"],
-            ["button", "chat:members.add"],
-        ],
+        steps: [["button", "it-operations"], OPEN_DETAILS, ["button", "chat:members.add"]],
+        emptySteps: [OPEN_CHANNEL, OPEN_DETAILS, ["button", "chat:members.add"]],
+        states: ["filled", "offline"],
+        apiPath: /^\/channels\/[^/]+$/,
     },
-    { name: "chat-encrypted", path: "/chat", steps: [["button", "tumour-board"]] },
+    { name: "chat-encrypted", steps: [["button", "tumour-board"]], states: ["filled", "offline"] },
     {
         name: "chat-devices",
-        path: "/chat",
-        steps: [
-            ["button", "tumour-board"],
-            ["button", "chat:details.title"],
-            ["button", "encryption:devices.title"],
-        ],
+        steps: [["button", "tumour-board"], OPEN_DETAILS, ["button", "encryption:devices.title"]],
+        states: ["filled", "offline"],
+        apiPath: /^\/mls\/device-keys\/query$/,
     },
+    {
+        name: "chat-sending",
+        steps: [
+            OPEN_CHANNEL,
+            waitForText("Room 7"),
+            setPreviewSwitch("Airplane mode", true),
+            ["textbox", "chat:composer.placeholder", "On my way to the ward."],
+            ["button", "chat:composer.send"],
+            waitForText("chat:message.sending"),
+        ],
+        isIsolated: true,
+    },
+];
+
+export const chatScreens: Screen[] = [
+    ...chatRows.map((row) => ({ ...row, path: "/chat" })),
+    { name: "chat-no-access", path: "/channels/00000000-0000-4000-8000-000000000000" },
     {
         name: "chat-new-conversation",
         path: "/new-conversation",
         states: ["filled", "empty", "offline"],
+        apiPath: /^\/members$/,
     },
-    { name: "chat-new-channel", path: "/new-channel", states: ["filled", "empty", "offline"] },
+    {
+        name: "chat-new-channel",
+        path: "/new-channel",
+        states: ["filled", "empty", "offline"],
+        apiPath: /^\/members$/,
+    },
 ];

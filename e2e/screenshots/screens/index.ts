@@ -3,16 +3,17 @@ import type { Screen } from "../screen";
 import { adminScreens } from "./admin";
 import { authScreens } from "./auth";
 import { calendarScreens } from "./calendar";
+import { callRoomScreens } from "./call-room";
 import { callScreens } from "./calls";
 import { chatScreens } from "./chat";
 import { driveScreens } from "./drive";
 import { mailScreens } from "./mail";
 import { searchScreens } from "./search";
 import { settingsScreens } from "./settings";
+import { startupScreens } from "./startup";
 import { taskScreens } from "./tasks";
 import { viewerScreens } from "./viewer";
 
-/** A screen with an `apiPath` must precede the screens whose steps need that response. */
 export const screens: Screen[] = [
     ...authScreens,
     ...adminScreens,
@@ -25,4 +26,6 @@ export const screens: Screen[] = [
     ...searchScreens,
     ...settingsScreens,
     ...callScreens,
+    ...callRoomScreens,
+    ...startupScreens,
 ];

@@ -1,16 +1,42 @@
 import type { Screen } from "../screen";
 
+const ACCOUNT_PATH = /^\/me$/;
+
 export const settingsScreens: Screen[] = [
-    { name: "settings-more", path: "/more", states: ["filled", "empty", "offline"] },
-    { name: "settings-menu", path: "/settings", states: ["filled", "offline"] },
+    {
+        name: "settings-more",
+        path: "/more",
+        states: ["filled", "empty", "offline"],
+        apiPath: ACCOUNT_PATH,
+    },
+    {
+        name: "settings-menu",
+        path: "/settings",
+        states: ["filled", "offline"],
+        apiPath: ACCOUNT_PATH,
+    },
+    {
+        name: "settings-language",
+        path: "/settings",
+        steps: [["button", "settings:appearance.language"]],
+    },
     {
         name: "settings-sign-out",
         path: "/settings",
         steps: [["button", "settings:signOut.action"]],
     },
-    { name: "settings-profile", path: "/settings/profile", states: ["filled", "offline"] },
-    { name: "settings-password", path: "/settings/password" },
-    { name: "settings-notifications", path: "/settings/notifications" },
+    {
+        name: "settings-profile",
+        path: "/settings/profile",
+        states: ["filled", "offline"],
+        apiPath: ACCOUNT_PATH,
+    },
+    { name: "settings-password", path: "/settings/password", states: ["filled", "offline"] },
+    {
+        name: "settings-notifications",
+        path: "/settings/notifications",
+        states: ["filled", "offline"],
+    },
     {
         name: "settings-devices",
         path: "/settings",
