@@ -1,3 +1,5 @@
+import type { TestClient } from "@kontor/testing/test-client";
+
 import { describe, expect, it } from "vitest";
 
 import {
@@ -171,5 +173,43 @@ describe("items", () => {
 
         const { items } = await conversation.readContent();
         expect(items.map((item) => item.startsUnread)).toEqual([false, true, false]);
+    });
+});
+
+describe("more unread messages than are counted", () => {
+    async function createBacklog() {
+        const { anna, channelId, marek, members } = await createChat();
+        await sendNumberedMessages(anna, { channelId }, 130);
+        await expect.poll(() => readBodies(marek, channelId)).toHaveLength(130);
+        return { channelId, marek, members };
+    }
+
+    async function readDividerBody(device: TestClient, channelId: string) {
+        const { items } = await (await openConversation(device, { channelId })).readContent();
+        return items.find((item) => item.startsUnread)?.message.body;
+    }
+
+    it("open at the first one without a network", async () => {
+        const { channelId, marek } = await createBacklog();
+        marek.setOnline(false);
+
+        expect(await readDividerBody(marek, channelId)).toBe("1");
+    });
+
+    it("open at the first one on a new device", async () => {
+        const { channelId, members } = await createBacklog();
+        const device = await signInDevice(members.marek);
+        await expect.poll(() => readOverview(device, channelId)).toBeDefined();
+
+        expect(await readDividerBody(device, channelId)).toBe("1");
+    });
+
+    it("do not hold back a jump to the newest message", async () => {
+        const { channelId, marek } = await createBacklog();
+        const conversation = await openConversation(marek, { channelId });
+
+        await conversation.open();
+
+        expect((await conversation.readContent()).bodies.at(-1)).toBe("130");
     });
 });

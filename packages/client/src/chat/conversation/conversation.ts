@@ -7,16 +7,17 @@ import type { IndexRange } from "../storage/messages";
 import type { Timeline } from "../timeline";
 import type { ConversationItem } from "./conversation-items";
 import type { TimelineWindow, WindowState } from "./timeline-window";
+import type { UnreadMessages } from "./unread-messages";
 
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 
 import { findCutoff } from "../../retention";
 import { createIdentityCache } from "../identity-cache";
-import { listUnreadSequenceNumbers, MAX_UNREAD_COUNT } from "../storage/read-state";
 import { attachNotices } from "./attach-notices";
 import { createConversationItems, readTimeline } from "./conversation-items";
 import { createTimelineWindow, INITIAL_WINDOW_STATE, PAGE_SIZE } from "./timeline-window";
+import { readUnreadMessages } from "./unread-messages";
 
 export interface ConversationContent {
     /** Oldest first. An unchanged item is the same object as in the previous content. */
@@ -32,7 +33,7 @@ export interface ConversationContent {
 /** The state of one open conversation or thread. */
 export interface Conversation extends Pick<TimelineWindow, "loadNewer" | "loadOlder" | "retry"> {
     store: StoreApi<WindowState>;
-    /** Shows the messages around `messageId`, or else the newest ones. */
+    /** Shows the messages around `messageId`, or else the unread ones once and then the newest. */
     open: (messageId?: string) => Promise<void>;
     readContent: (range: IndexRange) => Promise<ConversationContent>;
 }
@@ -43,7 +44,7 @@ export function createConversation(session: Session, timeline: Timeline): Conver
     let parent: ChatMessage | null = null;
     let activeWindow: TimelineWindow | undefined;
     /** Read once, so that the "New" divider stays when the messages are marked as read. */
-    let unreadSequenceNumbers: number[] | undefined = timeline.parentId ? [] : undefined;
+    let unread: UnreadMessages | undefined = timeline.parentId ? { count: 0 } : undefined;
 
     return {
         store,
@@ -53,13 +54,11 @@ export function createConversation(session: Session, timeline: Timeline): Conver
             timelineWindow.store.subscribe((state) => {
                 if (activeWindow === timelineWindow) store.setState(state);
             });
-            unreadSequenceNumbers ??= await listUnreadSequenceNumbers(
-                session.database,
-                timeline.channelId,
-                MAX_UNREAD_COUNT,
-            );
-            if (messageId) await timelineWindow.openAtMessage(messageId);
-            else await timelineWindow.openAtLatest(PAGE_SIZE + unreadSequenceNumbers.length);
+            const isFirstOpening = unread === undefined;
+            unread ??= await readUnreadMessages(session, timeline.channelId);
+            const anchorId = messageId ?? (isFirstOpening ? unread.firstMessageId : undefined);
+            if (anchorId) await timelineWindow.openAtMessage(anchorId);
+            else await timelineWindow.openAtLatest(PAGE_SIZE + unread.count);
         },
         loadOlder: async () => activeWindow?.loadOlder(),
         loadNewer: async () => activeWindow?.loadNewer(),
@@ -72,7 +71,7 @@ export function createConversation(session: Session, timeline: Timeline): Conver
                 session.database,
                 timeline,
                 range,
-                createConversationItems(messages, unreadSequenceNumbers?.at(-1)),
+                createConversationItems(messages, unread?.firstSequenceNumber),
             );
             parent = replaceEqualDeep(parent, content.parent);
             return {
