@@ -14,8 +14,8 @@ import { resolveServerUrl } from "./server-url";
 import { forwardAuthCallback } from "./stand-ins/auth-session";
 
 if (!forwardAuthCallback()) {
-    const platform = createPreviewPlatform();
     const serverUrl = resolveServerUrl();
+    const platform = createPreviewPlatform(serverUrl);
 
     registerRootComponent(() => (
         <PreviewLayout panel={<Panel platform={platform} serverUrl={serverUrl} />}>

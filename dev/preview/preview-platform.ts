@@ -11,6 +11,7 @@ import { webCryptoFileCipher } from "@kontor/testing/web-crypto-file-cipher";
 import { authSession } from "./stand-ins/auth-session";
 import { createBackButton } from "./stand-ins/back-button";
 import { callCapabilities } from "./stand-ins/calls";
+import { createClipboard } from "./stand-ins/clipboard";
 import { csvExport } from "./stand-ins/csv-export";
 import { dateTimePicker } from "./stand-ins/date-time-picker";
 import { deviceLock } from "./stand-ins/device-lock";
@@ -35,12 +36,12 @@ export interface PreviewPlatform extends AppPlatform {
     pushGateway: FakePushGateway;
 }
 
-export function createPreviewPlatform(): PreviewPlatform {
+export function createPreviewPlatform(serverUrl: string): PreviewPlatform {
     return {
         ...callCapabilities,
         authSession,
         backButton: createBackButton(),
-        clipboard: { writeText: (text) => navigator.clipboard.writeText(text) },
+        clipboard: createClipboard(serverUrl),
         deviceCalendar: createFakeDeviceCalendar(
             createTabStore("device-calendar", INITIAL_CALENDAR_STATE),
         ),
