@@ -25,7 +25,7 @@ export function createSocketServer(): SocketServer {
 }
 
 /** Engine.IO writes each buffered packet separately. Corking joins them in one system call. */
-function corkDuringFlush({ conn, request }: MemberSocket): void {
-    conn.on("flush", () => request.socket.cork());
-    conn.on("drain", () => request.socket.uncork());
+function corkDuringFlush({ conn, request: { socket } }: MemberSocket): void {
+    conn.on("flush", () => socket.cork());
+    conn.on("drain", () => socket.uncork());
 }

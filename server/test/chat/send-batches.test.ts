@@ -63,6 +63,41 @@ describe("batches", () => {
         ]);
     });
 
+    test("leave no gap for a reply to an unknown parent", async () => {
+        const createInsert = await createInsertFactory();
+        const inserts = [{}, {}, { parentId: randomUUID() }, {}].map((fields) =>
+            createInsert(fields),
+        );
+
+        const results = await Promise.all(inserts.map(createMessageWriter(server.context.pool)));
+
+        expect(results).toMatchObject([
+            { sequenceNumber: 2, timelineIndex: 1 },
+            { sequenceNumber: 3, timelineIndex: 2 },
+            { outcome: "not_found" },
+            { sequenceNumber: 4, timelineIndex: 3 },
+        ]);
+    });
+
+    test("number the sends of each channel separately", async () => {
+        const [first, second] = [await createInsertFactory(), await createInsertFactory()];
+        const inserts = [first(), second(), first(), second(), first()];
+
+        const results = await Promise.all(inserts.map(createMessageWriter(server.context.pool)));
+
+        expect(results).toMatchObject([1, 1, 2, 2, 3].map((timelineIndex) => ({ timelineIndex })));
+    });
+
+    test("store a reply that waits in the queue with its parent", async () => {
+        const createInsert = await createInsertFactory();
+        const parent = createInsert();
+        const inserts = [createInsert(), parent, createInsert({ parentId: parent.id })];
+
+        const results = await Promise.all(inserts.map(createMessageWriter(server.context.pool)));
+
+        expect(results.at(-1)).toMatchObject({ outcome: "inserted", timelineIndex: 1 });
+    });
+
     test("store the valid rows beside one that fails the statement", async () => {
         const createInsert = await createInsertFactory();
         const inserts = [{}, {}, { createdAt: "invalid" }, {}].map((fields) =>

@@ -43,6 +43,11 @@ export async function listRecipients(
             ON member.channel_id = message.channel_id AND member.user_id = candidate.user_id
         WHERE message.id = ANY (${messageIds})
             AND NOT message.deleted
+            -- Most messages have no candidate, and skip the subquery.
+            AND (
+                message.mentioned_user_ids <> '{}' OR message.parent_id IS NOT NULL
+                OR channels.dm_key IS NOT NULL
+            )
             AND (NOT member.is_muted OR member.user_id = ANY (message.mentioned_user_ids))
         ORDER BY message.sequence_number
     `.execute(database);

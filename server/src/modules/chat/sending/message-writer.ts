@@ -24,7 +24,7 @@ export function createMessageWriter(pool: Pool): MessageWriter {
     async function drainQueue(): Promise<void> {
         isWriting = true;
         while (queue.length > 0) {
-            await writeBatch(pool, queue.splice(0, MAX_SEND_BATCH_SIZE));
+            await writeBatch(pool, queue.splice(0, getBatchSize(queue)));
         }
         isWriting = false;
     }
@@ -36,6 +36,19 @@ export function createMessageWriter(pool: Pool): MessageWriter {
                 void drainQueue();
             }
         });
+}
+
+/** A batch ends before a resend of one of its messages, or a reply to one. */
+function getBatchSize(queue: QueuedInsert[]): number {
+    const messageIds = new Set<string | null>();
+    for (const { insert } of queue) {
+        const isDependent = messageIds.has(insert.id) || messageIds.has(insert.parentId);
+        if (isDependent || messageIds.size === MAX_SEND_BATCH_SIZE) {
+            break;
+        }
+        messageIds.add(insert.id);
+    }
+    return messageIds.size;
 }
 
 async function writeBatch(pool: Pool, batch: QueuedInsert[]): Promise<void> {
