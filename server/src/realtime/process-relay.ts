@@ -5,11 +5,13 @@ import type { RoomCommand } from "./room-command.ts";
 import type { SocketServer } from "./socket-server.ts";
 
 import { createAdapter } from "@socket.io/postgres-adapter";
+import { z } from "zod";
 
 import { decryptBytes, deriveKey, encryptBytes } from "../crypto/aes-gcm.ts";
 import { applyRoomCommand, roomCommandSchema } from "./room-command.ts";
 
-const RELAY_EVENT_NAME = "room-command";
+const RELAY_EVENT_NAME = "room-commands";
+const commandListSchema = z.array(roomCommandSchema);
 
 interface RelayOptions {
     logger: Logger;
@@ -41,19 +43,27 @@ export function connectProcessRelay(
     io.on(RELAY_EVENT_NAME, (ciphertext: string) => {
         try {
             const json = decryptBytes(key, Buffer.from(ciphertext, "base64"), RELAY_EVENT_NAME);
-            applyRoomCommand(io, roomCommandSchema.parse(JSON.parse(json.toString())));
+            for (const command of commandListSchema.parse(JSON.parse(json.toString()))) {
+                applyRoomCommand(io, command);
+            }
         } catch (error) {
             logRelayError(error);
         }
     });
 
-    return (command) => {
-        const ciphertext = encryptBytes(
-            key,
-            Buffer.from(JSON.stringify(command)),
-            RELAY_EVENT_NAME,
-        );
+    const queuedCommands: RoomCommand[] = [];
+
+    function sendQueuedCommands(): void {
+        const json = Buffer.from(JSON.stringify(queuedCommands.splice(0)));
+        const ciphertext = encryptBytes(key, json, RELAY_EVENT_NAME);
         io.serverSideEmit(RELAY_EVENT_NAME, ciphertext.toString("base64"));
+    }
+
+    // The commands of one tick, such as the events of a batch of sends, share one notification.
+    return (command) => {
+        if (queuedCommands.push(command) === 1) {
+            process.nextTick(sendQueuedCommands);
+        }
     };
 }
 
