@@ -7,6 +7,8 @@ it.each([
     "Anna@Klinikum.example,\r\n\r\nmarek@klinikum.example, anna@klinikum.example\n",
     '"Lindqvist, Anna" <anna@klinikum.example>; Marek <mailto:marek@klinikum.example>',
     "Anna Lindqvist\tanna@klinikum.example\nMarek Kowalski\tmarek@klinikum.example",
+    '"Anna","Anna@klinikum.example","Ward 4"\n"Marek","marek@klinikum.example","IT"',
+    "Anna (anna@klinikum.example)\nmarek@klinikum.example\tMarek Kowalski",
 ])("reads the addresses in %j", (text) => {
     expect(parseAddressList(text)).toEqual({
         emails: ["anna@klinikum.example", "marek@klinikum.example"],

@@ -1,3 +1,4 @@
+import { parseRecipients } from "../mail";
 import { InviteMembersBody } from "../schemas";
 
 interface AddressList {
@@ -5,8 +6,6 @@ interface AddressList {
     /** Malformed addresses, and lines that have no address. */
     invalidEntries: string[];
 }
-
-const WORD_SEPARATOR = /[\s,;:<>()"]+/;
 
 /** Reads addresses as mail apps and spreadsheets copy them. Names beside an address are ignored. */
 export function parseAddressList(text: string): AddressList {
@@ -22,10 +21,9 @@ export function parseAddressList(text: string): AddressList {
 }
 
 function listEntries(line: string): string[] {
-    const addresses = line
-        .toLowerCase()
-        .split(WORD_SEPARATOR)
-        .filter((word) => word.includes("@"));
+    const addresses = parseRecipients(line)
+        .map(({ email }) => email)
+        .filter((email) => email.includes("@"));
     return addresses.length > 0 ? addresses : [line];
 }
 

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-const DATE_FORMAT = "YYYY-MM-DD";
+import { toDay } from "../calendar";
 
 /** Two inclusive dates in the device's time zone. */
 export interface DayRange {
@@ -9,10 +9,7 @@ export interface DayRange {
 }
 
 export function createDayRange(firstDay: Date, lastDay: Date): DayRange {
-    return {
-        firstDay: dayjs(firstDay).format(DATE_FORMAT),
-        lastDay: dayjs(lastDay).format(DATE_FORMAT),
-    };
+    return { firstDay: toDay(firstDay), lastDay: toDay(lastDay) };
 }
 
 /** The range of `dayCount` days that ends today. */

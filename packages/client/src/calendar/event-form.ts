@@ -19,8 +19,8 @@ const rules = CreateEventBody.shape;
 
 const fieldsSchema = z.object({
     title: z.string().normalize("NFC").trim().pipe(rules.title),
-    location: rules.location.unwrap(),
-    notes: rules.notes.unwrap(),
+    location: z.string().trim().pipe(rules.location.unwrap()),
+    notes: z.string().trim().pipe(rules.notes.unwrap()),
     isAllDay: z.boolean(),
     start: z.date(),
     /** For an all-day event, a time on its last day. */

@@ -7,6 +7,7 @@ export {
     type MailDraft,
     type ResponseMode,
 } from "./drafts";
+export { parseMailtoUrl } from "./mailto-url";
 export type { MailChange, MailItem } from "./operations";
 export { buildMailPage, parsePageMessage } from "./page";
 export {

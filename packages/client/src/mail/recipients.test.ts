@@ -12,6 +12,8 @@ test.each([
     [" A@B.example \r\nc@d.example e@f.example", ["a@b.example", "c@d.example", "e@f.example"]],
     ["Ju\u0308rgen Maß\tj@b.example", ["Jürgen Maß <j@b.example>"]],
     ["mailto:o'brien@b.example.", ["o'brien@b.example"]],
+    ['"A@b.example","c@d.example"', ["a@b.example", "c@d.example"]],
+    ['"a@b.example" <c@d.example>', ["a@b.example <c@d.example>"]],
     ["marek, a@b.example; sofia", ["marek", "a@b.example", "sofia"]],
     [" ;, ", []],
 ])("reads %j", (text, expected) => {

@@ -5,6 +5,9 @@ import { sendMailBodyToItemEmailMax, sendMailBodyToItemEmailRegExp } from "../sc
 /** A quoted name, an address in angle brackets, a separator or a word. */
 const TOKEN = /"[^"]*"|<[^<>]*>|[;,\n]|[^\s;,<>"]+/g;
 
+/** As in a CSV cell. Before an address in angle brackets, it is a name. */
+const QUOTED_ADDRESS = /"([^\s"@]+@[^\s"@]+)"(?!\s*<)/g;
+
 /** The chips of a recipient field, and the text that is not a chip yet. */
 export interface RecipientInput {
     addresses: MailAddress[];
@@ -23,7 +26,8 @@ export function parseRecipients(text: string): MailAddress[] {
         name = "";
     }
 
-    for (const token of `${text.normalize("NFC")}\n`.match(TOKEN) ?? []) {
+    const unquotedText = text.normalize("NFC").replace(QUOTED_ADDRESS, "$1");
+    for (const token of `${unquotedText}\n`.match(TOKEN) ?? []) {
         if (token === ";" || token === "\n") {
             addAddress(name.replace(/,$/, ""), "");
         } else if (token === ",") {

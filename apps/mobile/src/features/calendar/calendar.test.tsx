@@ -76,6 +76,23 @@ it("changes one occurrence of a series from the agenda", async () => {
     });
 });
 
+it("keeps the typed text of an event that another device deletes", async () => {
+    const member = await (await createTestOrg()).createMember();
+    const { api } = (await signInOtherDevice(member)).session;
+    const { data } = await api.createEvent(EVENT);
+    await renderApp(member);
+    await pressControl("tab", "Calendar");
+    await pressControl("radio", "Agenda");
+    await pressControl("button", /Ward round/);
+    await pressControl("button", "Edit");
+    await userEvent.paste(await screen.findByLabelText("Notes"), "Two discharges");
+
+    await api.deleteEvent(data.event.id);
+
+    await screen.findByText("Event not found", { includeHiddenElements: true });
+    expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Two discharges");
+});
+
 it("asks before it changes the dates of a series", async () => {
     const member = await (await createTestOrg()).createMember();
     const { api } = (await signInOtherDevice(member)).session;

@@ -3,8 +3,10 @@ import { EventDetailsScreen } from "./details/EventDetailsScreen";
 import { EditEventScreen } from "./form/EditEventScreen";
 import { NewEventScreen } from "./form/NewEventScreen";
 
+export { AnswerButtons } from "./AnswerButtons";
 export { CalendarScreen } from "./CalendarScreen";
 export { DeviceSyncSection } from "./DeviceSyncSection";
+export { useScheduleTexts } from "./use-schedule-texts";
 
 export const calendarScreens = {
     EditEvent: {

@@ -6,6 +6,7 @@ import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../i18n";
+import { useScheduleTexts } from "./use-schedule-texts";
 
 const JOIN_LEAD_MINUTES = 30;
 
@@ -20,7 +21,8 @@ interface OccurrenceSummary {
 /** What the day view and the agenda show for `occurrence`. */
 export function useOccurrenceSummary(occurrence: Occurrence, now: Date): OccurrenceSummary {
     const { t } = useTranslation("calendar");
-    const { formatDateTime, formatTime } = useFormats();
+    const { formatTime } = useFormats();
+    const { getPeriodText } = useScheduleTexts();
     const navigation = useNavigation();
     const { end, event, isAllDay, location, recurrenceId, response, start } = occurrence;
     const { callId } = event;
@@ -31,7 +33,7 @@ export function useOccurrenceSummary(occurrence: Occurrence, now: Date): Occurre
         if (isAllDay) return t("allDay");
         return toDay(start) === getLastDay(occurrence)
             ? `${formatTime(start)}–${formatTime(end)}`
-            : `${formatDateTime(start)} – ${formatDateTime(end)}`;
+            : getPeriodText(occurrence);
     }
 
     function getStatusText(): string {

@@ -4,6 +4,7 @@ import { NewFolderScreen, RenameItemScreen } from "./items/NameScreens";
 import { AddPeopleScreen } from "./sharing/AddPeopleScreen";
 import { ShareScreen } from "./sharing/ShareScreen";
 
+export { TrashNotice } from "./browser/TrashNotice";
 export { useItemRows } from "./items/use-item-rows";
 export { AttachButton } from "./picker/AttachButton";
 export { useSaveToDrive } from "./use-save-to-drive";

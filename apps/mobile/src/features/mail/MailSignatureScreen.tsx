@@ -2,16 +2,9 @@ import type { ReactNode } from "react";
 
 import { useMailbox, useSetMailSignature } from "@kontor/client/mail";
 import { SetMailSignatureBody } from "@kontor/client/schemas";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import {
-    FormScreen,
-    FormTextField,
-    useDiscardGuard,
-    useFormSubmit,
-    useZodForm,
-} from "../../components";
+import { FormScreen, FormTextField, useSaveForm, useZodForm } from "../../components";
 import { PendingForm } from "./PendingForm";
 
 export function MailSignatureScreen(): ReactNode {
@@ -23,14 +16,11 @@ export function MailSignatureScreen(): ReactNode {
 
 function SignatureForm({ signature }: { signature: string }): ReactNode {
     const { t } = useTranslation(["mail", "common"]);
-    const navigation = useNavigation();
+
     const setSignature = useSetMailSignature();
     const form = useZodForm(SetMailSignatureBody, { signature });
-    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-    const submit = useFormSubmit(form, async (values) => {
-        await setSignature.mutateAsync(values.signature);
-        disableGuard();
-        navigation.goBack();
+    const submit = useSaveForm(form, {
+        saveValues: (values) => setSignature.mutateAsync(values.signature),
     });
     return (
         <FormScreen submit={{ label: t("common:save"), ...submit }} title={t("signature.title")}>

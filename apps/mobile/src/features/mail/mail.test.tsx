@@ -55,6 +55,20 @@ it("undoes the archiving of a message that a search found", async () => {
     await waitFor(() => expect(screen.queryByText("Archive")).toBeNull());
 });
 
+it("archives the selected messages together", async () => {
+    const { member } = await openMailbox();
+    for (const subject of ["Rota", "Budget", "Audit"]) await deliverMail(member, { subject });
+    await userEvent.longPress(await screen.findByRole("button", { name: /Audit/ }));
+    await pressControl("button", "Select");
+    await pressControl("checkbox", /Rota/);
+
+    await pressControl("button", "Archive");
+
+    await screen.findByText("Archived");
+    await waitFor(() => expect(screen.queryAllByText(/^(Audit|Rota)$/)).toEqual([]));
+    expect(screen.getByRole("button", { name: /Budget/ })).toBeOnTheScreen();
+});
+
 it("sends a draft that was written offline to a pasted list", async () => {
     const { member, platform, setOnline } = await openMailbox();
     await setOnline(false);

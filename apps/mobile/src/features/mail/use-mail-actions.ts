@@ -25,24 +25,37 @@ interface MailActions {
     menuActions: SheetAction[];
 }
 
-/** `onDone` runs after each action, so that the message's screen can close. */
-export function useMailActions(mail: MailItem, onDone?: () => void): MailActions {
+/** Messages of one folder. */
+export type MailSelection = [MailItem, ...MailItem[]];
+
+/** `onDone` runs after each action, so that the message's screen or the selection can close. */
+export function useMailActions(mails: MailSelection, onDone?: () => void): MailActions {
     const { t } = useTranslation(["mail", "common"]);
     const { deleteMail, updateMail } = useSession().services.mail;
     const { showToast } = useToast();
     const confirm = useConfirm();
 
     function createMoveAction(sourceFolder: TargetFolder, folder: TargetFolder): SheetAction {
+        // Archive and Trash hold sent and received messages, and each returns to its own folder.
+        const getTargetFolder = (mail: MailItem) =>
+            folder === "inbox" || folder === "sent" ? getHomeFolder(mail) : folder;
+
+        async function undoMove(): Promise<void> {
+            for (const mail of mails) {
+                await updateMail(
+                    { ...mail, folder: getTargetFolder(mail) },
+                    { folder: sourceFolder },
+                );
+            }
+        }
+
         return {
             icon: FOLDER_ICONS[folder],
             label: t(`move.${folder}`),
             async onPress() {
-                await updateMail(mail, { folder });
+                for (const mail of mails) await updateMail(mail, { folder: getTargetFolder(mail) });
                 onDone?.();
-                showToast(t(`moved.${folder}`), {
-                    label: t("common:undo"),
-                    onPress: () => updateMail({ ...mail, folder }, { folder: sourceFolder }),
-                });
+                showToast(t(`moved.${folder}`), { label: t("common:undo"), onPress: undoMove });
             },
         };
     }
@@ -55,33 +68,39 @@ export function useMailActions(mail: MailItem, onDone?: () => void): MailActions
             const isConfirmed = await confirm({
                 confirmLabel: t("common:delete"),
                 message: t("deletion.message"),
-                title: t("deletion.title"),
+                title: t("deletion.title", { count: mails.length }),
             });
             if (isConfirmed) {
-                await deleteMail(mail.id);
+                for (const { id } of mails) await deleteMail(id);
                 onDone?.();
             }
         },
     };
-    const { folder } = mail;
-    if (folder === "drafts" || mail.isQueued) {
+
+    const [{ folder, isQueued }] = mails;
+    if (folder === "drafts" || isQueued) {
         return { deleteAction: permanentDeleteAction, menuActions: [] };
     }
 
-    const homeFolder = mail.origin === "own" ? "sent" : "inbox";
+    const homeFolder = getHomeFolder(mails[0]);
+    const isRead = mails.every(({ read }) => read);
     const readAction: SheetAction = {
-        icon: mail.read ? "mail-unread-outline" : "mail-open-outline",
-        label: t(mail.read ? "markUnread" : "markRead"),
+        icon: isRead ? "mail-unread-outline" : "mail-open-outline",
+        label: t(isRead ? "markUnread" : "markRead"),
         async onPress() {
-            await updateMail(mail, { read: !mail.read });
+            for (const mail of mails) await updateMail(mail, { read: !isRead });
             onDone?.();
         },
     };
-    const canMarkJunk = folder !== "junk" && mail.origin !== "own";
+    const canMarkJunk = folder !== "junk" && mails.every(({ origin }) => origin !== "own");
     return {
         fileAction: createMoveAction(folder, folder === homeFolder ? "archive" : homeFolder),
         deleteAction:
             folder === "trash" ? permanentDeleteAction : createMoveAction(folder, "trash"),
         menuActions: canMarkJunk ? [readAction, createMoveAction(folder, "junk")] : [readAction],
     };
+}
+
+function getHomeFolder({ origin }: MailItem): TargetFolder {
+    return origin === "own" ? "sent" : "inbox";
 }

@@ -1,10 +1,9 @@
 import type { MailSummary } from "@kontor/client/api";
 
-import { getLastDay, parseEventTime, toDay } from "@kontor/client/calendar";
-import dayjs from "dayjs";
+import { parseEventTime } from "@kontor/client/calendar";
 import { useTranslation } from "react-i18next";
 
-import { useFormats } from "../../i18n";
+import { useScheduleTexts } from "../calendar";
 
 interface MailTexts {
     formatEventTime: (time: NonNullable<MailSummary["eventTime"]>) => string;
@@ -13,22 +12,14 @@ interface MailTexts {
 
 export function useMailTexts(): MailTexts {
     const { t } = useTranslation("mail");
-    const { formatDateTime, formatDay, formatTime } = useFormats();
+    const { getPeriodText } = useScheduleTexts();
     return {
-        formatEventTime(time) {
-            const start = parseEventTime(time.start, time.isAllDay);
-            const end = parseEventTime(time.end, time.isAllDay);
-            const lastDay = getLastDay({ end, start });
-            const isOneDay = lastDay === toDay(start);
-            if (time.isAllDay) {
-                return isOneDay
-                    ? formatDay(start)
-                    : `${formatDay(start)} – ${formatDay(dayjs(lastDay).toDate())}`;
-            }
-            return isOneDay
-                ? `${formatDay(start)}, ${formatTime(start)}–${formatTime(end)}`
-                : `${formatDateTime(start)} – ${formatDateTime(end)}`;
-        },
+        formatEventTime: ({ end, isAllDay, start }) =>
+            getPeriodText({
+                end: parseEventTime(end, isAllDay),
+                isAllDay,
+                start: parseEventTime(start, isAllDay),
+            }),
         getSubject(mail) {
             const subject = (mail.deliveryFailure ?? mail).subject || t("noSubject");
             return mail.deliveryFailure ? t("failure.subject", { subject }) : subject;

@@ -3,10 +3,9 @@ import type { ReactNode } from "react";
 import { useMembersById } from "@kontor/client/members";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { MenuRow, Sheet } from "../../components";
-import { MemberAvatar, PersonPicker } from "../people";
+import { MenuRow } from "../../components";
+import { MemberAvatar, PersonSheet } from "../people";
 
 interface AssigneeRowProps {
     onChange: (userId: string | null) => void;
@@ -18,11 +17,6 @@ export function AssigneeRow({ onChange, value }: AssigneeRowProps): ReactNode {
     const membersById = useMembersById();
     const [isOpen, setIsOpen] = useState(false);
 
-    function selectAssignee(userId: string | null): void {
-        setIsOpen(false);
-        onChange(userId);
-    }
-
     return (
         <>
             <MenuRow
@@ -32,27 +26,14 @@ export function AssigneeRow({ onChange, value }: AssigneeRowProps): ReactNode {
                 title={t("assignee.title")}
                 trailing={value !== null && <MemberAvatar id={value} size={26} />}
             />
-            <Sheet
-                isFullHeight
+            <PersonSheet
+                emptyOption={{ icon: "person-remove-outline", title: t("assignee.none") }}
                 isOpen={isOpen}
+                onChange={onChange}
                 onClose={() => setIsOpen(false)}
                 title={t("assignee.title")}
-            >
-                <PersonPicker
-                    header={
-                        <View className="px-4">
-                            <MenuRow
-                                hasChevron={false}
-                                icon="person-remove-outline"
-                                onPress={() => selectAssignee(null)}
-                                title={t("assignee.none")}
-                            />
-                        </View>
-                    }
-                    onSelect={({ id }) => selectAssignee(id)}
-                    selectedId={value}
-                />
-            </Sheet>
+                value={value}
+            />
         </>
     );
 }

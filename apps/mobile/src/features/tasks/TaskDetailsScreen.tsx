@@ -11,6 +11,7 @@ import {
     BarHeader,
     Button,
     IconButton,
+    LinkedText,
     MenuRow,
     OfflineBanner,
     Screen,
@@ -72,7 +73,7 @@ function TaskDetails({ errorCode, task }: TaskView): ReactNode {
                             tone={due.tone}
                         />
                     </View>
-                    {task.description !== "" && <Text selectable>{task.description}</Text>}
+                    {task.description.trim() !== "" && <LinkedText text={task.description} />}
                 </View>
                 {actions && <Button {...actions.advance} />}
                 <Section>

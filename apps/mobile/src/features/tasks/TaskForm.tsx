@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 
 import { useChannelMemberIds } from "@kontor/client/chat";
 import { taskFormSchema } from "@kontor/client/tasks";
-import { useNavigation } from "@react-navigation/native";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -15,11 +14,9 @@ import {
     FormTextField,
     OptionRow,
     Section,
-    useDiscardGuard,
-    useFormSubmit,
+    useSaveForm,
     useZodForm,
 } from "../../components";
-import { usePlatform } from "../../platform";
 import { AssigneeRow } from "./AssigneeRow";
 import { AudienceRow } from "./AudienceRow";
 
@@ -32,8 +29,7 @@ interface TaskFormProps {
 
 export function TaskForm({ initialValues, onSave, statuses, title }: TaskFormProps): ReactNode {
     const { t } = useTranslation(["tasks", "common", "errors"]);
-    const navigation = useNavigation();
-    const { haptics } = usePlatform();
+
     const form = useZodForm(taskFormSchema, initialValues);
     const { control } = form;
     const { onChange: setAssigneeId, value: assigneeId } = useController({
@@ -52,13 +48,7 @@ export function TaskForm({ initialValues, onSave, statuses, title }: TaskFormPro
     const { data: memberIds } = useChannelMemberIds(channelId ?? "");
     const isAssigneeExcluded =
         channelId !== null && assigneeId !== null && memberIds?.includes(assigneeId) === false;
-    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-    const submit = useFormSubmit(form, async (values) => {
-        await onSave(values);
-        disableGuard();
-        haptics.play("success");
-        navigation.goBack();
-    });
+    const submit = useSaveForm(form, { saveValues: onSave });
 
     return (
         <FormScreen

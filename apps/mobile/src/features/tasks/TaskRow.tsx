@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, IconButton, ListRow, Span, SwipeRow } from "../../components";
-import { MemberAvatar } from "../people";
+import { getFirstName, MemberAvatar } from "../people";
 import { STATUS_ICONS } from "./status-icons";
 import { useDueText } from "./use-due-text";
 import { useTaskActions } from "./use-task-actions";
@@ -85,6 +85,6 @@ function useSubtitle({ errorCode, isQueued, task }: TaskView): {
     const parts = [due.text];
     if (isQueued && !isOnline) parts.push(t("queued"));
     else if (creator && creator.id !== userId)
-        parts.push(t("from", { name: creator.displayName.split(" ")[0] ?? "" }));
+        parts.push(t("from", { name: getFirstName(creator.displayName) }));
     return { subtitle: parts.join(" · "), subtitleTone: due.tone };
 }

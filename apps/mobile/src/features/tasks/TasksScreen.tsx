@@ -9,11 +9,10 @@ import { useDebounce } from "use-debounce";
 
 import {
     BarHeader,
-    Chip,
     FilterChips,
     IconButton,
     OfflineBanner,
-    OptionSheet,
+    OptionChip,
     Screen,
     SearchField,
 } from "../../components";
@@ -28,7 +27,7 @@ export function TasksScreen(): ReactNode {
     const navigation = useNavigation();
     const [filter, setFilter] = useState<(typeof FILTERS)[number]>("mine");
     const [status, setStatus] = useState<TaskStatus>();
-    const [isStatusOpen, setIsStatusOpen] = useState(false);
+
     // Null while the search field is hidden.
     const [searchText, setSearchText] = useState<string | null>(null);
     const [query] = useDebounce(searchText?.trim() ?? "", SEARCH_DEBOUNCE_MS);
@@ -69,11 +68,14 @@ export function TasksScreen(): ReactNode {
                 options={FILTERS.map((value) => ({ label: t(`filter.${value}`), value }))}
                 value={filter}
             >
-                <Chip
-                    isSelected={status !== undefined}
-                    label={t(`status.${status ?? "any"}`)}
-                    onPress={() => setIsStatusOpen(true)}
-                    trailingIcon="chevron-down"
+                <OptionChip
+                    onChange={setStatus}
+                    options={STATUSES.map((value) => ({
+                        label: t(`status.${value ?? "any"}`),
+                        value,
+                    }))}
+                    title={t("status.title")}
+                    value={status}
                 />
             </FilterChips>
             <TaskList
@@ -81,14 +83,6 @@ export function TasksScreen(): ReactNode {
                 key={filter}
                 query={query === "" ? undefined : query}
                 status={status}
-            />
-            <OptionSheet
-                isOpen={isStatusOpen}
-                onChange={setStatus}
-                onClose={() => setIsStatusOpen(false)}
-                options={STATUSES.map((value) => ({ label: t(`status.${value ?? "any"}`), value }))}
-                title={t("status.title")}
-                value={status}
             />
         </Screen>
     );

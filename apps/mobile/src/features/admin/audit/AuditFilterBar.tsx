@@ -6,8 +6,8 @@ import { useMember } from "@kontor/client/members";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Chip, ChipRow, OptionSheet, Sheet } from "../../../components";
-import { PersonPicker } from "../../people";
+import { Chip, ChipRow, OptionChip } from "../../../components";
+import { PersonSheet } from "../../people";
 import { DateFilter } from "./DateFilter";
 import { DayRangeFields } from "./DayRangeFields";
 
@@ -45,11 +45,6 @@ function UserFilter({ onChange, value }: FilterProps<string | undefined>): React
     const [isOpen, setIsOpen] = useState(false);
     const member = useMember(value);
 
-    function selectUser(userId: string | undefined): void {
-        setIsOpen(false);
-        onChange(userId);
-    }
-
     return (
         <>
             <Chip
@@ -58,59 +53,30 @@ function UserFilter({ onChange, value }: FilterProps<string | undefined>): React
                 onPress={() => setIsOpen(true)}
                 trailingIcon="chevron-down"
             />
-            <Sheet
-                isFullHeight
+            <PersonSheet
+                emptyOption={{ icon: "people-outline", title: t("filter.anyUser") }}
+                includesInactive
                 isOpen={isOpen}
+                onChange={(userId) => onChange(userId ?? undefined)}
                 onClose={() => setIsOpen(false)}
                 title={t("filter.user")}
-            >
-                <PersonPicker
-                    header={
-                        member && (
-                            <Button
-                                className="mx-4"
-                                label={t("filter.anyUser")}
-                                onPress={() => selectUser(undefined)}
-                                variant="secondary"
-                            />
-                        )
-                    }
-                    includesInactive
-                    onSelect={({ id }) => selectUser(id)}
-                    selectedId={value}
-                />
-            </Sheet>
+                value={value ?? null}
+            />
         </>
     );
 }
 
-function ActionFilter({ onChange, value }: FilterProps<AuditAction | undefined>): ReactNode {
+function ActionFilter(props: FilterProps<AuditAction | undefined>): ReactNode {
     const { t } = useTranslation("audit");
-    const [isOpen, setIsOpen] = useState(false);
-
-    function getLabel(action: AuditAction | undefined): string {
-        return action === undefined ? t("filter.anyAction") : t(`actions.${action}.name`);
-    }
-
+    const options = Object.values(AuditAction).map((action) => ({
+        label: t(`actions.${action}.name`),
+        value: action,
+    }));
     return (
-        <>
-            <Chip
-                isSelected={value !== undefined}
-                label={getLabel(value)}
-                onPress={() => setIsOpen(true)}
-                trailingIcon="chevron-down"
-            />
-            <OptionSheet
-                isOpen={isOpen}
-                onChange={onChange}
-                onClose={() => setIsOpen(false)}
-                options={[undefined, ...Object.values(AuditAction)].map((action) => ({
-                    label: getLabel(action),
-                    value: action,
-                }))}
-                title={t("filter.action")}
-                value={value}
-            />
-        </>
+        <OptionChip
+            options={[{ label: t("filter.anyAction"), value: undefined }, ...options]}
+            title={t("filter.action")}
+            {...props}
+        />
     );
 }

@@ -2,10 +2,9 @@ import type { DayRange } from "@kontor/client/admin";
 import type { ReactNode } from "react";
 
 import { getRecentDays } from "@kontor/client/admin";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip, OptionSheet } from "../../../components";
+import { OptionChip } from "../../../components";
 
 const PRESET_DAY_COUNTS = [1, 7, 30, 90];
 /** The period with which "Other period" starts. */
@@ -18,7 +17,7 @@ interface DateFilterProps {
 
 export function DateFilter({ onChange, value }: DateFilterProps): ReactNode {
     const { t } = useTranslation(["audit", "common"]);
-    const [isOpen, setIsOpen] = useState(false);
+
     const selectedDayCount = value && (findPresetDayCount(value) ?? CUSTOM_DAY_COUNT);
 
     function getLabel(dayCount: number | undefined): string {
@@ -35,25 +34,16 @@ export function DateFilter({ onChange, value }: DateFilterProps): ReactNode {
     }
 
     return (
-        <>
-            <Chip
-                isSelected={value !== undefined}
-                label={getLabel(selectedDayCount)}
-                onPress={() => setIsOpen(true)}
-                trailingIcon="chevron-down"
-            />
-            <OptionSheet
-                isOpen={isOpen}
-                onChange={(dayCount) => onChange(dayCount ? getRecentDays(dayCount) : undefined)}
-                onClose={() => setIsOpen(false)}
-                options={[undefined, ...PRESET_DAY_COUNTS, CUSTOM_DAY_COUNT].map((dayCount) => ({
-                    label: getLabel(dayCount),
-                    value: dayCount,
-                }))}
-                title={t("filter.date")}
-                value={selectedDayCount}
-            />
-        </>
+        <OptionChip
+            onChange={(dayCount) => onChange(dayCount ? getRecentDays(dayCount) : undefined)}
+
+            options={[undefined, ...PRESET_DAY_COUNTS, CUSTOM_DAY_COUNT].map((dayCount) => ({
+                label: getLabel(dayCount),
+                value: dayCount,
+            }))}
+            title={t("filter.date")}
+            value={selectedDayCount}
+        />
     );
 }
 

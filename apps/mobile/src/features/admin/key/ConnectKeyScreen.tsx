@@ -2,11 +2,16 @@ import type { ReactNode } from "react";
 
 import { keyFormSchema, useConnectOrgKey } from "@kontor/client/admin";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button, Card, FormScreen, Icon, Section, Text, useZodForm } from "../../../components";
+import {
+    Button,
+    FactList,
+    FormScreen,
+    Section,
+    useSaveForm,
+    useZodForm,
+} from "../../../components";
 import { SettingField } from "../SettingField";
-import { useSettingsSubmit } from "../use-settings-submit";
 import { FIELD_BY_ERROR_CODE } from "./error-fields";
 
 const OUTAGE_EFFECTS = [
@@ -19,7 +24,7 @@ const OUTAGE_EFFECTS = [
 export function ConnectKeyScreen(): ReactNode {
     const { t } = useTranslation("orgKey");
     const form = useZodForm(keyFormSchema, { keyRef: "", serviceUrl: "", token: "" });
-    const submit = useSettingsSubmit(form, {
+    const submit = useSaveForm(form, {
         fieldByCode: { ...FIELD_BY_ERROR_CODE, key_unusable: "keyRef" },
         saveValues: useConnectOrgKey().mutateAsync,
         successMessage: t("connect.done"),
@@ -60,16 +65,12 @@ function OutageEffects(): ReactNode {
     const { t } = useTranslation("orgKey");
     return (
         <Section label={t("effects.title")}>
-            <Card className="gap-2.5">
-                {OUTAGE_EFFECTS.map(({ icon, name, tone }) => (
-                    <View className="flex-row gap-2.5" key={name}>
-                        <Icon name={icon} size={18} tone={tone} />
-                        <Text className="flex-1" tone="body" variant="caption">
-                            {t(`effects.${name}`)}
-                        </Text>
-                    </View>
-                ))}
-            </Card>
+            <FactList
+                facts={OUTAGE_EFFECTS.map(({ name, ...effect }) => ({
+                    ...effect,
+                    text: t(`effects.${name}`),
+                }))}
+            />
         </Section>
     );
 }

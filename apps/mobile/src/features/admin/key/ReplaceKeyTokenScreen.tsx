@@ -4,9 +4,8 @@ import type { ReactNode } from "react";
 import { keyTokenFormSchema, useReplaceOrgKeyToken } from "@kontor/client/admin";
 import { useTranslation } from "react-i18next";
 
-import { Button, FormScreen, useZodForm } from "../../../components";
+import { Button, FormScreen, useSaveForm, useZodForm } from "../../../components";
 import { SettingField } from "../SettingField";
-import { useSettingsSubmit } from "../use-settings-submit";
 import { FIELD_BY_ERROR_CODE } from "./error-fields";
 
 export function ReplaceKeyTokenScreen({
@@ -14,7 +13,7 @@ export function ReplaceKeyTokenScreen({
 }: StaticScreenProps<{ serviceUrl: string }>): ReactNode {
     const { t } = useTranslation("orgKey");
     const form = useZodForm(keyTokenFormSchema, { serviceUrl: route.params.serviceUrl, token: "" });
-    const submit = useSettingsSubmit(form, {
+    const submit = useSaveForm(form, {
         fieldByCode: FIELD_BY_ERROR_CODE,
         saveValues: useReplaceOrgKeyToken().mutateAsync,
         successMessage: t("token.done"),

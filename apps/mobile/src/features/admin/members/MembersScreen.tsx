@@ -4,7 +4,6 @@ import { useDirectorySync, useMemberSearch } from "@kontor/client/members";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import {
     BarHeader,
@@ -34,14 +33,12 @@ export function MembersScreen(): ReactNode {
         <Screen>
             <BarHeader
                 actions={
-                    <View className="pr-2">
-                        <IconButton
-                            icon="add"
-                            label={t("invite.title")}
-                            onPress={() => navigation.navigate("InviteMembers")}
-                            variant="accent"
-                        />
-                    </View>
+                    <IconButton
+                        icon="add"
+                        label={t("invite.title")}
+                        onPress={() => navigation.navigate("InviteMembers")}
+                        variant="accent"
+                    />
                 }
                 title={t("members.title")}
             />

@@ -3,10 +3,17 @@ import type { ReactNode } from "react";
 import { ssoFormSchema, useSso, useTestSso } from "@kontor/client/admin";
 import { useTranslation } from "react-i18next";
 
-import { Button, FormScreen, KeyRow, Section, Text, useZodForm } from "../../../components";
+import {
+    Button,
+    FormScreen,
+    KeyRow,
+    Section,
+    Text,
+    useSaveForm,
+    useZodForm,
+} from "../../../components";
 import { usePlatform } from "../../../platform";
 import { SettingField } from "../SettingField";
-import { useSettingsSubmit } from "../use-settings-submit";
 
 export function SsoSetupScreen(): ReactNode {
     const { t } = useTranslation("sso");
@@ -17,7 +24,7 @@ export function SsoSetupScreen(): ReactNode {
         clientSecret: "",
         issuer: provider?.issuer ?? "",
     });
-    const submit = useSettingsSubmit(form, {
+    const submit = useSaveForm(form, {
         fieldByCode: {
             origin_not_allowed: "issuer",
             sso_client_rejected: "clientSecret",

@@ -2,26 +2,26 @@ import type { EventKey, Occurrence } from "@kontor/client/calendar";
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { useDeviceSync } from "@kontor/client/calendar";
+import { respondToEvent, useDeviceSync } from "@kontor/client/calendar";
 import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
 import {
     BarHeader,
     Card,
+    LinkedText,
     OfflineBanner,
     Screen,
     ScrollBody,
     Section,
-    Text,
 } from "../../../components";
+import { AnswerButtons } from "../AnswerButtons";
 import { DeviceSyncSwitch } from "../DeviceSyncSwitch";
 import { OccurrenceLoader } from "../OccurrenceLoader";
 import { AttendeeList } from "./AttendeeList";
 import { CallButtons } from "./CallButtons";
 import { EventFacts } from "./EventFacts";
 import { OrganizerActions } from "./OrganizerActions";
-import { ResponseButtons } from "./ResponseButtons";
 
 export function EventDetailsScreen({ route }: StaticScreenProps<Readonly<EventKey>>): ReactNode {
     return (
@@ -33,8 +33,9 @@ export function EventDetailsScreen({ route }: StaticScreenProps<Readonly<EventKe
 
 function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactNode {
     const { t } = useTranslation("calendar");
-    const { event, notes } = occurrence;
-    const isOrganizer = event.organizerId === useSession().userId;
+    const session = useSession();
+    const { event, notes, response } = occurrence;
+    const isOrganizer = event.organizerId === session.userId;
     const { isEnabled, setEventSync } = useDeviceSync(event.id);
     return (
         <Screen>
@@ -46,11 +47,21 @@ function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactNode {
             <ScrollBody>
                 <EventFacts occurrence={occurrence} />
                 {event.callId !== null && <CallButtons callId={event.callId} />}
-                {!isOrganizer && <ResponseButtons occurrence={occurrence} />}
+                {!isOrganizer && (
+                    <Section
+                        hint={event.isRecurring ? t("answer.seriesHint") : undefined}
+                        label={t("answer.question")}
+                    >
+                        <AnswerButtons
+                            onAnswer={(answer) => respondToEvent(session, event.id, answer)}
+                            response={response}
+                        />
+                    </Section>
+                )}
                 {notes !== "" && (
                     <Section label={t("notes")}>
                         <Card>
-                            <Text selectable>{notes}</Text>
+                            <LinkedText text={notes} />
                         </Card>
                     </Section>
                 )}

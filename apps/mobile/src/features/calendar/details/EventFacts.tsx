@@ -1,30 +1,19 @@
 import type { Occurrence } from "@kontor/client/calendar";
 import type { ReactNode } from "react";
 
-import { getLastDay, parseEventTime, toDay } from "@kontor/client/calendar";
+import { parseEventTime } from "@kontor/client/calendar";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Icon, type IconName, Text } from "../../../components";
+import { Icon, type IconName, LinkedText, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
 import { useScheduleTexts } from "../use-schedule-texts";
 
 export function EventFacts({ occurrence }: { occurrence: Occurrence }): ReactNode {
     const { t } = useTranslation("calendar");
-    const { formatDate, formatDateTime, formatDay, formatTime, formatWeekdayDate } = useFormats();
-    const { getReminderText, getRepeatText } = useScheduleTexts();
-    const { end, event, isAllDay, location, start, title } = occurrence;
-
-    function getTimeText(): string {
-        const lastDay = getLastDay(occurrence);
-        if (toDay(start) === lastDay) {
-            const times = isAllDay ? t("allDay") : `${formatTime(start)}–${formatTime(end)}`;
-            return `${formatDay(start)} · ${times}`;
-        }
-        return isAllDay
-            ? `${formatWeekdayDate(start)} – ${formatWeekdayDate(lastDay)}`
-            : `${formatDateTime(start)} – ${formatDateTime(end)}`;
-    }
+    const { formatDate } = useFormats();
+    const { getPeriodText, getReminderText, getRepeatText } = useScheduleTexts();
+    const { event, location, title } = occurrence;
 
     function getSeriesText(): string {
         const repeat = event.repeat
@@ -40,7 +29,7 @@ export function EventFacts({ occurrence }: { occurrence: Occurrence }): ReactNod
             <Text className="pb-1" role="heading" selectable variant="heading">
                 {title}
             </Text>
-            <Fact icon="time-outline" text={getTimeText()} />
+            <Fact icon="time-outline" text={getPeriodText(occurrence)} />
             {event.isRecurring && <Fact icon="repeat-outline" text={getSeriesText()} />}
             {location !== "" && <Fact icon="location-outline" text={location} />}
             {event.reminderMinutes !== null && (
@@ -54,9 +43,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
     return (
         <View className="flex-row gap-2.5">
             <Icon name={icon} tone="muted" />
-            <Text className="flex-1" selectable>
-                {text}
-            </Text>
+            <LinkedText className="flex-1" text={text} />
         </View>
     );
 }

@@ -22,12 +22,13 @@ export function OrganizerActions({ occurrence }: { occurrence: Occurrence }): Re
     const navigation = useNavigation();
     const confirm = useConfirm();
     const { showToast } = useToast();
-    const { attendees, isRecurring } = occurrence.event;
+    const { attendees, externalAttendees, isRecurring } = occurrence.event;
+    const isShared = attendees.length + externalAttendees.length > 1;
 
     async function confirmDeletion(key: EventKey): Promise<void> {
         const isConfirmed = await confirm({
             confirmLabel: t("common:delete"),
-            message: t(attendees.length > 1 ? "delete.sharedMessage" : "delete.message"),
+            message: t(isShared ? "delete.sharedMessage" : "delete.message"),
             title: t(isRecurring && !key.recurrenceId ? "delete.seriesTitle" : "delete.title"),
         });
         if (isConfirmed) {

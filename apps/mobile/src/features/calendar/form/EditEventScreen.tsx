@@ -31,7 +31,7 @@ export function EditEventScreen({ route }: StaticScreenProps<Readonly<EventKey>>
     }
 
     return (
-        <OccurrenceLoader {...route.params}>
+        <OccurrenceLoader isFrozen {...route.params}>
             {(occurrence) => (
                 <EventForm
                     confirmSave={(values) =>

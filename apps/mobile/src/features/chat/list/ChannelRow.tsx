@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { CountBadge, Icon, ListRow, Span, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
+import { getFirstName } from "../../people";
 import { ChannelAvatar } from "../ChannelAvatar";
 import { ChannelStatusIcons } from "../ChannelStatusIcons";
 import { useMemberNames } from "../use-member-names";
@@ -86,9 +87,4 @@ function ChannelPreview({ channel }: { channel: ChannelSummary }): ReactNode {
         return t("list.preview", { name: t("you"), text: preview.text });
     if (channel.kind === "dm") return preview.text;
     return t("list.preview", { name: getFirstName(getName(preview.senderId)), text: preview.text });
-}
-
-/** Skips abbreviated titles, so that "Dr. Anna Lindqvist" gives "Anna". */
-function getFirstName(displayName: string): string {
-    return displayName.split(" ").find((word) => !word.endsWith(".")) ?? displayName;
 }

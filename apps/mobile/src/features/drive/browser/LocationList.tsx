@@ -7,6 +7,7 @@ import {
     useDriveItems,
     useDriveUploads,
 } from "@kontor/client/drive";
+import { useSession } from "@kontor/client/session";
 
 import { ErrorState, List } from "../../../components";
 import { usePreferences } from "../../../preferences";
@@ -23,6 +24,7 @@ export function LocationList({
     onAdd?: () => void;
 }): ReactNode {
     const { folderId, view } = location;
+    const { drive } = useSession().services;
     const query = useDriveItems(location, usePreferences().driveSort);
     const { menu, renderItem } = useItemRows();
     // The top level lists every upload, including those whose folder no longer exists.
@@ -39,7 +41,11 @@ export function LocationList({
                 empty={<EmptyLocation location={location} onAdd={onAdd} />}
                 getItemType={(row) => ("payload" in row ? "upload" : "item")}
                 getKey={(row) => row.id}
-                header={view === "trash" && query.data?.length ? <TrashNotice /> : undefined}
+                header={
+                    view === "trash" && query.data?.length ? (
+                        <TrashNotice onEmpty={drive.emptyTrash} />
+                    ) : undefined
+                }
                 items={uploads.length > 0 ? insertUploads(query.data ?? [], uploads) : query.data}
                 query={query}
                 renderItem={(row) =>

@@ -1,15 +1,23 @@
 import type { ReactNode } from "react";
 
 import { useRetentionPolicy } from "@kontor/client/retention";
-import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Text, useConfirm } from "../../../components";
 
-export function TrashNotice(): ReactNode {
+interface TrashNoticeProps {
+    onEmpty: () => Promise<unknown>;
+    /** These replace the texts for a folder other than the trash. */
+    label?: string;
+    notice?: string;
+    question?: string;
+}
+
+/** Says how long deleted items stay, beside a button that deletes them all. */
+export function TrashNotice({ label, notice, onEmpty, question }: TrashNoticeProps): ReactNode {
     const { t } = useTranslation("drive");
-    const { drive } = useSession().services;
+
     const confirm = useConfirm();
     const trashDays = useRetentionPolicy().data?.trashDays;
 
@@ -17,17 +25,18 @@ export function TrashNotice(): ReactNode {
         const isConfirmed = await confirm({
             confirmLabel: t("actions.delete"),
             message: t("trash.emptyMessage"),
-            title: t("trash.emptyTitle"),
+            title: question ?? t("trash.emptyTitle"),
         });
-        if (isConfirmed) await drive.emptyTrash();
+        if (isConfirmed) await onEmpty();
     }
 
     return (
         <View className="flex-row items-center pl-4 pr-1">
             <Text className="flex-1" variant="caption">
-                {trashDays ? t("trash.period", { count: trashDays }) : t("trash.notice")}
+                {notice ??
+                    (trashDays ? t("trash.period", { count: trashDays }) : t("trash.notice"))}
             </Text>
-            <Button label={t("trash.empty")} onPress={confirmEmptying} variant="text" />
+            <Button label={label ?? t("trash.empty")} onPress={confirmEmptying} variant="text" />
         </View>
     );
 }

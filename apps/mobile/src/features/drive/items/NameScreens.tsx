@@ -1,18 +1,12 @@
 import { getFileExtension } from "@kontor/client/files";
 import { RenameDriveItemBody } from "@kontor/client/schemas";
 import { useSession } from "@kontor/client/session";
-import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
+import { type StaticScreenProps } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import {
-    FormScreen,
-    FormTextField,
-    useDiscardGuard,
-    useFormSubmit,
-    useZodForm,
-} from "../../../components";
+import { FormScreen, FormTextField, useSaveForm, useZodForm } from "../../../components";
 
 const nameFormSchema = z
     .object({ name: z.string().normalize("NFC").trim() })
@@ -56,18 +50,12 @@ export function RenameItemScreen({
 
 function NameForm({ initialName = "", onSave, submitLabel, title }: NameFormProps): ReactNode {
     const { t } = useTranslation("drive");
-    const navigation = useNavigation();
+
     const form = useZodForm(nameFormSchema, { name: initialName });
-    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-    const submit = useFormSubmit(
-        form,
-        async ({ name }) => {
-            await onSave(name);
-            disableGuard();
-            navigation.goBack();
-        },
-        { name_taken: "name" },
-    );
+    const submit = useSaveForm(form, {
+        fieldByCode: { name_taken: "name" },
+        saveValues: ({ name }) => onSave(name),
+    });
     // The first focus selects the name without its extension.
     const [hasFocused, setHasFocused] = useState(false);
     const stemLength =

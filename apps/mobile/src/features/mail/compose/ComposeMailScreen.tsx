@@ -20,10 +20,11 @@ import { FULL_DATE_FIELDS, useHeaderFields } from "../use-header-fields";
 import { useOwnEmail } from "../use-own-email";
 import { DraftEditor } from "./DraftEditor";
 
-type ComposeParams = { mode?: ResponseMode; sourceId?: string; to?: string } | undefined;
+type ComposeParams =
+    { mode?: ResponseMode; sourceId?: string; subject?: string; to?: string } | undefined;
 
 export function ComposeMailScreen({ route }: StaticScreenProps<ComposeParams>): ReactNode {
-    const { mode = "reply", sourceId, to = "" } = route.params ?? {};
+    const { mode = "reply", sourceId, subject = "", to = "" } = route.params ?? {};
     const { t } = useTranslation("mail");
     const id = useNewMailId();
     const ownEmail = useOwnEmail();
@@ -40,6 +41,7 @@ export function ComposeMailScreen({ route }: StaticScreenProps<ComposeParams>): 
     const draft = {
         ...createDraft(mailboxQuery.data?.signature ?? ""),
         to: parseRecipients(to),
+        subject,
         ...(source &&
             getResponseFields(source, mode, {
                 attribution: getAttribution(source, mode),

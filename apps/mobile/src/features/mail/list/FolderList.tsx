@@ -1,18 +1,27 @@
 import type { EmptyMailFolderFolder, MailFolder } from "@kontor/client/api";
+import type { useMailFolder } from "@kontor/client/mail";
 import type { ReactNode } from "react";
 
-import { useEmptyMailFolder, useMailFolder } from "@kontor/client/mail";
+import type { MailSelectionState } from "./use-mail-selection";
+
+import { useEmptyMailFolder } from "@kontor/client/mail";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState, List, useConfirm } from "../../../components";
+import { EmptyState, List } from "../../../components";
+import { TrashNotice } from "../../drive";
 import { FOLDER_ICONS } from "../use-mail-actions";
 import { MailRow } from "./MailRow";
 
-export function FolderList({ folder }: { folder: MailFolder }): ReactNode {
+interface FolderListProps extends ReturnType<typeof useMailFolder> {
+    folder: MailFolder;
+    selection: MailSelectionState;
+}
+
+export function FolderList({ folder, items, query, selection }: FolderListProps): ReactNode {
     const { t } = useTranslation("mail");
     const navigation = useNavigation();
-    const { items, query } = useMailFolder(folder);
+
     const isDisposable = folder === "junk" || folder === "trash";
     const composeAction = {
         label: t("compose.write"),
@@ -29,29 +38,29 @@ export function FolderList({ folder }: { folder: MailFolder }): ReactNode {
                 />
             }
             getKey={(mail) => mail.id}
-            header={
-                isDisposable && items?.length ? <EmptyFolderButton folder={folder} /> : undefined
-            }
+            header={isDisposable && items?.length ? <DisposalNotice folder={folder} /> : undefined}
             items={items}
             query={query}
-            renderItem={(mail) => <MailRow mail={mail} />}
+            renderItem={(mail) => (
+                <MailRow
+                    isSelected={selection.mails?.includes(mail)}
+                    mail={mail}
+                    onToggle={selection.toggleMail}
+                />
+            )}
         />
     );
 }
 
-function EmptyFolderButton({ folder }: { folder: EmptyMailFolderFolder }): ReactNode {
-    const { t } = useTranslation(["mail", "common"]);
-    const confirm = useConfirm();
-    const emptyFolder = useEmptyMailFolder();
-
-    async function confirmAndEmpty(): Promise<void> {
-        const isConfirmed = await confirm({
-            confirmLabel: t("common:delete"),
-            message: t("deletion.message"),
-            title: t("deletion.folderTitle", { folder: t(`folder.${folder}`) }),
-        });
-        if (isConfirmed) await emptyFolder.mutateAsync(folder);
-    }
-
-    return <Button label={t(`emptyFolder.${folder}`)} onPress={confirmAndEmpty} variant="text" />;
+function DisposalNotice({ folder }: { folder: EmptyMailFolderFolder }): ReactNode {
+    const { t } = useTranslation("mail");
+    const { mutateAsync: emptyFolder } = useEmptyMailFolder();
+    const junkTexts = {
+        label: t("junk.empty"),
+        notice: t("junk.notice"),
+        question: t("junk.emptyTitle"),
+    };
+    return (
+        <TrashNotice onEmpty={() => emptyFolder(folder)} {...(folder === "junk" && junkTexts)} />
+    );
 }

@@ -1,116 +1,73 @@
 import type { MailItem } from "@kontor/client/mail";
-import type { ReactNode } from "react";
 
-import { getDisplayName } from "@kontor/client/mail";
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FieldError, Icon, ListRow, StatusBadge, SwipeRow, Text } from "../../../components";
-import { useFormats } from "../../../i18n";
-import { CorrespondentAvatar } from "../CorrespondentAvatar";
+import { Icon, type SheetAction, SwipeRow } from "../../../components";
 import { useMailActions } from "../use-mail-actions";
 import { useMailTexts } from "../use-mail-texts";
+import { MailRowContent } from "./MailRowContent";
 
 interface MailRowProps {
+    /** Undefined unless the list has a selection, during which every row is a checkbox. */
+    isSelected?: boolean;
     mail: MailItem;
+    onToggle?: (mailId: string) => void;
     showsFolder?: boolean;
 }
 
-export const MailRow = memo(function MailRow({ mail, showsFolder }: MailRowProps): ReactNode {
+export const MailRow = memo(function MailRow({
+    isSelected,
+    mail,
+    onToggle,
+    showsFolder,
+}: MailRowProps): ReactNode {
     const { t } = useTranslation("mail");
     const navigation = useNavigation();
-    const { deleteAction, fileAction, menuActions } = useMailActions(mail);
+    const { deleteAction, fileAction, menuActions } = useMailActions([mail]);
     const subject = useMailTexts().getSubject(mail);
-    const isOwn = mail.origin === "own";
-    const correspondents = isOwn ? [...mail.to, ...mail.cc, ...mail.bcc] : [mail.from];
-    const names = correspondents.map(getDisplayName).join(", ");
-    const ownTitle = names ? t("toNames", { names }) : t("noRecipients");
     const isEditable = mail.folder === "drafts" || mail.isQueued;
+    const selectAction: SheetAction = {
+        icon: "checkmark-circle-outline",
+        label: t("selection.start"),
+        onPress: () => onToggle?.(mail.id),
+    };
+
+    if (isSelected !== undefined) {
+        return (
+            <MailRowContent
+                aria-checked={isSelected}
+                isDisabled={mail.isQueued}
+                isHighlighted={isSelected}
+                leading={
+                    <View className="w-10 items-center">
+                        <Icon
+                            name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+                            size={28}
+                            tone={isSelected ? "accent" : "muted"}
+                        />
+                    </View>
+                }
+                mail={mail}
+                onPress={selectAction.onPress}
+                role="checkbox"
+            />
+        );
+    }
 
     return (
         <SwipeRow
+            leadingAction={fileAction}
+            menuActions={onToggle && !mail.isQueued ? [...menuActions, selectAction] : menuActions}
             onPress={() =>
                 navigation.navigate(isEditable ? "MailDraft" : "MailMessage", { mailId: mail.id })
             }
-            leadingAction={fileAction}
-            menuActions={menuActions}
             title={subject}
             trailingAction={deleteAction}
         >
-            {(rowProps) => (
-                <ListRow
-                    isHighlighted={!mail.read}
-                    leading={
-                        <View className="self-start">
-                            <CorrespondentAvatar
-                                address={correspondents[0] ?? mail.from}
-                                memberId={isOwn ? null : mail.senderId}
-                            />
-                        </View>
-                    }
-
-                    title={isOwn ? ownTitle : names || t("unknownSender")}
-                    titleAccessory={<RowStatus mail={mail} showsFolder={showsFolder} />}
-                    {...rowProps}
-                >
-                    <Text
-                        className={mail.read ? "text-[14px]" : "text-[14px] font-semibold"}
-                        numberOfLines={1}
-                    >
-                        {subject}
-                    </Text>
-                    <RowPreview mail={mail} />
-                </ListRow>
-            )}
+            {(rowProps) => <MailRowContent mail={mail} showsFolder={showsFolder} {...rowProps} />}
         </SwipeRow>
     );
 });
-
-function RowStatus({ mail, showsFolder }: MailRowProps): ReactNode {
-    const { t } = useTranslation("mail");
-    const { formatTimestamp } = useFormats();
-    const count = mail.attachments.length;
-    return (
-        <View className="ml-auto flex-row items-center gap-1.5">
-            {showsFolder && <StatusBadge label={t(`folder.${mail.folder}`)} tone="muted" />}
-            {mail.eventTime ? (
-                <Icon
-                    label={t("invitation.label")}
-                    name="calendar-outline"
-                    size={13}
-                    tone="muted"
-                />
-            ) : (
-                count > 0 && (
-                    <Icon
-                        label={t("attachments", { count })}
-                        name="attach"
-                        size={15}
-                        tone="muted"
-                    />
-                )
-            )}
-            <Text tone={mail.read ? "muted" : "accent"} variant="metadata">
-                {formatTimestamp(mail.receivedAt)}
-            </Text>
-            {!mail.read && <Icon label={t("unread")} name="ellipse" size={8} tone="accent" />}
-        </View>
-    );
-}
-
-function RowPreview({ mail }: MailRowProps): ReactNode {
-    const { t } = useTranslation(["mail", "errors"]);
-    const { formatEventTime } = useMailTexts();
-    if (mail.errorCode) {
-        return <FieldError message={t(`errors:${mail.errorCode}`)} />;
-    }
-    const preview = mail.eventTime ? formatEventTime(mail.eventTime) : mail.snippet;
-    const failedEmails = mail.deliveryFailure?.recipients.map(({ email }) => email).join(", ");
-    return (
-        <Text numberOfLines={1} tone={mail.isQueued ? "warning" : "muted"} variant="caption">
-            {mail.isQueued ? t("sending") : (failedEmails ?? preview)}
-        </Text>
-    );
-}

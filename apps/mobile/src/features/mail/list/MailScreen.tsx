@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
 import { MailFolder } from "@kontor/client/api";
-import { getUnreadCount, useMailbox, useRefusedMailCount } from "@kontor/client/mail";
+import {
+    getUnreadCount,
+    useMailbox,
+    useMailFolder,
+    useRefusedMailCount,
+} from "@kontor/client/mail";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,17 +22,24 @@ import {
 } from "../../../components";
 import { useOwnEmail } from "../use-own-email";
 import { FolderList } from "./FolderList";
+import { SelectionHeader } from "./SelectionHeader";
+import { useMailSelection } from "./use-mail-selection";
 
 const MAX_DISPLAYED_COUNT = 999;
 
 export function MailScreen(): ReactNode {
     const { t } = useTranslation("mail");
-    const navigation = useNavigation();
-    const openMoreScreen = useOpenMoreScreen();
+
     const [folder, setFolder] = useState<MailFolder>("inbox");
     const { data: mailbox } = useMailbox();
     const refusedCount = useRefusedMailCount();
-    const ownEmail = useOwnEmail();
+    const contents = useMailFolder(folder);
+    const selection = useMailSelection(contents.items);
+
+    function openFolder(nextFolder: MailFolder): void {
+        selection.clear();
+        setFolder(nextFolder);
+    }
 
     function getFolderLabel(value: MailFolder): string {
         const count = getUnreadCount(mailbox, value);
@@ -37,44 +49,62 @@ export function MailScreen(): ReactNode {
 
     return (
         <Screen>
-            <BarHeader
-                actions={
-                    <>
-                        <IconButton
-                            icon="search-outline"
-                            label={t("search.title")}
-                            onPress={() => openMoreScreen({ screen: "MailSearch" })}
-                        />
-                        <IconButton
-                            icon="create-outline"
-                            iconSize={19}
-                            label={t("compose.title")}
-                            onPress={() => navigation.navigate("ComposeMail")}
-                            variant="accent"
-                        />
-                    </>
-                }
-                subtitle={ownEmail}
-                title={t("title")}
-            />
+            {selection.mails ? (
+                <SelectionHeader
+                    mails={selection.mails}
+                    onClear={selection.clear}
+                    onSelectAll={selection.selectAll}
+                />
+            ) : (
+                <MailHeader />
+            )}
             <OfflineBanner />
             {refusedCount > 0 && (
                 <Banner
-                    action={{ label: t("show"), onPress: () => setFolder("drafts") }}
+                    action={{ label: t("show"), onPress: () => openFolder("drafts") }}
                     icon="alert-circle"
                     message={t("refused", { count: refusedCount })}
                     tone="accent"
                 />
             )}
             <FilterChips
-                onChange={setFolder}
+                onChange={openFolder}
                 options={Object.values(MailFolder).map((value) => ({
                     label: getFolderLabel(value),
                     value,
                 }))}
                 value={folder}
             />
-            <FolderList folder={folder} key={folder} />
+            <FolderList folder={folder} key={folder} selection={selection} {...contents} />
         </Screen>
+    );
+}
+
+function MailHeader(): ReactNode {
+    const { t } = useTranslation("mail");
+    const navigation = useNavigation();
+    const openMoreScreen = useOpenMoreScreen();
+    const ownEmail = useOwnEmail();
+    return (
+        <BarHeader
+            actions={
+                <>
+                    <IconButton
+                        icon="search-outline"
+                        label={t("search.title")}
+                        onPress={() => openMoreScreen({ screen: "MailSearch" })}
+                    />
+                    <IconButton
+                        icon="create-outline"
+                        iconSize={19}
+                        label={t("compose.title")}
+                        onPress={() => navigation.navigate("ComposeMail")}
+                        variant="accent"
+                    />
+                </>
+            }
+            subtitle={ownEmail}
+            title={t("title")}
+        />
     );
 }

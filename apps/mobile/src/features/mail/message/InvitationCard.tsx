@@ -7,9 +7,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, IconBadge, Text } from "../../../components";
+import { AnswerButtons } from "../../calendar";
 import { useMailTexts } from "../use-mail-texts";
-
-const ANSWERS = ["yes", "maybe", "no"] as const;
 
 export function InvitationCard({ invitation }: { invitation: MailInvitation }): ReactNode {
     const { t } = useTranslation("mail");
@@ -54,27 +53,14 @@ function InvitationButtons({ invitation }: { invitation: MailInvitation }): Reac
     const navigation = useNavigation();
     const { eventId, expectsReply, response } = invitation;
     const answerInvitation = useAnswerInvitation(eventId);
-    const emphasizedAnswer = response === "pending" ? "yes" : response;
 
     return (
-        <View className="flex-row flex-wrap gap-2">
-            {expectsReply &&
-                ANSWERS.map((answer) => (
-                    <Button
-                        className="grow px-2"
-                        icon={answer === response ? "checkmark" : undefined}
-                        isCompact
-                        key={answer}
-                        label={t(
-                            `invitation.${answer === response ? "answered" : "answer"}.${answer}`,
-                        )}
-                        onPress={() => answerInvitation.mutateAsync(answer)}
-                        variant={answer === emphasizedAnswer ? "primary" : "secondary"}
-                    />
-                ))}
+        <View className="gap-2">
+            {expectsReply && (
+                <AnswerButtons onAnswer={answerInvitation.mutateAsync} response={response} />
+            )}
             {!expectsReply && response === "pending" && (
                 <Button
-                    className="grow"
                     isCompact
                     label={t("invitation.add")}
                     onPress={() => answerInvitation.mutateAsync("yes")}
@@ -82,7 +68,6 @@ function InvitationButtons({ invitation }: { invitation: MailInvitation }): Reac
             )}
             {response !== "pending" && (
                 <Button
-                    className="w-full"
                     label={t("invitation.open")}
                     onPress={() => navigation.navigate("EventDetails", { eventId })}
                     variant="text"

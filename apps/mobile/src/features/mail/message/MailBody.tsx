@@ -1,13 +1,18 @@
 import type { MailMessage } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
-import { buildMailPage, parsePageMessage, useInlineImageUris } from "@kontor/client/mail";
+import {
+    buildMailPage,
+    parseMailtoUrl,
+    parsePageMessage,
+    useInlineImageUris,
+} from "@kontor/client/mail";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, Platform, View } from "react-native";
 
-import { Banner, useConfirm, useToast } from "../../../components";
+import { Banner, useConfirmLink, useToast } from "../../../components";
 import { usePlatform } from "../../../platform";
 import { themeColors, useTheme } from "../../../theme";
 import { useOpenFile } from "../../viewer";
@@ -77,18 +82,13 @@ export function MailBody({ mail }: { mail: MailMessage }): ReactNode {
 }
 
 function useOpenLink({ folder, origin }: MailMessage): (url: string) => Promise<void> {
-    const { t } = useTranslation("mail");
     const { links } = usePlatform();
     const navigation = useNavigation();
-    const confirm = useConfirm();
+    const confirmLink = useConfirmLink();
     return async (url) => {
-        const recipients = /^mailto:([^?]*)/i.exec(url)?.[1];
-        if (recipients !== undefined) {
-            navigation.navigate("ComposeMail", { to: decodeURIComponent(recipients) });
-            return;
-        }
-        const isSuspicious = folder === "junk" || origin === "forged";
-        const question = { confirmLabel: t("link.open"), message: url, title: t("link.title") };
-        if (!isSuspicious || (await confirm(question))) await links.openUrl(url);
+        const fields = parseMailtoUrl(url);
+        if (fields) navigation.navigate("ComposeMail", fields);
+        else if (folder === "junk" || origin === "forged") await confirmLink(url);
+        else await links.openUrl(url);
     };
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 
 import { useMailMessage } from "@kontor/client/mail";
 import { useSession } from "@kontor/client/session";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
@@ -17,12 +18,12 @@ import {
     Text,
     useToast,
 } from "../../../components";
+import { MailActionButtons } from "../MailActionButtons";
 import { useMailTexts } from "../use-mail-texts";
 import { AttachmentList } from "./AttachmentList";
 import { DeliveryFailureCard } from "./DeliveryFailureCard";
 import { InvitationCard } from "./InvitationCard";
 import { MailBody } from "./MailBody";
-import { MessageHeader } from "./MessageHeader";
 import { ResponseBar } from "./ResponseBar";
 import { SenderDetails } from "./SenderDetails";
 
@@ -41,6 +42,7 @@ export function MailMessageScreen({ route }: StaticScreenProps<{ mailId: string 
 
 function MessageView({ mail }: { mail: MailMessage }): ReactNode {
     const { t } = useTranslation("mail");
+    const navigation = useNavigation();
     const { getSubject } = useMailTexts();
     const { updateMail } = useSession().services.mail;
     const { showError } = useToast();
@@ -53,7 +55,9 @@ function MessageView({ mail }: { mail: MailMessage }): ReactNode {
 
     return (
         <Screen>
-            <MessageHeader mail={mail} />
+            <BarHeader
+                actions={<MailActionButtons mails={[mail]} onDone={() => navigation.goBack()} />}
+            />
             <OfflineBanner />
             {mail.origin === "forged" && (
                 <Banner

@@ -7,9 +7,8 @@ import { useSession } from "@kontor/client/session";
 import { pageMessageSchema } from "@kontor/viewer/protocol";
 import { fromByteArray } from "base64-js";
 import { type RefObject, useCallback, useEffect, useReducer, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { useConfirm, useToast } from "../../../components";
+import { useConfirmLink, useToast } from "../../../components";
 import { usePlatform } from "../../../platform";
 import { applyPageMessage, type DocumentState, INITIAL_DOCUMENT_STATE } from "./document-state";
 
@@ -32,7 +31,8 @@ interface ViewerPage {
 export function useViewerPage({ file, format, onFailure }: ViewerPageOptions): ViewerPage {
     const { logger, readTextAsset } = usePlatform();
     const { files } = useSession().services;
-    const openLink = useOpenLink();
+    const confirmLink = useConfirmLink();
+    const { showError } = useToast();
     const webViewRef = useRef<WebViewHandle>(null);
     const [html, setHtml] = useState<null | string>(null);
     const [state, dispatchMessage] = useReducer(applyPageMessage, INITIAL_DOCUMENT_STATE);
@@ -71,7 +71,7 @@ export function useViewerPage({ file, format, onFailure }: ViewerPageOptions): V
                 onFailure("damaged");
                 break;
             case "link":
-                void openLink(message.url);
+                confirmLink(message.url).catch(showError);
                 break;
             case "read":
                 sendChunk(message.offset, message.length).catch(handleReadError);
@@ -86,23 +86,4 @@ export function useViewerPage({ file, format, onFailure }: ViewerPageOptions): V
     }
 
     return { handleMessage, html, sendMessage, state, webViewRef };
-}
-
-/** A link's text can differ from its target, so the member sees the URL before it opens. */
-function useOpenLink(): (url: string) => Promise<void> {
-    const { t } = useTranslation("viewer");
-    const { links } = usePlatform();
-    const { showError } = useToast();
-    const confirmAction = useConfirm();
-    return async (url) => {
-        if (
-            await confirmAction({
-                confirmLabel: t("link.open"),
-                message: url,
-                title: t("link.title"),
-            })
-        ) {
-            await links.openUrl(url).catch(showError);
-        }
-    };
 }

@@ -1,0 +1,13 @@
+import { sendMailBodySubjectMax } from "../schemas";
+
+/** Returns undefined for a URL with another scheme. */
+export function parseMailtoUrl(url: string): undefined | { subject: string; to: string } {
+    const [, to, query = ""] = /^mailto:([^?]*)(?:\?(.*))?/i.exec(url) ?? [];
+    if (to === undefined) return undefined;
+    // RFC 6068 has no form encoding: a plus sign stands for itself.
+    const fields = new URLSearchParams(`to=${to}&${query}`.replaceAll("+", "%2B"));
+    return {
+        subject: (fields.get("subject") ?? "").slice(0, sendMailBodySubjectMax),
+        to: fields.getAll("to").join(","),
+    };
+}
