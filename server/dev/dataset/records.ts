@@ -24,8 +24,8 @@ export function insertDriveItems(dataset: Dataset, rowCount: number): Promise<vo
                 INSERT INTO files (id, org_id, size_bytes, org_key_version, wrapped_key, missing_part_count)
                 SELECT id, org_id, row_index, 1, '', 0 FROM items
             ), new_shares AS (
-                INSERT INTO drive_shares (org_id, item_id, user_id, access, created_at)
-                SELECT org_id, id, lead(owner_id, 1, owner_id) OVER (ORDER BY row_index), 'view', time
+                INSERT INTO drive_shares (org_id, item_id, item_kind, user_id, access, created_at)
+                SELECT org_id, id, 'file', lead(owner_id, 1, owner_id) OVER (ORDER BY row_index), 'view', time
                 FROM items WHERE row_index % 10 = 1
             ), new_recents AS (
                 INSERT INTO drive_recents (org_id, item_id, user_id, used_at)

@@ -97,9 +97,9 @@ test("deletes the member's messages with their search entries, and keeps the rep
 
     await waitForMessageBacklog(server);
     const entries = database
-        .selectFrom("searchEntries")
+        .selectFrom("messageSearchEntries")
         .select("recordId")
-        .where("scopeId", "=", channelId);
+        .where("channelId", "=", channelId);
     expect(await entries.execute()).toEqual([{ recordId: replyId }]);
     expect(await getMessage(marek, parentId)).toMatchObject({
         body: null,

@@ -31,6 +31,8 @@ test("repeats a member who changes between two pages", async () => {
 
 test.each([
     ["LINDQ", 1],
+    ["a lin", 1],
+    ["nN", 1],
     ["%", 0],
 ])("matches the search %s with %i members", async (search, expectedCount) => {
     const member = await createMember(server, { displayName: "Anna Lindqvist" });

@@ -106,8 +106,8 @@ test("removes the index entry of a deleted message", async () => {
     await requestChange(anna, "message:delete", { messageId });
 
     const entries = server.context.database
-        .selectFrom("searchEntries")
+        .selectFrom("messageSearchEntries")
         .selectAll()
-        .where("scopeId", "=", channelId);
+        .where("channelId", "=", channelId);
     await expect.poll(() => entries.execute()).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
 import { relocateItem } from "./organize.ts";
 import { getTopLevel } from "./policy.ts";
 import { selectItems, selectSubtree } from "./repository.ts";
+import { indexSubtree } from "./search.ts";
 import { deleteSubtree } from "./trash.ts";
 
 export async function eraseDrive(
@@ -17,9 +18,10 @@ export async function eraseDrive(
     const cipher = await keyRing.getRecordCipher(orgId);
     await database.transaction().execute(async (transaction) => {
         await lockDrives(transaction, orgId);
-        await transaction.deleteFrom("driveShares").where("userId", "=", userId).execute();
+        const change = { cipher, orgId, transaction };
+        await revokeReceivedShares(change, userId);
         await transaction.deleteFrom("driveRecents").where("userId", "=", userId).execute();
-        await transferSharedItems({ cipher, orgId, transaction }, erasure);
+        await transferSharedItems(change, erasure);
 
         const privateItems = await transaction
             .selectFrom("driveItems")
@@ -40,6 +42,17 @@ export async function eraseDrive(
     realtime.invalidateResource(getOrgRoom(orgId), DRIVE_RESOURCE);
 }
 
+async function revokeReceivedShares(change: DriveChange, userId: string): Promise<void> {
+    const shares = await change.transaction
+        .deleteFrom("driveShares")
+        .where("userId", "=", userId)
+        .returning("itemId")
+        .execute();
+    for (const { itemId } of shares) {
+        await indexSubtree(change, itemId);
+    }
+}
+
 /** Moves the items that have a share, or that another member added, to the top of the heir's drive. */
 async function transferSharedItems(change: DriveChange, erasure: Erasure): Promise<void> {
     const { transaction } = change;
@@ -53,11 +66,11 @@ async function transferSharedItems(change: DriveChange, erasure: Erasure): Promi
         ({ ancestorIds }) => !ancestorIds.some((id) => sharedIds.has(id)),
     );
     for (const item of rootItems) {
-        await relocateItem(change, item, getTopLevel(heirId));
         await transaction
             .deleteFrom("driveShares")
             .where("userId", "=", heirId)
             .where("itemId", "in", selectSubtree(transaction, item.id).select("id"))
             .execute();
+        await relocateItem(change, item, getTopLevel(heirId));
     }
 }

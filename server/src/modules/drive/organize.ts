@@ -1,5 +1,6 @@
 import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Transaction } from "../../database/database.ts";
 import type { DriveChange } from "./change-drive.ts";
 import type { Location } from "./policy.ts";
 import type { ItemRow } from "./repository.ts";
@@ -7,12 +8,13 @@ import type { ItemRow } from "./repository.ts";
 import { sql } from "kysely";
 
 import { ApiError } from "../../api/api-error.ts";
+import { countRows } from "../../database/count-rows.ts";
 import { changeDrive } from "./change-drive.ts";
 import { claimName, claimNumberedName } from "./names.ts";
 import { authorizeDestination, authorizeItem } from "./policy.ts";
 import { decryptName } from "./presenter.ts";
 import { selectSubtree, updateItem } from "./repository.ts";
-import { indexItems } from "./search.ts";
+import { indexItems, indexSubtree } from "./search.ts";
 
 const MAX_FOLDER_DEPTH = 20;
 
@@ -64,32 +66,55 @@ export async function relocateItem(
     location: Location,
 ): Promise<void> {
     const { cipher, transaction } = change;
-    const subtree = await selectSubtree(transaction, item.id)
-        .select(["ancestorIds", "id", "kind"])
-        .execute();
-    const depthChange = location.ancestorIds.length - item.ancestorIds.length;
-    for (const folder of subtree.filter(({ kind }) => kind === "folder")) {
-        assertFolderDepth(folder.ancestorIds.length + 1 + depthChange);
-    }
-
     const nameColumns = await claimNumberedName(change, {
         ...location,
         id: item.id,
         name: decryptName(cipher, item),
     });
+    if (location.parentId !== item.parentId || location.driveId !== item.driveId) {
+        await relocateDescendants(transaction, item, location);
+    }
     await updateItem(transaction, item.id, { ...location, ...nameColumns });
+    if (await changesInheritedAccess(transaction, item, location)) {
+        await indexSubtree(change, item.id);
+    }
+}
+
+async function relocateDescendants(
+    transaction: Transaction,
+    item: ItemRow,
+    { ancestorIds, driveId }: Location,
+): Promise<void> {
+    const { maxDepth } = await selectSubtree(transaction, item.id)
+        .select(sql<number | null>`max(cardinality(ancestor_ids)) + 1`.as("maxDepth"))
+        .where("kind", "=", "folder")
+        .executeTakeFirstOrThrow();
+    if (maxDepth === null) {
+        return;
+    }
+    assertFolderDepth(maxDepth + ancestorIds.length - item.ancestorIds.length);
     await transaction
         .updateTable("driveItems")
         .set({
-            ancestorIds: sql`${location.ancestorIds}::uuid[] || ancestor_ids[${item.ancestorIds.length + 1}::integer:]`,
-            driveId: location.driveId,
+            ancestorIds: sql`${ancestorIds}::uuid[] || ancestor_ids[${item.ancestorIds.length + 1}::integer:]`,
+            driveId,
         })
         .where(sql<boolean>`ancestor_ids @> ${[item.id]}`)
         .execute();
-    if (location.driveId !== item.driveId) {
-        await indexItems(
-            change,
-            subtree.map(({ id }) => id),
-        );
-    }
+}
+
+/** Whether the move changes the drive, or enters or leaves a shared folder. */
+async function changesInheritedAccess(
+    transaction: Transaction,
+    source: Location,
+    destination: Location,
+): Promise<boolean> {
+    const folderIds = [
+        ...source.ancestorIds.filter((id) => !destination.ancestorIds.includes(id)),
+        ...destination.ancestorIds.filter((id) => !source.ancestorIds.includes(id)),
+    ];
+    const shares = transaction
+        .selectFrom("driveShares")
+        .where("itemId", "=", sql<string>`any(${folderIds})`);
+    return source.driveId !== destination.driveId || (await countRows(shares)) > 0;
 }

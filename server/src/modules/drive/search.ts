@@ -7,27 +7,44 @@ import type { DriveItem } from "./schemas.ts";
 
 import { sql } from "kysely";
 
-import { indexRecords, searchRecords } from "../search/index.ts";
+import { createRecordLister, indexRecords, searchRecords } from "../search/index.ts";
 import { decryptName, presentItem } from "./presenter.ts";
-import { listReadableItems } from "./repository.ts";
+import { listReadableItems, selectSubtree } from "./repository.ts";
 
-/** An entry's scope is its drive, so that sharing changes no entry. Each hit is authorized. */
+/** Bounds the time for which decryption blocks the process. */
+const INDEX_BATCH_SIZE = 1000;
+
+/** An item's drive, the members it is shared with, and the shared folders above it. */
+const SCOPE_IDS = sql<string[]>`drive_id
+    || ARRAY(SELECT user_id FROM drive_shares WHERE item_id = drive_items.id)
+    || ARRAY(
+        SELECT (SELECT item_id FROM drive_shares WHERE item_id = ancestor_id LIMIT 1)
+        FROM unnest(ancestor_ids) AS ancestor_id
+    )`;
+
+/** Call it when the name, the content or the shares of the items change. */
 export async function indexItems(
     { cipher, orgId, transaction }: DriveChange,
     itemIds: string[],
 ): Promise<void> {
-    const rows = await transaction
-        .selectFrom("driveItems")
-        .select(["driveId", "encryptedName", "id", "modifiedAt"])
-        .where("id", "=", sql<string>`any(${itemIds})`)
-        .execute();
-    const records = rows.map((row) => ({
-        id: row.id,
-        scopeId: row.driveId,
-        sortTime: row.modifiedAt,
-        text: decryptName(cipher, row),
-    }));
-    await indexRecords(transaction, { cipher, orgId, recordType: "drive_item" }, records);
+    for (let offset = 0; offset < itemIds.length; offset += INDEX_BATCH_SIZE) {
+        const batchIds = itemIds.slice(offset, offset + INDEX_BATCH_SIZE);
+        const rows = await transaction
+            .selectFrom("driveItems")
+            .select(["encryptedName", "id", "modifiedAt as sortTime"])
+            .select(sql<string[]>`array_remove(${SCOPE_IDS}, NULL)`.as("scopeIds"))
+            .where("id", "=", sql<string>`any(${batchIds})`)
+            .execute();
+        const records = rows.map((row) => ({ ...row, text: decryptName(cipher, row) }));
+        await indexRecords(transaction, { cipher, orgId, recordType: "drive_item" }, records);
+    }
+}
+
+/** Call it when an item gets its first share, loses its last one, or inherits different ones. */
+export async function indexSubtree(change: DriveChange, itemId: string): Promise<void> {
+    const rows = await selectSubtree(change.transaction, itemId).select("id").execute();
+    const itemIds = rows.map(({ id }) => id);
+    await indexItems(change, itemIds);
 }
 
 export async function searchItems(
@@ -35,26 +52,24 @@ export async function searchItems(
     caller: Caller,
     query: SearchQuery,
 ): Promise<Page<DriveItem>> {
-    const { orgId, userId } = caller;
-    const cipher = await keyRing.getRecordCipher(orgId);
-    const sharedDrives = await database
+    const cipher = await keyRing.getRecordCipher(caller.orgId);
+    const folderShares = await database
         .selectFrom("driveShares")
-        .innerJoin("driveItems", "driveItems.id", "driveShares.itemId")
-        .select("driveId")
-        .distinct()
-        .where("userId", "=", userId)
+        .select("itemId")
+        .where("userId", "=", caller.userId)
+        .where("itemKind", "=", "folder")
         .execute();
-    return searchRecords(
-        database,
-        { cipher, orgId, recordType: "drive_item" },
-        {
-            ...query,
-            scopeIds: [userId, ...sharedDrives.map(({ driveId }) => driveId)],
-            loadItems: async (itemIds) =>
-                (await listReadableItems(database, caller, itemIds)).map((row) =>
-                    presentItem(cipher, caller, row),
-                ),
-            getText: (item) => item.name,
+    const scopeIds = [caller.userId, ...folderShares.map(({ itemId }) => itemId)];
+    return searchRecords(query, {
+        listCandidates: createRecordLister(
+            database,
+            { cipher, recordType: "drive_item" },
+            scopeIds,
+        ),
+        async loadItems(itemIds) {
+            const rows = await listReadableItems(database, caller, itemIds);
+            return rows.map((row) => presentItem(cipher, caller, row));
         },
-    );
+        getText: (item) => item.name,
+    });
 }

@@ -1,13 +1,18 @@
 import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Transaction } from "../../database/database.ts";
+import type { DriveChange } from "./change-drive.ts";
+import type { ItemRow } from "./repository.ts";
 import type { NewShares, ShareList } from "./schemas.ts";
 
 import { ApiError } from "../../api/api-error.ts";
+import { countRows } from "../../database/count-rows.ts";
 import { appendAuditEntry } from "../audit/index.ts";
 import { assertActiveMembers } from "../members/index.ts";
 import { changeDrive } from "./change-drive.ts";
 import { authorizeItem } from "./policy.ts";
 import { MAX_SHARES_PER_ITEM } from "./schemas.ts";
+import { indexItems, indexSubtree } from "./search.ts";
 
 /** Lists the item's own shares and those that it inherits. */
 export async function listShares(
@@ -33,27 +38,26 @@ export function shareItem(
     itemId: string,
     { access, userIds }: NewShares,
 ): Promise<void> {
-    return changeDrive(context, caller, itemId, async ({ orgId, transaction }) => {
-        const { driveId } = await authorizeItem(transaction, caller, itemId, "canManage");
-        if (userIds.includes(caller.userId) || userIds.includes(driveId)) {
+    return changeDrive(context, caller, itemId, async (change) => {
+        const { orgId, transaction } = change;
+        const item = await authorizeItem(transaction, caller, itemId, "canManage");
+        if (userIds.includes(caller.userId) || userIds.includes(item.driveId)) {
             throw new ApiError(
                 "invalid_request",
                 "userIds contains the caller or the drive's owner",
             );
         }
         await assertActiveMembers(transaction, orgId, userIds);
-        const createdAt = context.clock.now();
+        const share = {
+            access,
+            createdAt: context.clock.now(),
+            itemId,
+            itemKind: item.kind,
+            orgId,
+        };
         const changedShares = await transaction
             .insertInto("driveShares")
-            .values(
-                [...new Set(userIds)].map((userId) => ({
-                    access,
-                    createdAt,
-                    itemId,
-                    orgId,
-                    userId,
-                })),
-            )
+            .values([...new Set(userIds)].map((userId) => ({ ...share, userId })))
             .onConflict((conflict) =>
                 conflict
                     .columns(["itemId", "userId"])
@@ -62,17 +66,14 @@ export function shareItem(
             )
             .returning("userId")
             .execute();
-        const shares = await transaction
-            .selectFrom("driveShares")
-            .select("userId")
-            .where("itemId", "=", itemId)
-            .execute();
-        if (shares.length > MAX_SHARES_PER_ITEM) {
+        const shareCount = await countShares(transaction, itemId);
+        if (shareCount > MAX_SHARES_PER_ITEM) {
             throw new ApiError(
                 "too_many_shares",
-                `${shares.length} shares exceed ${MAX_SHARES_PER_ITEM}`,
+                `shareCount ${shareCount} exceeds ${MAX_SHARES_PER_ITEM}`,
             );
         }
+        await indexShareChange(change, item);
         for (const { userId } of changedShares) {
             await appendAuditEntry(context, transaction, caller, {
                 action: "file.share",
@@ -90,8 +91,9 @@ export function revokeShare(
     itemId: string,
     userId: string,
 ): Promise<void> {
-    return changeDrive(context, caller, itemId, async ({ transaction }) => {
-        await authorizeItem(
+    return changeDrive(context, caller, itemId, async (change) => {
+        const { transaction } = change;
+        const item = await authorizeItem(
             transaction,
             caller,
             itemId,
@@ -104,6 +106,7 @@ export function revokeShare(
             .returning("userId")
             .executeTakeFirst();
         if (revokedShare) {
+            await indexShareChange(change, item);
             await appendAuditEntry(context, transaction, caller, {
                 action: "file.unshare",
                 subjectId: userId,
@@ -111,4 +114,15 @@ export function revokeShare(
             });
         }
     });
+}
+
+/** `formerItem` was read before the change. */
+async function indexShareChange(change: DriveChange, formerItem: ItemRow): Promise<void> {
+    const { id } = formerItem;
+    const isShared = (await countShares(change.transaction, id)) > 0;
+    await (isShared === formerItem.isShared ? indexItems(change, [id]) : indexSubtree(change, id));
+}
+
+function countShares(transaction: Transaction, itemId: string): Promise<number> {
+    return countRows(transaction.selectFrom("driveShares").where("itemId", "=", itemId));
 }

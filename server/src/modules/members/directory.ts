@@ -22,6 +22,9 @@ const MEMBER_COLUMNS = [
     "directoryVersion",
 ] as const;
 
+/** The expression of the trigram index. */
+const SEARCH_TEXT = sql`display_name || ' ' || email`;
+
 /** Lists members in the order of their last change, so a change during paging is not skipped. */
 export async function listMembers(
     database: Database,
@@ -33,7 +36,11 @@ export async function listMembers(
         .select(MEMBER_COLUMNS)
         .where("orgId", "=", orgId)
         .where("directoryVersion", ">", parseCursor(z.int32(), cursor) ?? afterVersion)
-        .where(sql<boolean>`strpos(lower(display_name || ' ' || email), lower(${search})) > 0`)
+        .$if(search !== "", (query) =>
+            query
+                .where(sql<boolean>`get_trigrams(${SEARCH_TEXT}) @> get_trigrams(${search})`)
+                .where(sql<boolean>`strpos(lower(${SEARCH_TEXT}), lower(${search})) > 0`),
+        )
         .orderBy("directoryVersion")
         .limit(limit + 1)
         .execute();

@@ -1,3 +1,4 @@
-export { indexRecords, removeRecords } from "./repository.ts";
+export { createMessageLister, removeMessageEntries, saveMessageEntries } from "./message-index.ts";
+export { createRecordLister, indexRecords, removeRecords } from "./record-index.ts";
 export { type SearchQuery, searchQuerySchema } from "./schemas.ts";
 export { searchRecords } from "./service.ts";

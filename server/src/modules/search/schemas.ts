@@ -6,7 +6,7 @@ import { textSchema } from "../../api/schemas.ts";
 const MAX_SEARCH_QUERY_LENGTH = 200;
 
 /** A feature adds the name of its records here. */
-export type RecordType = "drive_item" | "mail" | "message" | "task";
+export type RecordType = "drive_item" | "mail" | "task";
 
 export const searchQuerySchema = pageQuerySchema.extend({
     query: textSchema.min(1).max(MAX_SEARCH_QUERY_LENGTH),

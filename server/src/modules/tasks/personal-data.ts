@@ -9,6 +9,7 @@ import { getOrgRoom } from "../../realtime/rooms.ts";
 import { listChannelIds } from "../chat/index.ts";
 import { removeRecords } from "../search/index.ts";
 import { loadTasks } from "./repository.ts";
+import { indexTasks } from "./search.ts";
 
 const TASKS_PATH = "tasks/tasks.json";
 
@@ -40,10 +41,11 @@ async function loadOwnTasks(
 
 /** Deletes the tasks that nobody else sees. A task outside the heir's channels loses its assignee. */
 async function transferTasks(
-    { database, realtime }: ServerContext,
+    { database, keyRing, realtime }: ServerContext,
     erasure: Erasure,
 ): Promise<void> {
     const { heirId, orgId, userId } = erasure;
+    const org = { cipher: await keyRing.getRecordCipher(orgId), orgId };
     await database.transaction().execute(async (transaction) => {
         const deletedRows = await transaction
             .deleteFrom("tasks")
@@ -65,13 +67,16 @@ async function transferTasks(
         await removeRecords(transaction, { orgId, recordType: "task" }, deletedIds);
 
         const heirScopeIds = [orgId, ...(await listChannelIds(transaction, heirId))];
-        await transaction
+        const reassignedRows = await transaction
             .updateTable("tasks")
             .set({
                 assigneeId: sql`CASE WHEN scope_id = ANY (${heirScopeIds}) THEN ${heirId}::uuid END`,
             })
             .where("assigneeId", "=", userId)
+            .returning("id")
             .execute();
+        const reassignedIds = reassignedRows.map(({ id }) => id);
+        await indexTasks(transaction, org, await loadTasks(transaction, org, reassignedIds));
         await transaction
             .updateTable("tasks")
             .set({ creatorId: heirId })

@@ -6,10 +6,10 @@ import type { Task, TaskQuery } from "./schemas.ts";
 
 import { createPage, parseCursor } from "../../api/pagination.ts";
 import { listChannelIds } from "../chat/index.ts";
-import { searchRecords } from "../search/index.ts";
 import { authorizeTaskAccess, findVisibleTask } from "./policy.ts";
 import { listTaskKeys, loadTasks } from "./repository.ts";
 import { taskCursorSchema } from "./schemas.ts";
+import { searchTasks } from "./search.ts";
 
 export async function listTasks(
     context: ServerContext,
@@ -19,27 +19,18 @@ export async function listTasks(
     const { database } = context;
     const { orgId, userId } = caller;
     const org = await getOrgCipher(context, caller);
-    const scopeIds = [...new Set([orgId, ...(await listChannelIds(database, userId))])];
-    const assigneeId = filter === "mine" ? userId : undefined;
-
+    const taskFilter = {
+        assigneeId: filter === "mine" ? userId : undefined,
+        scopeIds: [...new Set([orgId, ...(await listChannelIds(database, userId))])],
+        status,
+    };
     if (query !== undefined) {
-        const index = { ...org, recordType: "task" } as const;
-        return searchRecords(database, index, {
-            cursor,
-            getText: getSearchText,
-            limit,
-            loadItems: async (taskIds) =>
-                (await loadTasks(database, org, taskIds))
-                    .filter((task) => status === undefined || task.status === status)
-                    .filter((task) => assigneeId === undefined || task.assigneeId === assigneeId),
-            query,
-            scopeIds,
-        });
+        return searchTasks(database, org, taskFilter, { cursor, limit, query });
     }
 
     const after = parseCursor(taskCursorSchema, cursor);
-    const taskFilter = { after, assigneeId, limit: limit + 1, orgId, scopeIds, status };
-    const page = createPage(await listTaskKeys(database, taskFilter), limit, (key) => key);
+    const keys = await listTaskKeys(database, orgId, taskFilter, { after, limit: limit + 1 });
+    const page = createPage(keys, limit, (key) => key);
     const taskIds = page.items.map(({ id }) => id);
     return { ...page, items: await loadTasks(database, org, taskIds) };
 }
@@ -54,8 +45,4 @@ export async function getOrgCipher(
     { orgId }: Caller,
 ): Promise<OrgCipher> {
     return { cipher: await keyRing.getRecordCipher(orgId), orgId };
-}
-
-export function getSearchText({ description, title }: Task): string {
-    return `${title} ${description}`;
 }

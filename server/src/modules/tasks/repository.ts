@@ -11,11 +11,9 @@ export interface OrgCipher {
     orgId: string;
 }
 
-interface TaskFilter {
-    after: TaskCursor | null;
+export interface TaskFilter {
     assigneeId: string | undefined;
-    limit: number;
-    orgId: string;
+    /** The org and the channels whose tasks the caller sees. */
     scopeIds: string[];
     status: TaskStatus | undefined;
 }
@@ -56,7 +54,9 @@ export async function loadTasks(
 
 export async function listTaskKeys(
     database: Database,
-    { after, assigneeId, limit, orgId, scopeIds, status }: TaskFilter,
+    orgId: string,
+    { assigneeId, scopeIds, status }: TaskFilter,
+    { after, limit }: { after: TaskCursor | null; limit: number },
 ): Promise<TaskCursor[]> {
     let query = database
         .selectFrom("tasks")

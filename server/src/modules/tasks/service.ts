@@ -11,15 +11,16 @@ import { appendAuditEntry } from "../audit/index.ts";
 import { authorizeMessageAccess, getChannelRoom } from "../chat/index.ts";
 import { notifyMember } from "../notifications/index.ts";
 import { claimOperation } from "../operations/index.ts";
-import { indexRecords, removeRecords } from "../search/index.ts";
+import { removeRecords } from "../search/index.ts";
 import {
     assertAudience,
     assertStatusChange,
     authorizeTaskChange,
     findVisibleTask,
 } from "./policy.ts";
-import { getOrgCipher, getSearchText } from "./queries.ts";
+import { getOrgCipher } from "./queries.ts";
 import { insertTaskRow, lockTask, updateTaskRow } from "./repository.ts";
+import { indexTasks } from "./search.ts";
 
 interface Revision {
     previous: Task | null;
@@ -104,7 +105,7 @@ async function saveTask(
         const { previous, task } = await createRevision(transaction, org);
         await assertAudience(transaction, caller, task, previous);
         await (previous ? updateTaskRow : insertTaskRow)(transaction, org, task);
-        await indexTask(transaction, org, task);
+        await indexTasks(transaction, org, [task]);
         const newAssigneeId = task.assigneeId === previous?.assigneeId ? null : task.assigneeId;
         if (newAssigneeId !== null) {
             const entry = {
@@ -140,17 +141,6 @@ async function lockTaskForChange(
 ): Promise<Task> {
     await lockTask(transaction, id);
     return authorizeTaskChange(caller, await findVisibleTask(transaction, org, caller, id));
-}
-
-function indexTask(transaction: Transaction, org: OrgCipher, task: Task): Promise<void> {
-    return indexRecords(transaction, { ...org, recordType: "task" }, [
-        {
-            id: task.id,
-            scopeId: task.channelId ?? org.orgId,
-            sortTime: new Date(task.updatedAt),
-            text: getSearchText(task),
-        },
-    ]);
 }
 
 function invalidateLists({ realtime }: ServerContext, { orgId }: Caller, tasks: Task[]): void {

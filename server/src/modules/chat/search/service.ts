@@ -7,7 +7,12 @@ import type { SearchQuery } from "../../search/index.ts";
 import type { MessageRow } from "../messages/repository.ts";
 import type { Message } from "../messages/schemas.ts";
 
-import { indexRecords, removeRecords, searchRecords } from "../../search/index.ts";
+import {
+    createMessageLister,
+    removeMessageEntries,
+    saveMessageEntries,
+    searchRecords,
+} from "../../search/index.ts";
 import { decryptAttachments } from "../attachments/service.ts";
 import { authorizeChannelAccess } from "../channels/policy.ts";
 import { listChannelIds } from "../members/repository.ts";
@@ -21,14 +26,12 @@ export async function searchMessages(
     caller: Caller,
     { channelId, ...query }: SearchQuery & { channelId?: string },
 ): Promise<Page<Message>> {
-    const scopeIds = channelId
+    const channelIds = channelId
         ? [(await authorizeChannelAccess(database, caller, channelId)).id]
         : await listChannelIds(database, caller.userId);
     const cipher = await keyRing.getRecordCipher(caller.orgId);
-    const index = { cipher, orgId: caller.orgId, recordType: "message" } as const;
-    return searchRecords(database, index, {
-        ...query,
-        scopeIds,
+    return searchRecords(query, {
+        listCandidates: createMessageLister(database, cipher, channelIds),
         loadItems: async (ids) =>
             presentMessages(database, cipher, await listMessageRows(database, ids)),
         getText: (message) => getSearchText(message),
@@ -41,24 +44,21 @@ export async function indexMessages(
     org: { cipher: RecordCipher; orgId: string },
     messages: MessageRow[],
 ): Promise<void> {
-    const index = { ...org, recordType: "message" } as const;
-    const records = messages
+    const entries = messages
         .filter((message) => message.encryptedBody !== null)
         .map((message) => ({
+            channelId: message.channelId,
+            createdAt: message.createdAt,
             id: message.id,
-            scopeId: message.channelId,
-            sortTime: message.createdAt,
             text: getSearchText({
                 attachments: decryptAttachments(org.cipher, message),
                 body: decryptBody(org.cipher, message),
             }),
         }));
-    const blankIds = messages
-        .filter((message) => message.encryptedBody === null)
-        .map(({ id }) => id);
-    await indexRecords(transaction, index, records);
-    if (blankIds.length > 0) {
-        await removeRecords(transaction, index, blankIds);
+    await saveMessageEntries(transaction, org, entries);
+    const blankMessages = messages.filter((message) => message.encryptedBody === null);
+    if (blankMessages.length > 0) {
+        await removeMessageEntries(transaction, blankMessages);
     }
 }
 

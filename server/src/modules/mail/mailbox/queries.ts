@@ -9,7 +9,7 @@ import { z } from "zod";
 
 import { createPage, parseCursor } from "../../../api/pagination.ts";
 import { idSchema, timestampSchema } from "../../../api/schemas.ts";
-import { searchRecords } from "../../search/index.ts";
+import { createRecordLister, searchRecords } from "../../search/index.ts";
 import { hasRemoteImages } from "../content/html.ts";
 import { listInvitations } from "../itip/invitations.ts";
 import { MAX_UNREAD_COUNT } from "../limits.ts";
@@ -56,26 +56,22 @@ export async function searchMail(
 ): Promise<Page<MailSummary>> {
     const { database } = context;
     const mailbox = await openMailbox(context, caller);
-    const page = await searchRecords<MailSummary & { bodyText: string }>(
-        database,
-        { ...mailbox, recordType: "mail" },
-        {
-            ...query,
-            scopeIds: [mailbox.ownerId],
-            async loadItems(ids) {
-                const rows = await database
-                    .selectFrom("mailMessages")
-                    .select([...SUMMARY_COLUMNS, "encryptedText"])
-                    .where("id", "=", sql<string>`any(${ids})`)
-                    .execute();
-                return rows.map((row) => ({
-                    ...decryptSummary(mailbox, row),
-                    bodyText: decryptBodyText(mailbox, row),
-                }));
-            },
-            getText: getSearchText,
+    const index = { ...mailbox, recordType: "mail" } as const;
+    const page = await searchRecords<MailSummary & { bodyText: string }>(query, {
+        listCandidates: createRecordLister(database, index, [mailbox.ownerId]),
+        async loadItems(ids) {
+            const rows = await database
+                .selectFrom("mailMessages")
+                .select([...SUMMARY_COLUMNS, "encryptedText"])
+                .where("id", "=", sql<string>`any(${ids})`)
+                .execute();
+            return rows.map((row) => ({
+                ...decryptSummary(mailbox, row),
+                bodyText: decryptBodyText(mailbox, row),
+            }));
         },
-    );
+        getText: getSearchText,
+    });
     return { ...page, items: page.items.map((item) => summarySchema.parse(item)) };
 }
 

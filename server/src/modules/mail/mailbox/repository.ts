@@ -67,7 +67,7 @@ export async function saveMail(transaction: Transaction, mail: NewMail): Promise
     }
     await setFileReferences(transaction, { id, orgId, type: "mail" }, listFileIds(content));
     await indexRecords(transaction, { cipher, orgId, recordType: "mail" }, [
-        { id, scopeId: ownerId, sortTime: receivedAt, text: getSearchText(content) },
+        { id, scopeIds: [ownerId], sortTime: receivedAt, text: getSearchText(content) },
     ]);
     return true;
 }
