@@ -7,10 +7,15 @@ import { createServer } from "node:http";
  * idle connection first, a request that is already in transit on it would fail.
  */
 const KEEP_ALIVE_TIMEOUT_MS = 6 * 60_000;
+/** The app allows as much for an upload part. Node's default would end a slow one after 5 minutes. */
+const RECEIVE_TIMEOUT_MS = 30 * 60_000;
 
 /** `close` alone waits for a busy keep-alive connection, on which a proxy can keep sending requests. */
 export function createHttpServer(listener: RequestListener): Server {
-    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+    const server = createServer(
+        { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: RECEIVE_TIMEOUT_MS },
+        listener,
+    );
 
     function closeDrainedConnections(): void {
         if (!server.listening) {

@@ -1,4 +1,7 @@
+import type { ObjectStorage } from "../../src/storage/object-storage.ts";
+
 import { randomBytes, randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 
@@ -15,6 +18,7 @@ import {
 } from "../../src/modules/files/index.ts";
 import { getObjectKey, PART_BYTES } from "../../src/modules/files/parts.ts";
 import { listParts } from "../../src/modules/files/repository.ts";
+import { uploadPart } from "../../src/modules/files/upload.ts";
 import { computeSha256, describeFile, putPart, startUpload, uploadFile } from "../support/files.ts";
 import { createMember } from "../support/members.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -196,6 +200,56 @@ describe("download", async () => {
         context.logger.level = "silent";
 
         await expect(member.http.get(`/files/${file.id}`).expect(200)).rejects.toThrow();
+    });
+});
+
+describe("streaming", () => {
+    test("writes the start of a part before its end has arrived", async () => {
+        const file = await startUpload(member, PART_BYTES);
+        const content = twoPartContent.subarray(0, PART_BYTES);
+        let writtenBytes = 0;
+        const writeObject: ObjectStorage["writeObject"] = async (_key, ciphertext) => {
+            for await (const chunk of ciphertext) {
+                writtenBytes += chunk.length;
+            }
+        };
+        let writtenBytesBeforeEnd = 0;
+        function* readContent(): Generator<Buffer> {
+            yield content.subarray(0, -1000);
+            writtenBytesBeforeEnd = writtenBytes;
+            yield content.subarray(-1000);
+        }
+
+        await uploadPart(
+            { ...context, storage: { ...context.storage, writeObject } },
+            member.caller,
+            {
+                content: readContent(),
+                digest: Buffer.from(computeSha256(content), "hex"),
+                fileId: file.id,
+                partIndex: 0,
+            },
+        );
+
+        expect(writtenBytesBeforeEnd).toBeGreaterThan(PART_BYTES - 65_536);
+    });
+
+    test("serves the start of a file before it has read the rest", async () => {
+        const file = await storeFile(context, orgId, twoPartContent);
+        let readBytes = 0;
+        const readObject: ObjectStorage["readObject"] = async function* (key, range) {
+            for await (const chunk of context.storage.readObject(key, range)) {
+                readBytes += chunk.length;
+                yield chunk;
+            }
+        };
+        const storage = { ...context.storage, readObject };
+
+        const content = await openFile({ ...context, storage }, orgId, file.id);
+        await once(content, "readable");
+        content.destroy();
+
+        expect(readBytes).toBeLessThan(PART_BYTES / 2);
     });
 });
 

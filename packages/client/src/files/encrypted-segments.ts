@@ -1,6 +1,7 @@
 import type { FileCipher } from "../platform";
 import type { SessionContext } from "../session";
 import type { EncryptedCopy } from "./encrypted-copies";
+import type { PartRange } from "./parallel-parts";
 import type { TransferControl } from "./transfers";
 import type { UploadSource } from "./upload";
 
@@ -38,7 +39,7 @@ export function encryptSource(
 export async function fetchSegment(
     { api, platform }: SessionContext,
     { id, key }: EncryptedCopy,
-    range: { offset: number; length: number },
+    range: PartRange,
     control: TransferControl,
 ): Promise<Uint8Array> {
     const sealedRange = {
@@ -55,6 +56,6 @@ export async function fetchSegment(
 }
 
 /** Binds a segment to its position. The message states the file's size, which rules out truncation. */
-function encodeRange({ length, offset }: { offset: number; length: number }): Uint8Array {
+function encodeRange({ length, offset }: PartRange): Uint8Array {
     return utf8ToBytes(`${offset}+${length}`);
 }

@@ -1,11 +1,12 @@
 import type { Api } from "../api";
 import type { SessionContext } from "../session";
+import type { PartRange } from "./parallel-parts";
 import type { TransferControl } from "./transfers";
 
 import { z } from "zod";
 
-/** Enough for 4 MiB at about 60 kbit/s. */
-const PART_TIMEOUT_MS = 10 * 60_000;
+/** Enough for three parallel parts of 4 MiB at about 60 kbit/s. The server allows as much. */
+const PART_TIMEOUT_MS = 30 * 60_000;
 
 export async function sendPart(
     { api, platform }: SessionContext,
@@ -30,7 +31,7 @@ export async function sendPart(
 
 export async function fetchRange(
     api: Api,
-    { fileId, length, offset }: { fileId: string; length: number; offset: number },
+    { fileId, length, offset }: PartRange & { fileId: string },
     { reportProgress, signal }: TransferControl,
 ): Promise<Uint8Array> {
     const { data } = await api.downloadFile(fileId, {
@@ -48,15 +49,4 @@ export async function fetchRange(
         .instanceof(Uint8Array)
         .refine((bytes) => bytes.length === length, `The response does not have length ${length}`)
         .parse(data);
-}
-
-/** Returns a control whose progress counts from `offset`. */
-export function offsetProgress(
-    { reportProgress, signal }: TransferControl,
-    offset: number,
-): TransferControl {
-    return {
-        reportProgress: (transferredBytes) => reportProgress(offset + transferredBytes),
-        signal,
-    };
 }

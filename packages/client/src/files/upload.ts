@@ -2,7 +2,8 @@ import type { FileInfo } from "../api";
 import type { SessionContext } from "../session";
 import type { TransferControl } from "./transfers";
 
-import { offsetProgress, sendPart } from "./part-requests";
+import { transferInParallel } from "./parallel-parts";
+import { sendPart } from "./part-requests";
 
 export type ReadBytes = (offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
 
@@ -22,10 +23,13 @@ export async function uploadFile(
         { id, mimeType, name, sizeBytes },
         { signal: control.signal },
     );
-    for (const partIndex of upload.missingPartIndexes) {
-        const offset = partIndex * upload.partSizeBytes;
-        control.reportProgress(offset);
-        const bytes = await readBytes(offset, upload.partSizeBytes);
-        await sendPart(context, { bytes, fileId: id, partIndex }, offsetProgress(control, offset));
-    }
+    const { missingPartIndexes, partSizeBytes } = upload;
+    const ranges = missingPartIndexes
+        .map((partIndex) => partIndex * partSizeBytes)
+        .map((offset) => ({ offset, length: Math.min(partSizeBytes, sizeBytes - offset) }));
+    await transferInParallel({ ranges, sizeBytes }, control, async (range, partControl) => {
+        const bytes = await readBytes(range.offset, range.length);
+        const partIndex = range.offset / partSizeBytes;
+        await sendPart(context, { bytes, fileId: id, partIndex }, partControl);
+    });
 }

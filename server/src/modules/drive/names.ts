@@ -12,6 +12,7 @@ import { decryptName } from "./presenter.ts";
 
 /** Closer ranks are renumbered, well before a double runs out of precision. */
 const MIN_RANK_GAP = 1e-7;
+const SAMPLE_INTERVAL_COUNT = 16;
 const MAX_EXTENSION_LENGTH = 17;
 
 // Stored ranks depend on this order: "Scan 2" precedes "Scan 10", and "Ä" sorts with "A".
@@ -65,18 +66,23 @@ export function replaceExtension(name: string, suffix: string): string {
     );
 }
 
-/** The database cannot compare encrypted names, so a binary search decrypts one item per step. */
+/** The database cannot compare encrypted names, so each query samples a narrower range of ranks. */
 async function findNameColumns(change: DriveChange, item: NamedItem): Promise<NameColumns | null> {
     let [lowerRank, upperRank] = [-Infinity, Infinity];
-    let sibling = await findMiddleSibling(change, item, lowerRank, upperRank);
-    while (sibling) {
-        const order = compareNames(item.name, decryptName(change.cipher, sibling));
-        if (order === 0) {
-            return null;
+    let siblings = await sampleSiblings(change, item, lowerRank, upperRank);
+    while (siblings.length > 0) {
+        for (const sibling of siblings) {
+            const order = compareNames(item.name, decryptName(change.cipher, sibling));
+            if (order === 0) {
+                return null;
+            }
+            if (order < 0) {
+                upperRank = sibling.nameRank;
+                break;
+            }
+            lowerRank = sibling.nameRank;
         }
-        [lowerRank, upperRank] =
-            order > 0 ? [sibling.nameRank, upperRank] : [lowerRank, sibling.nameRank];
-        sibling = await findMiddleSibling(change, item, lowerRank, upperRank);
+        siblings = await sampleSiblings(change, item, lowerRank, upperRank);
     }
     if (upperRank - lowerRank < MIN_RANK_GAP) {
         await renumberSiblings(change, item);
@@ -88,7 +94,8 @@ async function findNameColumns(change: DriveChange, item: NamedItem): Promise<Na
     };
 }
 
-async function findMiddleSibling(
+/** Returns siblings at evenly spaced ranks between `lowerRank` and `upperRank`, in rank order. */
+async function sampleSiblings(
     { transaction }: DriveChange,
     item: NamedItem,
     lowerRank: number,
@@ -96,13 +103,18 @@ async function findMiddleSibling(
 ) {
     const isCandidate = sql`${matchSiblings(item)} AND name_rank > ${lowerRank} AND name_rank < ${upperRank}`;
     const { rows } = await sql<Pick<ItemRow, "encryptedName" | "id" | "nameRank">>`
-        SELECT id, encrypted_name, name_rank FROM drive_items
-        WHERE ${isCandidate} AND name_rank >= (
-            SELECT (min(name_rank) + max(name_rank)) / 2 FROM drive_items WHERE ${isCandidate}
-        )
-        ORDER BY name_rank LIMIT 1
+        SELECT DISTINCT sibling.*
+        FROM (SELECT min(name_rank), max(name_rank) FROM drive_items WHERE ${isCandidate}) AS bounds,
+            generate_series(0, ${SAMPLE_INTERVAL_COUNT}::int) AS step,
+            LATERAL (
+                SELECT id, encrypted_name, name_rank FROM drive_items
+                WHERE ${isCandidate} AND name_rank >= bounds.min
+                    + (bounds.max - bounds.min) * step / ${SAMPLE_INTERVAL_COUNT}::int
+                ORDER BY name_rank LIMIT 1
+            ) AS sibling
+        ORDER BY name_rank
     `.execute(transaction);
-    return rows[0];
+    return rows;
 }
 
 async function renumberSiblings({ transaction }: DriveChange, item: NamedItem): Promise<void> {

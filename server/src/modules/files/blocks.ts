@@ -2,11 +2,14 @@ import type { ByteRange } from "../../storage/object-storage.ts";
 
 export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
-/** Regroups `source` into blocks of `blockBytes`. Only the last one can be shorter. */
+/**
+ * Regroups `source` into blocks of `blockBytes`, of which only the last can be shorter. A block is
+ * a list of views into the chunks of `source`, because each copy adds to the garbage collection.
+ */
 export async function* splitIntoBlocks(
     source: ByteSource,
     blockBytes: number,
-): AsyncGenerator<Buffer> {
+): AsyncGenerator<Uint8Array[]> {
     let slices: Uint8Array[] = [];
     let filledBytes = 0;
     for await (const chunk of source) {
@@ -16,17 +19,23 @@ export async function* splitIntoBlocks(
             filledBytes += slice.length;
             offset += slice.length;
             if (filledBytes === blockBytes) {
-                yield slices.length === 1
-                    ? Buffer.from(slice.buffer, slice.byteOffset, blockBytes)
-                    : Buffer.concat(slices);
+                yield slices;
                 slices = [];
                 filledBytes = 0;
             }
         }
     }
     if (filledBytes > 0) {
-        yield Buffer.concat(slices);
+        yield slices;
     }
+}
+
+/** Copies only a block that has several slices. */
+export function joinSlices(slices: Uint8Array[]): Buffer {
+    const [slice] = slices;
+    return slice && slices.length === 1
+        ? Buffer.from(slice.buffer, slice.byteOffset, slice.length)
+        : Buffer.concat(slices);
 }
 
 /** Returns the indexes of the first and the last block that `range` touches. */

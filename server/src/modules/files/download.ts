@@ -65,8 +65,10 @@ async function openRange(
     file: FileRow,
     range: ByteRange,
 ): Promise<Readable> {
-    const dataKey = await context.keyRing.unwrapKey(file.orgId, file);
-    const parts = await listParts(context.database, file.id);
+    const [dataKey, parts] = await Promise.all([
+        context.keyRing.unwrapKey(file.orgId, file),
+        listParts(context.database, file.id),
+    ]);
     const [firstIndex, lastIndex] = getBlockRange(range, PART_BYTES);
 
     async function* readParts(): AsyncGenerator<Buffer> {

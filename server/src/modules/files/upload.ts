@@ -33,7 +33,8 @@ export async function startUpload(
     { id, sizeBytes }: FileInfo,
 ): Promise<UploadState> {
     const partCount = countParts(sizeBytes);
-    await database
+    const partIndexes = Array.from({ length: partCount }, (_, partIndex) => partIndex);
+    const insertedFile = await database
         .insertInto("files")
         .values({
             ...(await keyRing.wrapKey(caller.orgId, generateKey())),
@@ -45,7 +46,12 @@ export async function startUpload(
             uploaderId: caller.userId,
         })
         .onConflict((conflict) => conflict.doNothing())
-        .execute();
+        .returning("id")
+        .executeTakeFirst();
+    if (insertedFile) {
+        return { partSizeBytes: PART_BYTES, missingPartIndexes: partIndexes };
+    }
+
     const file = await authorizeUpload(database, caller, id);
     if (file.sizeBytes !== sizeBytes) {
         throw new ApiError(
@@ -53,9 +59,7 @@ export async function startUpload(
             `Upload id ${id} began with sizeBytes ${file.sizeBytes}`,
         );
     }
-
     const storedIndexes = new Set((await listParts(database, id)).map((part) => part.partIndex));
-    const partIndexes = Array.from({ length: partCount }, (_, partIndex) => partIndex);
     return {
         partSizeBytes: PART_BYTES,
         missingPartIndexes: partIndexes.filter((partIndex) => !storedIndexes.has(partIndex)),
@@ -116,39 +120,40 @@ async function* verifyContent(
 }
 
 /** The first attempt at a part counts. The object of a repeated one stays unreferenced. */
-function commitPart(
+async function commitPart(
     { clock, database }: ServerContext,
     { checksum, fileId, partId, partIndex }: WrittenPart,
 ): Promise<void> {
-    return database.transaction().execute(async (transaction) => {
-        const { missingPartCount } = await transaction
-            .selectFrom("files")
-            .select("missingPartCount")
-            .where("id", "=", fileId)
-            .forNoKeyUpdate()
+    try {
+        await database
+            .with("linkedParts", (query) =>
+                query
+                    .updateTable("fileParts")
+                    .set({ checksum, fileId })
+                    .where("id", "=", partId)
+                    .returning("fileId"),
+            )
+            .updateTable("files")
+            .from("linkedParts")
+            .set(({ eb }) => ({
+                expiresAt: getFileExpiry(clock),
+                missingPartCount: eb("missingPartCount", "-", 1),
+            }))
+            .whereRef("files.id", "=", "linkedParts.fileId")
+            .returning("files.id")
             .executeTakeFirstOrThrow();
-        const storedPart = (await listParts(transaction, fileId)).find(
-            (part) => part.partIndex === partIndex,
-        );
-        if (storedPart?.checksum?.equals(checksum)) {
-            return;
+    } catch (error) {
+        // A repeated part violates the unique index on (file_id, part_index).
+        const parts = await listParts(database, fileId);
+        const storedChecksum = parts.find((part) => part.partIndex === partIndex)?.checksum;
+        if (!storedChecksum) {
+            throw error;
         }
-        if (storedPart) {
+        if (!storedChecksum.equals(checksum)) {
             throw new ApiError(
                 "checksum_mismatch",
                 `partIndex ${partIndex} is stored with other content`,
             );
         }
-        await transaction
-            .updateTable("fileParts")
-            .set({ checksum, fileId })
-            .where("id", "=", partId)
-            .returning("id")
-            .executeTakeFirstOrThrow();
-        await transaction
-            .updateTable("files")
-            .set({ expiresAt: getFileExpiry(clock), missingPartCount: missingPartCount - 1 })
-            .where("id", "=", fileId)
-            .execute();
-    });
+    }
 }
