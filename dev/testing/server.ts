@@ -9,7 +9,7 @@ const addressesSchema = z.object({ url: z.string(), databaseUrl: z.string() });
 
 export interface TestServer extends z.infer<typeof addressesSchema> {
     /** Replaces the process, and keeps the address and the database. */
-    restart: (signal?: NodeJS.Signals) => Promise<void>;
+    restart: (signal?: NodeJS.Signals, runWhileStopped?: () => Promise<void>) => Promise<void>;
     /** Ends the process and drops its database. */
     stop: () => Promise<void>;
 }
@@ -21,9 +21,10 @@ export async function startServer(environment: Record<string, string> = {}): Pro
     return {
         url,
         databaseUrl,
-        async restart(signal = "SIGTERM") {
+        async restart(signal = "SIGTERM", runWhileStopped) {
             server.child.kill(signal);
             await server.exit;
+            await runWhileStopped?.();
             server = await spawnServer({
                 ...environment,
                 PORT: new URL(url).port,

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 
 import { OperatorError } from "../operator-error.ts";
 
-/** Devices that are ahead of a restored database would skip its new events without noticing. */
+/** A restored database can hold sessions that ended after its backup. */
 export async function assertRestoreConfirmed(database: Database): Promise<void> {
     const { rows } = await sql`
         SELECT FROM database_identity NATURAL JOIN get_database_identity()

@@ -49,7 +49,12 @@ interface ChatService extends SessionService {
     typing: Typing;
 }
 
-export function createChatService(context: SessionContext, files: FileService): ChatService {
+/** `onServerRollback` runs when a channel shows that the server has lost changes. */
+export function createChatService(
+    context: SessionContext,
+    files: FileService,
+    onServerRollback: () => void,
+): ChatService {
     const { platform, realtime } = context;
     const e2eContext: E2eContext = {
         ...context,
@@ -58,7 +63,7 @@ export function createChatService(context: SessionContext, files: FileService): 
         progress: createProgressTracker(),
         onGroupBroken: (channelId) => e2e.scheduleGroupUpdate(channelId),
     };
-    const sync = createChannelSync(e2eContext);
+    const sync = createChannelSync(e2eContext, onServerRollback);
     const e2e = createE2eService(e2eContext, sync);
     const catchUp = createCatchUp(context, sync);
     const drafts = createDrafts(context);

@@ -18,10 +18,10 @@ import { toStoredTokens } from "./session-credentials";
 
 const SIGN_OUT_TIMEOUT_MS = 5_000;
 
-/** One way of signing in. `deviceId` is set if this device still holds data from that server. */
+/** One way of signing in. The ids are set if this device still holds data from that server. */
 type RequestTokens = (
     api: Api,
-    device: { deviceName: string; deviceId?: string },
+    device: { deviceName: string; deviceId?: string; deviceOwnerId?: string },
 ) => Promise<{ data: SessionTokens }>;
 
 interface SessionManagerOptions {
@@ -141,16 +141,18 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     async function signIn(requestTokens: RequestTokens): Promise<void> {
         const serverUrl = serverAddress.store.getState();
         const previous = await loadAccount(platform);
-        const knownDeviceId =
-            previous?.identity.serverUrl === serverUrl ? previous.identity.deviceId : undefined;
+        const knownIdentity =
+            previous?.identity.serverUrl === serverUrl ? previous.identity : undefined;
         const { data } = await requestTokens(createPublicApi(serverUrl), {
             deviceName: platform.deviceName,
-            deviceId: knownDeviceId,
+            deviceId: knownIdentity?.deviceId,
+            deviceOwnerId: knownIdentity?.userId,
         });
         const { userId, orgId, deviceId } = data;
 
         // The server keeps a device id only for the member who owns that device.
-        if (previous && deviceId !== knownDeviceId) {
+        const keepsLocalData = deviceId === knownIdentity?.deviceId;
+        if (previous && !keepsLocalData) {
             if (!activeHandle) await openAccount(previous);
             await signOut();
         }
@@ -160,6 +162,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         };
         await saveAccount(platform, account);
         await startSession(account);
+        // A restore of the server can be the reason why the session ended.
+        if (keepsLocalData) activeHandle?.session.services.members.reloadMembers();
     }
 
     return {

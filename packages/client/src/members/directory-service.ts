@@ -12,7 +12,7 @@ import { getRetryDelayMs } from "../api";
 import { combineSubscriptions } from "../platform";
 import { listMembersQueryLimitMax } from "../schemas";
 import { createSearchEntries } from "./member-search";
-import { getDirectoryVersion, loadMembers, saveMembers } from "./member-table";
+import { getDirectoryVersion, loadMembers, resetDirectoryVersions, saveMembers } from "./member-table";
 
 interface DirectoryState {
     membersById: ReadonlyMap<string, Member>;
@@ -26,6 +26,8 @@ interface DirectoryService extends SessionService {
     getMember: (id: string) => Member | undefined;
     /** Fetches the members that changed. A failure sets `syncError` and is retried. */
     syncMembers: () => Promise<void>;
+    /** Makes the next synchronisation, which it starts, fetch all members. */
+    reloadMembers: () => void;
     /** Replaces the server's English name of erased members with a translation. */
     renameErasedMembers: (displayName: string) => Promise<void>;
 }
@@ -46,6 +48,7 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
     }));
     const mutex = new Mutex();
     let failureCount = 0;
+    let isReloadDue = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let unsubscribe: Unsubscribe | undefined;
 
@@ -58,6 +61,10 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
     }
 
     async function fetchChanges(): Promise<void> {
+        if (isReloadDue) {
+            isReloadDue = false;
+            await resetDirectoryVersions(database);
+        }
         const afterVersion = await getDirectoryVersion(database);
         const savedMembers: Member[] = [];
         let cursor: string | undefined;
@@ -98,6 +105,10 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
         store,
         getMember: (id) => store.getState().membersById.get(id),
         syncMembers,
+        reloadMembers() {
+            isReloadDue = true;
+            void syncMembers();
+        },
         renameErasedMembers: (displayName) =>
             mutex.runExclusive(async () => {
                 const members = [...store.getState().membersById.values()]

@@ -39,6 +39,11 @@ export async function getDirectoryVersion(database: Database): Promise<number> {
     return row?.directoryVersion ?? 0;
 }
 
+/** A restored server gives out versions again. Members that it has lost remain as deactivated. */
+export async function resetDirectoryVersions(database: Database): Promise<void> {
+    await database.updateTable("members").set({ directoryVersion: 0, status: "deactivated" }).execute();
+}
+
 export async function saveMembers(database: Database, members: Member[]): Promise<void> {
     if (members.length === 0) return;
     // A newer server can send fields that this table has no column for.

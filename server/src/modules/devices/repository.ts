@@ -7,15 +7,26 @@ import { z } from "zod";
 import { createPage, parseCursor } from "../../api/pagination.ts";
 import { idSchema, timestampSchema } from "../../api/schemas.ts";
 
-/** Returns `deviceId` if it is an active device of `member`, and otherwise the id of a new device. */
+/**
+ * Returns `deviceId` if it is an active device of `member`, or one that is newer than the restored
+ * database. Otherwise it returns the id of a new device.
+ */
 export async function registerDevice(
     transaction: Transaction,
     member: { id: string; orgId: string },
-    { deviceId, deviceName }: DeviceIdentity,
+    { deviceId, deviceName, deviceOwnerId }: DeviceIdentity,
     now: Date,
 ): Promise<string> {
     const values = { lastActiveAt: now, name: deviceName, passwordResetAt: null };
+    const newDevice = { ...values, createdAt: now, orgId: member.orgId, userId: member.id };
     if (deviceId !== undefined) {
+        if (deviceOwnerId === member.id) {
+            await transaction
+                .insertInto("devices")
+                .values({ ...newDevice, id: deviceId })
+                .onConflict((conflict) => conflict.doNothing())
+                .execute();
+        }
         const { numUpdatedRows } = await transaction
             .updateTable("devices")
             .set(values)
@@ -29,7 +40,7 @@ export async function registerDevice(
     }
     const { id } = await transaction
         .insertInto("devices")
-        .values({ ...values, createdAt: now, orgId: member.orgId, userId: member.id })
+        .values(newDevice)
         .returning("id")
         .executeTakeFirstOrThrow();
     return id;

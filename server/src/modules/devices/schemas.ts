@@ -7,7 +7,10 @@ const MAX_DEVICE_NAME_LENGTH = 255;
 
 export const deviceIdentitySchema = z.object({
     deviceName: textSchema.min(1).max(MAX_DEVICE_NAME_LENGTH),
-    deviceId: idSchema.optional().describe("Ignored unless it is an active device of the member"),
+    deviceId: idSchema.optional().describe("Ignored if it is revoked or belongs to another member"),
+    deviceOwnerId: idSchema
+        .optional()
+        .describe("If this is the member, a deviceId that a restore has lost is registered again"),
 });
 
 const deviceSchema = z

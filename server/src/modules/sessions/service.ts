@@ -5,7 +5,7 @@ import type { DeviceIdentity } from "../devices/index.ts";
 import type { SessionTokens } from "./schemas.ts";
 
 import { ApiError } from "../../api/api-error.ts";
-import { registerDevice, revokeDevices } from "../devices/index.ts";
+import { registerDevice } from "../devices/index.ts";
 import { lockOrgAccounts } from "../orgs/index.ts";
 import { issueTokenPair } from "./token-pairs.ts";
 
@@ -28,10 +28,6 @@ export async function startSession(
     }
 
     const now = context.clock.now();
-    if (device.deviceId && (await isAheadOfDatabase(transaction, device.deviceId, now))) {
-        const scope = { deviceId: device.deviceId, orgId, userId };
-        await revokeDevices(context, transaction, { ...scope, reason: "device_revoked" });
-    }
     const deviceId = await registerDevice(transaction, member, device, now);
     await transaction
         .updateTable("sessions")
@@ -64,24 +60,4 @@ export async function endOtherSessions(
         .returning("sessions.deviceId")
         .execute();
     return sessions.map((session) => session.deviceId);
-}
-
-/**
- * A device signs in again only after its tokens were refused. If a session that it has refreshed is
- * still valid, the database was rolled back to before those tokens, as by a disk snapshot.
- */
-async function isAheadOfDatabase(
-    transaction: Transaction,
-    deviceId: string,
-    now: Date,
-): Promise<boolean> {
-    const validSession = await transaction
-        .selectFrom("sessions")
-        .innerJoin("tokenPairs", "tokenPairs.id", "sessions.redeemedPairId")
-        .select("sessions.id")
-        .where("deviceId", "=", deviceId)
-        .where("endedAt", "is", null)
-        .where("refreshTokenExpiresAt", ">", now)
-        .executeTakeFirst();
-    return validSession !== undefined;
 }

@@ -34,7 +34,7 @@ export async function startSsoSignIn(
 
 export async function completeSsoSignIn(
     context: ServerContext,
-    { deviceId, deviceName, ...result }: SsoSignIn,
+    { deviceId, deviceName, deviceOwnerId, ...result }: SsoSignIn,
     ipAddress: string | null,
 ): Promise<SessionTokens> {
     const { identity, orgId, settings } = await completeAttempt(context, result, { isTest: false });
@@ -61,7 +61,7 @@ export async function completeSsoSignIn(
 
         const { hasJoined, userId } = member;
         const actor = { ipAddress, orgId, userId };
-        const device = { deviceId, deviceName };
+        const device = { deviceId, deviceName, deviceOwnerId };
         const tokens = await startSession(context, transaction, { id: userId, orgId }, device);
         if (hasJoined) {
             await appendAuditEntry(context, transaction, actor, {

@@ -122,7 +122,7 @@ function selectRange(
         .$if(lastIndex !== null, (query) => query.where("timelineIndex", "<=", lastIndex));
 }
 
-/** `upsertMessages` is the only writer of `json`. */
+/** Every writer of `json` stores a `Message`. */
 export function parseMessage({ json }: { json: string }): Message {
     return JSON.parse(json) as Message;
 }

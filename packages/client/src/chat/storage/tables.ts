@@ -15,6 +15,8 @@ export interface ChannelRow {
     isMuted: number;
     /** The event cursor: every stored row of the channel reflects the events up to this one. */
     lastSequenceNumber: number;
+    /** The `getEventKey` of the event at the cursor, or null if it is unknown. */
+    lastEventKey: string | null;
     lastReadSequenceNumber: number;
     createdAt: string;
 }
@@ -84,5 +86,9 @@ export const chatMigrations: Migration[] = [
                 body text not null
             )`,
         ],
+    },
+    {
+        name: "chat-0002-last-event-key",
+        statements: ["alter table channels add column last_event_key text"],
     },
 ];

@@ -26,16 +26,22 @@ export async function applyChannelEvents(
     const channel = await findMemberChannel(transaction, channelId);
     if (!channel) return;
     const reader = { userId, lastReadSequenceNumber: channel.lastReadSequenceNumber };
-    let { lastSequenceNumber } = channel;
+    let { lastEventKey, lastSequenceNumber } = channel;
     for (const event of events) {
         if (event.sequenceNumber !== lastSequenceNumber + 1) continue;
         const plainEvent = belongsToChannel(event, channelId) && (await resolveEvent(event));
         if (plainEvent) await applyChannelEvent(transaction, reader, plainEvent);
         lastSequenceNumber = event.sequenceNumber;
+        lastEventKey = getEventKey(event);
     }
     if (lastSequenceNumber > channel.lastSequenceNumber) {
-        await updateChannel(transaction, channelId, { lastSequenceNumber });
+        await updateChannel(transaction, channelId, { lastEventKey, lastSequenceNumber });
     }
+}
+
+/** Tells apart two events with one sequence number, which a restore of the server gives out again. */
+export function getEventKey(event: ChannelEvent): string | null {
+    return event.type === "message.created" ? event.message.id : (event.createdAt ?? null);
 }
 
 /** Keeps the server from writing to an E2E channel through the log of a plain one. */

@@ -9,7 +9,7 @@ import { Mutex, Semaphore } from "async-mutex";
 import { createStore } from "zustand/vanilla";
 
 import { listChannelsQueryLimitMax } from "../../schemas";
-import { listChannelRows, updateChannel } from "../storage/channels";
+import { findMemberChannel, listChannelRows, updateChannel } from "../storage/channels";
 import { advanceReadState } from "../storage/read-state";
 import { discardOrphanedOperations, storeNewChannels } from "./snapshots";
 
@@ -56,10 +56,11 @@ export function createCatchUp(context: SessionContext, sync: ChannelSync): Catch
     }
 
     async function reconcileChannel(state: ChannelState, row?: ChannelRow): Promise<void> {
-        if (!row?.isMember || row.lastSequenceNumber < state.lastSequenceNumber) {
-            await sync.syncChannel(state.id, state.lastSequenceNumber);
-        }
-        if (row?.isMember) await reconcileMemberState(context, state, row);
+        await sync.reconcileChannel(state, row);
+        if (!row?.isMember || hasSameMemberState(state, row)) return;
+        // A rewind lowers the read position, so `row` can be outdated.
+        const currentRow = await findMemberChannel(database, state.id);
+        if (currentRow) await reconcileMemberState(context, state, currentRow);
     }
 
     return {
@@ -83,6 +84,13 @@ async function loadAllChannels(context: SessionContext, cursor?: string): Promis
     });
     await storeNewChannels(context, page.items);
     if (page.nextCursor !== null) await loadAllChannels(context, page.nextCursor);
+}
+
+function hasSameMemberState(state: ChannelState, row: ChannelRow): boolean {
+    return (
+        row.isMuted === Number(state.isMuted) &&
+        row.lastReadSequenceNumber === state.lastReadSequenceNumber
+    );
 }
 
 async function reconcileMemberState(

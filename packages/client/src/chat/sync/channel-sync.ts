@@ -1,7 +1,8 @@
-import type { ChannelEvent, Message } from "../../api";
+import type { ChannelEvent, ChannelState, Message } from "../../api";
 import type { E2eContext } from "../e2e/e2e-context";
 import type { ReportProgress } from "../e2e/progress";
 import type { KeyedMutex } from "../keyed-mutex";
+import type { ChannelRow } from "../storage/tables";
 
 import { getErrorCode } from "../../api";
 import { listChannelEventsQueryLimitMax } from "../../schemas";
@@ -11,6 +12,7 @@ import { createKeyedMutex } from "../keyed-mutex";
 import { findMemberChannel, isEncryptedChannel } from "../storage/channels";
 import { upsertMessages } from "../storage/messages";
 import { applyChannelEvents } from "./apply-channel-event";
+import { continuesFromCursor, rewindChannel, storeEventKey } from "./rewind-channel";
 import { evictChannel, storeNewChannels } from "./snapshots";
 
 /** Synchronising up to this event fetches a channel only if it is not stored. */
@@ -21,15 +23,21 @@ export interface ChannelSync {
     receiveEvent: (event: ChannelEvent) => Promise<void>;
     /** Fetches the channel's changes, unless the event `sequenceNumber` is already applied. */
     syncChannel: (channelId: string, sequenceNumber?: number) => Promise<void>;
+    /** Fetches the channel's changes, unless `row` already ends with the last event of `state`. */
+    reconcileChannel: (state: ChannelState, row: ChannelRow | undefined) => Promise<void>;
     /** Stores the result of `fetchMessages`. Events wait meanwhile, so that it misses none. */
     loadMessages: (channelId: string, fetchMessages: () => Promise<Message[]>) => Promise<void>;
     /** Runs a task under the lock of a channel. The task must call none of the functions above. */
     runExclusive: KeyedMutex;
 }
 
-export function createChannelSync(context: E2eContext): ChannelSync {
-    const { api, database, userId } = context;
+/** `onRewind` runs when a channel shows that the server has lost changes. */
+export function createChannelSync(context: E2eContext, onRewind: () => void): ChannelSync {
+    const { api, database, realtime, userId } = context;
     const runExclusive = createKeyedMutex();
+    // The server can be restored between two connections, so each one checks a cursor before use.
+    const verifiedIds = new Set<string>();
+    realtime.onConnect(() => verifiedIds.clear());
 
     /** Resolves 0 if the channel is not stored. A stored channel has at least one event. */
     async function getCursor(channelId: string): Promise<number> {
@@ -58,15 +66,23 @@ export function createChannelSync(context: E2eContext): ChannelSync {
         const firstCursor = await getCursor(channelId);
         let hasNextPage = true;
         while (hasNextPage) {
+            const channel = await findMemberChannel(database, channelId);
+            if (!channel) return;
             const { data: page } = await api.listChannelEvents(channelId, {
-                after: await getCursor(channelId),
+                after: channel.lastSequenceNumber - 1,
                 limit: listChannelEventsQueryLimitMax,
             });
+            if (!continuesFromCursor(channel, page.items)) {
+                await rewindChannel(context, channel);
+                onRewind();
+                continue;
+            }
+            verifiedIds.add(channelId);
             const lastCursor = Math.max(
                 page.items.at(-1)?.sequenceNumber ?? 0,
                 Number.isFinite(sequenceNumber) ? sequenceNumber : 0,
             );
-            await applyEvents(channelId, page.items, (cursor) =>
+            await applyEvents(channelId, page.items.slice(1), (cursor) =>
                 reportProgress((cursor - firstCursor) / (lastCursor - firstCursor)),
             );
             hasNextPage = page.nextCursor !== null;
@@ -76,13 +92,14 @@ export function createChannelSync(context: E2eContext): ChannelSync {
     async function fetchSnapshot(channelId: string): Promise<void> {
         const { data: channel } = await api.getChannel(channelId);
         await storeNewChannels(context, [channel]);
+        verifiedIds.add(channelId);
         // The first load of all channels can have stored an older snapshot meanwhile.
         await advanceTo(channelId, channel.lastSequenceNumber);
     }
 
     async function advanceTo(channelId: string, sequenceNumber: number): Promise<void> {
         const cursor = await getCursor(channelId);
-        if (cursor >= sequenceNumber) return;
+        if (cursor >= sequenceNumber && verifiedIds.has(channelId)) return;
         try {
             await (cursor === 0
                 ? fetchSnapshot(channelId)
@@ -101,11 +118,27 @@ export function createChannelSync(context: E2eContext): ChannelSync {
             runExclusive(event.channelId, async () => {
                 // The ciphertext of an edit is delivered only on request.
                 const isEncryptedEdit = event.type === "message.edited" && event.message.ciphertext;
-                if (!isEncryptedEdit) await applyEvents(event.channelId, [event]);
+                if (!isEncryptedEdit && verifiedIds.has(event.channelId)) {
+                    await applyEvents(event.channelId, [event]);
+                }
                 await advanceTo(event.channelId, event.sequenceNumber);
             }),
         syncChannel: (channelId, sequenceNumber = Infinity) =>
             runExclusive(channelId, () => advanceTo(channelId, sequenceNumber)),
+        reconcileChannel: (state, row) =>
+            runExclusive(state.id, async () => {
+                const { id, lastEventKey, lastSequenceNumber } = state;
+                const isCurrent =
+                    row?.isMember &&
+                    row.lastSequenceNumber === lastSequenceNumber &&
+                    (row.lastEventKey ?? lastEventKey) === lastEventKey;
+                if (!isCurrent) {
+                    verifiedIds.delete(id);
+                    return advanceTo(id, lastSequenceNumber);
+                }
+                verifiedIds.add(id);
+                if (row.lastEventKey === null) await storeEventKey(database, state);
+            }),
         loadMessages: (channelId, fetchMessages) =>
             runExclusive(channelId, async () => {
                 await advanceTo(channelId, FIRST_SEQUENCE_NUMBER);

@@ -1,4 +1,5 @@
 import type { Channel } from "../../api";
+import type { Database } from "../../database";
 import type { SessionContext } from "../../session";
 
 import { listChannelOperations } from "../messages/outbox-queue";
@@ -22,17 +23,25 @@ export function storeNewChannels(
     return database.transaction().execute(async (transaction) => {
         for (const channel of channels) {
             if (await findMemberChannel(transaction, channel.id)) continue;
-            // The server must not be able to turn encryption off by evicting a channel first.
-            const e2e = channel.e2e || (await isEncryptedChannel(transaction, channel.id));
-            await replaceChannel(transaction, userId, { ...channel, e2e });
-            await insertMembers(transaction, channel.id, channel.memberIds);
-            if (e2e) continue;
-            await replaceUnreadMessages(transaction, channel.id, channel.unreadMessages);
-            if (channel.lastMessage?.channelId === channel.id) {
-                await upsertMessages(transaction, [channel.lastMessage]);
-            }
+            await storeSnapshot(transaction, userId, channel);
         }
     });
+}
+
+export async function storeSnapshot(
+    transaction: Database,
+    userId: string,
+    channel: Channel,
+): Promise<void> {
+    // The server must not be able to turn encryption off by evicting a channel first.
+    const e2e = channel.e2e || (await isEncryptedChannel(transaction, channel.id));
+    await replaceChannel(transaction, userId, { ...channel, e2e });
+    await insertMembers(transaction, channel.id, channel.memberIds);
+    if (e2e) return;
+    await replaceUnreadMessages(transaction, channel.id, channel.unreadMessages);
+    if (channel.lastMessage?.channelId === channel.id) {
+        await upsertMessages(transaction, [channel.lastMessage]);
+    }
 }
 
 /** Erases a channel. Its row stays while it has unsent messages, so that their text can be seen. */

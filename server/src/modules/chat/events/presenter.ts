@@ -25,7 +25,7 @@ export async function presentEvents(
 
 function presentEvent(cipher: RecordCipher, row: EventRow, message?: Message): ChannelEvent {
     const { actorId, channelId, encryptedEmoji, messageId, sequenceNumber, type } = row;
-    const header = { actorId, channelId, sequenceNumber };
+    const header = { actorId, channelId, createdAt: row.createdAt.toISOString(), sequenceNumber };
     switch (type) {
         case "channel.renamed":
             return { ...header, type, name: decryptChannelName(cipher, { ...row, id: channelId }) };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { pageQuerySchema } from "../../../api/pagination.ts";
-import { idSchema } from "../../../api/schemas.ts";
+import { idSchema, timestampSchema } from "../../../api/schemas.ts";
 import { defineServerEvent } from "../../../realtime/events.ts";
 import { messageSchema } from "../messages/schemas.ts";
 
@@ -9,6 +9,7 @@ const eventHeaderSchema = z.object({
     channelId: idSchema,
     sequenceNumber: z.int32(),
     actorId: idSchema,
+    createdAt: timestampSchema.optional().describe("A socket event can omit it"),
 });
 
 const messageEventSchema = eventHeaderSchema

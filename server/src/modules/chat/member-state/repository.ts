@@ -6,13 +6,23 @@ interface MemberKey {
     userId: string;
 }
 
-export function listChannelStates(database: Database, userId: string): Promise<ChannelState[]> {
-    return database
+export async function listChannelStates(database: Database, userId: string): Promise<ChannelState[]> {
+    const rows = await database
         .selectFrom("channelMembers")
         .innerJoin("channels", "channels.id", "channelMembers.channelId")
+        .leftJoin("channelEvents as lastEvent", (join) =>
+            join
+                .onRef("lastEvent.channelId", "=", "channels.id")
+                .onRef("lastEvent.sequenceNumber", "=", "lastSequenceNumber"),
+        )
         .select(["id", "lastSequenceNumber", "lastReadSequenceNumber", "isMuted"])
+        .select(["lastEvent.type", "lastEvent.messageId", "lastEvent.createdAt"])
         .where("userId", "=", userId)
         .execute();
+    return rows.map(({ createdAt, messageId, type, ...state }) => ({
+        ...state,
+        lastEventKey: type === "message.created" ? messageId : (createdAt?.toISOString() ?? null),
+    }));
 }
 
 export async function advanceReadState(

@@ -10,9 +10,16 @@ export const channelStateSchema = z.object({
     isMuted: z.boolean(),
 });
 
-export const channelStatesSchema = z.object({
-    channels: z.array(channelStateSchema.meta({ id: "ChannelState" })),
-});
+const listedStateSchema = channelStateSchema
+    .extend({
+        lastEventKey: z
+            .string()
+            .nullable()
+            .describe("The last event's message id if it is message.created, else its createdAt"),
+    })
+    .meta({ id: "ChannelState" });
+
+export const channelStatesSchema = z.object({ channels: z.array(listedStateSchema) });
 
 export const readStateSchema = z.object({ lastReadSequenceNumber: z.int32().min(0) });
 
@@ -28,4 +35,4 @@ export const channelMuteEvent = defineServerEvent(
     muteStateSchema.extend({ channelId: idSchema }),
 );
 
-export type ChannelState = z.output<typeof channelStateSchema>;
+export type ChannelState = z.output<typeof listedStateSchema>;

@@ -15,6 +15,7 @@ import {
     listLeaves,
     parseKeyPackage,
 } from "../../../mls";
+import { findMemberChannel } from "../../storage/channels";
 import { listMemberIds } from "../../storage/members";
 import { tryProtocolOperation } from "../e2e-context";
 import { isKeyUpdateDue, saveGroup } from "../group";
@@ -46,7 +47,11 @@ export async function planCommit(
         reportProgress(0);
         return planExternalJoin(context, group, input);
     }
-    assertCurrentVersion(getGroupVersion(state.groupContext), serverGroup);
+    const version = getGroupVersion(state.groupContext);
+    if (await isAheadOfServer(context, channelId, version, serverGroup)) {
+        return planNewGroup(context, channelId, input);
+    }
+    assertCurrentVersion(version, serverGroup);
     const changes = await collectChanges(context, channelId, state, input);
     const hasChanges = changes.keyPackages.length + changes.removedLeafIndexes.length > 0;
     if (!hasChanges && !isKeyUpdateDue(state, keyUpdatedAt)) return null;
@@ -87,6 +92,18 @@ async function planExternalJoin(
         "group_broken",
         `The group of channelId ${group.channelId} cannot be joined`,
     );
+}
+
+/** Two versions at one position of the log show that a restore of the server lost a commit. */
+async function isAheadOfServer(
+    { database }: E2eContext,
+    channelId: string,
+    version: NonNullable<MlsGroup["version"]>,
+    serverGroup: MlsGroup,
+): Promise<boolean> {
+    if (isSameVersion(version, serverGroup.version)) return false;
+    const channel = await findMemberChannel(database, channelId);
+    return channel?.lastSequenceNumber === serverGroup.lastSequenceNumber;
 }
 
 function assertCurrentVersion(

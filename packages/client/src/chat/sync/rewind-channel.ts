@@ -1,0 +1,137 @@
+import type { Channel, ChannelEvent, ChannelState, Message } from "../../api";
+import type { Database } from "../../database";
+import type { SessionContext } from "../../session";
+import type { ChannelRow } from "../storage/tables";
+
+import { getErrorCode } from "../../api";
+import { updateChannel } from "../storage/channels";
+import { parseMessage, upsertMessages } from "../storage/messages";
+import { getTimelineId } from "../timeline";
+import { getEventKey } from "./apply-channel-event";
+import { storeSnapshot } from "./snapshots";
+
+/** Whether `events` starts with the last event that this device applied. */
+export function continuesFromCursor(row: ChannelRow, [event]: ChannelEvent[]): boolean {
+    return (
+        event?.sequenceNumber === row.lastSequenceNumber &&
+        (row.lastEventKey === null || row.lastEventKey === getEventKey(event))
+    );
+}
+
+/** Completes a cursor that came from a snapshot, unless it has moved since. */
+export async function storeEventKey(
+    database: Database,
+    { id, lastEventKey, lastSequenceNumber }: ChannelState,
+): Promise<void> {
+    await database
+        .updateTable("channels")
+        .set({ lastEventKey })
+        .where((where) => where.and({ id, lastSequenceNumber }))
+        .execute();
+}
+
+/**
+ * Moves the cursor back after a restore of the server lost events that this device had applied.
+ * Drafts and the outbox stay. The caller holds the channel's lock.
+ */
+export async function rewindChannel(context: SessionContext, row: ChannelRow): Promise<void> {
+    const { data: channel } = await context.api.getChannel(row.id);
+    await (row.e2e ? rewindEncryptedChannel(context, channel) : reloadPlainChannel(context, channel));
+}
+
+async function reloadPlainChannel(context: SessionContext, channel: Channel): Promise<void> {
+    const { api, database, userId } = context;
+    const { data: page } = await api.listMessages(channel.id);
+    await database.transaction().execute(async (transaction) => {
+        for (const tableName of ["channelMembers", "messages", "unreadMessages"] as const) {
+            await transaction.deleteFrom(tableName).where("channelId", "=", channel.id).execute();
+        }
+        await storeSnapshot(transaction, userId, channel);
+        await upsertMessages(
+            transaction,
+            page.items.filter(({ channelId }) => channelId === channel.id),
+        );
+    });
+}
+
+/** Keeps every decrypted message and the MLS group, and replays from the last common message. */
+async function rewindEncryptedChannel(context: SessionContext, channel: Channel): Promise<void> {
+    const { database, userId } = context;
+    const { id: channelId, joinedSequenceNumber, lastSequenceNumber } = channel;
+    const rows = await database
+        .selectFrom("messages")
+        .select("json")
+        .where("channelId", "=", channelId)
+        .execute();
+    const messages = rows.map(parseMessage).sort((left, right) => left.sequenceNumber - right.sequenceNumber);
+    const commonSequenceNumber = await findCommonSequenceNumber(context, messages);
+    const cursor = Math.max(
+        commonSequenceNumber,
+        joinedSequenceNumber ? joinedSequenceNumber - 1 : lastSequenceNumber,
+    );
+
+    await database.transaction().execute(async (transaction) => {
+        await renumberMessages(transaction, messages, commonSequenceNumber);
+        for (const tableName of ["mlsNotices", "unreadMessages"] as const) {
+            await transaction
+                .deleteFrom(tableName)
+                .where("channelId", "=", channelId)
+                .where("sequenceNumber", ">", commonSequenceNumber)
+                .execute();
+        }
+        await transaction.deleteFrom("channelMembers").where("channelId", "=", channelId).execute();
+        await storeSnapshot(transaction, userId, channel);
+        await updateChannel(transaction, channelId, { lastSequenceNumber: cursor });
+        // The next send compares the group with the server's first.
+        await transaction
+            .updateTable("mlsGroups")
+            .set({ changeSequenceNumber: cursor, pendingRequest: null, pendingState: null })
+            .where("channelId", "=", channelId)
+            .execute();
+    });
+}
+
+/** Resolves the sequence number of the newest of `messages` that the server still has, or 0. */
+async function findCommonSequenceNumber(
+    { api }: SessionContext,
+    messages: Message[],
+): Promise<number> {
+    for (const { id, sequenceNumber } of [...messages].reverse()) {
+        try {
+            const { data } = await api.getMessage(id);
+            if (data.sequenceNumber === sequenceNumber) return sequenceNumber;
+        } catch (error) {
+            if (getErrorCode(error) !== "not_found") throw error;
+        }
+    }
+    return 0;
+}
+
+/**
+ * Frees the numbers that the server will give out again. A lost message shares the index of the
+ * last common one in its timeline, and follows it by rowid. `messages` is oldest first.
+ */
+async function renumberMessages(
+    transaction: Database,
+    messages: Message[],
+    commonSequenceNumber: number,
+): Promise<void> {
+    const lastIndexByTimelineId = new Map<string, number>();
+    for (const message of messages) {
+        const timelineId = getTimelineId(message);
+        if (message.sequenceNumber <= commonSequenceNumber) {
+            lastIndexByTimelineId.set(timelineId, message.timelineIndex);
+        }
+        if (message.version <= commonSequenceNumber) continue;
+        const columns = {
+            timelineIndex: lastIndexByTimelineId.get(timelineId) ?? 1,
+            version: commonSequenceNumber,
+        };
+        const sequenceNumber = Math.min(message.sequenceNumber, commonSequenceNumber);
+        await transaction
+            .updateTable("messages")
+            .set({ ...columns, json: JSON.stringify({ ...message, ...columns, sequenceNumber }) })
+            .where("id", "=", message.id)
+            .execute();
+    }
+}
