@@ -98,7 +98,12 @@ async function writeEvent(
     cipher: RecordCipher,
     event: EventRecord,
 ): Promise<EventRecord | null> {
-    const { definition } = event;
+    const { definition, id, organizerId } = event;
+    if (event.isDamaged) {
+        await transaction.updateTable("events").set({ organizerId }).where("id", "=", id).execute();
+        await saveAttendees(transaction, event);
+        return event;
+    }
     if (Object.keys(definition.exceptions).length > MAX_EXCEPTION_COUNT) {
         throw new ApiError("too_many_exceptions", `exceptions exceeds ${MAX_EXCEPTION_COUNT}`);
     }
@@ -118,7 +123,7 @@ async function writeEvent(
     await transaction
         .updateTable("events")
         .set({ callId, nextExpansionAt })
-        .where("id", "=", event.id)
+        .where("id", "=", id)
         .execute();
     return { ...event, callId };
 }

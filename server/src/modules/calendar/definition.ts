@@ -60,6 +60,8 @@ export interface EventRecord {
     organizerId: string | null;
     callId: string | null;
     definition: EventDefinition;
+    /** `definition` is a placeholder, which must not replace the stored occurrences. */
+    isDamaged?: true;
     /** Includes the organiser. */
     attendees: { userId: string; response: EventResponse }[];
 }

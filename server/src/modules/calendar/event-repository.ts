@@ -7,6 +7,7 @@ import { sql } from "kysely";
 import { ApiError } from "../../api/api-error.ts";
 import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { definitionSchema } from "./definition.ts";
+import { createPlaceholderEvent } from "./placeholder.ts";
 
 /** Serialises the writers of `eventId`, also before its row exists. */
 export async function lockEvent(transaction: Transaction, eventId: string): Promise<void> {
@@ -32,12 +33,12 @@ export async function loadEvents(
         .where("orgId", "=", orgId)
         .where("id", "=", sql<string>`any(${eventIds})`)
         .execute();
-    return rows.map(({ encryptedDefinition, ...row }) => ({
-        ...row,
-        definition: definitionSchema.parse(
-            JSON.parse(cipher.decryptText(row.id, encryptedDefinition)),
-        ),
-    }));
+    return Promise.all(
+        rows.map(async ({ encryptedDefinition, ...row }) => {
+            const definition = cipher.tryDecryptJson(row.id, encryptedDefinition, definitionSchema);
+            return definition ? { ...row, definition } : createPlaceholderEvent(database, row);
+        }),
+    );
 }
 
 export async function saveEventRow(

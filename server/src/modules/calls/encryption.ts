@@ -23,7 +23,7 @@ export async function createTitleDecryptor(
     try {
         const cipher = await keyRing.getRecordCipher(orgId);
         return (callId, encryptedTitle) =>
-            encryptedTitle && cipher.decryptText(callId, encryptedTitle);
+            encryptedTitle && cipher.decryptDisplayText(callId, encryptedTitle);
     } catch (error) {
         if (isOrgKeyUnavailable(error)) {
             return () => null;

@@ -9,7 +9,7 @@ export function decryptName(
     cipher: RecordCipher,
     { encryptedName, id }: Pick<ItemRow, "encryptedName" | "id">,
 ): string {
-    return cipher.decryptText(id, encryptedName);
+    return cipher.decryptDisplayText(id, encryptedName);
 }
 
 export function presentItem(cipher: RecordCipher, caller: Caller, row: ItemRow): DriveItem {

@@ -1,4 +1,4 @@
 export { isOrgKeyUnavailable } from "./availability.ts";
 export { createKeyRing, type KeyRing } from "./key-ring.ts";
 export { createKeysModule } from "./module.ts";
-export type { RecordCipher } from "./record-cipher.ts";
+export { PLACEHOLDER_TEXT, type RecordCipher } from "./record-cipher.ts";

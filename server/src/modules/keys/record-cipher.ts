@@ -1,8 +1,12 @@
 import type { Logger } from "pino";
+import type { z } from "zod";
 
 import { decryptBytes, deriveKey, encryptBytes } from "../../crypto/aes-gcm.ts";
 
 const VERSION_BYTES = 2;
+
+/** Stands for a damaged text. The replacement character needs no translation. */
+export const PLACEHOLDER_TEXT = "\uFFFD\uFFFD\uFFFD";
 
 export interface RecordKey {
     key: Buffer;
@@ -18,6 +22,10 @@ export interface RecordCipher {
     decryptText: (recordId: string, ciphertext: Buffer) => string;
     /** Logs a damaged ciphertext and returns null, so that one row does not fail a whole list. */
     tryDecryptText: (recordId: string, ciphertext: Buffer) => string | null;
+    /** `tryDecryptText` with `PLACEHOLDER_TEXT` in place of null. */
+    decryptDisplayText: (recordId: string, ciphertext: Buffer) => string;
+    /** `tryDecryptText` for a JSON document. */
+    tryDecryptJson: <Value>(recordId: string, ciphertext: Buffer, schema: z.ZodType<Value>) => Value | null;
     /** The blind-index key for new records. */
     currentIndexKey: Buffer;
     /** The blind-index keys of all record key versions. A search must cover each of them. */
@@ -52,6 +60,15 @@ export function createRecordCipher(
         return decryptBytes(key.textKey, ciphertext.subarray(VERSION_BYTES), recordId).toString();
     }
 
+    function tryDecryptText(recordId: string, ciphertext: Buffer): string | null {
+        try {
+            return decryptText(recordId, ciphertext);
+        } catch (error) {
+            logger.error({ err: error, orgId, recordId }, "Decrypting a record failed");
+            return null;
+        }
+    }
+
     return {
         encryptText: (recordId, text) =>
             Buffer.concat([
@@ -59,13 +76,12 @@ export function createRecordCipher(
                 encryptBytes(currentKey.textKey, Buffer.from(text), recordId),
             ]),
         decryptText,
-        tryDecryptText(recordId, ciphertext) {
-            try {
-                return decryptText(recordId, ciphertext);
-            } catch (error) {
-                logger.error({ err: error, orgId, recordId }, "Decrypting a record failed");
-                return null;
-            }
+        tryDecryptText,
+        decryptDisplayText: (recordId, ciphertext) =>
+            tryDecryptText(recordId, ciphertext) ?? PLACEHOLDER_TEXT,
+        tryDecryptJson(recordId, ciphertext, schema) {
+            const json = tryDecryptText(recordId, ciphertext);
+            return json === null ? null : schema.parse(JSON.parse(json));
         },
         currentIndexKey: currentKey.indexKey,
         indexKeys: keys.map((key) => key.indexKey),

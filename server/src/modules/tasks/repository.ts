@@ -38,8 +38,8 @@ export async function loadTasks(
         .execute();
     return rows.map((row) => ({
         id: row.id,
-        title: cipher.decryptText(`${row.id}:title`, row.encryptedTitle),
-        description: cipher.decryptText(`${row.id}:description`, row.encryptedDescription),
+        title: cipher.decryptDisplayText(`${row.id}:title`, row.encryptedTitle),
+        description: cipher.decryptDisplayText(`${row.id}:description`, row.encryptedDescription),
         creatorId: row.creatorId,
         assigneeId: row.assigneeId,
         channelId: row.channelId,

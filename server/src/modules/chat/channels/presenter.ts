@@ -38,5 +38,5 @@ export function decryptChannelName(
     cipher: RecordCipher,
     { encryptedName, id }: Pick<ChannelRow, "encryptedName" | "id">,
 ): string | null {
-    return encryptedName && cipher.tryDecryptText(`${id}:name`, encryptedName);
+    return encryptedName && cipher.decryptDisplayText(`${id}:name`, encryptedName);
 }

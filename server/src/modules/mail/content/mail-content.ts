@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema } from "../../../api/schemas.ts";
+import { PLACEHOLDER_TEXT } from "../../keys/index.ts";
 import { MAX_REFERENCE_COUNT, MAX_SUBJECT_LENGTH } from "../limits.ts";
 import { messageSchema, summarySchema } from "../schemas.ts";
 import { convertTextToHtml, createSnippet, toSingleLine } from "./text.ts";
@@ -26,6 +27,14 @@ export type MailBody = z.output<typeof bodySchema>;
 export type MailContent = MailBody & MailHeader & { bodyText: string };
 
 type RequiredFields = Pick<MailContent, "bodyText" | "from" | "origin" | "subject">;
+
+/** Supplies the fields of a damaged header or body. */
+export const PLACEHOLDER_CONTENT = createContent({
+    origin: "external",
+    from: { name: PLACEHOLDER_TEXT, email: "" },
+    subject: PLACEHOLDER_TEXT,
+    bodyText: PLACEHOLDER_TEXT,
+});
 
 export function createContent(fields: Partial<MailContent> & RequiredFields): MailContent {
     const references = fields.references ?? [];

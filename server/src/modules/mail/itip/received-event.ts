@@ -93,9 +93,7 @@ export async function findReceivedEvent(
     if (row === undefined) {
         return null;
     }
-    return receivedEventSchema.parse(
-        JSON.parse(cipher.decryptText(`${id}:state`, row.encryptedState)),
-    );
+    return cipher.tryDecryptJson(`${id}:state`, row.encryptedState, receivedEventSchema);
 }
 
 export async function saveReceivedEvent(

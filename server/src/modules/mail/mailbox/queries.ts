@@ -112,6 +112,6 @@ export async function getMailboxState(
         .select("encryptedText")
         .where("ownerId", "=", ownerId)
         .executeTakeFirst();
-    const signature = row ? cipher.decryptText(`${ownerId}:signature`, row.encryptedText) : "";
+    const signature = row ? cipher.decryptDisplayText(`${ownerId}:signature`, row.encryptedText) : "";
     return { signature, unreadCounts };
 }

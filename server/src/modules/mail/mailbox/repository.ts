@@ -8,7 +8,7 @@ import { sql } from "kysely";
 import { ApiError } from "../../../api/api-error.ts";
 import { removeFileReferences, setFileReferences } from "../../files/index.ts";
 import { indexRecords, removeRecords } from "../../search/index.ts";
-import { bodySchema, headerSchema, listFileIds } from "../content/mail-content.ts";
+import { bodySchema, headerSchema, listFileIds, PLACEHOLDER_CONTENT } from "../content/mail-content.ts";
 import { MAX_SEARCHED_TEXT_LENGTH } from "../limits.ts";
 
 export const SUMMARY_COLUMNS = ["id", "folder", "isRead", "receivedAt", "encryptedHeader"] as const;
@@ -86,10 +86,10 @@ export async function findMail(
     if (row === undefined) {
         return undefined;
     }
-    const bodyJson = mailbox.cipher.decryptText(`${id}:body`, row.encryptedBody);
+    const body = mailbox.cipher.tryDecryptJson(`${id}:body`, row.encryptedBody, bodySchema);
     return {
         ...decryptSummary(mailbox, row),
-        ...bodySchema.parse(JSON.parse(bodyJson)),
+        ...(body ?? bodySchema.parse(PLACEHOLDER_CONTENT)),
         bodyText: decryptBodyText(mailbox, row),
     };
 }
@@ -109,13 +109,13 @@ export async function deleteMailRows(
 }
 
 export function decryptSummary({ cipher }: Mailbox, row: SummaryRow): MailSummary {
-    const headerJson = cipher.decryptText(`${row.id}:header`, row.encryptedHeader);
+    const header = cipher.tryDecryptJson(`${row.id}:header`, row.encryptedHeader, headerSchema);
     return {
         id: row.id,
         folder: row.folder,
         read: row.isRead,
         receivedAt: row.receivedAt.toISOString(),
-        ...headerSchema.parse(JSON.parse(headerJson)),
+        ...(header ?? headerSchema.parse(PLACEHOLDER_CONTENT)),
     };
 }
 
@@ -123,7 +123,7 @@ export function decryptBodyText(
     { cipher }: Mailbox,
     row: { id: string; encryptedText: Buffer },
 ): string {
-    return cipher.decryptText(`${row.id}:text`, row.encryptedText);
+    return cipher.decryptDisplayText(`${row.id}:text`, row.encryptedText);
 }
 
 export function getSearchText(mail: MailHeader & { bodyText: string }): string {
