@@ -67,14 +67,17 @@ export async function connectJobQueue(databaseUrl: string, logger: Logger): Prom
         },
         async createQueues(handlers) {
             for (const { job } of handlers) {
-                await boss.createQueue(job.name, {
+                const options = {
                     notify: true,
                     retryBackoff: true,
                     retryDelay: FIRST_RETRY_DELAY_SECONDS,
                     retryDelayMax: MAX_RETRY_DELAY_SECONDS,
                     retryLimit: getRetryLimit(job),
                     ...(job.isLongRunning && LONG_RUNNING_OPTIONS),
-                });
+                };
+                await boss.createQueue(job.name, options);
+                // An earlier release can have created the queue with other options.
+                await boss.updateQueue(job.name, options);
             }
         },
         async startWorkers(handlers) {

@@ -39,7 +39,7 @@ const sourceSchema = z
     .strict()
     .meta({ id: "MailSource" });
 
-const failedRecipientSchema = z.object({
+export const failedRecipientSchema = z.object({
     email: z.string(),
     reason: z.enum(["unknown_recipient", "rejected", "expired", "no_relay"]),
     serverReply: z.string().nullable(),

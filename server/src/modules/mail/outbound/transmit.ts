@@ -19,7 +19,7 @@ const relayErrorSchema = z.object({
 /** Both the result and the error of `sendMail` list the refused recipients in this field. */
 const outcomeSchema = z.object({ rejectedErrors: z.array(relayErrorSchema).optional() });
 
-interface Transmission extends OutgoingMessage {
+export interface Transmission extends OutgoingMessage {
     createdAt: Date;
     orgId: string;
 }
