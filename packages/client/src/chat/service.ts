@@ -49,12 +49,7 @@ interface ChatService extends SessionService {
     typing: Typing;
 }
 
-/** `onServerRollback` runs when a channel shows that the server has lost changes. */
-export function createChatService(
-    context: SessionContext,
-    files: FileService,
-    onServerRollback: () => void,
-): ChatService {
+export function createChatService(context: SessionContext, files: FileService): ChatService {
     const { platform, realtime } = context;
     const e2eContext: E2eContext = {
         ...context,
@@ -63,7 +58,7 @@ export function createChatService(
         progress: createProgressTracker(),
         onGroupBroken: (channelId) => e2e.scheduleGroupUpdate(channelId),
     };
-    const sync = createChannelSync(e2eContext, onServerRollback);
+    const sync = createChannelSync(e2eContext);
     const e2e = createE2eService(e2eContext, sync);
     const catchUp = createCatchUp(context, sync);
     const drafts = createDrafts(context);

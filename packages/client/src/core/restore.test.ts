@@ -107,6 +107,7 @@ it("converges after a restore that the server does not know of", async () => {
 
     await restoreDatabase(dump, "no");
 
+    const newMember = await org.createMember();
     anna.setOnline(true);
     await sendMessage(anna, { body: "new", channelId: encryptedId });
     for (const body of ["1", "2"]) {
@@ -119,5 +120,8 @@ it("converges after a restore that the server does not know of", async () => {
         await expectBodies(device, behindId, []);
         await expectBodies(device, levelId, ["1", "2"]);
         await expectBodies(device, overtakenId, ["1", "2"]);
+        const { getMember } = device.session.services.members;
+        await expect.poll(() => getMember(lostMember.id)?.status).toBe("deactivated");
+        expect(getMember(newMember.id)?.status).toBe("active");
     }
 }, 120_000);

@@ -12,13 +12,12 @@ import { createTaskService } from "../tasks";
 /** One line per feature. Services start in this order and stop in reverse. */
 export function createServices(context: SessionContext): Services & Record<string, SessionService> {
     const files = createFileService(context);
-    const members = createDirectoryService(context);
     return {
         files,
         mail: createMailService(context, files),
         drive: createDriveService(context, files),
-        members,
-        chat: createChatService(context, files, members.reloadMembers),
+        members: createDirectoryService(context),
+        chat: createChatService(context, files),
         calendar: createCalendarService(context),
         tasks: createTaskService(context),
         retention: createRetentionService(context, [

@@ -151,8 +151,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         const { userId, orgId, deviceId } = data;
 
         // The server keeps a device id only for the member who owns that device.
-        const keepsLocalData = deviceId === knownIdentity?.deviceId;
-        if (previous && !keepsLocalData) {
+        if (previous && deviceId !== knownIdentity?.deviceId) {
             if (!activeHandle) await openAccount(previous);
             await signOut();
         }
@@ -162,8 +161,6 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         };
         await saveAccount(platform, account);
         await startSession(account);
-        // A restore of the server can be the reason why the session ended.
-        if (keepsLocalData) activeHandle?.session.services.members.reloadMembers();
     }
 
     return {

@@ -12,7 +12,7 @@ import { getRetryDelayMs } from "../api";
 import { combineSubscriptions } from "../platform";
 import { listMembersQueryLimitMax } from "../schemas";
 import { createSearchEntries } from "./member-search";
-import { getDirectoryVersion, loadMembers, resetDirectoryVersions, saveMembers } from "./member-table";
+import { findLastChangedMember, loadMembers, resetMembers, saveMembers } from "./member-table";
 
 interface DirectoryState {
     membersById: ReadonlyMap<string, Member>;
@@ -26,8 +26,6 @@ interface DirectoryService extends SessionService {
     getMember: (id: string) => Member | undefined;
     /** Fetches the members that changed. A failure sets `syncError` and is retried. */
     syncMembers: () => Promise<void>;
-    /** Makes the next synchronisation, which it starts, fetch all members. */
-    reloadMembers: () => void;
     /** Replaces the server's English name of erased members with a translation. */
     renameErasedMembers: (displayName: string) => Promise<void>;
 }
@@ -48,7 +46,6 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
     }));
     const mutex = new Mutex();
     let failureCount = 0;
-    let isReloadDue = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let unsubscribe: Unsubscribe | undefined;
 
@@ -60,13 +57,11 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
         store.setState({ membersById, searchEntries: createSearchEntries(membersById.values()) });
     }
 
-    async function fetchChanges(): Promise<void> {
-        if (isReloadDue) {
-            isReloadDue = false;
-            await resetDirectoryVersions(database);
-        }
-        const afterVersion = await getDirectoryVersion(database);
+    /** Resolves whether the server listed `lastMember`, whose change the request includes again. */
+    async function fetchChangesFrom(lastMember: Member | undefined): Promise<boolean> {
+        const afterVersion = Math.max((lastMember?.directoryVersion ?? 0) - 1, 0);
         const savedMembers: Member[] = [];
+        let isListed = false;
         let cursor: string | undefined;
         try {
             do {
@@ -75,14 +70,29 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
                     cursor,
                     limit: listMembersQueryLimitMax,
                 });
-                await saveMembers(database, data.items);
-                savedMembers.push(...data.items);
+                isListed ||= data.items.some(({ id }) => id === lastMember?.id);
+                const members = data.items.filter(
+                    ({ directoryVersion, id }) =>
+                        id !== lastMember?.id || directoryVersion !== lastMember.directoryVersion,
+                );
+                await saveMembers(database, members);
+                savedMembers.push(...members);
                 cursor = data.nextCursor ?? undefined;
             } while (cursor !== undefined);
         } finally {
             // The next attempt resumes after the saved pages.
             publishMembers(savedMembers);
         }
+        return isListed;
+    }
+
+    async function fetchChanges(): Promise<void> {
+        const lastMember = await findLastChangedMember(database);
+        if ((await fetchChangesFrom(lastMember)) || !lastMember) return;
+        // A restore of the server has lost that change, and its versions are given out again.
+        await resetMembers(database);
+        await fetchChangesFrom(undefined);
+        publishMembers(await loadMembers(database));
     }
 
     async function syncMembers(): Promise<void> {
@@ -105,10 +115,6 @@ export function createDirectoryService(context: SessionContext): DirectoryServic
         store,
         getMember: (id) => store.getState().membersById.get(id),
         syncMembers,
-        reloadMembers() {
-            isReloadDue = true;
-            void syncMembers();
-        },
         renameErasedMembers: (displayName) =>
             mutex.runExclusive(async () => {
                 const members = [...store.getState().membersById.values()]

@@ -29,18 +29,18 @@ export function loadMembers(database: Database): Promise<Member[]> {
     return database.selectFrom("members").selectAll().execute();
 }
 
-export async function getDirectoryVersion(database: Database): Promise<number> {
-    const row = await database
+export function findLastChangedMember(database: Database): Promise<Member | undefined> {
+    return database
         .selectFrom("members")
-        .select("directoryVersion")
+        .selectAll()
+        .where("directoryVersion", ">", 0)
         .orderBy("directoryVersion", "desc")
         .limit(1)
         .executeTakeFirst();
-    return row?.directoryVersion ?? 0;
 }
 
-/** A restored server gives out versions again. Members that it has lost remain as deactivated. */
-export async function resetDirectoryVersions(database: Database): Promise<void> {
+/** Prepares a full reload. Members that it does not replace stay as names in the history. */
+export async function resetMembers(database: Database): Promise<void> {
     await database.updateTable("members").set({ directoryVersion: 0, status: "deactivated" }).execute();
 }
 

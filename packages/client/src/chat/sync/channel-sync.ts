@@ -31,8 +31,7 @@ export interface ChannelSync {
     runExclusive: KeyedMutex;
 }
 
-/** `onRewind` runs when a channel shows that the server has lost changes. */
-export function createChannelSync(context: E2eContext, onRewind: () => void): ChannelSync {
+export function createChannelSync(context: E2eContext): ChannelSync {
     const { api, database, realtime, userId } = context;
     const runExclusive = createKeyedMutex();
     // The server can be restored between two connections, so each one checks a cursor before use.
@@ -74,7 +73,6 @@ export function createChannelSync(context: E2eContext, onRewind: () => void): Ch
             });
             if (!continuesFromCursor(channel, page.items)) {
                 await rewindChannel(context, channel);
-                onRewind();
                 continue;
             }
             verifiedIds.add(channelId);
