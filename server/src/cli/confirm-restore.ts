@@ -38,6 +38,10 @@ async function endAllSessions(transaction: Transaction, now: Date): Promise<bigi
  * sender in each channel creates a new group, and adds the others by their last-resort packages.
  */
 async function retireMlsGroups(transaction: Transaction): Promise<void> {
-    await transaction.updateTable("channels").set({ mlsGroupId: null }).where("e2e", "=", true).execute();
+    await transaction
+        .updateTable("channels")
+        .set({ mlsGroupId: null })
+        .where("e2e", "=", true)
+        .execute();
     await transaction.deleteFrom("mlsKeyPackages").where("isLastResort", "=", false).execute();
 }

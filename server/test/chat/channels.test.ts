@@ -121,12 +121,18 @@ describe("listing", () => {
 
     test("tells how far each channel has advanced", async () => {
         const { anna, channelId, marek } = await createChat(server);
-        await sendMessage(anna, { channelId });
+        const messageId = await sendMessage(anna, { channelId });
 
         const { body } = await marek.http.get("/channel-states");
 
         expect(body.channels).toEqual([
-            { id: channelId, isMuted: false, lastReadSequenceNumber: 1, lastSequenceNumber: 2 },
+            {
+                id: channelId,
+                isMuted: false,
+                lastEventKey: messageId,
+                lastReadSequenceNumber: 1,
+                lastSequenceNumber: 2,
+            },
         ]);
     });
 });

@@ -78,7 +78,9 @@ test("lists a channel whose name is damaged", async () => {
 
     await damageColumn("channels", "encrypted_name", channelId);
 
-    expect((await anna.http.get("/channels")).body.items).toMatchObject([{ name: PLACEHOLDER_TEXT }]);
+    expect((await anna.http.get("/channels")).body.items).toMatchObject([
+        { name: PLACEHOLDER_TEXT },
+    ]);
 });
 
 test("lists a file whose name is damaged", async () => {
@@ -134,7 +136,9 @@ describe("a series whose definition is damaged", () => {
 
     test("keeps its occurrences when it is due for expansion", async () => {
         const { id, member, starts } = await createDamagedSeries();
-        await sql`UPDATE events SET next_expansion_at = '2000-01-01' WHERE id = ${id}`.execute(database);
+        await sql`UPDATE events SET next_expansion_at = '2000-01-01' WHERE id = ${id}`.execute(
+            database,
+        );
 
         await expandDueSeries(server.context);
 
@@ -144,6 +148,8 @@ describe("a series whose definition is damaged", () => {
     test("can be replaced by its organiser", async () => {
         const { id, member } = await createDamagedSeries();
 
-        expect(await updateEvent(member, id, { title: "Repaired" })).toMatchObject({ title: "Repaired" });
+        expect(await updateEvent(member, id, { title: "Repaired" })).toMatchObject({
+            title: "Repaired",
+        });
     });
 });

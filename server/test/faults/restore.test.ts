@@ -113,7 +113,8 @@ test("keeps devices signed in after a restore that lost no changes", async () =>
 describe("a sign-in with a deviceId that the database lacks", () => {
     async function signInDevice({ email, password }: TestMember, device: object): Promise<string> {
         const body = { ...device, deviceName: "Phone", email, password };
-        return (await supertest(server.url).post("/auth/login").send(body).expect(200)).body.deviceId;
+        return (await supertest(server.url).post("/auth/login").send(body).expect(200)).body
+            .deviceId;
     }
 
     test("registers the device again for its owner", async () => {

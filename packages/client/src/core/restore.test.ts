@@ -33,7 +33,10 @@ function restoreDatabase(dump: Buffer, lostChanges: "no" | "yes"): Promise<void>
     return server.restart("SIGKILL", async () => {
         const sql = "DROP SCHEMA public, pgboss CASCADE; CREATE SCHEMA public";
         await runProgram("psql", [`--command=${sql}`, databaseUrl]);
-        const restore = runProgram("pg_restore", ["--single-transaction", `--dbname=${databaseUrl}`]);
+        const restore = runProgram("pg_restore", [
+            "--single-transaction",
+            `--dbname=${databaseUrl}`,
+        ]);
         restore.child.stdin?.end(dump);
         await restore;
         await runProgram(

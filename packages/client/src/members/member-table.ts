@@ -41,7 +41,10 @@ export function findLastChangedMember(database: Database): Promise<Member | unde
 
 /** Prepares a full reload. Members that it does not replace stay as names in the history. */
 export async function resetMembers(database: Database): Promise<void> {
-    await database.updateTable("members").set({ directoryVersion: 0, status: "deactivated" }).execute();
+    await database
+        .updateTable("members")
+        .set({ directoryVersion: 0, status: "deactivated" })
+        .execute();
 }
 
 export async function saveMembers(database: Database, members: Member[]): Promise<void> {

@@ -25,7 +25,11 @@ export interface RecordCipher {
     /** `tryDecryptText` with `PLACEHOLDER_TEXT` in place of null. */
     decryptDisplayText: (recordId: string, ciphertext: Buffer) => string;
     /** `tryDecryptText` for a JSON document. */
-    tryDecryptJson: <Value>(recordId: string, ciphertext: Buffer, schema: z.ZodType<Value>) => Value | null;
+    tryDecryptJson: <Value>(
+        recordId: string,
+        ciphertext: Buffer,
+        schema: z.ZodType<Value>,
+    ) => Value | null;
     /** The blind-index key for new records. */
     currentIndexKey: Buffer;
     /** The blind-index keys of all record key versions. A search must cover each of them. */

@@ -36,7 +36,9 @@ export async function storeEventKey(
  */
 export async function rewindChannel(context: SessionContext, row: ChannelRow): Promise<void> {
     const { data: channel } = await context.api.getChannel(row.id);
-    await (row.e2e ? rewindEncryptedChannel(context, channel) : reloadPlainChannel(context, channel));
+    await (row.e2e
+        ? rewindEncryptedChannel(context, channel)
+        : reloadPlainChannel(context, channel));
 }
 
 async function reloadPlainChannel(context: SessionContext, channel: Channel): Promise<void> {
@@ -63,7 +65,9 @@ async function rewindEncryptedChannel(context: SessionContext, channel: Channel)
         .select("json")
         .where("channelId", "=", channelId)
         .execute();
-    const messages = rows.map(parseMessage).sort((left, right) => left.sequenceNumber - right.sequenceNumber);
+    const messages = rows
+        .map(parseMessage)
+        .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
     const commonSequenceNumber = await findCommonSequenceNumber(context, messages);
     const cursor = Math.max(
         commonSequenceNumber,

@@ -6,7 +6,10 @@ interface MemberKey {
     userId: string;
 }
 
-export async function listChannelStates(database: Database, userId: string): Promise<ChannelState[]> {
+export async function listChannelStates(
+    database: Database,
+    userId: string,
+): Promise<ChannelState[]> {
     const rows = await database
         .selectFrom("channelMembers")
         .innerJoin("channels", "channels.id", "channelMembers.channelId")

@@ -112,6 +112,8 @@ export async function getMailboxState(
         .select("encryptedText")
         .where("ownerId", "=", ownerId)
         .executeTakeFirst();
-    const signature = row ? cipher.decryptDisplayText(`${ownerId}:signature`, row.encryptedText) : "";
+    const signature = row
+        ? cipher.decryptDisplayText(`${ownerId}:signature`, row.encryptedText)
+        : "";
     return { signature, unreadCounts };
 }

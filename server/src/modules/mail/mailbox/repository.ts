@@ -8,7 +8,12 @@ import { sql } from "kysely";
 import { ApiError } from "../../../api/api-error.ts";
 import { removeFileReferences, setFileReferences } from "../../files/index.ts";
 import { indexRecords, removeRecords } from "../../search/index.ts";
-import { bodySchema, headerSchema, listFileIds, PLACEHOLDER_CONTENT } from "../content/mail-content.ts";
+import {
+    bodySchema,
+    headerSchema,
+    listFileIds,
+    PLACEHOLDER_CONTENT,
+} from "../content/mail-content.ts";
 import { MAX_SEARCHED_TEXT_LENGTH } from "../limits.ts";
 
 export const SUMMARY_COLUMNS = ["id", "folder", "isRead", "receivedAt", "encryptedHeader"] as const;

@@ -45,7 +45,9 @@ export async function relayOutgoingMail(context: ServerContext, id: string): Pro
         return createFailureNotices(context, mailbox, outcome.content, outcome.failures ?? []);
     });
     if (outcome.recipients.length > 0) {
-        throw new Error(`The relay deferred ${outcome.recipients.length} recipients of outgoing mail ${id}`);
+        throw new Error(
+            `The relay deferred ${outcome.recipients.length} recipients of outgoing mail ${id}`,
+        );
     }
 }
 
@@ -62,7 +64,10 @@ async function attemptDelivery(
         calendar: transmission.calendar,
         content: transmission.content,
         recipients: deferrals.map(({ email }) => email),
-        failures: [...earlierFailures, ...failures.filter((failure) => !deferrals.includes(failure))],
+        failures: [
+            ...earlierFailures,
+            ...failures.filter((failure) => !deferrals.includes(failure)),
+        ],
     };
 }
 
