@@ -1,19 +1,15 @@
 import type { Screen } from "../screen";
 
-const ACCOUNT_PATH = /^\/me$/;
-
 export const settingsScreens: Screen[] = [
     {
         name: "settings-more",
         path: "/more",
         states: ["filled", "empty", "offline"],
-        apiPath: ACCOUNT_PATH,
     },
     {
         name: "settings-menu",
         path: "/settings",
         states: ["filled", "offline"],
-        apiPath: ACCOUNT_PATH,
     },
     {
         name: "settings-language",
@@ -29,7 +25,7 @@ export const settingsScreens: Screen[] = [
         name: "settings-profile",
         path: "/settings/profile",
         states: ["filled", "offline"],
-        apiPath: ACCOUNT_PATH,
+        apiPath: /^\/me$/,
     },
     { name: "settings-password", path: "/settings/password", states: ["filled", "offline"] },
     {
