@@ -10,6 +10,7 @@ export {
     useAddChannelMembers,
     useCreateChannel,
     useLeaveChannel,
+    useMarkChannelRead,
     useMuteChannel,
     useOpenDirectMessage,
     useRefreshChannels,

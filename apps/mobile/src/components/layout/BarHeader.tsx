@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
@@ -14,6 +15,8 @@ interface BarHeaderProps {
     backKind?: keyof typeof backIcons;
     /** Defaults to `navigation.goBack()`. */
     onBack?: () => void;
+    /** A shortcut for one of `actions`, which remains the control for screen readers. */
+    onTitlePress?: () => void;
     subtitle?: string;
     title?: string;
     /** Follows the title on its line, such as a lock icon. */
@@ -24,6 +27,7 @@ export function BarHeader({
     actions,
     backKind = "back",
     onBack,
+    onTitlePress,
     subtitle,
     title,
     titleAccessory,
@@ -43,7 +47,15 @@ export function BarHeader({
                     })
                 }
             />
-            <View className="flex-1 pr-1">
+            <Pressable
+                accessible={false}
+                className={twMerge(
+                    "flex-1 justify-center self-stretch pr-1",
+                    onTitlePress && "active:opacity-60",
+                )}
+                onPress={onTitlePress}
+                tabIndex={-1}
+            >
                 <View className="flex-row items-center gap-1.5">
                     {Boolean(title) && (
                         <Text
@@ -64,7 +76,7 @@ export function BarHeader({
                         {subtitle}
                     </Text>
                 )}
-            </View>
+            </Pressable>
             {actions}
         </View>
     );

@@ -44,7 +44,7 @@ function ActionRow({ action, onClose }: { action: SheetAction; onClose: () => vo
     return (
         <Pressable
             aria-label={action.label}
-            className="min-h-[50px] flex-row items-center gap-4 px-5 py-2 active:bg-surface-elevated"
+            className="min-h-[50px] flex-row items-center gap-4 px-4 py-2 active:bg-surface-elevated"
             onPress={runAction}
             role="button"
         >

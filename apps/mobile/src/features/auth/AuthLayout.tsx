@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconButton, Logo, Screen, ScrollBody, Text } from "../../components";
+import { IconButton, Logo, OfflineBanner, Screen, ScrollBody, Text } from "../../components";
 import { AuthBackdrop } from "./AuthBackdrop";
 
 interface AuthLayoutProps {
@@ -40,6 +40,7 @@ export function AuthLayout({
                     />
                 </View>
             )}
+            <OfflineBanner message={t("needsConnection")} />
             <ScrollBody className="gap-0 px-6">
                 {isFirstScreen && <View className="max-h-24 grow" />}
                 {isFirstScreen && (

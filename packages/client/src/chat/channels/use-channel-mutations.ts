@@ -53,6 +53,11 @@ export function useMuteChannel(channelId: string): Mutation<boolean> {
     return useMutation({ mutationFn: (isMuted) => muteChannel(channelId, isMuted) });
 }
 
+export function useMarkChannelRead(channelId: string): Mutation<void> {
+    const { markRead } = useChannelActions();
+    return useMutation({ mutationFn: () => markRead(channelId) });
+}
+
 export function useRefreshChannels(): Mutation<void> {
     return useMutation({ mutationFn: useSession().services.chat.catchUp.run });
 }

@@ -35,7 +35,7 @@ export function CallEntries({
 }: Omit<CallEntry, "call">): ReactNode {
     return use(CallEntriesContext)
         .filter((entry) => entry.nextMessageId === nextMessageId && entry.isSameDay === isSameDay)
-        .map(({ call }) => <CallEntryRow call={call} key={call.id} />);
+        .map(({ call }) => <CallEntryRow call={call} isSameDay={isSameDay} key={call.id} />);
 }
 
 /** Positions the member's latest calls in a channel between the loaded messages, by time. */
@@ -53,9 +53,9 @@ export function CallEntriesProvider({
     return <CallEntriesContext value={entries}>{children}</CallEntriesContext>;
 }
 
-function CallEntryRow({ call }: { call: RecentCall }): ReactNode {
+function CallEntryRow({ call, isSameDay }: Omit<CallEntry, "nextMessageId">): ReactNode {
     const { t } = useTranslation("calls");
-    const { formatDateTime } = useFormats();
+    const { formatDateTime, formatTime } = useFormats();
     const startCall = useStartCall();
     const outcomeText = useOutcomeText(call);
     const isMissed = call.outcome === "missed";
@@ -67,7 +67,9 @@ function CallEntryRow({ call }: { call: RecentCall }): ReactNode {
                 <Text tone={isMissed ? "accent" : "body"} variant="rowTitle">
                     {outcomeText}
                 </Text>
-                <Text variant="metadata">{formatDateTime(call.startedAt)}</Text>
+                <Text variant="metadata">
+                    {isSameDay ? formatTime(call.startedAt) : formatDateTime(call.startedAt)}
+                </Text>
             </View>
             {isMissed && (
                 <Button

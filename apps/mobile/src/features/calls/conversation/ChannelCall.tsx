@@ -28,7 +28,7 @@ export function ChannelCallCard({ channelId }: { channelId: string }): ReactNode
     const call = useLiveCalls().data?.find((candidate) => candidate.channelId === channelId);
     return (
         call && (
-            <View className="px-3 pb-1 pt-2">
+            <View className="border-b border-border px-3 py-2">
                 <LiveCallCard call={call} />
             </View>
         )

@@ -2,11 +2,13 @@ import type { Call, RecentCall, UpcomingCall } from "@kontor/client/api";
 
 import dayjs from "dayjs";
 
+const MISSED_SECTION_HOURS = 24;
+
 export type CallListItem =
     | { call: Call; key: string; type: "live" }
     | { call: RecentCall; key: string; type: "recent" }
     | { call: UpcomingCall; key: string; type: "upcoming" }
-    | { key: "ongoing" | "recent"; type: "section" }
+    | { key: "missed" | "ongoing" | "recent"; type: "section" }
     /** The key of a day is the start time of its first call. */
     | { key: string; type: "day" | "more-upcoming" };
 
@@ -27,6 +29,16 @@ export function listCallItems({
     if (live.length > 0) items.push({ key: "ongoing", type: "section" });
     for (const call of live) items.push({ call, key: call.id, type: "live" });
 
+    // Below all upcoming meetings, a call that awaits an answer would go unnoticed.
+    const missed = recent.filter(
+        (call, index) =>
+            call.outcome === "missed" &&
+            dayjs().diff(call.startedAt, "hour") < MISSED_SECTION_HOURS &&
+            recent.findIndex(({ channelId }) => channelId === call.channelId) === index,
+    );
+    if (missed.length > 0) items.push({ key: "missed", type: "section" });
+    for (const call of missed) items.push({ call, key: call.id, type: "recent" });
+
     // The card of a live meeting stands for its next occurrence.
     const liveIds = new Set(live.map(({ id }) => id));
     const pending = upcoming.filter(
@@ -41,7 +53,8 @@ export function listCallItems({
     }
     if (hasMoreUpcoming) items.push({ key: "", type: "more-upcoming" });
 
-    if (recent.length > 0) items.push({ key: "recent", type: "section" });
-    for (const call of recent) items.push({ call, key: call.id, type: "recent" });
+    const earlier = recent.filter((call) => !missed.includes(call));
+    if (earlier.length > 0) items.push({ key: "recent", type: "section" });
+    for (const call of earlier) items.push({ call, key: call.id, type: "recent" });
     return items;
 }

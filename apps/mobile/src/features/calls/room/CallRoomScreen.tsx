@@ -1,12 +1,12 @@
 import type { ActiveCall } from "../active/active-call-context";
 
-import { useFocusEffect, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { BarHeader, EmptyState, Spinner, useConfirm } from "../../../components";
+import { BarHeader, EmptyState, Spinner } from "../../../components";
 import { useActiveCall } from "../active/active-call-context";
 import { CallRefusal } from "../CallRefusal";
 import { DarkScreen } from "../DarkScreen";
@@ -17,6 +17,7 @@ import { ParticipantListSheet } from "./ParticipantListSheet";
 import { ParticipantSheet } from "./ParticipantSheet";
 import { RoomHeader } from "./RoomHeader";
 import { RoomNotices } from "./RoomNotices";
+import { useRoomExit } from "./use-room-exit";
 
 export function CallRoomScreen(): ReactNode {
     const { call: activeCall, setIsRoomVisible } = useActiveCall();
@@ -124,28 +125,5 @@ function CallRoom({ call }: { call: ActiveCall }): ReactNode {
                 />
             )}
         </>
-    );
-}
-
-/** Closes the screen after "Leave". A guest has no other screen, so going back means leaving. */
-function useRoomExit({ isGuest, session }: ActiveCall): void {
-    const { t } = useTranslation("calls");
-    const navigation = useNavigation();
-    const confirm = useConfirm();
-    const isClosed = useStore(session.store, (state) => state.phase === "closed");
-    const hasLeft = useStore(session.store, (state) => state.closeCode === null) && isClosed;
-
-    async function confirmLeave(): Promise<void> {
-        const confirmLabel = t("controls.leave");
-        if (await confirm({ confirmLabel, message: t("leave.message"), title: t("leave.title") })) {
-            await session.leave();
-        }
-    }
-
-    usePreventRemove(isGuest && !isClosed, () => void confirmLeave());
-    useFocusEffect(
-        useCallback(() => {
-            if (hasLeft) navigation.goBack();
-        }, [hasLeft, navigation]),
     );
 }

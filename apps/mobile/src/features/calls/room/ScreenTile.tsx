@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { BarHeader, Icon, Overlay, Screen, Spinner, Text } from "../../../components";
+import { BarHeader, Button, Icon, Overlay, Screen, Spinner, Text } from "../../../components";
 import { usePlatform } from "../../../platform";
 import { TileLabel } from "./TileLabel";
 import { useRemoteTrack } from "./use-remote-track";
@@ -29,13 +29,18 @@ export function ScreenTile({ participant, selfId, session }: ScreenTileProps): R
     if (participant.id === selfId) {
         return (
             <View className={`${FRAME_CLASS_NAME} gap-2 border-accent-border bg-accent-tint px-6`}>
-                <Icon name="phone-portrait-outline" size={34} tone="accent" />
                 <Text className="text-center" variant="barTitle">
                     {t("screen.sharing")}
                 </Text>
                 <Text className="text-center" variant="caption">
                     {t("screen.sharingHint")}
                 </Text>
+                <Button
+                    className="mt-1"
+                    isCompact
+                    label={t("screen.stop")}
+                    onPress={() => session.localMedia.setScreenOn(false)}
+                />
             </View>
         );
     }

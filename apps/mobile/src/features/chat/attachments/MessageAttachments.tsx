@@ -19,7 +19,7 @@ interface AttachmentViewProps {
     attachment: MessageAttachment;
     /** Several images appear as square tiles. */
     isTile: boolean;
-    onLongPress: () => void;
+    onLongPress?: () => void;
     onPress: () => void;
 }
 
@@ -28,7 +28,7 @@ export function MessageAttachments({
     onLongPress,
 }: {
     message: ChatMessage;
-    onLongPress: () => void;
+    onLongPress?: () => void;
 }): ReactNode {
     const openFile = useOpenFile();
     const imageCount = attachments.filter(({ thumbnail }) => thumbnail).length;

@@ -37,6 +37,10 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
     const isPeerInactive = peer?.status === "deactivated" || peer?.status === "erased";
     const isPeerPresent = useIsPresent(channel.peerId);
 
+    function showDetails(): void {
+        navigation.navigate("ChannelDetails", { channelId: channel.id });
+    }
+
     function getSubtitle(): string {
         if (channel.peerId === null) return t("members.count", { count: channel.memberCount });
         if (isPeerInactive) return t("conversation.deactivated");
@@ -52,13 +56,12 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
                         <IconButton
                             icon="ellipsis-horizontal"
                             label={t("details.title")}
-                            onPress={() =>
-                                navigation.navigate("ChannelDetails", { channelId: channel.id })
-                            }
+                            onPress={showDetails}
                         />
                     </>
                 )
             }
+            onTitlePress={channel.isMember ? showDetails : undefined}
             subtitle={channel.e2e ? `${getSubtitle()} · ${t("encryption:label")}` : getSubtitle()}
             title={channel.title}
             titleAccessory={<ChannelStatusIcons channel={channel} />}

@@ -58,7 +58,7 @@ export function HistoryStart({ channel, conversation, onOpenSheet }: HistoryStar
                         {channel.title}
                     </Text>
                     <Text className="text-center" variant="caption">
-                        {t(`conversation.start.${channel.kind}`)}
+                        {t(`conversation.start.${channel.e2e ? "encrypted" : channel.kind}`)}
                     </Text>
                 </View>
             )}

@@ -1,14 +1,12 @@
 import { ApiError } from "@kontor/client/api";
 import { useConversation } from "@kontor/client/chat";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { QueryFallback, Skeleton } from "../../../components";
+import { QueryFallback } from "../../../components";
 import { CallEntriesProvider } from "../../calls";
 import { MessageList, type MessageListProps } from "./MessageList";
-
-const SKELETON_LINE_CLASS_NAMES = ["h-3 w-4/5", "h-3 w-1/2", "h-3 w-11/12", "h-3 w-2/3"];
+import { MessageSkeletons } from "./MessageSkeletons";
 
 interface MessageHistoryProps extends Omit<MessageListProps, "conversation"> {
     parentId?: string;
@@ -32,7 +30,11 @@ export function MessageHistory({ parentId, ...props }: MessageHistoryProps): Rea
             return <QueryFallback query={{ error, refetch: conversation.retry }} />;
         }
         case "loading":
-            return <MessageSkeletons />;
+            return (
+                <View className="flex-1">
+                    <MessageSkeletons />
+                </View>
+            );
         case "ready":
             return (
                 <CallEntriesProvider channelId={props.channel.id} conversation={conversation}>
@@ -40,26 +42,4 @@ export function MessageHistory({ parentId, ...props }: MessageHistoryProps): Rea
                 </CallEntriesProvider>
             );
     }
-}
-
-function MessageSkeletons(): ReactNode {
-    const { t } = useTranslation();
-    return (
-        <View
-            accessible
-            aria-label={t("loading")}
-            className="flex-1 justify-end gap-5 p-4"
-            role="progressbar"
-        >
-            {SKELETON_LINE_CLASS_NAMES.map((className) => (
-                <View className="flex-row items-center gap-2.5" key={className}>
-                    <Skeleton className="h-[34px] w-[34px] rounded-full" />
-                    <View className="flex-1 gap-2">
-                        <Skeleton className="h-3 w-1/3" />
-                        <Skeleton className={className} />
-                    </View>
-                </View>
-            ))}
-        </View>
-    );
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { useIsOnline } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button, Spinner, Text } from "../../../components";
+import { Button, Text } from "../../../components";
+import { MessageSkeletons } from "./MessageSkeletons";
 
 interface PageStatusProps {
     hasFailed: boolean;
@@ -16,12 +16,7 @@ export function PageStatus({ hasFailed, onRetry }: PageStatusProps): ReactNode {
     const { t } = useTranslation(["chat", "common"]);
     const isOnline = useIsOnline();
 
-    if (!hasFailed)
-        return (
-            <View className="p-4">
-                <Spinner />
-            </View>
-        );
+    if (!hasFailed) return <MessageSkeletons />;
     if (isOnline)
         return <Button label={t("common:loadMoreFailed")} onPress={onRetry} variant="text" />;
     return (

@@ -1,16 +1,12 @@
 import type { Member } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
-import {
-    type ChannelSummary,
-    useOpenDirectMessage,
-    useRemoveChannelMember,
-} from "@kontor/client/chat";
-import { useNavigation } from "@react-navigation/native";
+import { type ChannelSummary, useRemoveChannelMember } from "@kontor/client/chat";
 import { useTranslation } from "react-i18next";
 
 import { ActionSheet, useConfirm } from "../../../components";
 import { getChannelLabel } from "../channel-label";
+import { useShowDirectMessage } from "../use-show-direct-message";
 
 interface ChannelMemberSheetProps {
     canRemove: boolean;
@@ -26,15 +22,9 @@ export function ChannelMemberSheet({
     onClose,
 }: ChannelMemberSheetProps): ReactNode {
     const { t } = useTranslation(["chat", "common"]);
-    const navigation = useNavigation();
     const confirm = useConfirm();
-    const openDirectMessage = useOpenDirectMessage();
+    const showDirectMessage = useShowDirectMessage();
     const removeMember = useRemoveChannelMember(channel.id);
-
-    async function showDirectMessage(): Promise<void> {
-        const channelId = await openDirectMessage.mutateAsync(member.id);
-        navigation.navigate("Conversation", { channelId });
-    }
 
     async function confirmRemoval(): Promise<void> {
         const isConfirmed = await confirm({
@@ -51,7 +41,7 @@ export function ChannelMemberSheet({
                 {
                     icon: "chatbubble-outline",
                     label: t("members.message"),
-                    onPress: showDirectMessage,
+                    onPress: () => showDirectMessage(member.id),
                 },
                 canRemove && {
                     icon: "person-remove-outline",

@@ -5,17 +5,10 @@ import { useMessageActions, usePinnedMessages } from "@kontor/client/chat";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-    BarHeader,
-    EmptyState,
-    IconButton,
-    List,
-    OfflineBanner,
-    useToast,
-} from "../../../components";
+import { BarHeader, EmptyState, List, OfflineBanner, useToast } from "../../../components";
 import { getChannelLabel } from "../channel-label";
 import { ChannelLoader, type ChannelScreenProps } from "../ChannelLoader";
-import { MessageResultRow } from "../search/MessageResultRow";
+import { PinnedMessageCard } from "./PinnedMessageCard";
 
 export function PinnedMessagesScreen({ route }: ChannelScreenProps): ReactNode {
     const { t } = useTranslation(["chat", "common"]);
@@ -29,23 +22,6 @@ export function PinnedMessagesScreen({ route }: ChannelScreenProps): ReactNode {
             label: t("common:undo"),
             onPress: () => setPinned(message, true),
         });
-    }
-
-    function renderPin(message: ChatMessage): ReactNode {
-        return (
-            <MessageResultRow
-                action={
-                    <IconButton
-                        icon="close"
-                        iconSize={18}
-                        label={t("actions.unpin")}
-                        onPress={() => unpinMessage(message)}
-                        tone="muted"
-                    />
-                }
-                message={message}
-            />
-        );
     }
 
     return (
@@ -66,7 +42,12 @@ export function PinnedMessagesScreen({ route }: ChannelScreenProps): ReactNode {
                         header={<View className="h-3" />}
                         items={pins.data}
                         query={pins}
-                        renderItem={renderPin}
+                        renderItem={(message) => (
+                            <PinnedMessageCard
+                                message={message}
+                                onUnpin={() => unpinMessage(message)}
+                            />
+                        )}
                     />
                 </>
             )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { type ChannelSummary, useMuteChannel } from "@kontor/client/chat";
+import { type ChannelSummary, useMarkChannelRead, useMuteChannel } from "@kontor/client/chat";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -16,12 +16,18 @@ interface ChannelActionSheetProps {
 export function ChannelActionSheet({ channel, onClose }: ChannelActionSheetProps): ReactNode {
     const { t } = useTranslation("chat");
     const navigation = useNavigation();
+    const markRead = useMarkChannelRead(channel.id);
     const muteChannel = useMuteChannel(channel.id);
     const leaveChannel = useConfirmedLeave(channel);
 
     return (
         <ActionSheet
             actions={[
+                channel.unreadCount > 0 && {
+                    icon: "checkmark-done-outline",
+                    label: t("list.markRead"),
+                    onPress: () => markRead.mutateAsync(),
+                },
                 {
                     icon: channel.isMuted ? "notifications-outline" : "notifications-off-outline",
                     label: t(channel.isMuted ? "details.unmute" : "details.mute"),

@@ -1,4 +1,4 @@
-import { type ChannelFilter, useChannels } from "@kontor/client/chat";
+import { type ChannelFilter, useChannels, useChannelSyncState } from "@kontor/client/chat";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,9 @@ export function ChatListScreen(): ReactNode {
     const [searchText, setSearchText] = useState("");
     const isSearching = searchText.trim() !== "";
     const channels = useChannels({ filter: isSearching ? "all" : filter, searchText });
+    const isSynced = useChannelSyncState().status === "synced";
     const hasNoChannels =
+        isSynced &&
         filter === "all" &&
         !isSearching &&
         !channels.isPlaceholderData &&

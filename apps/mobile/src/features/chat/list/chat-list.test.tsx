@@ -34,6 +34,15 @@ it("clears the tab badge once the conversation was read", async () => {
     expect(await screen.findByLabelText("Chat", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+it("marks a conversation as read from its menu", async () => {
+    await renderWithUnreadMessage("Notes are in");
+    await fireEvent(screen.getByRole("button", { name: /handover/ }), "longPress");
+
+    await pressButton("Mark as read");
+
+    expect(await screen.findByRole("tab", { name: "Chat" })).toBeOnTheScreen();
+});
+
 it("hides channels under the Direct filter", async () => {
     await renderWithUnreadMessage("Notes are in");
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "../../../components";
+import { isEmojiOnly } from "./emoji-only";
 import { CodeText, InlineNodes } from "./InlineNodes";
 
 export function MessageBody({ message }: { message: ChatMessage }): ReactNode {
@@ -25,6 +26,14 @@ export function MessageBody({ message }: { message: ChatMessage }): ReactNode {
     const editedLabel = message.editedAt !== null && (
         <Text variant="metadata">{t("message.edited")}</Text>
     );
+    if (isEmojiOnly(message.body ?? "")) {
+        return (
+            <Text className="text-[32px] leading-[42px]">
+                {message.body}
+                {editedLabel}
+            </Text>
+        );
+    }
     const lastBlock = blocks.at(-1);
     if (editedLabel && lastBlock?.type === "paragraph") {
         return (

@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 
 import { type ChatMessage, getPlainText, getSummaryBody, useChannel } from "@kontor/client/chat";
 import { createExcerpt } from "@kontor/client/text";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Avatar, ListRow, Span, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
 import { getChannelLabel } from "../channel-label";
 import { useMemberNames } from "../use-member-names";
+import { useShowMessage } from "../use-show-message";
 
 export type MessageResult = Pick<
     ChatMessage,
@@ -16,22 +16,17 @@ export type MessageResult = Pick<
 >;
 
 interface MessageResultRowProps {
-    action?: ReactNode;
     message: MessageResult;
-    searchText?: string;
+    searchText: string;
 }
 
-/** A search hit or a pin, which opens the message in its conversation or thread. */
-export function MessageResultRow({
-    action,
-    message,
-    searchText = "",
-}: MessageResultRowProps): ReactNode {
+/** A search hit, which opens the message in its conversation or thread. */
+export function MessageResultRow({ message, searchText }: MessageResultRowProps): ReactNode {
     const { t } = useTranslation("chat");
-    const navigation = useNavigation();
+    const showMessage = useShowMessage();
     const { formatTimestamp } = useFormats();
     const getName = useMemberNames();
-    const { channelId, id: messageId, parentId, senderId } = message;
+    const { channelId, parentId, senderId } = message;
     const channel = useChannel(channelId).data;
     const excerpt = createExcerpt(getPlainText(getSummaryBody(message) ?? "", getName), searchText);
     // The name is last, because a long one truncates the line.
@@ -45,16 +40,10 @@ export function MessageResultRow({
                 : t("search.recipient", { name: channel.title })),
     ];
 
-    function openMessage(): void {
-        if (parentId === null) navigation.navigate("Conversation", { channelId, messageId });
-        else navigation.navigate("Thread", { channelId, messageId, parentId });
-    }
-
     return (
         <ListRow
-            action={action}
             leading={<Avatar id={senderId} name={getName(senderId)} />}
-            onPress={openMessage}
+            onPress={() => showMessage(message)}
             subtitle={details.filter(Boolean).join(" · ")}
             title={getName(senderId)}
         >
