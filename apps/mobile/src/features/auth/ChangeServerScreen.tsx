@@ -2,23 +2,15 @@ import type { ReactNode } from "react";
 
 import { selectServer } from "@kontor/client/auth";
 import { normalizeServerUrl, useClient, useServerUrl } from "@kontor/client/session";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import {
-    FormScreen,
-    FormTextField,
-    useDiscardGuard,
-    useFormSubmit,
-    useZodForm,
-} from "../../components";
+import { FormScreen, FormTextField, useSaveForm, useZodForm } from "../../components";
 import { formatServerUrl } from "./format-server-url";
 
 export function ChangeServerScreen(): ReactNode {
     const { t } = useTranslation(["auth", "common"]);
     const client = useClient();
-    const navigation = useNavigation();
     const form = useZodForm(
         z.object({
             serverUrl: z
@@ -28,16 +20,10 @@ export function ChangeServerScreen(): ReactNode {
         }),
         { serverUrl: formatServerUrl(useServerUrl()) },
     );
-    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-    const submit = useFormSubmit(
-        form,
-        async ({ serverUrl }) => {
-            await selectServer(client, serverUrl);
-            disableGuard();
-            navigation.goBack();
-        },
-        { network_error: "serverUrl", timeout: "serverUrl" },
-    );
+    const submit = useSaveForm(form, {
+        fieldByCode: { network_error: "serverUrl", timeout: "serverUrl" },
+        saveValues: ({ serverUrl }) => selectServer(client, serverUrl),
+    });
     return (
         <FormScreen submit={{ label: t("common:save"), ...submit }} title={t("server.title")}>
             <FormTextField

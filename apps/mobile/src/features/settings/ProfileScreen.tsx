@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 
 import { profileFormSchema } from "@kontor/client/auth";
 import { useAccount, useUpdateProfile } from "@kontor/client/members";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -11,8 +10,7 @@ import {
     MenuRow,
     QueryFallback,
     Section,
-    useDiscardGuard,
-    useFormSubmit,
+    useSaveForm,
     useZodForm,
 } from "../../components";
 import { NameField } from "../auth";
@@ -33,15 +31,9 @@ export function ProfileScreen(): ReactNode {
 
 function ProfileForm({ account: { member, org } }: { account: Account }): ReactNode {
     const { t } = useTranslation(["settings", "common", "auth", "people"]);
-    const navigation = useNavigation();
     const updateProfile = useUpdateProfile();
     const form = useZodForm(profileFormSchema, { displayName: member.displayName });
-    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-    const submit = useFormSubmit(form, async (profile) => {
-        await updateProfile.mutateAsync(profile);
-        disableGuard();
-        navigation.goBack();
-    });
+    const submit = useSaveForm(form, { saveValues: updateProfile.mutateAsync });
     return (
         <FormScreen submit={{ label: t("common:save"), ...submit }} title={t("profile.title")}>
             <PhotoEditor />

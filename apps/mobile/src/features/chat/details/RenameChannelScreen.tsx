@@ -1,15 +1,13 @@
 import type { ReactNode } from "react";
 
 import { type ChannelSummary, useRenameChannel } from "@kontor/client/chat";
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import {
     FormHeader,
     OfflineBanner,
     ScrollBody,
-    useDiscardGuard,
-    useFormSubmit,
+    useSaveForm,
     useZodForm,
 } from "../../../components";
 import { renameChannelSchema } from "../channel-form-schemas";
@@ -26,16 +24,9 @@ export function RenameChannelScreen({ route }: ChannelScreenProps): ReactNode {
 
 function RenameChannelForm({ channel }: { channel: ChannelSummary }): ReactNode {
     const { t } = useTranslation(["chat", "common"]);
-    const navigation = useNavigation();
     const renameChannel = useRenameChannel(channel.id);
     const form = useZodForm(renameChannelSchema, { name: channel.title });
-    const { disableGuard } = useDiscardGuard(form.formState.isDirty);
-
-    const submit = useFormSubmit(form, async ({ name }) => {
-        await renameChannel.mutateAsync(name);
-        disableGuard();
-        navigation.goBack();
-    });
+    const submit = useSaveForm(form, { saveValues: ({ name }) => renameChannel.mutateAsync(name) });
 
     return (
         <>

@@ -3,9 +3,8 @@ import type { ReactNode } from "react";
 
 import { decodeMentions } from "@kontor/client/chat";
 import { useSession } from "@kontor/client/session";
-import { useTranslation } from "react-i18next";
 
-import { Span, useConfirm, useToast } from "../../../components";
+import { Span, useConfirmLink, useToast } from "../../../components";
 import { usePlatform } from "../../../platform";
 import { useMemberNames } from "../use-member-names";
 
@@ -59,18 +58,12 @@ function Mention({ userId }: { userId: string }): ReactNode {
 
 /** A link whose label differs from its address shows the address before it opens. */
 function Link({ nodes, url }: { nodes: InlineNode[]; url: string }): ReactNode {
-    const { t } = useTranslation("chat");
     const { links } = usePlatform();
-    const confirm = useConfirm();
+    const confirmLink = useConfirmLink();
     const { showError } = useToast();
     const isLabelUrl = nodes.every((node) => node.type === "text" && node.text === url);
 
-    async function openLink(): Promise<void> {
-        const isConfirmed =
-            isLabelUrl ||
-            (await confirm({ confirmLabel: t("link.open"), message: url, title: t("link.title") }));
-        if (isConfirmed) await links.openUrl(url);
-    }
+    const openLink = isLabelUrl ? () => links.openUrl(url) : () => confirmLink(url);
 
     return (
         <Span
