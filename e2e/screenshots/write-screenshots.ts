@@ -63,8 +63,8 @@ async function visitScreen(device: PooledDevice, visit: Visit, variants: Variant
 
 async function enterState(device: PooledDevice, { screen }: Visit, state: State): Promise<void> {
     if (state === "loading") {
-        await device.page.getByRole("progressbar").first().waitFor();
         await device.waitUntilLoaded(screen.apiPath);
+        await expect(device.page.getByRole("progressbar").first()).toBeVisible();
         return;
     }
     if (state === "error" && screen.apiPath) device.setApiFault?.([screen.apiPath], "error");

@@ -7,6 +7,6 @@ export const searchScreens: Screen[] = [
         path: "/search",
         steps: [["searchbox", "search:placeholder", "rota"]],
         states: ["filled", "empty", "offline"],
-        apiPath: /^\/search\/drive$/,
+        apiPath: /[?&]query=/,
     },
 ];

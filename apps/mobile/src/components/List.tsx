@@ -17,6 +17,8 @@ import { useAsyncAction } from "./use-async-action";
 interface ListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "testID"> {
     /** Shown when `items` is empty and `isFiltered` is false. */
     empty: ReactNode;
+    /** Follows the last row of a list without pages. */
+    footer?: ReactElement;
     getKey: (item: Item) => string;
     /** Scrolls with the rows and remounts when `items` empties, so a search field belongs outside. */
     header?: ReactElement;
@@ -40,6 +42,7 @@ interface PagedQueryState extends QueryState {
 /** A virtualised list of rows, 8 pt apart, with its loading, empty, error and paging states. */
 export function List<Item>({
     empty,
+    footer,
     getItemType,
     getKey,
     header,
@@ -88,7 +91,7 @@ export function List<Item>({
                 data={items}
                 getItemType={getItemType}
                 keyExtractor={getKey}
-                ListFooterComponent={query && <PagingFooter query={query} />}
+                ListFooterComponent={footer ?? (query && <PagingFooter query={query} />)}
                 ListHeaderComponent={header}
                 // FlashList's default anchors the first visible row, which hides a row that moves to index 0.
                 maintainVisibleContentPosition={{ disabled: true }}

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { BarHeader, EmptyState, Spinner } from "../../../components";
+import { BarHeader, EmptyState, OfflineBanner, Spinner } from "../../../components";
 import { useActiveCall } from "../active/active-call-context";
 import { CallRefusal } from "../CallRefusal";
 import { DarkScreen } from "../DarkScreen";
@@ -71,11 +71,14 @@ function CallRoom({ call }: { call: ActiveCall }): ReactNode {
         }
         if (!room.self.isAdmitted) {
             return (
-                <EmptyState
-                    icon="hourglass-outline"
-                    message={t("lobby.message")}
-                    title={t("lobby.title")}
-                />
+                <>
+                    <OfflineBanner message={t("offline")} />
+                    <EmptyState
+                        icon="hourglass-outline"
+                        message={t("lobby.message")}
+                        title={t("lobby.title")}
+                    />
+                </>
             );
         }
         return (

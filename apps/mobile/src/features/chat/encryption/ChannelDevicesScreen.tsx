@@ -31,7 +31,7 @@ export function ChannelDevicesScreen({ route }: ChannelScreenProps): ReactNode {
 
 function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
     const { t } = useTranslation("encryption");
-    const { userId } = useSession();
+    const { deviceId, userId } = useSession();
     const { members = [] } = useChannelMembers(channelId);
     const { acceptDevice, devices, query, setVerified } = useChannelDevices(channelId);
     const resetEncryption = useConfirmedReset(channelId);
@@ -39,7 +39,13 @@ function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
         devices &&
         members
             .map((member) => {
-                const memberDevices = devices.filter((device) => device.userId === member.id);
+                const memberDevices = devices
+                    .filter((device) => device.userId === member.id)
+                    .sort(
+                        (left, right) =>
+                            Number(right.deviceId === deviceId) -
+                            Number(left.deviceId === deviceId),
+                    );
                 const priority = memberDevices.some(needsAttention)
                     ? 2
                     : Number(member.id === userId);
@@ -50,6 +56,14 @@ function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
     return (
         <List
             empty={null}
+            footer={
+                <Button
+                    className="m-4"
+                    label={t("reset.action")}
+                    onPress={resetEncryption}
+                    variant="text"
+                />
+            }
             getKey={({ member }) => member.id}
             header={
                 <Text className="px-4 pt-4" variant="caption">
@@ -58,7 +72,7 @@ function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
             }
             items={sections}
             query={query}
-            renderItem={({ member, memberDevices }, index) => (
+            renderItem={({ member, memberDevices }) => (
                 <View className="gap-2">
                     <View className="flex-row items-center gap-2 pt-3">
                         <MemberAvatar id={member.id} size={28} />
@@ -76,15 +90,6 @@ function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
                     ))}
                     {memberDevices.length === 0 && (
                         <Text variant="caption">{t("devices.none")}</Text>
-                    )}
-                    {index === members.length - 1 && (
-                        <View className="pt-4">
-                            <Button
-                                label={t("reset.action")}
-                                onPress={resetEncryption}
-                                variant="text"
-                            />
-                        </View>
                     )}
                 </View>
             )}
