@@ -2,7 +2,7 @@ import type { Caller } from "../../../api/caller.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { FileAccessPolicy } from "../../../hooks/file-access.ts";
 import type { RecordCipher } from "../../keys/index.ts";
-import type { MessageRow } from "../messages/repository.ts";
+import type { MessageText } from "../messages/repository.ts";
 import type { MessageInsert } from "../sending/repository.ts";
 import type { Attachment, EncryptedFiles } from "./schemas.ts";
 
@@ -40,7 +40,7 @@ export async function prepareAttachments(
 
 export function decryptAttachments(
     cipher: RecordCipher,
-    { encryptedAttachments, id }: MessageRow,
+    { encryptedAttachments, id }: MessageText,
 ): Attachment[] {
     const json =
         encryptedAttachments && cipher.tryDecryptText(getRecordId(id), encryptedAttachments);

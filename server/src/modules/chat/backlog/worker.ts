@@ -5,7 +5,7 @@ import type { RecordCipher } from "../../keys/index.ts";
 import pLimit from "p-limit";
 
 import { isOrgKeyUnavailable } from "../../keys/index.ts";
-import { listMessageRows } from "../messages/repository.ts";
+import { listMessageTexts } from "../messages/repository.ts";
 import { listRecipients, notifyRecipients, pushChannelMessages } from "../notifications.ts";
 import { indexMessages } from "../search/service.ts";
 import { listBacklogOrgIds, takeBacklogRows } from "./repository.ts";
@@ -78,7 +78,7 @@ async function processOldestRows(
     const batch = await context.database.transaction().execute(async (transaction) => {
         const rows = await takeBacklogRows(transaction, orgId, MAX_BACKLOG_ROWS_PER_TRANSACTION);
         const messageIds = rows.flatMap((row) => row.messageIds);
-        const messages = await listMessageRows(transaction, messageIds);
+        const messages = await listMessageTexts(transaction, messageIds);
         await indexMessages(transaction, { cipher, orgId }, messages);
 
         const newMessageIds = rows.filter((row) => row.isNew).flatMap((row) => row.messageIds);

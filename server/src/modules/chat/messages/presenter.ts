@@ -1,6 +1,6 @@
 import type { Database } from "../../../database/database.ts";
 import type { RecordCipher } from "../../keys/index.ts";
-import type { MessageRow } from "./repository.ts";
+import type { MessageRow, MessageText } from "./repository.ts";
 import type { Message } from "./schemas.ts";
 
 import { decryptAttachments } from "../attachments/service.ts";
@@ -70,7 +70,7 @@ export async function loadMessagesById(
 
 export function decryptBody(
     cipher: RecordCipher,
-    { encryptedBody, id }: MessageRow,
+    { encryptedBody, id }: MessageText,
 ): string | null {
     return encryptedBody && cipher.tryDecryptText(id, encryptedBody);
 }

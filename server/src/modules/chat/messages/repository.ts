@@ -5,7 +5,16 @@ import type { Messages } from "../../../database/schema.generated.ts";
 
 import { sql } from "kysely";
 
+const TEXT_COLUMNS = [
+    "id",
+    "channelId",
+    "createdAt",
+    "encryptedBody",
+    "encryptedAttachments",
+] as const;
+
 export type MessageRow = Selectable<Messages>;
+export type MessageText = Pick<MessageRow, (typeof TEXT_COLUMNS)[number]>;
 
 interface PageFilter {
     before: number | null;
@@ -31,6 +40,15 @@ export function listMessageRows(database: Database, messageIds: string[]): Promi
     return database
         .selectFrom("messages")
         .selectAll()
+        .where("id", "=", sql<string>`any(${messageIds})`)
+        .execute();
+}
+
+/** Reads only the columns that indexing needs: parsing a whole row costs more than decrypting it. */
+export function listMessageTexts(database: Database, messageIds: string[]): Promise<MessageText[]> {
+    return database
+        .selectFrom("messages")
+        .select(TEXT_COLUMNS)
         .where("id", "=", sql<string>`any(${messageIds})`)
         .execute();
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from "../../../context.ts";
 import type { Transaction } from "../../../database/database.ts";
 import type { RecordCipher } from "../../keys/index.ts";
 import type { SearchQuery } from "../../search/index.ts";
-import type { MessageRow } from "../messages/repository.ts";
+import type { MessageText } from "../messages/repository.ts";
 import type { Message } from "../messages/schemas.ts";
 
 import {
@@ -42,7 +42,7 @@ export async function searchMessages(
 export async function indexMessages(
     transaction: Transaction,
     org: { cipher: RecordCipher; orgId: string },
-    messages: MessageRow[],
+    messages: MessageText[],
 ): Promise<void> {
     const entries = messages
         .filter((message) => message.encryptedBody !== null)
