@@ -16,3 +16,7 @@ export const textSchema = z.string().normalize("NFC").trim();
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 
 export const tokenSchema = z.string().min(1).max(MAX_TOKEN_LENGTH);
+
+export const languageSchema = z.enum(["en", "de", "fr"]);
+
+export type Language = z.output<typeof languageSchema>;

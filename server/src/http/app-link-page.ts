@@ -1,9 +1,6 @@
+import type { Language } from "../api/schemas.ts";
+
 import escapeHtml from "escape-html";
-import { z } from "zod";
-
-export const languageSchema = z.enum(["en", "de", "fr"]);
-
-type Language = z.output<typeof languageSchema>;
 
 export type AppLinkText = Record<Language, string>;
 

@@ -4,8 +4,9 @@ import type { Route } from "./route.ts";
 
 import { z } from "zod";
 
+import { languageSchema } from "../api/schemas.ts";
 import { generateToken } from "../crypto/tokens.ts";
-import { languageSchema, renderAppLinkPage } from "./app-link-page.ts";
+import { renderAppLinkPage } from "./app-link-page.ts";
 import { definePublicRoute } from "./route.ts";
 
 interface AppLinkDescription {

@@ -64,6 +64,15 @@ test("keeps 02:30 in Dublin, whose winter time is its DAYLIGHT observance", asyn
     expect(starts).toEqual(["2030-10-26T01:30", "2030-10-27T02:30"]);
 });
 
+test("keeps the first occurrence of a daily series that began three years ago", async () => {
+    const starts = await listStarts({
+        recurrenceRule: "FREQ=DAILY;UNTIL=20300101",
+        start: "2027-01-01T14:00:00Z",
+    });
+
+    expect(starts[0]).toBe("2027-01-01T14:00");
+});
+
 test("yields to the event loop during a long expansion", async () => {
     const callback = vi.fn();
     setImmediate(callback);

@@ -4,6 +4,7 @@ import { useSessionState } from "@kontor/client/session";
 
 import { AvatarPhotoContext, ConfirmProvider } from "../components";
 import { CallProvider, IncomingCall } from "../features/calls";
+import { MailLanguage } from "../features/mail";
 import { NotificationProvider } from "../features/notifications";
 import { ErasedMemberName, renderMemberPhoto } from "../features/people";
 import { PasswordResetNotice, UpdateRequiredNotice } from "../features/settings";
@@ -29,6 +30,7 @@ function SessionOverlays(): ReactNode {
         useSessionState().status === "signed-in" && (
             <>
                 <ErasedMemberName />
+                <MailLanguage />
                 <PasswordResetNotice />
                 <IncomingCall />
                 <UpdateRequiredNotice />

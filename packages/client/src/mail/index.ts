@@ -21,6 +21,7 @@ export {
 export { deleteExpiredMail } from "./retention";
 export { createMailService, type OpenedDraft } from "./service";
 export { useNewMailId, useOpenedDraft } from "./use-draft";
+export { useMailLanguage } from "./use-mail-language";
 export {
     getUnreadCount,
     useEmptyMailFolder,

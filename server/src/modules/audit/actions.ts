@@ -6,6 +6,8 @@ export const auditActionSchema = z
         "auth.sign_in",
         "auth.sign_in_sso",
         "auth.sign_in_failed",
+        "auth.sign_in_throttled",
+        "auth.sign_in_unidentified",
         "auth.sign_out",
         "password.change",
         "password.issue_code",

@@ -14,7 +14,7 @@ export interface AuditActor {
     userId: string | null;
 }
 
-interface AuditedAction {
+export interface AuditedAction {
     action: AuditAction;
     /** The member whom the action affects, such as the assignee of a task. */
     subjectId?: string | null;

@@ -9,7 +9,8 @@ import {
     EXPANSION_HORIZON_MS,
     MAX_EVENT_YEAR,
     MAX_EXPANSION_STEP_COUNT,
-    MAX_OCCURRENCE_COUNT,
+    MAX_PAST_OCCURRENCE_COUNT,
+    MAX_UPCOMING_OCCURRENCE_COUNT,
     MIN_SERIES_YEAR,
 } from "./limits.ts";
 import { isSupportedRule } from "./rule-limits.ts";
@@ -49,7 +50,7 @@ export async function expandRule(
     // RFC 5545 counts DTSTART as an occurrence even if the rule does not match it.
     const starts = [firstStart];
     let upcomingCount = firstStart > now ? 1 : 0;
-    for (let stepCount = 1; upcomingCount < MAX_OCCURRENCE_COUNT; stepCount += 1) {
+    for (let stepCount = 1; upcomingCount < MAX_UPCOMING_OCCURRENCE_COUNT; stepCount += 1) {
         assert(stepCount <= MAX_EXPANSION_STEP_COUNT, "stepCount exceeds MAX_EXPANSION_STEP_COUNT");
         const time = iterator.next();
         if (time === null) {
@@ -64,7 +65,7 @@ export async function expandRule(
             await setImmediate();
         }
     }
-    return starts.slice(-(upcomingCount + MAX_OCCURRENCE_COUNT));
+    return starts.slice(-(upcomingCount + MAX_PAST_OCCURRENCE_COUNT));
 }
 
 /** An UNTIL without the UTC suffix is a wall-clock time in `zone`, and a date includes its day. */

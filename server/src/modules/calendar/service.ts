@@ -1,27 +1,29 @@
 import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
-import type { EventContent, EventDefinition, EventRecord, EventResponse } from "./definition.ts";
+import type { EventContent, EventRecord, EventResponse } from "./definition.ts";
 import type { EventDetails, EventInput, NewEvent, OccurrenceParams } from "./schemas.ts";
 
 import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
 
 import { ApiError } from "../../api/api-error.ts";
 import { assertActiveMembers } from "../members/index.ts";
+import { enforceRateLimit } from "../rate-limits/index.ts";
 import { changeEvent } from "./change-event.ts";
 import { hasSameTimes } from "./definition.ts";
+import { buildDefinition, createOverride, reviseDefinition } from "./edit-definition.ts";
 import { resolveMemberEmails } from "./guests.ts";
+import { GUEST_MAIL_LIMIT } from "./limits.ts";
 import { findOccurrence } from "./occurrence-repository.ts";
 import { authorizeEventAccess, authorizeEventChange } from "./policy.ts";
 import { getEventDetails } from "./queries.ts";
-import { buildRecurrenceRule, remapExceptions } from "./recurrence.ts";
 
 export async function createEvent(
     context: ServerContext,
     caller: Caller,
     { id = randomUUID(), ...input }: NewEvent,
 ): Promise<EventDetails> {
+    await limitGuestMail(context, caller, input);
     await changeEvent(context, getChangeTarget(caller, id), (current, transaction) => {
         const previous = current && authorizeEventChange(caller, current);
         return applyInput(context, transaction, caller, { id, input, previous });
@@ -35,6 +37,7 @@ export async function updateEvent(
     id: string,
     input: EventInput,
 ): Promise<EventDetails> {
+    await limitGuestMail(context, caller, input);
     await changeEvent(context, getChangeTarget(caller, id), (current, transaction) => {
         const previous = authorizeEventChange(caller, current);
         return applyInput(context, transaction, caller, { id, input, previous });
@@ -87,6 +90,16 @@ export function respondToEvent(
     });
 }
 
+async function limitGuestMail(
+    context: ServerContext,
+    { userId }: Caller,
+    { externalEmails }: EventInput,
+): Promise<void> {
+    if (externalEmails.length > 0) {
+        await enforceRateLimit(context, GUEST_MAIL_LIMIT, userId);
+    }
+}
+
 function getChangeTarget({ orgId, userId }: Caller, eventId: string) {
     return { actorId: userId, eventId, orgId };
 }
@@ -119,62 +132,4 @@ async function applyInput(
             response: responses.get(userId) ?? "pending",
         })),
     };
-}
-
-async function buildDefinition(
-    previous: EventDefinition | undefined,
-    { externalEmails, ...fields }: Omit<EventInput, "attendeeIds">,
-    now: Date,
-): Promise<EventDefinition> {
-    const invitedSequence = previous ? previous.sequence + 1 : 0;
-    const retainedAttendees =
-        previous && hasSameTimes(previous, fields) ? previous.externalAttendees : [];
-    const definition: EventDefinition = {
-        exceptions: {},
-        externalOrganizer: null,
-        invitationRecurrenceId: null,
-        invitationUid: null,
-        recurrenceRule: null,
-        sequence: 0,
-        timeZoneDefinition: null,
-        ...previous,
-        ...fields,
-        externalAttendees: [...new Set(externalEmails)].map(
-            (email) =>
-                retainedAttendees.find((attendee) => attendee.email === email) ?? {
-                    email,
-                    invitedSequence,
-                    response: "pending",
-                },
-        ),
-    };
-    definition.recurrenceRule = buildRecurrenceRule(definition);
-    if (previous === undefined) {
-        return definition;
-    }
-    definition.exceptions = await remapExceptions(previous, definition, now);
-    return reviseDefinition(previous, definition);
-}
-
-function reviseDefinition(previous: EventDefinition, next: EventDefinition): EventDefinition {
-    return isDeepStrictEqual(previous, next) ? next : { ...next, sequence: previous.sequence + 1 };
-}
-
-/** Omits what equals the series, so that a later change of the series still applies to it. */
-function createOverride(
-    series: EventDefinition,
-    recurrenceId: string,
-    { end, isAllDay, start, ...texts }: EventContent,
-): Partial<EventContent> {
-    const hasSeriesTimes =
-        start === recurrenceId &&
-        isAllDay === series.isAllDay &&
-        Date.parse(end) - Date.parse(start) === Date.parse(series.end) - Date.parse(series.start);
-    const override: Partial<EventContent> = hasSeriesTimes ? {} : { end, isAllDay, start };
-    for (const field of ["title", "location", "notes"] as const) {
-        if (texts[field] !== series[field]) {
-            override[field] = texts[field];
-        }
-    }
-    return override;
 }

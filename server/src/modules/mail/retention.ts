@@ -4,10 +4,21 @@ import type { RetentionRule } from "../../hooks/retention.ts";
 import { sql } from "kysely";
 
 import { countRows } from "../../database/count-rows.ts";
+import { deleteExpiredReceivedEvents } from "./itip/received-event.ts";
 import { deleteMatchingMail } from "./mailbox/bulk-deletion.ts";
 
 export function createMailRetentionRules(context: ServerContext): RetentionRule[] {
-    return [createRule(context, "mail", "receivedAt"), createRule(context, "trash", "trashedAt")];
+    const mailRule = createRule(context, "mail", "receivedAt");
+    return [
+        {
+            ...mailRule,
+            async deleteExpired(expiry) {
+                await mailRule.deleteExpired(expiry);
+                await deleteExpiredReceivedEvents(context.database, expiry);
+            },
+        },
+        createRule(context, "trash", "trashedAt"),
+    ];
 }
 
 function createRule(

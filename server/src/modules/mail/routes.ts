@@ -3,11 +3,17 @@ import type { Route } from "../../http/route.ts";
 
 import { z } from "zod";
 
-import { idParamsSchema } from "../../api/schemas.ts";
+import { idParamsSchema, languageSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
 import { searchQuerySchema } from "../search/index.ts";
 import { answerInvitation } from "./itip/invitations.ts";
-import { deleteMail, emptyFolder, setSignature, updateMail } from "./mailbox/changes.ts";
+import {
+    deleteMail,
+    emptyFolder,
+    setLanguage,
+    setSignature,
+    updateMail,
+} from "./mailbox/changes.ts";
 import { getMail, getMailboxState, listMail, searchMail } from "./mailbox/queries.ts";
 import { saveDraft, sendMail } from "./outbound/submit.ts";
 import {
@@ -135,6 +141,16 @@ export function createMailRoutes(context: ServerContext): Route[] {
             input: { body: signatureSchema },
             output: z.void(),
             handle: ({ body, caller }) => setSignature(context, caller, body.signature),
+        }),
+        defineRoute({
+            operationId: "setMailLanguage",
+            method: "put",
+            path: "/mailbox/language",
+            summary: "Set the language of the caller's invitations and replies to invitations",
+            access: "member",
+            input: { body: z.object({ language: languageSchema }) },
+            output: z.void(),
+            handle: ({ body, caller }) => setLanguage(context, caller, body.language),
         }),
     ];
 }

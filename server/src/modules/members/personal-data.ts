@@ -26,7 +26,15 @@ export function createMemberDataHandler(context: ServerContext): PersonalDataHan
             createJsonEntry(PROFILE_PATH, () =>
                 context.database
                     .selectFrom("users")
-                    .select(["id", "displayName", "email", "role", "status", "createdAt"])
+                    .select([
+                        "id",
+                        "displayName",
+                        "email",
+                        "role",
+                        "status",
+                        "language",
+                        "createdAt",
+                    ])
                     .where("id", "=", subject.userId)
                     .executeTakeFirstOrThrow(),
             ),
@@ -41,6 +49,7 @@ export async function anonymizeMember(transaction: Transaction, userId: string):
         .set({
             displayName: "Former member",
             email: `${userId}@erased.invalid`,
+            language: "en",
             passwordHash: null,
             photoFileId: null,
             photoSizeBytes: null,

@@ -4,8 +4,18 @@ import type { SignInInput } from "./schemas.ts";
 
 import { ApiError } from "../../api/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
-import { appendAuditEntry } from "../audit/index.ts";
-import { assertPasswordsAllowed, lockOrgAccounts } from "../orgs/index.ts";
+import {
+    appendAuditEntry,
+    appendFailedSignIn,
+    recordThrottledSignIn,
+    recordUnidentifiedSignIn,
+} from "../audit/index.ts";
+import {
+    assertPasswordsAllowed,
+    findOrgByDomain,
+    getEmailDomain,
+    lockOrgAccounts,
+} from "../orgs/index.ts";
 import { startSession } from "../sessions/index.ts";
 import { verifyPassword } from "./hashing.ts";
 import { findCredentials } from "./repository.ts";
@@ -20,8 +30,17 @@ export async function signInWithPassword(
     const member = await findCredentials(context.database, email);
     const isValid = await verifyThrottled(context, { email, ipAddress, kind: "password" }, () =>
         verifyPassword(member?.passwordHash ?? null, password),
-    );
+    ).catch(async (error: unknown) => {
+        if (member && error instanceof ApiError && error.code === "rate_limited") {
+            await recordThrottledSignIn(context, { ipAddress, orgId: member.orgId }, member.id);
+        }
+        throw error;
+    });
     if (member === undefined) {
+        const org = await findOrgByDomain(context.database, getEmailDomain(email));
+        if (org) {
+            await recordUnidentifiedSignIn(context, { ipAddress, orgId: org.id });
+        }
         throw createCredentialsError();
     }
 
@@ -33,12 +52,7 @@ export async function signInWithPassword(
         const currentCredentials = await findCredentials(transaction, email);
         const isVerified = isValid && currentCredentials?.passwordHash === member.passwordHash;
         if (!isVerified || currentCredentials.status !== "active") {
-            const anonymousActor = { ipAddress, orgId, userId: null };
-            await appendAuditEntry(context, transaction, anonymousActor, {
-                action: "auth.sign_in_failed",
-                subjectId: userId,
-                targetId: userId,
-            });
+            await appendFailedSignIn(context, transaction, { ipAddress, orgId }, userId);
             return isVerified
                 ? new ApiError("deactivated", `Member ${userId} is deactivated`)
                 : createCredentialsError();

@@ -15,8 +15,9 @@ import { getOrgRoom } from "../../realtime/rooms.ts";
 import { appendAuditEntry } from "../audit/index.ts";
 import { getMember } from "../members/index.ts";
 import { lockOrgAccounts } from "../orgs/index.ts";
-import { completeAttempt, startAttempt } from "./attempts.ts";
+import { consumeAttempt, startAttempt } from "./attempts.ts";
 import { createMissingEmailError, findLinkedMember, linkIdentity } from "./identities.ts";
+import { fetchIdentity } from "./openid.ts";
 import { findProvider, saveProvider } from "./providers.ts";
 
 export async function getSsoState(context: ServerContext, orgId: string): Promise<SsoState> {
@@ -48,12 +49,13 @@ export async function completeSsoTest(
     result: AuthorizationResult,
 ): Promise<SsoState> {
     const { orgId, userId } = caller;
-    const { identity, settings } = await completeAttempt(context, result, { isTest: true, orgId });
+    const attempt = await consumeAttempt(context, result, { isTest: true, orgId });
+    const identity = await fetchIdentity(context, attempt, result);
     if (identity.email === undefined) {
         throw createMissingEmailError();
     }
     return changeSso(context, caller, async (transaction) => {
-        await saveProvider(context, transaction, orgId, settings);
+        await saveProvider(context, transaction, orgId, attempt.settings);
         const { email } = await getMember(transaction, orgId, userId);
         const linkedMember = await findLinkedMember(transaction, orgId, identity);
         if (identity.email !== email || (linkedMember && linkedMember.id !== userId)) {

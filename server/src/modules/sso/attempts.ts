@@ -1,11 +1,11 @@
 import type { ServerContext } from "../../context.ts";
-import type { ProviderIdentity } from "./openid.ts";
+import type { CompletedAttempt } from "./openid.ts";
 import type { AuthorizationRequest, AuthorizationResult, ProviderSettings } from "./schemas.ts";
 
 import { ApiError } from "../../api/api-error.ts";
 import { addMilliseconds, MINUTE_MS } from "../../clock.ts";
 import { generateToken, hashToken } from "../../crypto/tokens.ts";
-import { buildAuthorizationRequest, fetchIdentity } from "./openid.ts";
+import { buildAuthorizationRequest } from "./openid.ts";
 import { settingsCipher } from "./providers.ts";
 
 export const SSO_ATTEMPT_LIFETIME_MS = 10 * MINUTE_MS;
@@ -40,14 +40,14 @@ export async function startAttempt(
 }
 
 /** Consumes the callback's attempt if it matches `filter`, so a repeated callback is refused. */
-export async function completeAttempt(
+export async function consumeAttempt(
     context: ServerContext,
-    result: AuthorizationResult,
+    { callbackUrl }: AuthorizationResult,
     filter: { isTest: boolean; orgId?: string },
-): Promise<Attempt & { identity: ProviderIdentity }> {
-    const state = new URL(result.callbackUrl).searchParams.get("state") ?? "";
+): Promise<CompletedAttempt & { orgId: string }> {
+    const state = new URL(callbackUrl).searchParams.get("state") ?? "";
     const now = context.clock.now();
-    const { encryptedSettings, expiresAt, isTest, nonce, orgId } = await context.database
+    const { encryptedSettings, expiresAt, nonce, orgId } = await context.database
         .deleteFrom("ssoAttempts")
         .where((where) => where.and({ ...filter, stateHash: hashToken(state) }))
         .where("expiresAt", ">", now)
@@ -57,6 +57,5 @@ export async function completeAttempt(
         );
     const settings = settingsCipher.decrypt(context.config, orgId, encryptedSettings);
     const elapsedMs = SSO_ATTEMPT_LIFETIME_MS - (expiresAt.getTime() - now.getTime());
-    const identity = await fetchIdentity(context, { elapsedMs, nonce, settings, state }, result);
-    return { identity, isTest, orgId, settings };
+    return { elapsedMs, nonce, orgId, settings, state };
 }

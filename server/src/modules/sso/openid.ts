@@ -36,6 +36,11 @@ interface AttemptValues {
     state: string;
 }
 
+export interface CompletedAttempt extends AttemptValues {
+    /** The time between the authorization request and its callback. */
+    elapsedMs: number;
+}
+
 export async function buildAuthorizationRequest(
     dependencies: ServerDependencies,
     { nonce, settings, state }: AttemptValues,
@@ -64,7 +69,7 @@ export async function buildAuthorizationRequest(
 /** Redeems the code, and checks state, nonce, issuer, audience, expiry, signature and auth_time. */
 export async function fetchIdentity(
     dependencies: ServerDependencies,
-    { elapsedMs, nonce, settings, state }: AttemptValues & { elapsedMs: number },
+    { elapsedMs, nonce, settings, state }: CompletedAttempt,
     { callbackUrl, codeVerifier }: AuthorizationResult,
 ): Promise<ProviderIdentity> {
     try {

@@ -6,13 +6,14 @@ import type { AuthorizationRequest, SsoSignIn } from "./schemas.ts";
 import { ApiError } from "../../api/api-error.ts";
 import { MINUTE_MS } from "../../clock.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
-import { appendAuditEntry } from "../audit/index.ts";
+import { appendAuditEntry, appendFailedSignIn, recordUnidentifiedSignIn } from "../audit/index.ts";
 import { announceDirectoryChange } from "../members/index.ts";
 import { discoverOrg, lockOrgAccounts } from "../orgs/index.ts";
 import { enforceRateLimit } from "../rate-limits/index.ts";
 import { startSession } from "../sessions/index.ts";
-import { completeAttempt, startAttempt } from "./attempts.ts";
+import { consumeAttempt, startAttempt } from "./attempts.ts";
 import { resolveMember } from "./identities.ts";
+import { fetchIdentity } from "./openid.ts";
 import { findProvider, isSameClient } from "./providers.ts";
 
 // A whole site can share one IP address.
@@ -37,7 +38,13 @@ export async function completeSsoSignIn(
     { deviceId, deviceName, deviceOwnerId, ...result }: SsoSignIn,
     ipAddress: string | null,
 ): Promise<SessionTokens> {
-    const { identity, orgId, settings } = await completeAttempt(context, result, { isTest: false });
+    const attempt = await consumeAttempt(context, result, { isTest: false });
+    const { orgId, settings } = attempt;
+    const source = { ipAddress, orgId };
+    const identity = await fetchIdentity(context, attempt, result).catch(async (error: unknown) => {
+        await recordUnidentifiedSignIn(context, source);
+        throw error;
+    });
 
     // A refusal is returned, not thrown, so that its audit entry commits.
     const outcome = await context.database.transaction().execute(async (transaction) => {
@@ -49,14 +56,9 @@ export async function completeSsoSignIn(
         const member = await resolveMember(transaction, { ...provider, id: orgId }, identity);
         if (member.refusal) {
             if (member.userId !== undefined) {
-                const anonymousActor = { ipAddress, orgId, userId: null };
-                await appendAuditEntry(context, transaction, anonymousActor, {
-                    action: "auth.sign_in_failed",
-                    subjectId: member.userId,
-                    targetId: member.userId,
-                });
+                await appendFailedSignIn(context, transaction, source, member.userId);
             }
-            return member.refusal;
+            return member;
         }
 
         const { hasJoined, userId } = member;
@@ -73,10 +75,13 @@ export async function completeSsoSignIn(
             action: "auth.sign_in_sso",
             targetId: tokens.deviceId,
         });
-        return { hasJoined, tokens };
+        return { hasJoined, refusal: undefined, tokens };
     });
-    if (outcome instanceof ApiError) {
-        throw outcome;
+    if (outcome.refusal) {
+        if (outcome.userId === undefined) {
+            await recordUnidentifiedSignIn(context, source);
+        }
+        throw outcome.refusal;
     }
     if (outcome.hasJoined) {
         announceDirectoryChange(context, orgId);

@@ -66,5 +66,6 @@ export const mailCases: AuthorizationCases = {
             return { privateValues: [subject] };
         },
     },
+    setMailLanguage: { ...callerOnly, arrange: () => ({ body: { language: "de" } }) },
     setMailSignature: { ...callerOnly, arrange: () => ({ body: { signature: "Anna" } }) },
 };

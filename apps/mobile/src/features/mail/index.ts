@@ -7,6 +7,7 @@ import { MailSignatureScreen } from "./MailSignatureScreen";
 import { MailMessageScreen } from "./message/MailMessageScreen";
 
 export { MailRow } from "./list/MailRow";
+export { MailLanguage } from "./MailLanguage";
 export { MailMenuRow } from "./MailMenuRow";
 export { MailSettingsSection } from "./MailSettingsSection";
 

@@ -27,6 +27,7 @@ const DEFAULT_REMINDER_MINUTES = 10;
 export interface ParsedEvent {
     uid: string;
     method: string;
+    organizerEmail: string | null;
     sequence: number;
     recurrenceId: string | null;
     isCancelled: boolean;
@@ -46,10 +47,12 @@ interface CalendarScope {
 export function parseEvent(event: ICAL.Component, scope: CalendarScope): ParsedEvent {
     const start = readStart(event, scope);
     const [recurrenceId] = readWallTimes(event, "recurrence-id", scope.getZone);
+    const organizer = event.getFirstProperty("organizer");
     const seriesStart = scope.series ? readStart(scope.series, scope) : start;
     return {
         uid: readText(event, "uid"),
         method: scope.method,
+        organizerEmail: organizer && readAddress(organizer).email,
         sequence: readSequence(event),
         recurrenceId: recurrenceId ? toTimestamp(recurrenceId, seriesStart ?? recurrenceId) : null,
         isCancelled: scope.method === "CANCEL" || readText(event, "status") === "CANCELLED",

@@ -3,14 +3,22 @@ import type { EventDefinition, EventRecord } from "../../calendar/index.ts";
 import type { MailContent } from "../content/mail-content.ts";
 import type { Mailbox } from "../mailbox/mailbox.ts";
 import type { ParsedEvent } from "./parse-event.ts";
+import type { ReceivedEvent } from "./received-event.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
-import { idSchema } from "../../../api/schemas.ts";
 import { changeEvent, hasSameTimes, MAX_EXCEPTION_COUNT } from "../../calendar/index.ts";
 import { isOrgKeyUnavailable } from "../../keys/index.ts";
 import { deriveId } from "../derive-id.ts";
 import { MAX_CALENDAR_EVENT_COUNT } from "../limits.ts";
-import { findReceivedEvent, mergeEvent, saveReceivedEvent } from "./received-event.ts";
+import { applyReply } from "./apply-reply.ts";
+import { mergeRevisions } from "./merge-revisions.ts";
+import { findReceivedEvent, saveReceivedEvent } from "./received-event.ts";
+
+interface Target {
+    eventId: string;
+    /** The sender, if `eventId` derives from another address. */
+    forwarderEmail: string | null;
+}
 
 /** Applies the events of an inbound message, and returns the fields that link the message to them. */
 export async function receiveCalendar(
@@ -30,14 +38,17 @@ export async function receiveCalendar(
     const events: MailContent["events"] = [];
     const uids = [...new Set(parsedEvents.map((event) => event.uid))];
     for (const uid of uids.slice(0, MAX_CALENDAR_EVENT_COUNT)) {
-        // The sender is part of the id, so nobody else can change or cancel the event.
-        const id = deriveId(context.config, ["event", mailbox.ownerId, senderEmail, uid]);
         const revisions = parsedEvents
             .filter((event) => event.uid === uid)
             .slice(0, MAX_EXCEPTION_COUNT);
         try {
-            await applyRevisions(context, mailbox, id, revisions);
-            events.push({ id, recurrenceId: revisions[0]?.recurrenceId ?? null });
+            const target = await resolveTarget(context, mailbox, {
+                organizerEmail: revisions[0]?.organizerEmail ?? senderEmail,
+                senderEmail,
+                uid,
+            });
+            await applyRevisions(context, mailbox, target, revisions);
+            events.push({ id: target.eventId, recurrenceId: revisions[0]?.recurrenceId ?? null });
         } catch (error) {
             if (!(error instanceof ApiError) || isOrgKeyUnavailable(error)) {
                 throw error;
@@ -48,20 +59,51 @@ export async function receiveCalendar(
     return { events, eventTime: firstEvent.isCancelled ? null : firstEvent.definition };
 }
 
+/**
+ * An event's id derives from the address that may change it. A forwarded invitation takes its
+ * organiser's id while that is free, so that the organiser's later messages apply to it.
+ */
+async function resolveTarget(
+    { config, database }: ServerContext,
+    mailbox: Mailbox,
+    { organizerEmail, senderEmail, uid }: Record<"organizerEmail" | "senderEmail" | "uid", string>,
+): Promise<Target> {
+    const deriveEventId = (email: string) =>
+        deriveId(config, ["event", mailbox.ownerId, email, uid]);
+    const senderTarget = { eventId: deriveEventId(senderEmail), forwarderEmail: null };
+    if (
+        organizerEmail === senderEmail ||
+        (await findReceivedEvent(database, mailbox, senderTarget.eventId))
+    ) {
+        return senderTarget;
+    }
+    const organizerTarget = { eventId: deriveEventId(organizerEmail), forwarderEmail: senderEmail };
+    const current = await findReceivedEvent(database, mailbox, organizerTarget.eventId);
+    return canChange(organizerTarget, current) ? organizerTarget : senderTarget;
+}
+
+function canChange({ forwarderEmail }: Target, current: ReceivedEvent | null): boolean {
+    return forwarderEmail === null || current === null || current.forwarderEmail === forwarderEmail;
+}
+
 function applyRevisions(
     context: ServerContext,
     mailbox: Mailbox,
-    eventId: string,
+    target: Target,
     revisions: ParsedEvent[],
 ): Promise<void> {
-    const target = { actorId: null, eventId, orgId: mailbox.orgId };
-    return changeEvent(context, target, async (calendarEvent, transaction) => {
+    const { eventId, forwarderEmail } = target;
+    const change = { actorId: null, eventId, orgId: mailbox.orgId };
+    return changeEvent(context, change, async (calendarEvent, transaction) => {
         const previous = await findReceivedEvent(transaction, mailbox, eventId);
-        const next = revisions.reduce(mergeEvent, previous);
+        // The organiser's message can have arrived since `resolveTarget` ran.
+        const next = canChange(target, previous)
+            ? mergeRevisions(previous, revisions, forwarderEmail)
+            : null;
         if (next === null) {
             return calendarEvent;
         }
-        await saveReceivedEvent(transaction, mailbox, eventId, next);
+        await saveReceivedEvent(transaction, mailbox, eventId, next, context.clock.now());
         return calendarEvent && !next.isCancelled
             ? reviseEvent(calendarEvent, next.definition)
             : null;
@@ -79,29 +121,4 @@ function reviseEvent(event: EventRecord, definition: EventDefinition): EventReco
             keepsAnswer ? attendee : { ...attendee, response: "pending" },
         ),
     };
-}
-
-/** Records the answer of an outside attendee, who can answer only for their own address. */
-async function applyReply(
-    context: ServerContext,
-    { orgId, ownerId }: Mailbox,
-    senderEmail: string,
-    { attendees, recurrenceId, sequence, uid }: ParsedEvent,
-): Promise<void> {
-    const answer = attendees.find(({ email }) => email === senderEmail);
-    const eventId = idSchema.safeParse(uid).data;
-    if (!answer || !eventId || recurrenceId !== null) {
-        return;
-    }
-    await changeEvent(context, { actorId: null, eventId, orgId }, (event) => {
-        if (event?.organizerId !== ownerId) {
-            return event;
-        }
-        const externalAttendees = event.definition.externalAttendees.map((attendee) =>
-            attendee.email === answer.email && sequence >= attendee.invitedSequence
-                ? { ...attendee, response: answer.response }
-                : attendee,
-        );
-        return { ...event, definition: { ...event.definition, externalAttendees } };
-    });
 }

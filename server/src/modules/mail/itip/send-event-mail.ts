@@ -1,21 +1,17 @@
 import type { ServerContext } from "../../../context.ts";
 import type { Transaction } from "../../../database/database.ts";
-import type {
-    CalendarMessage,
-    EventChange,
-    EventDefinition,
-    EventRecord,
-} from "../../calendar/index.ts";
+import type { CalendarMessage, EventChange, EventRecord } from "../../calendar/index.ts";
 import type { RecordCipher } from "../../keys/index.ts";
 import type { Mailbox } from "../mailbox/mailbox.ts";
+import type { EventMailKind } from "./event-text.ts";
 
 import { buildCalendar, hasContentChanged } from "../../calendar/index.ts";
 import { getCallLink } from "../../calls/index.ts";
+import { getEmailDomain } from "../../orgs/index.ts";
 import { getOwnerAddress } from "../mailbox/mailbox.ts";
 import { composeContent } from "../outbound/compose.ts";
 import { enqueueOutgoingMail } from "../outbound/queue.ts";
-
-const REPLY_PREFIXES = { yes: "Accepted", no: "Declined", maybe: "Tentative" };
+import { formatEventMail } from "./event-text.ts";
 
 interface Sender {
     context: ServerContext;
@@ -23,7 +19,7 @@ interface Sender {
     transaction: Transaction;
 }
 
-/** Queues the iTIP messages that a change of an event owes to people outside the org. */
+/** Queues the iTIP messages that a change of an event owes to its guests or its organiser by mail. */
 export async function sendEventMail(
     context: ServerContext,
     transaction: Transaction,
@@ -48,7 +44,7 @@ async function sendReply(sender: Sender, { next, previous }: EventChange): Promi
     const { externalOrganizer: organizer, invitationUid: uid } = definition;
     if (organizer && uid) {
         const { email } = await getOwnerAddress(sender.transaction, sender.mailbox);
-        await sendCalendar(sender, REPLY_PREFIXES[response], [organizer], {
+        await sendCalendar(sender, response, [organizer], {
             method: "REPLY",
             uid,
             definition,
@@ -77,13 +73,13 @@ async function sendInvitations(
     const request = { method: "REQUEST", uid, definition, organizer, attendees, callLink } as const;
 
     const addedAttendees = subtractAttendees(attendees, previousAttendees);
-    await sendCalendar(sender, "Invitation", addedAttendees, request);
+    await sendCalendar(sender, "invitation", addedAttendees, request);
     if (hasContentChanged(change)) {
         const keptAttendees = subtractAttendees(attendees, addedAttendees);
-        await sendCalendar(sender, "Updated invitation", keptAttendees, request);
+        await sendCalendar(sender, "update", keptAttendees, request);
     }
     const removedAttendees = subtractAttendees(previousAttendees, attendees);
-    await sendCalendar(sender, "Cancelled", removedAttendees, {
+    await sendCalendar(sender, "cancellation", removedAttendees, {
         method: "CANCEL",
         uid,
         // A removed attendee does not learn what the same edit changed.
@@ -105,40 +101,35 @@ function subtractAttendees<Attendee extends { email: string }>(
 
 async function sendCalendar(
     { context, mailbox, transaction }: Sender,
-    subjectPrefix: string,
+    kind: EventMailKind,
     recipients: { email: string }[],
     message: CalendarMessage,
 ): Promise<void> {
     if (recipients.length === 0) {
         return;
     }
-    const { callLink, definition, method } = message;
-    const subject = `${subjectPrefix}: ${definition.title}`;
-    const paragraphs = [
-        [subject, formatEventTime(definition), definition.location].join("\n").trim(),
-        callLink && `Join the video call: ${callLink}`,
-        method === "REQUEST" && definition.notes,
-    ];
-    await enqueueOutgoingMail(context, transaction, mailbox, {
-        content: await composeContent(transaction, mailbox, {
-            to: recipients.map(({ email }) => ({ name: "", email })),
-            subject,
-            bodyText: paragraphs.filter(Boolean).join("\n\n"),
-        }),
-        calendar: { method, content: buildCalendar(message, context.clock.now()) },
-        recipients: recipients.map(({ email }) => email),
-    });
-}
-
-function formatEventTime({ end, isAllDay, start, timeZone }: EventDefinition): string {
-    if (isAllDay) {
-        const format = new Intl.DateTimeFormat("en-GB", { dateStyle: "full", timeZone: "UTC" });
-        return format.formatRange(Date.parse(start), Date.parse(end) - 1);
+    const { email: senderEmail, language } = await transaction
+        .selectFrom("users")
+        .select(["email", "language"])
+        .where("id", "=", mailbox.ownerId)
+        .executeTakeFirstOrThrow();
+    const calendar = {
+        method: message.method,
+        content: buildCalendar(message, context.clock.now()),
+    };
+    const emails = recipients.map(({ email }) => email);
+    const localEmails = emails.filter(
+        (email) => getEmailDomain(email) === getEmailDomain(senderEmail),
+    );
+    // The job delivers a message either to mailboxes of the org or to the relay.
+    for (const group of [localEmails, emails.filter((email) => !localEmails.includes(email))]) {
+        await enqueueOutgoingMail(context, transaction, mailbox, {
+            calendar,
+            content: await composeContent(transaction, mailbox, {
+                ...formatEventMail(kind, message, language),
+                to: group.map((email) => ({ name: "", email })),
+            }),
+            recipients: group,
+        });
     }
-    const format = new Intl.DateTimeFormat("en-GB", {
-        dateStyle: "full",
-        timeStyle: "short",
-        timeZone,
-    });
-    return `${format.formatRange(Date.parse(start), Date.parse(end))} (${timeZone})`;
 }

@@ -1,4 +1,5 @@
 import type { Caller } from "../../../api/caller.ts";
+import type { Language } from "../../../api/schemas.ts";
 import type { ServerContext } from "../../../context.ts";
 import type { MailChange, MailFolder } from "../schemas.ts";
 
@@ -86,4 +87,17 @@ export async function setSignature(
         .onConflict((conflict) => conflict.column("ownerId").doUpdateSet({ encryptedText }))
         .execute();
     announceMailboxChange(context, ownerId);
+}
+
+export async function setLanguage(
+    { database }: ServerContext,
+    { userId }: Caller,
+    language: Language,
+): Promise<void> {
+    await database
+        .updateTable("users")
+        .set({ language })
+        .where("id", "=", userId)
+        .where("language", "<>", language)
+        .execute();
 }

@@ -11,6 +11,7 @@ import { MAX_DELIVERY_AGE_MS } from "../limits.ts";
 import { deliverMails } from "../mailbox/delivery.ts";
 import { openMailbox } from "../mailbox/mailbox.ts";
 import { createFailureNotices } from "./failure-notice.ts";
+import { deliverCalendarMail, isLocalCalendarMail } from "./local-calendar.ts";
 import { outgoingMessageSchema, updateOutgoingMail } from "./queue.ts";
 import { transmitMessage } from "./transmit.ts";
 
@@ -31,6 +32,9 @@ export async function relayOutgoingMail(context: ServerContext, id: string): Pro
     const message = outgoingMessageSchema.parse(
         JSON.parse(mailbox.cipher.decryptText(id, row.encryptedMessage)),
     );
+    if (isLocalCalendarMail(message)) {
+        return deliverCalendarMail(context, mailbox, id, message);
+    }
 
     const outcome = await attemptDelivery(context, { ...message, createdAt, orgId });
     await saveOutcome(context, mailbox, id, outcome);

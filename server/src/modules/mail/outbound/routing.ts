@@ -20,7 +20,7 @@ interface RoutedMail {
 /** Splits a sent message by recipient domain, without its Bcc list. Call it outside a transaction. */
 export async function routeMail(
     context: ServerContext,
-    { content: { bcc, ...fields }, mailbox, receivedAt }: NewMail,
+    { content: { bcc, ...fields }, mailbox, receivedAt }: Omit<NewMail, "folder" | "id">,
 ): Promise<RoutedMail> {
     const content: NewMail["content"] = { ...fields, bcc: [], origin: "internal" };
     const emails = [...new Set([...content.to, ...content.cc, ...bcc].map(({ email }) => email))];

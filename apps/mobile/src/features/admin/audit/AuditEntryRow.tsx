@@ -24,11 +24,12 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactNode
         subject: useMember(subjectId)?.displayName ?? t("unknownMember"),
     };
     const isKnown = isAuditAction(action);
+    const icon = isKnown ? ACTION_ICONS[action] : "ellipsis-horizontal";
     return (
         <MenuRow
             hasChevron={false}
-            icon={isKnown ? ACTION_ICONS[action] : "ellipsis-horizontal"}
-            iconTone={action === "auth.sign_in_failed" ? "warning" : undefined}
+            icon={icon}
+            iconTone={icon === "warning-outline" ? "warning" : undefined}
             numberOfLines={0}
             onPress={onPress}
             title={isKnown ? t(`actions.${action}.sentence`, names) : t("unknownAction", names)}

@@ -8,6 +8,8 @@ export const ACTION_ICONS: Record<AuditAction, IconName> = {
     "auth.sign_in": "log-in-outline",
     "auth.sign_in_failed": "warning-outline",
     "auth.sign_in_sso": "log-in-outline",
+    "auth.sign_in_throttled": "warning-outline",
+    "auth.sign_in_unidentified": "warning-outline",
     "auth.sign_out": "log-out-outline",
     "call.guest_join": "enter-outline",
     "call.start": "videocam-outline",
