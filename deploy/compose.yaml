@@ -51,6 +51,12 @@ services:
         <<: *server
         depends_on:
             migrate: { condition: service_completed_successfully }
+        healthcheck:
+            test:
+                - CMD
+                - node
+                - --eval
+                - 'fetch("http://127.0.0.1:4000/ready").then((response) => process.exit(response.ok ? 0 : 1))'
         stop_grace_period: 1m
 
     janus:

@@ -13,7 +13,7 @@ import { createHttpServer } from "./http/http-server.ts";
 import { listenOnPort } from "./http/listen.ts";
 import { connectJobQueue } from "./jobs/job-queue.ts";
 import { createModules } from "./modules/index.ts";
-import { createKeyRing } from "./modules/keys/index.ts";
+import { assertMasterKeyMatches, createKeyRing } from "./modules/keys/index.ts";
 import { createAuthenticator } from "./modules/sessions/index.ts";
 import { acceptConnections } from "./realtime/connections.ts";
 import { connectProcessRelay } from "./realtime/process-relay.ts";
@@ -38,6 +38,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     const pool = await connectPool(config.DATABASE_URL, logger);
     const database = createDatabase(pool);
     await assertMigrated(database);
+    await assertMasterKeyMatches(database, config);
 
     const io = createSocketServer();
     const relayCommand = config.MULTI_PROCESS

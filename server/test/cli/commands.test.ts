@@ -127,6 +127,15 @@ test("verify-audit fails with the first altered entry", async () => {
     await expect(runCommand(["verify-audit"], environment)).rejects.toThrow("entry 1 is altered");
 });
 
+test("refuses a MASTER_KEY other than the database's", async () => {
+    await createAdminAndMember(server);
+    const MASTER_KEY = Buffer.alloc(32).toString("base64");
+
+    await expect(runCommand(["verify-audit"], { ...environment, MASTER_KEY })).rejects.toThrow(
+        /^MASTER_KEY does not decrypt/,
+    );
+});
+
 test.each([
     [["create-org", "--name", "Stadt"], /^--admin-email/],
     [["migrate", "--force"], /Unknown option '--force'/],

@@ -32,6 +32,15 @@ test("forbids caching of responses", async () => {
     expect(response.get("Cache-Control")).toBe("no-store");
 });
 
+test("sends security headers", async () => {
+    const { headers } = await http.get("/health");
+
+    expect(headers).toMatchObject({
+        "strict-transport-security": expect.stringContaining("max-age="),
+        "x-content-type-options": "nosniff",
+    });
+});
+
 test("keeps an idle connection open for longer than proxies and phones do", async () => {
     const response = await http.get("/health").set("Connection", "keep-alive");
 

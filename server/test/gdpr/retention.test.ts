@@ -66,14 +66,23 @@ test("sets no period by default", async () => {
     expect((await http.get("/org/retention")).body).toMatchObject(NO_PERIODS);
 });
 
-test("counts what a policy would delete, and deletes nothing", async () => {
-    const { admin, listRecords } = await createOrgWithRecords();
+test("counts what a policy would delete", async () => {
+    const { admin } = await createOrgWithRecords();
 
     const { body } = await admin.http
         .post("/org/retention/preview")
         .send({ mailDays: 7, messageDays: 7, trashDays: 7 });
 
     expect(body).toEqual({ mailCount: 2, messageCount: 1, trashCount: 2 });
+});
+
+test("deletes nothing in a preview", async () => {
+    const { admin, listRecords } = await createOrgWithRecords();
+
+    await admin.http
+        .post("/org/retention/preview")
+        .send({ mailDays: 7, messageDays: 7, trashDays: 7 });
+
     expect(await listRecords()).toEqual(ALL_RECORDS);
 });
 

@@ -50,10 +50,22 @@ test("refuses the next part of a running upload", async () => {
     await putPart(admin, file.id, 0, Buffer.from("a")).expect(423);
 });
 
-test("announces an outage once, and notifies only admins", async () => {
+test("announces an outage once", async () => {
     const { admin, filePath, key } = await createByokOrg(server);
     const member = await connectMember(server, { orgId: admin.orgId });
     const statusEvents = recordEvents(member.socket, "byok:status");
+    await key.revokeToken();
+
+    await Promise.all(Array.from({ length: 5 }, () => admin.http.get(filePath).expect(423)));
+    await admin.http.post("/org-key/verify").expect(200);
+
+    await Promise.all([admin, member].map(waitForDelivery));
+    expect(statusEvents).toEqual([{ byokStatus: "unreachable" }]);
+});
+
+test("notifies only admins of an outage", async () => {
+    const { admin, filePath, key } = await createByokOrg(server);
+    const member = await connectMember(server, { orgId: admin.orgId });
     const memberNotifications = recordEvents(member.socket, "notification:new");
     const adminNotifications = recordEvents(admin.socket, "notification:new");
     await key.revokeToken();
@@ -62,7 +74,6 @@ test("announces an outage once, and notifies only admins", async () => {
     await admin.http.post("/org-key/verify").expect(200);
 
     await Promise.all([admin, member].map(waitForDelivery));
-    expect(statusEvents).toEqual([{ byokStatus: "unreachable" }]);
     expect(adminNotifications).toMatchObject([{ kind: "byok_alert" }]);
     expect(memberNotifications).toEqual([]);
 });

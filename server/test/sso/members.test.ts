@@ -31,7 +31,7 @@ test("links an existing member by an address with capitals", async () => {
     expect((await signInWithSso(server, member.email)).body.userId).toBe(member.id);
 });
 
-test("activates an invited member under the provider's name, and audits it", async () => {
+test("activates an invited member under the provider's name", async () => {
     const { admin } = await createSsoOrg(server);
     const email = admin.email.replace(/.*@/, "ines.moreau@");
     await inviteAddresses(admin, [email]);
@@ -40,6 +40,15 @@ test("activates an invited member under the provider's name, and audits it", asy
 
     const { member } = (await getAccount(server, body.accessToken)).body;
     expect(member).toMatchObject({ displayName: "Ines Moreau", status: "active" });
+});
+
+test("audits an invited member's first sign-in", async () => {
+    const { admin } = await createSsoOrg(server);
+    const email = admin.email.replace(/.*@/, "ines.moreau@");
+    await inviteAddresses(admin, [email]);
+
+    await signInWithSso(server, email);
+
     const expectedActions = ["member.invite", "member.join", "auth.sign_in_sso"];
     expect(await listAuditActions(server, admin.orgId)).toEqual(expectedActions);
 });
@@ -111,12 +120,21 @@ test.each([{ email_verified: false }, { email: undefined }])(
     },
 );
 
-test("refuses a deactivated member, and audits it", async () => {
+test("refuses a deactivated member", async () => {
     const { admin, member } = await createSsoOrg(server);
     await signInWithSso(server, member.email);
     await admin.http.post(`/members/${member.id}/deactivate`);
 
     expect((await signInWithSso(server, member.email)).body.code).toBe("deactivated");
+});
+
+test("audits the sign-in of a deactivated member", async () => {
+    const { admin, member } = await createSsoOrg(server);
+    await signInWithSso(server, member.email);
+    await admin.http.post(`/members/${member.id}/deactivate`);
+
+    await signInWithSso(server, member.email);
+
     expect((await listAuditActions(server, admin.orgId)).at(-1)).toBe("auth.sign_in_failed");
 });
 
