@@ -1,74 +1,155 @@
-import type { Screen } from "../screen";
+import type { Screen, Step } from "../screen";
+
+import { setPreviewSwitch, waitForText } from "../actions";
+import { pickFile, uploadFile } from "../file-actions";
+import { refuseWrites } from "../server-states";
+
+const path = "/drive";
+const OPEN_MENU: Step = ["button", "drive:actions.open"];
+const OPEN_TRASH: Step = ["radio", "drive:view.trash"];
+const OPEN_SHARES: Step[] = [OPEN_MENU, ["button", "drive:share.title"]];
+const OPEN_NEW_FOLDER: Step[] = [
+    ["button", "common:add"],
+    ["button", "drive:newFolder"],
+];
+const CLEAR_SEARCH: Step = ["button", "common:clear"];
+
+const openFileMenu: Step = ({ page }) =>
+    page.getByRole("button", { name: /\sEscape routes\.png$/ }).click();
 
 export const driveScreens: Screen[] = [
     {
         name: "drive-home",
-        path: "/drive",
+        path,
         states: ["filled", "empty", "offline"],
         apiPath: /^\/drive\/items$/,
     },
     {
         name: "drive-folder",
-        path: "/drive",
+        path,
         steps: [["button", "Ward 4"]],
         states: ["filled", "offline"],
+        apiPath: /^\/drive\/items\?.*folderId=/,
     },
-    {
-        name: "drive-shared",
-        path: "/drive",
-        steps: [["radio", "drive:view.shared"]],
-        states: ["filled", "empty"],
+    ...["shared", "recent", "trash"].map((view): Screen => ({
+        name: `drive-${view}`,
+        path,
+        steps: [["radio", `drive:view.${view}`]],
+        states: ["filled", "empty", "offline"],
         apiPath: /^\/drive\/views\//,
+    })),
+    {
+        name: "drive-search",
+        path,
+        steps: [["searchbox", "drive:search", "handover"]],
+        cleanupSteps: [CLEAR_SEARCH],
+        states: ["filled", "empty", "offline"],
+        apiPath: /^\/search\/drive$/,
     },
     {
-        name: "drive-trash",
-        path: "/drive",
-        steps: [["radio", "drive:view.trash"]],
-        states: ["filled", "empty"],
+        name: "drive-search-short",
+        path,
+        steps: [["searchbox", "drive:search", "ha"]],
+        cleanupSteps: [CLEAR_SEARCH],
     },
-    { name: "drive-add", path: "/drive", steps: [["button", "common:add"]] },
+    { name: "drive-sort", path, steps: [["button", "drive:sort.title"]] },
+    { name: "drive-add", path, steps: [["button", "common:add"]] },
     {
-        name: "drive-new-folder",
-        path: "/drive",
+        name: "drive-upload-queued",
+        path,
+        isIsolated: true,
+        steps: [setPreviewSwitch("Airplane mode", true), uploadFile("Minutes.txt", "Agreed")],
+    },
+    {
+        name: "drive-upload-refused",
+        path,
+        isIsolated: true,
+        expectedFailure: /status of 403/,
         steps: [
-            ["button", "common:add"],
-            ["button", "drive:newFolder"],
+            refuseWrites(/^\/drive\/files$/, 403, "forbidden"),
+            uploadFile("Minutes.txt", "Agreed"),
+            waitForText("errors:forbidden"),
         ],
     },
-    { name: "drive-actions", path: "/drive", steps: [["button", "drive:actions.open"]] },
+    { name: "drive-new-folder", path, steps: OPEN_NEW_FOLDER, states: ["filled", "offline"] },
+    {
+        name: "drive-new-folder-invalid",
+        path,
+        isIsolated: true,
+        expectedFailure: /status of 409/,
+        steps: [
+            ...OPEN_NEW_FOLDER,
+            ["textbox", "drive:name", " ward 4"],
+            ["button", "common:create"],
+            waitForText("errors:name_taken"),
+        ],
+    },
+    { name: "drive-folder-actions", path, steps: [OPEN_MENU] },
+    { name: "drive-file-actions", path, steps: [openFileMenu] },
     {
         name: "drive-rename",
-        path: "/drive",
-        steps: [
-            ["button", "drive:actions.open"],
-            ["button", "drive:actions.rename"],
-        ],
+        path,
+        steps: [openFileMenu, ["button", "drive:actions.rename"]],
+        states: ["filled", "offline"],
     },
     {
         name: "drive-move",
-        path: "/drive",
+        path,
+        steps: [openFileMenu, ["button", "drive:actions.move"], ["button", "Ward 4"]],
+        apiPath: /^\/drive\/items\?.*folderId=/,
+    },
+    { name: "drive-replace", path, steps: [openFileMenu, ["button", "drive:actions.replace"]] },
+    {
+        name: "drive-replace-confirm",
+        path,
         steps: [
-            ["button", "drive:actions.open"],
-            ["button", "drive:actions.move"],
+            openFileMenu,
+            ["button", "drive:actions.replace"],
+            pickFile("Escape routes 2.png", "New", "files:source.document"),
+            waitForText("drive:replace.title"),
         ],
     },
+    { name: "drive-trash-actions", path, steps: [OPEN_TRASH, OPEN_MENU] },
+    {
+        name: "drive-delete",
+        path,
+        steps: [OPEN_TRASH, OPEN_MENU, ["button", "drive:actions.delete"]],
+    },
+    { name: "drive-empty-trash", path, steps: [OPEN_TRASH, ["button", "drive:trash.empty"]] },
     {
         name: "drive-share",
-        path: "/drive",
-        steps: [
-            ["button", "drive:actions.open"],
-            ["button", "drive:share.title"],
-        ],
+        path,
+        steps: OPEN_SHARES,
+        emptySteps: [openFileMenu, ["button", "drive:share.title"]],
         states: ["filled", "offline"],
         apiPath: /\/shares$/,
     },
+    { name: "drive-share-access", path, steps: [...OPEN_SHARES, ["button", "Marek Kowalski"]] },
+    {
+        name: "drive-share-leave",
+        path,
+        steps: [
+            ["radio", "drive:view.shared"],
+            OPEN_MENU,
+            ["button", "drive:share.people"],
+            ["button", "Anna Lindqvist"],
+            ["button", "drive:share.revoke"],
+        ],
+    },
     {
         name: "drive-add-people",
-        path: "/drive",
+        path,
+        steps: [...OPEN_SHARES, ["button", "drive:share.add"]],
+        states: ["filled", "offline"],
+    },
+    {
+        name: "drive-picker",
+        path: "/new-mail",
         steps: [
-            ["button", "drive:actions.open"],
-            ["button", "drive:share.title"],
-            ["button", "drive:share.add"],
+            ["button", "files:attach"],
+            ["button", "drive:picker.title"],
         ],
+        states: ["filled", "empty"],
+        apiPath: /^\/drive\/items$/,
     },
 ];

@@ -1,34 +1,145 @@
-import type { Screen } from "../screen";
+import type { MailMessage } from "@kontor/client/api";
+
+import type { Screen, Step } from "../screen";
+
+import { longPress, waitForText } from "../actions";
+import { openPatchedScreen, refuseWrites } from "../server-states";
+
+const path = "/mail";
+const OPEN_INBOX: Step = ["radio", "mail:folder.inbox"];
+const OPEN_JUNK: Step = ["radio", "mail:folder.junk"];
+const OPEN_MESSAGE: Step[] = [OPEN_INBOX, ["button", "Dictation for"]];
+const OPEN_FORGED_MESSAGE: Step[] = [OPEN_JUNK, ["button", "Your mailbox is almost full"]];
+const OPEN_DRAFT: Step[] = [
+    ["radio", "mail:folder.drafts"],
+    ["button", "Training day"],
+];
+const OPEN_ROW_MENU: Step[] = [OPEN_INBOX, longPress("Conference travel")];
+
+const pressBodyLink: Step = ({ page }) =>
+    page.locator("iframe").contentFrame().getByRole("link").click();
+
+function addDeliveryFailure(mail: MailMessage): MailMessage {
+    const recipients = [
+        {
+            email: "eva@outside.example",
+            reason: "rejected" as const,
+            serverReply: "550 No such user",
+        },
+    ];
+    return { ...mail, deliveryFailure: { recipients, subject: "Rota for February" } };
+}
 
 export const mailScreens: Screen[] = [
     {
         name: "mail-inbox",
-        path: "/mail",
+        path,
+        steps: [OPEN_INBOX],
         states: ["filled", "empty", "offline"],
         apiPath: /^\/mail$/,
     },
+    ...["sent", "drafts", "archive", "junk", "trash"].map((folder): Screen => ({
+        name: `mail-${folder}`,
+        path,
+        steps: [["radio", `mail:folder.${folder}`]],
+        states: ["filled", "empty"],
+    })),
+    { name: "mail-empty-junk", path, steps: [OPEN_JUNK, ["button", "mail:junk.empty"]] },
+    { name: "mail-row-actions", path, steps: OPEN_ROW_MENU },
+    {
+        name: "mail-selection",
+        path,
+        steps: [
+            ...OPEN_ROW_MENU,
+            ["button", "mail:selection.start"],
+            ["checkbox", "Dictation for"],
+        ],
+        cleanupSteps: [OPEN_INBOX],
+    },
     {
         name: "mail-message",
-        path: "/mail",
-        steps: [["button", "Dictation for"]],
+        path,
+        steps: OPEN_MESSAGE,
         states: ["filled", "offline"],
         apiPath: /^\/mail\//,
     },
-    { name: "mail-invitation", path: "/mail", steps: [["button", "Data protection audit"]] },
+    {
+        name: "mail-message-details",
+        path,
+        steps: [...OPEN_MESSAGE, ["button", "Francesca Bianchi"]],
+    },
+    { name: "mail-message-actions", path, steps: [...OPEN_MESSAGE, ["button", "common:options"]] },
+    { name: "mail-invitation", path, steps: [OPEN_INBOX, ["button", "Data protection audit"]] },
+    { name: "mail-forged", path, steps: OPEN_FORGED_MESSAGE },
+    {
+        name: "mail-link",
+        path,
+        steps: [...OPEN_FORGED_MESSAGE, pressBodyLink, waitForText("common:link.title")],
+    },
+    {
+        name: "mail-undelivered",
+        ...openPatchedScreen(path, /^\/mail\//, addDeliveryFailure, [
+            "button",
+            "Conference travel",
+        ]),
+    },
+    { name: "mail-reply", path, steps: [...OPEN_MESSAGE, ["button", "mail:respond.replyAll"]] },
+    { name: "mail-forward", path, steps: [...OPEN_MESSAGE, ["button", "mail:respond.forward"]] },
     {
         name: "mail-draft",
-        path: "/mail",
-        steps: [
-            ["radio", "mail:folder.drafts"],
-            ["button", "Training day"],
-        ],
+        path,
+        steps: OPEN_DRAFT,
+        states: ["filled", "offline"],
+        apiPath: /^\/mail\//,
     },
+    {
+        name: "mail-discard-draft",
+        path,
+        steps: [...OPEN_DRAFT, ["button", "mail:compose.discard"]],
+    },
+    { name: "mail-search-start", path: "/mail-search" },
     {
         name: "mail-search",
         path: "/mail-search",
-        steps: [["searchbox", "", "rota"]],
+        steps: [["searchbox", "", "anna"]],
         states: ["filled", "empty", "offline"],
+        apiPath: /^\/mail\/search$/,
     },
     { name: "mail-compose", path: "/new-mail", states: ["filled", "offline"] },
-    { name: "mail-signature", path: "/settings/signature" },
+    { name: "mail-attach", path: "/new-mail", steps: [["button", "files:attach"]] },
+    {
+        name: "mail-compose-invalid",
+        path: "/new-mail?to=eva@outside.example,max@outside",
+        steps: [["button", "mail:compose.send"]],
+    },
+    {
+        name: "mail-no-subject",
+        path: "/new-mail?to=eva@outside.example",
+        steps: [["button", "mail:compose.send"]],
+    },
+    {
+        name: "mail-suggestions",
+        path: "/new-mail",
+        isIsolated: true,
+        expectedFailure: /status of 403/,
+        steps: [refuseWrites(/^\/mail\//, 403, "forbidden"), ["textbox", "mail:field.to", "ma"]],
+    },
+    {
+        name: "mail-refused",
+        path,
+        isIsolated: true,
+        expectedFailure: /status of 400/,
+        steps: [
+            refuseWrites(/^\/mail\//, 400, "too_many_recipients"),
+            ...OPEN_DRAFT,
+            ["button", "mail:compose.send"],
+            waitForText("mail:refused_one"),
+        ],
+    },
+    {
+        name: "mail-signature",
+        path: "/settings/signature",
+        states: ["filled", "empty", "offline"],
+        apiPath: /^\/mailbox$/,
+    },
 ];

@@ -1,5 +1,6 @@
 import type { SendMailOptions } from "nodemailer";
 
+import type { Caller } from "../../src/api/caller.ts";
 import type { ServerContext } from "../../src/context.ts";
 import type { SeededOrg } from "./seeded-org.ts";
 
@@ -16,6 +17,7 @@ import {
     saveDraft,
     sendMail,
     setSignature,
+    updateMail,
 } from "../../src/modules/mail/index.ts";
 import { createWavFixture } from "../fixtures/audio.ts";
 import { backdateContext } from "./seeded-org.ts";
@@ -50,6 +52,20 @@ const MEMBER_MESSAGES = [
             "Here is what we agreed on Tuesday:\n\n1. The handover moves to 13:45.\n2. Ward 4 tries the new checklist first.\n\nSofia",
     },
     {
+        sender: "elise",
+        ageMs: 12 * DAY_MS,
+        to: [ANNA],
+        subject: "Budget approved",
+        bodyText: "The board approved the budget for the new pumps.\n\nElise",
+    },
+    {
+        sender: "marek",
+        ageMs: 15 * DAY_MS,
+        to: [ANNA],
+        subject: "Cake in the kitchen",
+        bodyText: "Help yourselves before the late shift finds it.\n\nMarek",
+    },
+    {
         sender: "anna",
         ageMs: 5 * HOUR_MS,
         to: [MAREK],
@@ -78,6 +94,9 @@ export async function seedMail(context: ServerContext, org: SeededOrg): Promise<
         .where("receivedAt", "<", addMilliseconds(context.clock.now(), -UNREAD_AGE_MS))
         .execute();
 
+    await moveOldestMessage(context, anna, "trash");
+    await moveOldestMessage(context, anna, "archive");
+
     const draft = draftSchema.parse({
         operationId: randomUUID(),
         to: [MAREK],
@@ -86,6 +105,21 @@ export async function seedMail(context: ServerContext, org: SeededOrg): Promise<
     });
     await saveDraft(backdateContext(context, DAY_MS), anna, randomUUID(), draft);
     await setSignature(context, anna, `${ANNA.name}\n${org.name}`);
+}
+
+async function moveOldestMessage(
+    context: ServerContext,
+    caller: Caller,
+    folder: "archive" | "trash",
+): Promise<void> {
+    const { id } = await context.database
+        .selectFrom("mailMessages")
+        .select("id")
+        .where("ownerId", "=", caller.userId)
+        .where("folder", "=", "inbox")
+        .orderBy("receivedAt")
+        .executeTakeFirstOrThrow();
+    await updateMail(context, caller, id, { folder, operationId: randomUUID() });
 }
 
 function listOutsideMessages(

@@ -2,7 +2,7 @@ export { createMailDependencies, type MailDependencies } from "./dependencies.ts
 export { parseMessage } from "./inbound/parse-message.ts";
 export { receiveMessage } from "./inbound/receive.ts";
 export { SmtpError } from "./inbound/smtp-listener.ts";
-export { setSignature } from "./mailbox/changes.ts";
+export { setSignature, updateMail } from "./mailbox/changes.ts";
 export { createMailModule } from "./module.ts";
 export { saveDraft, sendMail } from "./outbound/submit.ts";
 export { draftSchema } from "./schemas.ts";

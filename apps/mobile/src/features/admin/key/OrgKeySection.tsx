@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 
 import { useOrgKey } from "@kontor/client/admin";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { MenuRow, Section, Skeleton, useOpenMoreScreen } from "../../../components";
 import { useErrorText } from "../../../i18n";
 import { OrgKeyCard } from "./OrgKeyCard";
 
 export function OrgKeySection(): ReactNode {
-    const { t } = useTranslation("orgKey");
+    const { t } = useTranslation(["orgKey", "common"]);
     const getErrorText = useErrorText();
     const openMoreScreen = useOpenMoreScreen();
     const { data: orgKey, error } = useOrgKey();
@@ -24,7 +25,11 @@ export function OrgKeySection(): ReactNode {
                     title={t("status.unknown")}
                 />
             )}
-            {!orgKey && !error && <Skeleton className="h-[164px] rounded-row" />}
+            {!orgKey && !error && (
+                <View accessible aria-label={t("common:loading")} role="progressbar">
+                    <Skeleton className="h-[164px] rounded-row" />
+                </View>
+            )}
         </Section>
     );
 }

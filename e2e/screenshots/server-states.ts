@@ -1,0 +1,32 @@
+// Steps for the states that the seeded server is never in. Their screens must be `isIsolated`.
+import type { ErrorCode } from "@kontor/client/api";
+
+import type { Action, Screen, Step } from "./screen";
+
+import { patchResponses } from "./actions";
+
+/** Opens `path` for the first time, while `patch` rewrites the responses from `apiPath`. */
+export function openPatchedScreen<Body>(
+    path: string,
+    apiPath: RegExp,
+    patch: (body: Body) => Body,
+    ...steps: Step[]
+): Omit<Screen, "name"> {
+    return {
+        path: "/",
+        isIsolated: true,
+        steps: [patchResponses(apiPath, patch), (device) => device.openPath(path), ...steps],
+    };
+}
+
+/** Answers later writes to `apiPath` with `code`. */
+export function refuseWrites(apiPath: RegExp, status: number, code: ErrorCode): Action {
+    return ({ page, serverUrl }) =>
+        page.route(
+            (url) => url.origin === serverUrl && apiPath.test(url.pathname),
+            (route, request) =>
+                request.method() === "GET"
+                    ? route.continue()
+                    : route.fulfill({ json: { code, message: "" }, status }),
+        );
+}
