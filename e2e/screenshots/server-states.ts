@@ -1,9 +1,11 @@
-// Steps for the states that the seeded server is never in. Their screens must be `isIsolated`.
+// Steps and values for the states that the seeded server is never in.
 import type { ErrorCode } from "@kontor/client/api";
 
 import type { Action, Screen, Step } from "./screen";
 
 import { patchResponses } from "./actions";
+
+export const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 
 /** Opens `path` for the first time, while `patch` rewrites the responses from `apiPath`. */
 export function openPatchedScreen<Body>(
@@ -19,7 +21,7 @@ export function openPatchedScreen<Body>(
     };
 }
 
-/** Answers later writes to `apiPath` with `code`. */
+/** Answers later writes to `apiPath` with `code`. The screen must be `isIsolated`. */
 export function refuseWrites(apiPath: RegExp, status: number, code: ErrorCode): Action {
     return ({ page, serverUrl }) =>
         page.route(

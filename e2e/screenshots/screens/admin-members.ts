@@ -1,6 +1,7 @@
 import type { Screen, Step } from "../screen";
 
 import { signInApi, waitForText } from "../actions";
+import { UNKNOWN_ID } from "../server-states";
 import { ADMIN_EMAIL } from "../visits";
 
 const path = "/admin/members";
@@ -44,7 +45,7 @@ export const adminMemberScreens: Screen[] = [
     { name: "admin-member", path, steps: [OPEN_ACTIVE_MEMBER], states: ["filled", "offline"] },
     {
         name: "admin-missing-member",
-        path: `${path}/00000000-0000-4000-8000-000000000000`,
+        path: `${path}/${UNKNOWN_ID}`,
         apiPath: /^\/members$/,
     },
     { name: "admin-promote", path, steps: [OPEN_ACTIVE_MEMBER, ["switch", "people:role.admin"]] },

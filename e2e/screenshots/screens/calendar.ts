@@ -1,9 +1,10 @@
 import type { Screen, Step } from "../screen";
 
 import { setPreviewSwitch } from "../actions";
+import { UNKNOWN_ID } from "../server-states";
 
 const path = "/calendar";
-const MISSING_ID = "00000000-0000-4000-8000-000000000000";
+
 const OPEN_OWN_EVENT: Step = ["button", "Interview: ward manager"];
 const OPEN_AGENDA: Step = ["radio", "calendar:mode.agenda"];
 const OPEN_DAY: Step = ["radio", "calendar:mode.day"];
@@ -45,7 +46,7 @@ export const calendarScreens: Screen[] = [
     },
     {
         name: "calendar-missing-event",
-        path: `/events/${MISSING_ID}`,
+        path: `/events/${UNKNOWN_ID}`,
         apiPath: /^\/events\//,
         expectedFailure: /status of 404/,
     },

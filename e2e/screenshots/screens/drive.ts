@@ -2,7 +2,7 @@ import type { Screen, Step } from "../screen";
 
 import { setPreviewSwitch, waitForText } from "../actions";
 import { pickFile, uploadFile } from "../file-actions";
-import { refuseWrites } from "../server-states";
+import { refuseWrites, UNKNOWN_ID } from "../server-states";
 
 const path = "/drive";
 const OPEN_MENU: Step = ["button", "drive:actions.open"];
@@ -51,6 +51,11 @@ export const driveScreens: Screen[] = [
         path,
         steps: [["searchbox", "drive:search", "ha"]],
         cleanupSteps: [CLEAR_SEARCH],
+    },
+    {
+        name: "drive-missing-folder",
+        path: `${path}/folders/${UNKNOWN_ID}`,
+        expectedFailure: /status of 404/,
     },
     { name: "drive-sort", path, steps: [["button", "drive:sort.title"]] },
     { name: "drive-add", path, steps: [["button", "common:add"]] },

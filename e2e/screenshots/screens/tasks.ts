@@ -1,10 +1,10 @@
 import type { Screen, Step } from "../screen";
 
 import { longPress, waitForText } from "../actions";
-import { refuseWrites } from "../server-states";
+import { refuseWrites, UNKNOWN_ID } from "../server-states";
 
 const path = "/tasks";
-const MISSING_ID = "00000000-0000-4000-8000-000000000000";
+
 const OPEN_MINE: Step = ["radio", "tasks:filter.mine"];
 const OPEN_TASK: Step = ["button", "Order infusion pumps"];
 const OPEN_FORM: Step = ["button", "tasks:newTask"];
@@ -40,7 +40,7 @@ export const taskScreens: Screen[] = [
     { name: "tasks-details", path, steps: [OPEN_TASK], states: ["filled", "offline"] },
     {
         name: "tasks-missing-task",
-        path: `/tasks/${MISSING_ID}`,
+        path: `/tasks/${UNKNOWN_ID}`,
         apiPath: /^\/tasks\//,
         expectedFailure: /status of 404/,
     },

@@ -1,3 +1,4 @@
+import { getErrorCode } from "@kontor/client/api";
 import { type DriveLocation, useDriveItem } from "@kontor/client/drive";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,8 +26,9 @@ export function DriveBrowser({ location }: { location: DriveLocation }): ReactNo
     const [searchText, setSearchText] = useState("");
     const [isAdding, setIsAdding] = useState(false);
     const { folderId, view } = location;
-    const folder = useDriveItem(folderId).data?.item;
-    const canAdd = folder?.canEdit ?? true;
+    const { data: details, error } = useDriveItem(folderId);
+    const folder = details?.item;
+    const canAdd = getErrorCode(error) !== "not_found" && (folder?.canEdit ?? true);
     const query = searchText.trim();
     const isSortable = query === "" && (folderId !== null || view === "mine");
 

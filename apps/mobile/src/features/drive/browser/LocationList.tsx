@@ -8,12 +8,14 @@ import {
     useDriveUploads,
 } from "@kontor/client/drive";
 import { useSession } from "@kontor/client/session";
+import { useTranslation } from "react-i18next";
 
-import { ErrorState, List } from "../../../components";
+import { EmptyState, List } from "../../../components";
 import { usePreferences } from "../../../preferences";
 import { UploadRow } from "../items/UploadRow";
 import { useItemRows } from "../items/use-item-rows";
 import { EmptyLocation } from "./EmptyLocation";
+import { useOpenLocation } from "./locations";
 import { TrashNotice } from "./TrashNotice";
 
 export function LocationList({
@@ -33,7 +35,7 @@ export function LocationList({
     );
 
     if (getErrorCode(query.error) === "not_found") {
-        return <ErrorState error={query.error} onRetry={query.refetch} />;
+        return <MissingFolder view={view} />;
     }
     return (
         <>
@@ -54,6 +56,22 @@ export function LocationList({
             />
             {menu}
         </>
+    );
+}
+
+function MissingFolder({ view }: Pick<DriveLocation, "view">): ReactNode {
+    const { t } = useTranslation("drive");
+    const openLocation = useOpenLocation();
+    return (
+        <EmptyState
+            action={{
+                label: t("missing.action"),
+                onPress: () => openLocation({ folderId: null, view }),
+            }}
+            icon="folder-outline"
+            message={t("missing.message")}
+            title={t("missing.title")}
+        />
     );
 }
 
