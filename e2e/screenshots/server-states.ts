@@ -5,6 +5,8 @@ import type { Action, Screen, Step } from "./screen";
 
 import { patchResponses } from "./actions";
 
+/** A member whose Drive and mailbox appear in no list picture, so that steps can add to them. */
+export const UNPICTURED_EMAIL = "tomas.novak@klinikum.example";
 export const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
 
 /** Opens `path` for the first time, while `patch` rewrites the responses from `apiPath`. */
@@ -21,7 +23,10 @@ export function openPatchedScreen<Body>(
     };
 }
 
-/** Answers later writes to `apiPath` with `code`. The screen must be `isIsolated`. */
+/** Ends `refuseWrites`. */
+export const restoreServer: Action = ({ page }) => page.unrouteAll();
+
+/** Answers later writes to `apiPath` with `code`. */
 export function refuseWrites(apiPath: RegExp, status: number, code: ErrorCode): Action {
     return ({ page, serverUrl }) =>
         page.route(

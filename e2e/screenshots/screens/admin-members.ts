@@ -1,6 +1,7 @@
 import type { Screen, Step } from "../screen";
 
 import { signInApi, waitForText } from "../actions";
+import { DISCARD_FORM } from "../form-steps";
 import { UNKNOWN_ID } from "../server-states";
 import { ADMIN_EMAIL } from "../visits";
 
@@ -13,7 +14,7 @@ const OPEN_ERASURE: Step[] = [OPEN_DEACTIVATED_MEMBER, ["button", "privacy:erasu
 function inviteAddresses(text: string): Omit<Screen, "name"> {
     return {
         path: "/admin/invite",
-        isIsolated: true,
+
         steps: [
             ["textbox", "admin:invite.addresses", text],
             ["button", "admin:invite.submit"],
@@ -82,6 +83,7 @@ export const adminMemberScreens: Screen[] = [
     {
         name: "admin-invite-invalid",
         ...inviteAddresses("ines.moreau@klinikum.example\nLukas Berger"),
+        cleanupSteps: DISCARD_FORM,
     },
     {
         name: "admin-invite-results",

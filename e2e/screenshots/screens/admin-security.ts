@@ -29,14 +29,6 @@ function openSso(ssoEnabled: boolean, ...steps: Step[]): Omit<Screen, "name"> {
 
 export const adminSecurityScreens: Screen[] = [
     { name: "admin-key", path, states: ["filled", "empty", "offline"], apiPath: /^\/org-key$/ },
-    {
-        name: "admin-key-unreachable",
-        ...openKey({
-            byokStatus: "unreachable",
-            failureCode: "key_access_denied",
-            rewrap: { remainingCount: 740, totalCount: 1200 },
-        }),
-    },
     { name: "admin-rotate-key", path, steps: [["button", "orgKey:rotate.action"]] },
     { name: "admin-disconnect-key", path, steps: [["button", "orgKey:disconnect.action"]] },
     { name: "admin-connect-key", path, steps: [CONNECT_KEY], states: ["filled", "offline"] },
@@ -52,8 +44,6 @@ export const adminSecurityScreens: Screen[] = [
         states: ["filled", "offline"],
     },
     { name: "admin-sso", path: "/admin/sso", states: ["empty"], apiPath: /^\/sso$/ },
-    { name: "admin-sso-enabled", ...openSso(true), states: ["filled", "offline"] },
-    { name: "admin-sso-confirm", ...openSso(false, ["switch", "sso:required.title"]) },
     {
         name: "admin-sso-setup",
         path: "/admin/sso",
@@ -65,4 +55,14 @@ export const adminSecurityScreens: Screen[] = [
         path: "/admin/sso",
         steps: [SET_UP_SSO, ["button", "sso:setup.submit"]],
     },
+    {
+        name: "admin-key-unreachable",
+        ...openKey({
+            byokStatus: "unreachable",
+            failureCode: "key_access_denied",
+            rewrap: { remainingCount: 740, totalCount: 1200 },
+        }),
+    },
+    { name: "admin-sso-enabled", ...openSso(true), states: ["filled", "offline"] },
+    { name: "admin-sso-confirm", ...openSso(false, ["switch", "sso:required.title"]) },
 ];

@@ -14,7 +14,7 @@ function addChainFault(verification: AuditVerification): AuditVerification {
 
 export const adminScreens: Screen[] = [
     ...adminMemberScreens,
-    ...adminSecurityScreens,
+
     {
         name: "admin-menu",
         path: "/admin",
@@ -62,4 +62,5 @@ export const adminScreens: Screen[] = [
             ["radio", "audit:filter.otherPeriod"],
         ),
     },
+    ...adminSecurityScreens,
 ];

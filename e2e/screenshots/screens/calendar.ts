@@ -1,6 +1,7 @@
 import type { Screen, Step } from "../screen";
 
 import { setPreviewSwitch } from "../actions";
+import { DISCARD_FORM } from "../form-steps";
 import { UNKNOWN_ID } from "../server-states";
 
 const path = "/calendar";
@@ -75,7 +76,7 @@ export const calendarScreens: Screen[] = [
     {
         name: "calendar-move-series",
         path,
-        isIsolated: true,
+        cleanupSteps: DISCARD_FORM,
         steps: [
             ...EDIT_SERIES,
             ["button", "calendar:scope.series"],
@@ -88,7 +89,7 @@ export const calendarScreens: Screen[] = [
     {
         name: "calendar-new-event-invalid",
         path: "/new-event",
-        isIsolated: true,
+        cleanupSteps: [...DISCARD_FORM, setPreviewSwitch("Allow calendar access", true)],
         steps: [
             setPreviewSwitch("Allow calendar access", false),
             ["textbox", "calendar:guests.title", "eva@outside.example, max@outside,"],

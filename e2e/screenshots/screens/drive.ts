@@ -2,7 +2,8 @@ import type { Screen, Step } from "../screen";
 
 import { setPreviewSwitch, waitForText } from "../actions";
 import { pickFile, uploadFile } from "../file-actions";
-import { refuseWrites, UNKNOWN_ID } from "../server-states";
+import { DISCARD_FORM } from "../form-steps";
+import { refuseWrites, restoreServer, UNKNOWN_ID } from "../server-states";
 
 const path = "/drive";
 const OPEN_MENU: Step = ["button", "drive:actions.open"];
@@ -12,6 +13,7 @@ const OPEN_NEW_FOLDER: Step[] = [
     ["button", "common:add"],
     ["button", "drive:newFolder"],
 ];
+const CANCEL_UPLOAD: Step = ["button", "drive:upload.cancel"];
 const CLEAR_SEARCH: Step = ["button", "common:clear"];
 
 const openFileMenu: Step = ({ page }) =>
@@ -62,13 +64,13 @@ export const driveScreens: Screen[] = [
     {
         name: "drive-upload-queued",
         path,
-        isIsolated: true,
+        cleanupSteps: [CANCEL_UPLOAD, setPreviewSwitch("Airplane mode", false)],
         steps: [setPreviewSwitch("Airplane mode", true), uploadFile("Minutes.txt", "Agreed")],
     },
     {
         name: "drive-upload-refused",
         path,
-        isIsolated: true,
+        cleanupSteps: [CANCEL_UPLOAD, restoreServer],
         expectedFailure: /status of 403/,
         steps: [
             refuseWrites(/^\/drive\/files$/, 403, "forbidden"),
@@ -80,7 +82,7 @@ export const driveScreens: Screen[] = [
     {
         name: "drive-new-folder-invalid",
         path,
-        isIsolated: true,
+        cleanupSteps: DISCARD_FORM,
         expectedFailure: /status of 409/,
         steps: [
             ...OPEN_NEW_FOLDER,

@@ -1,7 +1,7 @@
 import type { Screen, Step } from "../screen";
 
 import { longPress, waitForText } from "../actions";
-import { refuseWrites, UNKNOWN_ID } from "../server-states";
+import { refuseWrites, restoreServer, UNKNOWN_ID } from "../server-states";
 
 const path = "/tasks";
 
@@ -54,7 +54,7 @@ export const taskScreens: Screen[] = [
     {
         name: "tasks-refused",
         path,
-        isIsolated: true,
+        cleanupSteps: [restoreServer, ["button", "common:discard$"], ["button", "common:discard$"]],
         expectedFailure: /status of 403/,
         steps: [
             refuseWrites(/^\/tasks\//, 403, "forbidden"),

@@ -4,18 +4,24 @@ import { readFile } from "node:fs/promises";
 
 import { setPreviewSwitch, waitForText } from "../actions";
 import { recordVideo, uploadFile } from "../file-actions";
+import { UNPICTURED_EMAIL } from "../server-states";
 
 const path = "/drive";
 const OPEN_WARD: Step = ["button", "Ward 4"];
 const OPEN_PROTOCOLS: Step = ["button", "Protocols"];
 
-/** Uses the Drive of a member whom no other picture shows. */
+const waitForPdfPage: Step = ({ page }) =>
+    page.locator("iframe").contentFrame().locator("canvas").first().waitFor();
+
 function openUpload(...[name, content]: Parameters<typeof uploadFile>): Omit<Screen, "name"> {
     const openFile: Step = ({ page }) =>
-        page.getByRole("button", { name: new RegExp(`^${name} \\d`) }).click();
+        page
+            .getByRole("button", { name: new RegExp(`^${name} \\d`) })
+            .first()
+            .click();
     return {
         path,
-        email: "tomas.novak@klinikum.example",
+        email: UNPICTURED_EMAIL,
         steps: [uploadFile(name, content), openFile],
     };
 }
@@ -31,7 +37,7 @@ export const viewerScreens: Screen[] = [
     {
         name: "viewer-pdf",
         path,
-        steps: [OPEN_WARD, ["button", "Quality report 2026.pdf"]],
+        steps: [OPEN_WARD, ["button", "Quality report 2026.pdf"], waitForPdfPage],
         states: ["filled", "offline"],
     },
     { name: "viewer-spreadsheet", path, steps: [OPEN_WARD, ["button", "Rota February.xlsx"]] },
@@ -66,11 +72,11 @@ export const viewerScreens: Screen[] = [
     {
         name: "viewer-not-downloaded",
         path,
-        isIsolated: true,
+        cleanupSteps: [setPreviewSwitch("Airplane mode", false)],
         steps: [
-            waitForText("Escape routes.png"),
+            waitForText("Night shift handover.pdf"),
             setPreviewSwitch("Airplane mode", true),
-            ["button", "Escape routes.png"],
+            ["button", "Night shift handover.pdf"],
             waitForText("viewer:loadFailure.title"),
         ],
     },

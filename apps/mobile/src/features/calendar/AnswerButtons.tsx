@@ -13,15 +13,15 @@ interface AnswerButtonsProps {
     response: EventResponse;
 }
 
-/** The answers to an invitation, with a check mark on the current one. */
+/** The answers to an invitation. The current one is filled and reads as a state. */
 export function AnswerButtons({ onAnswer, response }: AnswerButtonsProps): ReactNode {
     const { t } = useTranslation("calendar");
     return (
         <View className="flex-row flex-wrap gap-2">
             {ANSWERS.map((answer) => (
                 <Button
-                    className="grow px-2"
-                    icon={answer === response ? "checkmark" : undefined}
+                    className="grow px-1"
+
                     isCompact
                     key={answer}
                     label={t(`${answer === response ? "response" : "answer"}.${answer}`)}

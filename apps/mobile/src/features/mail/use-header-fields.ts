@@ -5,13 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../i18n";
 
-export const FULL_DATE_FIELDS = {
-    day: "numeric",
-    hour: "numeric",
-    minute: "2-digit",
-    month: "long",
-    year: "numeric",
-} as const;
+export const FULL_DATE_FIELDS = { dateStyle: "long", timeStyle: "short" } as const;
 
 /** Returns a function that lists the addresses and the date of a message, without empty fields. */
 export function useHeaderFields(): (mail: MailMessage) => { label: string; values: string[] }[] {

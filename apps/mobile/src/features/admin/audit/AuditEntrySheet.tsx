@@ -1,6 +1,7 @@
 import type { AuditEntry } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
+import { isAuditAction } from "@kontor/client/admin";
 import { useMember } from "@kontor/client/members";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -29,7 +30,14 @@ export function AuditEntrySheet({ entry, onClose }: AuditEntrySheetProps): React
                 label={t("details.time")}
                 value={formatDateFields(entry.at, { dateStyle: "long", timeStyle: "medium" })}
             />
-            <Detail label={t("filter.action")} value={entry.action} />
+            <Detail
+                label={t("filter.action")}
+                value={
+                    isAuditAction(entry.action)
+                        ? `${t(`actions.${entry.action}.name`)} (${entry.action})`
+                        : entry.action
+                }
+            />
             <Detail label={t("details.actor")} value={actor?.email} />
             <Detail label={t("details.subject")} value={subject?.email} />
             <Detail label={t("details.ip")} value={entry.ip} />

@@ -25,7 +25,7 @@ const EFFECTS = [
 ] as const;
 
 export function EraseMemberScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
-    const { t } = useTranslation("privacy");
+    const { t } = useTranslation(["privacy", "common"]);
     const navigation = useNavigation();
     const confirm = useConfirm();
     const memberName = useMember(route.params.userId)?.displayName ?? "";
@@ -46,7 +46,7 @@ export function EraseMemberScreen({ route }: StaticScreenProps<{ userId: string 
     return (
         <Screen>
             <FormHeader subtitle={memberName} title={t("erasure.title")} />
-            <OfflineBanner />
+            <OfflineBanner message={t("common:reconnectToSave")} />
             <PersonPicker
                 header={
                     <View className="gap-2 px-4 pt-4">

@@ -16,7 +16,7 @@ export function RetentionRow(): ReactNode {
     function formatSummary({ mailDays, messageDays, trashDays }: RetentionPolicy): string {
         const hasOnePeriod =
             messageDays === mailDays && (messageDays !== null || trashDays === null);
-        return hasOnePeriod ? formatPeriod(messageDays) : t("retention.on");
+        return hasOnePeriod ? formatPeriod(messageDays) : t("retention.limited");
     }
 
     return (

@@ -10,7 +10,7 @@ export function convertYearsToDays(yearCount: number): number {
 export function usePeriodLabel(): (dayCount: number | null) => string {
     const { t } = useTranslation("privacy");
     return (dayCount) => {
-        if (dayCount === null) return t("retention.off");
+        if (dayCount === null) return t("retention.unlimited");
         const yearCount = Math.round(dayCount / DAYS_PER_YEAR);
         return convertYearsToDays(yearCount) === dayCount
             ? t("retention.years", { count: yearCount })

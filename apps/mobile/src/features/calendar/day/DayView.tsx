@@ -51,7 +51,14 @@ function Timeline({
         if (isPositionedRef.current) return;
         isPositionedRef.current = true;
         const firstMinute = blocks[0]?.startMinute ?? EMPTY_DAY_START_MINUTE;
-        const minute = currentMinute === null ? firstMinute : currentMinute - VISIBLE_PAST_MINUTES;
+        // Today shows the recent past only as far back as its first event.
+        const minute =
+            currentMinute === null
+                ? firstMinute
+                : Math.max(
+                      currentMinute - VISIBLE_PAST_MINUTES,
+                      Math.min(currentMinute, firstMinute),
+                  );
         const y = getMinuteOffset(Math.max(0, Math.floor(minute / 60) * 60));
         scrollRef.current?.scrollTo({ animated: false, y });
     }

@@ -37,7 +37,11 @@ export function AttendeesRow({ control, eventId, isReadOnly }: AttendeesRowProps
                 subtitleTone={tone}
                 title={t("attendees.title")}
                 trailing={
-                    <AvatarStack people={attendeeIds.flatMap((id) => membersById.get(id) ?? [])} />
+                    <AvatarStack
+                        maxCount={3}
+                        people={attendeeIds.flatMap((id) => membersById.get(id) ?? [])}
+                        size={22}
+                    />
                 }
             />
             <Sheet isFullHeight isOpen={isOpen} onClose={() => setIsOpen(false)}>

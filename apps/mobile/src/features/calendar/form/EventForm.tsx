@@ -7,11 +7,8 @@ import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
-    FormHeader,
+    FormScreen,
     FormTextField,
-    OfflineBanner,
-    Screen,
-    ScrollBody,
     Section,
     SwitchRow,
     useDiscardGuard,
@@ -66,60 +63,56 @@ export function EventForm({
     });
 
     return (
-        <Screen>
-            <FormHeader submit={{ label: t("common:save"), ...submit }} {...headerProps} />
-            <OfflineBanner message={t("form.offline")} />
-            <ScrollBody>
-                <FormTextField
-                    autoFocus={initialValues.title === ""}
-                    control={control}
-                    label={t("form.title")}
-                    name="title"
-                    returnKeyType="done"
-                />
-                <Section label={t("form.when")}>
-                    <TimeRows control={control} />
-                    {!isOccurrence && <SeriesRows control={control} />}
-                </Section>
-                <Section label={t("form.who")}>
-                    <AttendeesRow control={control} eventId={eventId} isReadOnly={isOccurrence} />
-                    {!isOccurrence && (
-                        <>
-                            <GuestsRow control={control} />
-                            <Controller
-                                control={control}
-                                name="hasCall"
-                                render={({ field: { onChange, value } }) => (
-                                    <SwitchRow
-                                        icon="videocam-outline"
-                                        onChange={onChange}
-                                        title={t("form.addCall")}
-                                        value={value}
-                                    />
-                                )}
-                            />
-                            <Controller
-                                control={control}
-                                name="syncToDevice"
-                                render={({ field: { onChange, value } }) => (
-                                    <DeviceSyncSwitch
-                                        onChange={onChange}
-                                        value={value ?? deviceSync.isEnabled}
-                                    />
-                                )}
-                            />
-                        </>
-                    )}
-                </Section>
-                <FormTextField
-                    control={control}
-                    label={t("form.location")}
-                    name="location"
-                    onSubmitEditing={() => form.setFocus("notes")}
-                    returnKeyType="next"
-                />
-                <FormTextField control={control} label={t("notes")} multiline name="notes" />
-            </ScrollBody>
-        </Screen>
+        <FormScreen submit={{ label: t("common:save"), ...submit }} {...headerProps}>
+            <FormTextField
+                autoFocus={initialValues.title === ""}
+                control={control}
+                label={t("form.title")}
+                name="title"
+                returnKeyType="done"
+            />
+            <Section label={t("form.when")}>
+                <TimeRows control={control} />
+                {!isOccurrence && <SeriesRows control={control} />}
+            </Section>
+            <Section label={t("form.who")}>
+                <AttendeesRow control={control} eventId={eventId} isReadOnly={isOccurrence} />
+                {!isOccurrence && (
+                    <>
+                        <GuestsRow control={control} />
+                        <Controller
+                            control={control}
+                            name="hasCall"
+                            render={({ field: { onChange, value } }) => (
+                                <SwitchRow
+                                    icon="videocam-outline"
+                                    onChange={onChange}
+                                    title={t("form.addCall")}
+                                    value={value}
+                                />
+                            )}
+                        />
+                        <Controller
+                            control={control}
+                            name="syncToDevice"
+                            render={({ field: { onChange, value } }) => (
+                                <DeviceSyncSwitch
+                                    onChange={onChange}
+                                    value={value ?? deviceSync.isEnabled}
+                                />
+                            )}
+                        />
+                    </>
+                )}
+            </Section>
+            <FormTextField
+                control={control}
+                label={t("form.location")}
+                name="location"
+                onSubmitEditing={() => form.setFocus("notes")}
+                returnKeyType="next"
+            />
+            <FormTextField control={control} label={t("notes")} multiline name="notes" />
+        </FormScreen>
     );
 }

@@ -38,7 +38,7 @@ export function Breadcrumbs({ location: { folderId, view }, onOpen }: Breadcrumb
                                 {name}
                             </Text>
                         </Pressable>
-                        <Icon name="chevron-forward" size={13} tone="muted" />
+                        {details && <Icon name="chevron-forward" size={13} tone="muted" />}
                     </Fragment>
                 ))}
                 <Text

@@ -39,6 +39,7 @@ export function ItemRow({ item, ...props }: ItemRowProps): ReactNode {
                     <IconBadge name="folder" size={40} tone="muted" />
                 )
             }
+            numberOfLines={2}
             subtitle={details.filter(Boolean).join(" · ")}
             title={item.name}
             titleAccessory={

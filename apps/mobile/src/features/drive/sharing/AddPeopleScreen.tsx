@@ -6,11 +6,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FilterChips, FormHeader, Screen, Text } from "../../../components";
+import { FilterChips, FormHeader, OfflineBanner, Screen, Text } from "../../../components";
 import { PeoplePicker } from "../../people";
 
 export function AddPeopleScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactNode {
-    const { t } = useTranslation("drive");
+    const { t } = useTranslation(["drive", "common"]);
     const navigation = useNavigation();
     const { services, userId } = useSession();
     const { itemId } = route.params;
@@ -38,6 +38,7 @@ export function AddPeopleScreen({ route }: StaticScreenProps<{ itemId: string }>
                 subtitle={item?.name}
                 title={t("share.add")}
             />
+            <OfflineBanner message={t("common:reconnectToSave")} />
             <PeoplePicker
                 excludedIds={[userId, item?.driveId ?? userId, ...sharedIds]}
                 header={

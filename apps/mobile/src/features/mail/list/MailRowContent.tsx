@@ -35,7 +35,7 @@ export function MailRowContent({ mail, showsFolder, ...props }: MailRowContentPr
             }
 
             title={isOwn ? ownTitle : names || t("unknownSender")}
-            titleAccessory={<RowStatus mail={mail} showsFolder={showsFolder} />}
+            titleAccessory={<RowStatus mail={mail} />}
             {...props}
         >
             <Text
@@ -44,18 +44,22 @@ export function MailRowContent({ mail, showsFolder, ...props }: MailRowContentPr
             >
                 {subject}
             </Text>
-            <RowPreview mail={mail} />
+            <View className="flex-row items-center gap-1.5">
+                {showsFolder && <StatusBadge label={t(`folder.${mail.folder}`)} />}
+                <View className="flex-1">
+                    <RowPreview mail={mail} />
+                </View>
+            </View>
         </ListRow>
     );
 }
 
-function RowStatus({ mail, showsFolder }: MailRowContentProps): ReactNode {
+function RowStatus({ mail }: MailRowContentProps): ReactNode {
     const { t } = useTranslation("mail");
     const { formatTimestamp } = useFormats();
     const count = mail.attachments.length;
     return (
         <View className="ml-auto flex-row items-center gap-1.5">
-            {showsFolder && <StatusBadge label={t(`folder.${mail.folder}`)} tone="muted" />}
             {mail.eventTime ? (
                 <Icon
                     label={t("invitation.label")}
