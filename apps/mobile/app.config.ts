@@ -5,6 +5,11 @@ import type { ExpoConfig } from "expo/config";
 
 import { z } from "zod";
 
+import {
+    ADDED_ANDROID_PERMISSIONS,
+    BLOCKED_ANDROID_PERMISSIONS,
+    getUsageDescriptions,
+} from "./app-permissions";
 import { version } from "./package.json";
 import { themeColors } from "./src/theme/tokens";
 
@@ -22,7 +27,6 @@ const {
     })
     .parse(process.env);
 const backgroundColor = themeColors.dark.background;
-const faceIDPermission = "Kontor uses Face ID to unlock the app if you turn on the app lock.";
 
 const config: ExpoConfig = {
     name: "Kontor",
@@ -34,10 +38,16 @@ const config: ExpoConfig = {
     backgroundColor,
     userInterfaceStyle: "automatic",
     extra: { defaultServerUrl },
+    locales: {
+        de: { ios: getUsageDescriptions("de") },
+        en: { ios: getUsageDescriptions("en") },
+        fr: { ios: getUsageDescriptions("fr") },
+    },
     ios: {
         appleTeamId,
         bundleIdentifier: applicationId,
         infoPlist: {
+            ...getUsageDescriptions("en"),
             // A development build loads its bundle from Metro over the local network.
             NSAppTransportSecurity: {
                 NSAllowsArbitraryLoads: false,
@@ -55,63 +65,33 @@ const config: ExpoConfig = {
             monochromeImage: "./assets/adaptive-icon.png",
         },
         allowBackup: false,
-        permissions: [
-            // Routes call audio to a headset.
-            "android.permission.BLUETOOTH_CONNECT",
-            // Android may otherwise delay a reminder past the start of its event.
-            "android.permission.SCHEDULE_EXACT_ALARM",
-            "android.permission.USE_EXACT_ALARM",
-        ],
-        // Expo's template and expo-screen-capture request these.
-        blockedPermissions: [
-            "android.permission.READ_EXTERNAL_STORAGE",
-            "android.permission.READ_MEDIA_IMAGES",
-            "android.permission.SYSTEM_ALERT_WINDOW",
-            "android.permission.WRITE_EXTERNAL_STORAGE",
-            // expo-auth-session depends on expo-application, which links the Play install referrer.
-            "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
-        ],
+        permissions: ADDED_ANDROID_PERMISSIONS,
+        blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     plugins: [
         // The manifest of the debug variant overrides `usesCleartextTraffic`.
         ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
-        [
-            "expo-calendar",
-            {
-                calendarPermission:
-                    "Kontor copies your meetings to its own calendar on this device.",
-                remindersPermission: false,
-            },
-        ],
+        ["expo-calendar", { remindersPermission: false }],
         ["expo-dev-client", { addGeneratedScheme: false }],
-        [
-            "expo-image-picker",
-            { photosPermission: "Kontor uploads only the photos and videos that you choose." },
-        ],
-        ["expo-local-authentication", { faceIDPermission }],
+        "expo-image-picker",
+        "expo-local-authentication",
         ["expo-localization", { supportedLocales: ["en", "de", "fr"] }],
         [
             "expo-notifications",
             { color: themeColors.dark.accent, icon: "./assets/splash-icon.png" },
         ],
-        ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission }],
+        ["expo-secure-store", { configureAndroidBackup: false }],
         [
             "expo-splash-screen",
             { backgroundColor, image: "./assets/splash-icon.png", imageWidth: 140 },
         ],
         ["expo-sqlite", { enableFTS: true, useSQLCipher: true }],
         "./plugins/with-backups-disabled.ts",
+        "./plugins/with-camera-storage-permission.ts",
         "./plugins/with-foreground-service.ts",
         "./plugins/with-screen-share.ts",
         "@bacons/apple-targets",
-        [
-            "@config-plugins/react-native-webrtc",
-            {
-                cameraPermission: "Kontor uses the camera in calls and for photos that you send.",
-                microphonePermission:
-                    "Kontor uses the microphone in calls and for videos that you send.",
-            },
-        ],
+        "@config-plugins/react-native-webrtc",
     ],
 };
 

@@ -2,9 +2,9 @@ import { glob } from "tinyglobby";
 import { expect, test } from "vitest";
 
 import { ROOT_DIRECTORY } from "../expo-cli";
-import { readAndroidManifest, readPlist } from "./read-project";
+import { readAndroidManifest, readPlist, readProjectFile } from "./read-project";
 
-// List a permission with its use. Block an unused one in app.config.ts.
+// List a permission with its use. Block an unused one in app-permissions.ts.
 const ANDROID_PERMISSIONS = [
     "android.permission.ACCESS_NETWORK_STATE", // Network monitor
     "android.permission.ACCESS_WIFI_STATE", // Network monitor
@@ -22,7 +22,7 @@ const ANDROID_PERMISSIONS = [
     "android.permission.POST_NOTIFICATIONS", // Notifications
     "android.permission.READ_CALENDAR", // Device calendar sync
     "android.permission.RECEIVE_BOOT_COMPLETED", // Reminders after a restart
-    "android.permission.RECORD_AUDIO", // Calls and videos
+    "android.permission.RECORD_AUDIO", // Calls
     "android.permission.SCHEDULE_EXACT_ALARM", // Reminders, before Android 13
     "android.permission.USE_BIOMETRIC", // App lock
     "android.permission.USE_EXACT_ALARM", // Reminders
@@ -30,6 +30,7 @@ const ANDROID_PERMISSIONS = [
     "android.permission.VIBRATE", // Haptics
     "android.permission.WAKE_LOCK", // Calls with the screen off
     "android.permission.WRITE_CALENDAR", // Device calendar sync
+    "android.permission.WRITE_EXTERNAL_STORAGE", // The camera, before Android 10
 ];
 
 const IOS_USAGE_DESCRIPTIONS = [
@@ -37,8 +38,9 @@ const IOS_USAGE_DESCRIPTIONS = [
     "NSCalendarsUsageDescription", // Device calendar sync before iOS 17
     "NSCameraUsageDescription", // Calls and photos
     "NSFaceIDUsageDescription", // App lock
-    "NSLocalNetworkUsageDescription", // expo-dev-client, which removes it from release builds
-    "NSMicrophoneUsageDescription", // Calls and videos
+    "NSLocalNetworkUsageDescription", // A server on the same network
+    "NSMicrophoneUsageDescription", // Calls
+    "NSPhotoLibraryAddUsageDescription", // "Save Image" in the share sheet
     "NSPhotoLibraryUsageDescription", // App Review requires it of every app that links the photo picker
 ];
 
@@ -50,6 +52,30 @@ test("iOS requests exactly the listed permissions", async () => {
     const keys = Object.keys(await readPlist()).filter((key) => key.endsWith("UsageDescription"));
 
     expect(new Set(keys)).toEqual(new Set(IOS_USAGE_DESCRIPTIONS));
+});
+
+test("Android requests the storage permission only up to Android 9", async () => {
+    const { manifest } = await readAndroidManifest();
+
+    expect(manifest["uses-permission"]?.map(({ $ }) => $)).toContainEqual({
+        "android:maxSdkVersion": "28",
+        "android:name": "android.permission.WRITE_EXTERNAL_STORAGE",
+        "tools:replace": "android:maxSdkVersion",
+    });
+});
+
+test("iOS keeps no library's default permission text", async () => {
+    const infoPlist = await readPlist();
+
+    for (const key of IOS_USAGE_DESCRIPTIONS) expect(infoPlist[key]).toMatch(/^Kontor /);
+});
+
+test.for(["de", "en", "fr"])("iOS has each permission text in language %s", async (language) => {
+    const strings = await readProjectFile(
+        `ios/Kontor/Supporting/${language}.lproj/InfoPlist.strings`,
+    );
+
+    expect(strings.match(/^\w+(?= = "Kontor [^"]+";$)/gm)).toEqual(IOS_USAGE_DESCRIPTIONS);
 });
 
 /** Merges the manifests of the app and its npm libraries, as Gradle does. */
