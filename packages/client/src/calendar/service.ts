@@ -58,9 +58,5 @@ export function createCalendarService(context: SessionContext): CalendarService 
             unsubscribe?.();
             await deviceSync.waitUntilIdle();
         },
-        async erase() {
-            if (await platform.deviceCalendar.hasPermission())
-                await platform.deviceCalendar.remove();
-        },
     };
 }

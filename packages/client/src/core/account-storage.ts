@@ -47,11 +47,18 @@ export async function saveAccount(
 
 /** The account goes first, because a start without an account completes an interrupted erasure. */
 export async function eraseAccount({
+    deviceCalendar,
     fileSystem,
     localDatabase,
+    logger,
     secureStorage,
 }: Platform): Promise<void> {
     await secureStorage.removeItem(ACCOUNT_KEY);
     await localDatabase.erase();
     await fileSystem.erase();
+    try {
+        if (await deviceCalendar.hasPermission()) await deviceCalendar.remove();
+    } catch (error) {
+        logger.error("Removing the device calendar failed", error);
+    }
 }

@@ -164,3 +164,27 @@ it.each([
 
     expect(getDeviceEvents(marek)).toBeNull();
 });
+
+it("removes the calendar when a withdrawn permission returns", async () => {
+    const { marek } = await createSyncedEvent();
+    const { deviceCalendar, lifecycle } = marek.platform;
+    deviceCalendar.store.setState({ isAllowed: false });
+    await getDeviceSync(marek).syncEvents();
+    lifecycle.setForeground(false);
+
+    deviceCalendar.store.setState({ isAllowed: true });
+    lifecycle.setForeground(true);
+
+    await expect.poll(() => getDeviceEvents(marek)).toBeNull();
+});
+
+it("removes the calendar at the next start if the permission returns after a sign-out", async () => {
+    const { marek } = await createSyncedEvent();
+    marek.platform.deviceCalendar.store.setState({ isAllowed: false });
+    await marek.client.signOut();
+
+    marek.platform.deviceCalendar.store.setState({ isAllowed: true });
+    await marek.restart();
+
+    expect(getDeviceEvents(marek)).toBeNull();
+});

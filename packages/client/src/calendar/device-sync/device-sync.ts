@@ -60,10 +60,13 @@ export function createDeviceSync(
         await database.replaceInto("deviceSyncSettings").values(row).execute();
         await loadSettings();
         // When sync starts, this removes a calendar that an earlier installation left behind.
-        if (wasInUse !== isInUse() && (await deviceCalendar.hasPermission())) {
-            await deviceCalendar.remove();
-            await database.deleteFrom("deviceEvents").execute();
-        }
+        if (wasInUse !== isInUse()) await removeCalendar();
+    }
+
+    async function removeCalendar(): Promise<void> {
+        if (!(await deviceCalendar.hasPermission())) return;
+        await deviceCalendar.remove();
+        await database.deleteFrom("deviceEvents").execute();
     }
 
     async function changeSetting(scope: string, isEnabled: boolean): Promise<void> {
@@ -73,8 +76,10 @@ export function createDeviceSync(
     }
 
     async function writeEvents(): Promise<void> {
+        // The calendar still exists if the permission was missing when sync ended.
+        if (!isInUse()) return removeCalendar();
         const occurrences = getOccurrences();
-        if (!isInUse() || occurrences === null) return;
+        if (occurrences === null) return;
         if (!(await deviceCalendar.hasPermission())) {
             await saveSetting(ALL_EVENTS, false);
             store.setState({ failure: "denied" });
