@@ -95,6 +95,16 @@ export function findOnlyCopy(
         .executeTakeFirst();
 }
 
+/** The ids of the files that the server has only in encrypted form. */
+export async function listEncryptedFileIds(database: Database): Promise<string[]> {
+    const rows = await database
+        .selectFrom("encryptedCopies")
+        .select("fileId")
+        .where("isOnlyCopy", "=", 1)
+        .execute();
+    return rows.map(({ fileId }) => fileId);
+}
+
 export async function deleteEncryptedCopies(database: Database, messageId: string): Promise<void> {
     await database.deleteFrom("encryptedCopies").where("messageId", "=", messageId).execute();
 }

@@ -3,7 +3,11 @@ import type { FileEntry, FileSystem } from "../platform";
 import type { SessionContext } from "../session";
 
 import { listOutboxEntries } from "../outbox";
+import { listEncryptedFileIds } from "./encrypted-copies";
 import { getFilePath } from "./file-name";
+
+/** The first segment of the query key under which a component holds a local copy. */
+export const LOCAL_FILE_RESOURCE = "local-file";
 
 const MAX_FILE_CACHE_BYTES = 500 * 1024 * 1024;
 
@@ -46,5 +50,21 @@ export async function deleteCachedFiles(fileSystem: FileSystem, fileIds: string[
     const fileIdSet = new Set(fileIds);
     for (const entry of await fileSystem.listFiles("cache")) {
         if (fileIdSet.has(entry.id)) await fileSystem.deleteFile(entry);
+    }
+}
+
+/** Deletes the cached plaintext of E2E attachments that neither the outbox nor `isInUse` needs. */
+export async function deleteDecryptedFiles(
+    { database, platform: { fileSystem } }: SessionContext,
+    isInUse: (fileId: string) => boolean,
+): Promise<void> {
+    const encryptedFileIds = new Set(await listEncryptedFileIds(database));
+    if (encryptedFileIds.size === 0) return;
+    const outboxJson = JSON.stringify(await listOutboxEntries(database));
+    for (const entry of await fileSystem.listFiles("cache")) {
+        const { id } = entry;
+        if (encryptedFileIds.has(id) && !outboxJson.includes(id) && !isInUse(id)) {
+            await fileSystem.deleteFile(entry);
+        }
     }
 }

@@ -1,17 +1,24 @@
 import type { FileInfo } from "../api";
-import type { DeviceFile, FileEntry } from "../platform";
+import type { DeviceFile, FileEntry, Unsubscribe } from "../platform";
 import type { SessionContext, SessionService } from "../session";
 import type { EncryptedCopy } from "./encrypted-copies";
 import type { Transfers } from "./transfers";
 import type { ReadBytes } from "./upload";
 
+import { runInBackground } from "../platform";
 import { downloadFile } from "./download";
 import { findOnlyCopy, reserveEncryptedCopy } from "./encrypted-copies";
 import { encryptSource } from "./encrypted-segments";
 import { isPhoto } from "./file-kind";
 import { getFilePath } from "./file-name";
 import { importFile, importPhoto } from "./import-file";
-import { findLocalFile, releaseImportedFiles, trimCache } from "./local-files";
+import {
+    deleteDecryptedFiles,
+    findLocalFile,
+    LOCAL_FILE_RESOURCE,
+    releaseImportedFiles,
+    trimCache,
+} from "./local-files";
 import { createTransfers } from "./transfers";
 import { uploadFile } from "./upload";
 
@@ -44,11 +51,12 @@ export interface FileService extends SessionService {
 }
 
 export function createFileService(context: SessionContext): FileService {
-    const { database, platform } = context;
+    const { database, platform, queryClient } = context;
     const downloads = createTransfers();
     const uploads = createTransfers();
     // Encoding is lossy, so no photo is encoded twice.
     const encodedPhotoIds = new Set<string>();
+    let unsubscribe: Unsubscribe | undefined;
 
     async function importEncodedPhoto(source: DeviceFile): Promise<FileInfo> {
         const photo = await importPhoto(platform, source);
@@ -74,6 +82,11 @@ export function createFileService(context: SessionContext): FileService {
     function createReader(file: FileInfo, signal?: AbortSignal): ReadBytes {
         return async (offset, length) =>
             platform.fileSystem.readBytes(await loadEntry(file, signal), offset, length);
+    }
+
+    function isInUse(fileId: string): boolean {
+        const queries = queryClient.getQueriesData({ queryKey: [LOCAL_FILE_RESOURCE, fileId] });
+        return queries.length > 0 || downloads.isRunning(fileId) || uploads.isRunning(fileId);
     }
 
     return {
@@ -113,9 +126,16 @@ export function createFileService(context: SessionContext): FileService {
         // No screen holds a URI yet, so files can move.
         async start() {
             await releaseImportedFiles(context);
+            await deleteDecryptedFiles(context, isInUse);
             await trimCache(platform.fileSystem);
+            unsubscribe = platform.lifecycle.subscribe((isForeground) => {
+                if (isForeground) return;
+                const deletion = deleteDecryptedFiles(context, isInUse);
+                runInBackground(platform, "Deleting decrypted files", deletion);
+            });
         },
         async stop() {
+            unsubscribe?.();
             await Promise.all([downloads.abortTransfers(), uploads.abortTransfers()]);
         },
     };

@@ -27,6 +27,7 @@ export interface Transfers {
         signal: AbortSignal | undefined,
         transfer: (control: TransferControl) => Promise<Result>,
     ): Promise<Result>;
+    isRunning: (fileId: string) => boolean;
     /** Resolves when no transfer can write to the file system any more. */
     abortTransfers: () => Promise<void>;
 }
@@ -73,6 +74,7 @@ export function createTransfers(): Transfers {
                 if (!mutex.isLocked()) mutexesByFileId.delete(fileId);
             }
         },
+        isRunning: (fileId) => mutexesByFileId.has(fileId),
         async abortTransfers() {
             for (const controller of controllers) controller.abort();
             await Promise.all([...mutexesByFileId.values()].map((mutex) => mutex.waitForUnlock()));

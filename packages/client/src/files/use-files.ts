@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 
 import { getErrorCode } from "../api";
 import { useSession } from "../session";
+import { LOCAL_FILE_RESOURCE } from "./local-files";
 
 interface LocalFileState {
     errorCode: ClientErrorCode | null;
@@ -27,7 +28,7 @@ export function useLocalFile(file: FileInfo | null): LocalFileState {
         file ? (states[file.id]?.transferredBytes ?? 0) / Math.max(file.sizeBytes, 1) : 0,
     );
     const { data, error, isFetching, refetch } = useQuery({
-        queryKey: ["local-file", file?.id, file?.name],
+        queryKey: [LOCAL_FILE_RESOURCE, file?.id, file?.name],
         queryFn: file ? ({ signal }) => files.downloadFile(file, signal) : skipToken,
         gcTime: 0,
         retry: false,

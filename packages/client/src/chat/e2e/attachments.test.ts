@@ -8,6 +8,7 @@ import { assert, expect, it } from "vitest";
 
 import { createChannel, getChat, readMessages, waitForOutbox } from "../../../test/chat";
 import { createEncryptedChat } from "../../../test/e2e";
+import { LOCAL_FILE_RESOURCE } from "../../files/local-files";
 
 async function queueFile(device: TestClient, channelId: string, name: string, content: string) {
     const source = device.platform.fileSystem.createDeviceFile(name, content, "image/png");
@@ -27,6 +28,10 @@ function receiveAttachment(device: TestClient, channelId: string) {
 
 async function downloadText({ platform, session }: TestClient, file: FileInfo) {
     return String(platform.fileSystem.readUri(await session.services.files.downloadFile(file)));
+}
+
+async function listCachedNames({ platform }: TestClient) {
+    return (await platform.fileSystem.listFiles("cache")).map(({ name }) => name);
 }
 
 it("delivers a file of two segments and its thumbnail, queued before a restart", async () => {
@@ -76,4 +81,41 @@ it("reveals no text, emoji or attachment to the holder of the master key", async
     );
     expect(plainFindings).toEqual(texts);
     expect(e2eFindings).toEqual([]);
+});
+
+it("deletes the plaintext of a sent and of an opened file at the next start", async () => {
+    const { anna, channelId, marek } = await createEncryptedChat();
+    await queueFile(anna, channelId, "X-ray.png", "left femur");
+    await downloadText(marek, await receiveAttachment(marek, channelId));
+    await waitForOutbox(anna);
+
+    await Promise.all([anna.restart(), marek.restart()]);
+
+    expect([await listCachedNames(anna), await listCachedNames(marek)]).toEqual([[], []]);
+});
+
+it("downloads a sent file again after its plaintext was deleted", async () => {
+    const { anna, channelId } = await createEncryptedChat();
+    await queueFile(anna, channelId, "X-ray.png", "left femur");
+    await waitForOutbox(anna);
+
+    await anna.restart();
+
+    expect(await downloadText(anna, await receiveAttachment(anna, channelId))).toBe("left femur");
+});
+
+it("keeps only the plaintext that a screen shows when the app enters the background", async () => {
+    const { anna, channelId, marek } = await createEncryptedChat();
+    await queueFile(anna, channelId, "X-ray.png", "left femur");
+    const { thumbnail, ...file } = await receiveAttachment(marek, channelId);
+    assert(thumbnail);
+    await downloadText(marek, thumbnail);
+    await marek.session.queryClient.fetchQuery({
+        queryKey: [LOCAL_FILE_RESOURCE, file.id, file.name],
+        queryFn: () => marek.session.services.files.downloadFile(file),
+    });
+
+    marek.platform.lifecycle.setForeground(false);
+
+    await expect.poll(() => listCachedNames(marek)).toEqual(["X-ray.png"]);
 });
