@@ -21,7 +21,7 @@ export const expoCalendarMock = {
     SourceType: { LOCAL: "local" },
     createCalendar: (details: object) => Promise.resolve(addCalendar(details)),
     getCalendarPermissions: () => Promise.resolve({ granted: true }),
-    getCalendars: () => Promise.resolve([...calendars]),
+    getCalendars: jest.fn(() => Promise.resolve([...calendars])),
     getSourcesSync: jest.fn(() => {
         if (Platform.OS !== "ios") throw new Error("getSourcesSync is not available on Android");
         return [

@@ -1,8 +1,9 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import { createCsvExport } from "./csv-export";
+import { csvExport } from "./csv-export";
 import { fileSystem } from "./file-system";
+import { deleteTemporaryFiles } from "./temporary-files";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -11,21 +12,21 @@ function getSharedFile() {
 }
 
 it("shares a file that contains the CSV", async () => {
-    await createCsvExport().shareFile("invitations.csv", "email,link");
+    await csvExport.shareFile("invitations.csv", "email,link");
 
     expect(await getSharedFile().text()).toBe("email,link");
 });
 
-it("deletes exported files at the next launch", async () => {
-    await createCsvExport().shareFile("invitations.csv", "email,link");
+it("deletes exported files with the temporary files", async () => {
+    await csvExport.shareFile("invitations.csv", "email,link");
 
-    createCsvExport();
+    deleteTemporaryFiles();
 
     expect(getSharedFile().exists).toBe(false);
 });
 
 it("deletes exported files when local data is erased", async () => {
-    await createCsvExport().shareFile("invitations.csv", "email,link");
+    await csvExport.shareFile("invitations.csv", "email,link");
 
     await fileSystem.erase();
 

@@ -49,6 +49,13 @@ it("does not open a hidden calendar", async () => {
     expect(await adapter.open()).toBeNull();
 });
 
+it("leaves no calendar behind that the system does not list", async () => {
+    expoCalendarMock.getCalendars.mockResolvedValueOnce([]).mockResolvedValueOnce([]);
+
+    expect(await createAdapter().open()).toBeNull();
+    expect(calendars.size).toBe(0);
+});
+
 it("writes an all-day event in the platform's form", async () => {
     const calendar = await createAdapter().open();
     const [start, end] = [new Date(2030, 0, 7), new Date(2030, 0, 8)];

@@ -52,10 +52,13 @@ export function createDeviceCalendar(secureStorage: SecureStorage): DeviceCalend
         requestPermission: async () => (await requestCalendarPermissions()).granted,
         async open() {
             const calendar = (await findCalendar()) ?? (await addCalendar());
-            // Android lists no events of a hidden calendar, and iOS can hide a local calendar while
-            // iCloud is on. Writing to either would duplicate every event on each run.
-            const isListed = calendar.isVisible !== false && (await findCalendar()) !== undefined;
-            return isListed ? toLocalCalendar(calendar) : null;
+            // iOS can omit a local calendar while iCloud is on, and each run would add another.
+            if ((await findCalendar()) === undefined) {
+                await calendar.delete();
+                return null;
+            }
+            // Android lists no events of a hidden calendar, so each run would duplicate them.
+            return calendar.isVisible === false ? null : toLocalCalendar(calendar);
         },
         async remove() {
             await (await findCalendar())?.delete();

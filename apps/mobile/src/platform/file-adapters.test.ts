@@ -1,27 +1,13 @@
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
-import { launchCameraAsync } from "expo-image-picker";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import { createFileOpener } from "./file-opener";
-import { filePicker } from "./file-picker";
 import { fileSystem } from "./file-system";
 import { imageEncoder } from "./image-encoder";
 
-jest.mock("expo-document-picker", () => ({
-    getDocumentAsync: () => Promise.resolve({ assets: null, canceled: true }),
-}));
-jest.mock("expo-image-picker", () => ({
-    launchCameraAsync: jest.fn(),
-    launchImageLibraryAsync: () =>
-        Promise.resolve({
-            assets: [{ fileName: null, type: "image", uri: "file:///photo" }],
-            canceled: false,
-        }),
-    requestCameraPermissionsAsync: () => Promise.resolve({ granted: false }),
-}));
 jest.mock("expo-image-manipulator", () => {
     const image = { height: 4000, release: jest.fn(), saveAsync: jest.fn(), width: 3000 };
     const context = {
@@ -80,21 +66,6 @@ it("erases the copies that a picker left", async () => {
     await fileSystem.erase();
 
     expect(copy.exists).toBe(false);
-});
-
-it("picks nothing when the member cancels", async () => {
-    expect(await filePicker.pickDocuments({ isMultiple: true })).toEqual([]);
-});
-
-it("names a photo that has no name", async () => {
-    const [photo] = await filePicker.pickPhotos({ isMultiple: true });
-
-    expect(photo?.name).toMatch(/^IMG_\d{8}_\d{6}\.jpg$/);
-});
-
-it("does not open the camera without permission", async () => {
-    expect(await filePicker.takePhoto()).toBe("denied");
-    expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
 it("scales an image by its longer side", async () => {

@@ -8,7 +8,9 @@ import {
     launchImageLibraryAsync,
     requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { PermissionsAndroid, Platform } from "react-native";
 
+const ANDROID_10_API_LEVEL = 29;
 const SQUARE_PHOTO_OPTIONS: ImagePickerOptions = {
     allowsEditing: true,
     aspect: [1, 1],
@@ -43,12 +45,20 @@ export const filePicker: FilePicker = {
 };
 
 async function capturePhoto(options: ImagePickerOptions): Promise<"denied" | DeviceFile[]> {
-    if (!(await requestCameraPermissionsAsync()).granted) {
+    if (!(await requestCameraAccess())) {
         return "denied";
     }
     const files = toDeviceFiles(await launchCameraAsync(options));
     // The camera names its file with a uuid.
     return files.map((file) => ({ ...file, name: createTimestampName("jpg") }));
+}
+
+async function requestCameraAccess(): Promise<boolean> {
+    if (!(await requestCameraPermissionsAsync()).granted) return false;
+    // Before Android 10, `launchCameraAsync` rejects without the storage permission.
+    if (Platform.OS !== "android" || Platform.Version >= ANDROID_10_API_LEVEL) return true;
+    const status = await PermissionsAndroid.request("android.permission.WRITE_EXTERNAL_STORAGE");
+    return status === "granted";
 }
 
 function toDeviceFiles({ assets }: ImagePickerResult): DeviceFile[] {

@@ -3,10 +3,7 @@ import type { FileArea, FileEntry, FilePath, FileSystem } from "@kontor/client/p
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-import { getCsvExportDirectory } from "./csv-export";
-
-/** The directories of the cache in which Expo's modules leave their copies. */
-const PICKER_DIRECTORY_NAMES = ["DocumentPicker", "ImageManipulator", "ImagePicker"];
+import { deleteDirectory, deleteTemporaryFiles } from "./temporary-files";
 
 export const fileSystem: FileSystem = {
     findFile: (path) => Promise.resolve(getFile(path).exists ? describeFile(path) : null),
@@ -55,15 +52,9 @@ export const fileSystem: FileSystem = {
     },
     computeSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
     erase() {
-        const directories = [
-            getAreaDirectory("cache"),
-            getAreaDirectory("outbox"),
-            getCsvExportDirectory(),
-            ...PICKER_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)),
-        ];
-        for (const directory of directories.filter(({ exists }) => exists)) {
-            directory.delete();
-        }
+        deleteDirectory(getAreaDirectory("cache"));
+        deleteDirectory(getAreaDirectory("outbox"));
+        deleteTemporaryFiles();
         return Promise.resolve();
     },
 };

@@ -4,7 +4,7 @@ import { createAudioPlayer } from "./audio-player";
 import { backButton } from "./back-button";
 import { createClientPlatform } from "./client-platform";
 import { clipboard } from "./clipboard";
-import { createCsvExport } from "./csv-export";
+import { csvExport } from "./csv-export";
 import { createDateTimePicker } from "./date-time-picker";
 import { deviceLock } from "./device-lock";
 import { createFileOpener } from "./file-opener";
@@ -16,17 +16,19 @@ import { createCallCapabilities } from "./native-call-capabilities";
 import { createNotifier } from "./notifier";
 import { readTextAsset } from "./read-text-asset";
 import { createSystemUi } from "./system-ui";
+import { deleteTemporaryFiles } from "./temporary-files";
 import { VideoPlayer } from "./video-player";
 import { WebView } from "./web-view";
 
 export function createNativePlatform(): AppPlatform {
+    deleteTemporaryFiles();
     const clientPlatform = createClientPlatform();
     return {
         ...clientPlatform,
         ...createCallCapabilities(clientPlatform.logger),
         backButton,
         clipboard,
-        csvExport: createCsvExport(),
+        csvExport,
         dateTimePicker: createDateTimePicker(),
         deviceLock,
         fileOpener: createFileOpener(clientPlatform.logger),
