@@ -45,6 +45,8 @@ export interface FileService extends SessionService {
     ) => Promise<EncryptedCopy & { sizeBytes: number }>;
     /** Resolves the URI of a local copy. It uses the network only if the device has none. */
     downloadFile: (file: FileInfo, signal?: AbortSignal) => Promise<string>;
+    /** `downloadFile` for another app: the copy stays in the background until `action` settles. */
+    runWithLocalFile: (file: FileInfo, action: (uri: string) => Promise<void>) => Promise<void>;
     readFile: (file: FileInfo, offset: number, length: number) => Promise<Uint8Array<ArrayBuffer>>;
     downloadStore: Transfers["store"];
     uploadStore: Transfers["store"];
@@ -56,6 +58,7 @@ export function createFileService(context: SessionContext): FileService {
     const uploads = createTransfers();
     // Encoding is lossy, so no photo is encoded twice.
     const encodedPhotoIds = new Set<string>();
+    const retainedFileIds = new Set<string>();
     let unsubscribe: Unsubscribe | undefined;
 
     async function importEncodedPhoto(source: DeviceFile): Promise<FileInfo> {
@@ -86,7 +89,12 @@ export function createFileService(context: SessionContext): FileService {
 
     function isInUse(fileId: string): boolean {
         const queries = queryClient.getQueriesData({ queryKey: [LOCAL_FILE_RESOURCE, fileId] });
-        return queries.length > 0 || downloads.isRunning(fileId) || uploads.isRunning(fileId);
+        return (
+            queries.length > 0 ||
+            retainedFileIds.has(fileId) ||
+            downloads.isRunning(fileId) ||
+            uploads.isRunning(fileId)
+        );
     }
 
     return {
@@ -120,6 +128,14 @@ export function createFileService(context: SessionContext): FileService {
             return { ...copy, sizeBytes: source.file.sizeBytes };
         },
         downloadFile: async (file, signal) => (await loadEntry(file, signal)).uri,
+        async runWithLocalFile(file, action) {
+            retainedFileIds.add(file.id);
+            try {
+                await action((await loadEntry(file)).uri);
+            } finally {
+                retainedFileIds.delete(file.id);
+            }
+        },
         readFile: (file, offset, length) => createReader(file)(offset, length),
         downloadStore: downloads.store,
         uploadStore: uploads.store,

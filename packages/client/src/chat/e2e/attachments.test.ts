@@ -119,3 +119,17 @@ it("keeps only the plaintext that a screen shows when the app enters the backgro
 
     await expect.poll(() => listCachedNames(marek)).toEqual(["X-ray.png"]);
 });
+
+it("keeps the plaintext that another app reads when the app enters the background", async () => {
+    const { anna, channelId, marek } = await createEncryptedChat();
+    await queueFile(anna, channelId, "X-ray.png", "left femur");
+    const { thumbnail, ...file } = await receiveAttachment(marek, channelId);
+    assert(thumbnail);
+    await downloadText(marek, thumbnail);
+
+    await marek.session.services.files.runWithLocalFile(file, async () => {
+        marek.platform.lifecycle.setForeground(false);
+
+        await expect.poll(() => listCachedNames(marek)).toEqual(["X-ray.png"]);
+    });
+});

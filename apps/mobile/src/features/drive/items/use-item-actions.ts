@@ -22,7 +22,7 @@ export function useItemActions(
 
     async function openInOtherApp(content: FileInfo): Promise<void> {
         showToast(t("toast.opening", { name }));
-        await fileOpener.openWith({ ...content, uri: await files.downloadFile(content) });
+        await files.runWithLocalFile(content, (uri) => fileOpener.openWith({ ...content, uri }));
     }
 
     async function trashItem(): Promise<void> {
