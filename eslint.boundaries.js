@@ -5,6 +5,12 @@ import path from "node:path";
 import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
 import { importX } from "eslint-plugin-import-x";
 
+import {
+    GLOBALS_MISSING_ON_PHONES,
+    PROPERTIES_MISSING_ON_PHONES,
+    SYNTAX_MISSING_ON_PHONES,
+} from "./eslint.phone-runtime.js";
+
 export const TEST_FILES = ["**/*.test.{ts,tsx}", "**/test/**/*.{ts,tsx}", "e2e/**/*.ts"];
 
 const ROOT_DIRECTORY = import.meta.dirname;
@@ -39,26 +45,6 @@ const DATA_ACCESS_IMPORTS = {
 const QUERY_BUILDER_METHODS = ["deleteFrom", "insertInto", "selectFrom", "updateTable"].map(
     (property) => ({ property, message: "SQL belongs in @kontor/client." }),
 );
-
-const GLOBALS_MISSING_ON_PHONES = [
-    "Buffer",
-    "__dirname",
-    "__filename",
-    "document",
-    "global",
-    "localStorage",
-    "WebAssembly",
-    "window",
-].map((name) => ({ name, message: "Phones run neither Node nor a browser." }));
-
-// Node and browsers have these, so no test would fail.
-const METHODS_MISSING_IN_HERMES = [
-    { property: "toSorted" },
-    ...["DisplayNames", "ListFormat", "RelativeTimeFormat", "Segmenter"].map((property) => ({
-        object: "Intl",
-        property,
-    })),
-].map((method) => ({ ...method, message: "Hermes does not implement it." }));
 
 const NETWORK_GLOBALS = ["fetch", "WebSocket", "XMLHttpRequest"].map((name) => ({
     name,
@@ -114,13 +100,10 @@ export const boundaryConfigs = [
         files: ["packages/client/src/**/*.{ts,tsx}"],
         ignores: TEST_FILES,
         rules: {
-            "no-restricted-globals": [
-                "error",
-                ...GLOBALS_MISSING_ON_PHONES,
-                { name: "process", message: "Take settings as options of createClient." },
-            ],
+            "no-restricted-globals": ["error", ...GLOBALS_MISSING_ON_PHONES],
             "no-restricted-imports": ["error", { patterns: [NATIVE_IMPORTS, NODE_IMPORTS] }],
-            "no-restricted-properties": ["error", ...METHODS_MISSING_IN_HERMES],
+            "no-restricted-properties": ["error", ...PROPERTIES_MISSING_ON_PHONES],
+            "no-restricted-syntax": ["error", ...SYNTAX_MISSING_ON_PHONES],
         },
     },
     {
@@ -131,7 +114,7 @@ export const boundaryConfigs = [
             "no-restricted-imports": ["error", { patterns: [DATA_ACCESS_IMPORTS, NODE_IMPORTS] }],
             "no-restricted-properties": [
                 "error",
-                ...METHODS_MISSING_IN_HERMES,
+                ...PROPERTIES_MISSING_ON_PHONES,
                 ...QUERY_BUILDER_METHODS,
             ],
         },
@@ -139,6 +122,6 @@ export const boundaryConfigs = [
     {
         files: ["apps/mobile/src/**/*.{ts,tsx}"],
         ignores: [...TEST_FILES, "apps/mobile/src/theme/**"],
-        rules: { "no-restricted-syntax": ["error", COLOR_LITERAL] },
+        rules: { "no-restricted-syntax": ["error", COLOR_LITERAL, ...SYNTAX_MISSING_ON_PHONES] },
     },
 ];
