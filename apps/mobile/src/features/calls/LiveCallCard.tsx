@@ -66,7 +66,12 @@ function LiveLabel({ startedAt }: Pick<Call, "startedAt">): ReactNode {
     return (
         <View className="flex-row items-center gap-1.5">
             <View className="h-1.5 w-1.5 rounded-full bg-accent-text" />
-            <Text className="shrink tabular-nums" tone="accent" variant="label">
+            <Text
+                className="shrink"
+                style={{ fontVariant: ["tabular-nums"] }}
+                tone="accent"
+                variant="label"
+            >
                 {t("live", { elapsedTime })}
             </Text>
         </View>

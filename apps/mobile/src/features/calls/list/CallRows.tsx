@@ -65,7 +65,11 @@ export function UpcomingCallRow({ call, title }: { call: UpcomingCall; title: st
                 />
             }
             leading={
-                <Text className="min-w-11 tabular-nums" variant="rowTitle">
+                <Text
+                    className="min-w-11"
+                    style={{ fontVariant: ["tabular-nums"] }}
+                    variant="rowTitle"
+                >
                     {formatTime(startsAt)}
                 </Text>
             }
