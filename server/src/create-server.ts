@@ -37,8 +37,13 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     const { config, logger } = dependencies;
     const pool = await connectPool(config.DATABASE_URL, logger);
     const database = createDatabase(pool);
-    await assertMigrated(database);
-    await assertMasterKeyMatches(database, config);
+    try {
+        await assertMigrated(database);
+        await assertMasterKeyMatches(database, config);
+    } catch (error) {
+        await pool.end();
+        throw error;
+    }
 
     const io = createSocketServer();
     const relayCommand = config.MULTI_PROCESS

@@ -3,21 +3,22 @@ import type { Selectable } from "kysely";
 import type { Database, Transaction } from "../../database/database.ts";
 import type { DB } from "../../database/schema.generated.ts";
 
+import { countRows } from "../../database/count-rows.ts";
+
 export type CallRow = Selectable<DB["calls"]>;
 export type ParticipantRow = Selectable<DB["callParticipants"]>;
 
-export async function countParticipants(
+export function countParticipants(
     database: Database,
     callId: string,
     status: ParticipantRow["status"],
 ): Promise<number> {
-    const { count } = await database
-        .selectFrom("callParticipants")
-        .select(database.fn.countAll<number>().as("count"))
-        .where("callId", "=", callId)
-        .where("status", "=", status)
-        .executeTakeFirstOrThrow();
-    return count;
+    return countRows(
+        database
+            .selectFrom("callParticipants")
+            .where("callId", "=", callId)
+            .where("status", "=", status),
+    );
 }
 
 export async function replaceInvitees(

@@ -10,6 +10,7 @@ import assert from "node:assert";
 
 import { sql } from "kysely";
 
+import { countRows } from "../../database/count-rows.ts";
 import { keySourceCipher } from "./key-source.ts";
 
 const IS_REFERENCED = sql<boolean>`EXISTS (
@@ -101,13 +102,12 @@ export async function countKeysToRewrap(
 ): Promise<number> {
     let keyCount = 0;
     for (const table of ["recordKeys", "files"] as const) {
-        const { rowCount } = await database
-            .selectFrom(table)
-            .select(({ fn }) => fn.countAll<number>().as("rowCount"))
-            .where("orgId", "=", currentKey.orgId)
-            .where("orgKeyVersion", "<", currentKey.version)
-            .executeTakeFirstOrThrow();
-        keyCount += rowCount;
+        keyCount += await countRows(
+            database
+                .selectFrom(table)
+                .where("orgId", "=", currentKey.orgId)
+                .where("orgKeyVersion", "<", currentKey.version),
+        );
     }
     return keyCount;
 }

@@ -5,6 +5,8 @@ import type { Messages } from "../../../database/schema.generated.ts";
 
 import { sql } from "kysely";
 
+import { countRows } from "../../../database/count-rows.ts";
+
 const TEXT_COLUMNS = [
     "id",
     "channelId",
@@ -82,11 +84,8 @@ export function listPinnedRows(
         .execute();
 }
 
-export async function countPins(database: Database, channelId: string): Promise<number> {
-    const { pinCount } = await selectPinnedMessages(database, channelId)
-        .select((builder) => builder.fn.countAll<number>().as("pinCount"))
-        .executeTakeFirstOrThrow();
-    return pinCount;
+export function countPins(database: Database, channelId: string): Promise<number> {
+    return countRows(selectPinnedMessages(database, channelId));
 }
 
 export async function updateMessage(
