@@ -60,9 +60,11 @@ export function TabBar({ insets, navigation, state }: BottomTabBarProps): ReactN
                         >
                             {label}
                         </Text>
-                        <View className="absolute left-1/2 top-1 ml-1">
-                            <CountBadge count={badgeCount} />
-                        </View>
+                        {badgeCount > 0 && (
+                            <View className="absolute left-1/2 top-0.5 ml-0.5 rounded-full bg-surface p-0.5">
+                                <CountBadge count={badgeCount} />
+                            </View>
+                        )}
                     </Pressable>
                 );
             })}

@@ -1,12 +1,12 @@
 import type { CallParticipant, RoomState } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
-import { useCallActions } from "@kontor/client/calls";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar, Button, Icon, IconButton, ListRow, Section, Sheet } from "../../../components";
+import { Avatar, Icon, ListRow, Section, Sheet } from "../../../components";
 import { useParticipantStates } from "./use-participant-states";
+import { WaitingGuestCard } from "./WaitingGuestCard";
 
 interface ParticipantListSheetProps {
     onClose: () => void;
@@ -38,7 +38,7 @@ export function ParticipantListSheet({
                 {waitingGuests.length > 0 && (
                     <Section count={waitingGuests.length} label={t("lobby.section")}>
                         {waitingGuests.map((guest) => (
-                            <WaitingGuestRow callId={callId} guest={guest} key={guest.id} />
+                            <WaitingGuestCard callId={callId} guest={guest} key={guest.id} />
                         ))}
                     </Section>
                 )}
@@ -90,33 +90,6 @@ function ParticipantRow({ isSelf, onPress, participant }: ParticipantRowProps): 
                     />
                 </>
             }
-        />
-    );
-}
-
-function WaitingGuestRow({ callId, guest }: { callId: string; guest: CallParticipant }): ReactNode {
-    const { t } = useTranslation("calls");
-    const { answerGuest } = useCallActions();
-    return (
-        <ListRow
-            action={
-                <View className="flex-row items-center pr-1.5">
-                    <IconButton
-                        icon="close"
-                        label={t("lobby.refuse", { name: guest.displayName })}
-                        onPress={() => answerGuest(callId, guest.id, false)}
-                        tone="muted"
-                    />
-                    <Button
-                        isCompact
-                        label={t("lobby.admit")}
-                        onPress={() => answerGuest(callId, guest.id, true)}
-                    />
-                </View>
-            }
-            leading={<Avatar id={guest.id} name={guest.displayName} size={34} />}
-            numberOfLines={2}
-            title={guest.displayName}
         />
     );
 }
