@@ -66,7 +66,14 @@ export function CombinedResults({ onScopeChange, query, scope }: CombinedResults
                 isFiltered
                 items={rows.length === 0 && isIncomplete ? undefined : rows}
                 key={scope}
-                query={selectedGroup?.request ?? { error: failedRequests[0]?.error, refetch }}
+                query={
+                    selectedGroup?.request ?? {
+                        error: failedRequests[0]?.error,
+                        // A spinner follows the rows until every group has answered.
+                        isFetchingNextPage: requests.some(({ isFetching }) => isFetching),
+                        refetch,
+                    }
+                }
                 renderItem={(row) => row.render()}
             />
             {driveRows.menu}
