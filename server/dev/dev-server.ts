@@ -9,6 +9,7 @@ import express from "express";
 
 import { createServer } from "../src/create-server.ts";
 import { createDependencies } from "../src/dependencies.ts";
+import { tryParseMessage } from "../src/modules/mail/index.ts";
 import { createAdjustableClock } from "./adjustable-clock.ts";
 import { createDevConfig } from "./config.ts";
 import { createControlRouter } from "./controls/index.ts";
@@ -51,6 +52,8 @@ export async function startDevServer(environment: Environment): Promise<DevServe
             config.JANUS_URLS.length > 0
                 ? dependencies.mediaServer
                 : createStandInMediaServer(dependencies.logger),
+        // On Node 20, tsx does not compile the modules of a worker thread.
+        parseMail: tryParseMessage,
         resolveDns: createLocalResolver(dnsRecords),
         // Without a key, smtp-server uses its own self-signed certificate.
         smtpCertificate: {},

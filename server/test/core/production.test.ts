@@ -70,6 +70,19 @@ test("exits with code 0 on SIGTERM", async () => {
     expect(await stopServer()).toBe(0);
 });
 
+test("parses mail in a worker thread", async () => {
+    const script = `
+        import("./dist/modules/mail/inbound/parser-thread.js")
+            .then(({ createThreadedParser }) => createThreadedParser()(Buffer.from("Subject: Rota")))
+            .then((message) => console.log(message.fields.subject));`;
+
+    const { stdout } = await promisify(execFile)(process.execPath, ["--eval", script], {
+        cwd: releaseDirectory,
+    });
+
+    expect(stdout).toBe("Rota\n");
+});
+
 test("lets the first two members of a new org exchange messages", async () => {
     const server = await startMigratedServer();
     const { stdout } = await runNpm(

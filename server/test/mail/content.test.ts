@@ -71,6 +71,34 @@ describe("parseMessage", () => {
         expect((await parseMessage(Buffer.from(source))).fields.bodyText).toBe("Status: 5.1.1");
     });
 
+    test.each([
+        [["Photo25.jpg"], ["Photo25.jpg"]],
+        [["https://a.example/b/Stra%C3%9Fe.jpg?size=2"], ["Straße.jpg"]],
+        [["https://a.example/image"], ["attachment.jpeg"]],
+        [
+            [null, "second.jpg"],
+            ["attachment.jpeg", "second.jpg"],
+        ],
+    ])("names attachments by the Content-Location values %j", async (locations, expectedNames) => {
+        const parts = locations.map(
+            (location) =>
+                `--b\r\nContent-Type: image/jpeg\r\n${location ? `Content-Location: ${location}\r\n` : ""}\r\n1\r\n`,
+        );
+        const source = `Content-Type: multipart/mixed; boundary=b\r\n\r\n${parts.join("")}--b--`;
+
+        const { attachments } = await parseMessage(Buffer.from(source));
+
+        expect(attachments.map(({ name }) => name)).toEqual(expectedNames);
+    });
+
+    test("prefixes the text of at most eight levels of HTML quotes", async () => {
+        const source = `Content-Type: text/html\r\n\r\n${"<blockquote>".repeat(20)}Yes`;
+
+        const { fields } = await parseMessage(Buffer.from(source));
+
+        expect(fields.bodyText).toBe(`${"> ".repeat(8)}Yes`);
+    });
+
     test("attaches a body that is too long to display", async () => {
         const source = `Subject: Log\r\n\r\n${"x".repeat(MAX_DISPLAYED_BODY_LENGTH + 1)}`;
 
@@ -138,6 +166,14 @@ describe("plain text", () => {
         expect(convertTextToHtml("See https://a.example/b.")).toContain(
             'href="https://a.example/b"',
         );
+    });
+
+    test("keeps markup next to a link as text", () => {
+        expect(convertTextToHtml("<i>a.example.com</i>")).not.toContain("<i>");
+    });
+
+    test("leaves a text with thousands of quotes unformatted", () => {
+        expect(convertTextToHtml("> a\nb\n".repeat(3000))).not.toContain("<blockquote");
     });
 
     test("nests quoted lines", () => {

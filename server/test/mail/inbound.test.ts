@@ -75,6 +75,25 @@ describe("the SMTP session", () => {
         });
     });
 
+    test("refuses a message with oversized headers", async () => {
+        const member = await createMember(server);
+        const raw = `${`X-Padding: ${"x".repeat(900)}\r\n`.repeat(600)}\r\nHello`;
+
+        await expect(deliverMail(server, member.email, { raw })).rejects.toMatchObject({
+            responseCode: 554,
+        });
+    });
+
+    test("defers mail when the parser's thread fails", async () => {
+        const member = await createMember(server);
+        const spy = vi.spyOn(server.context, "parseMail").mockRejectedValue(new Error("Aborted"));
+        onTestFinished(() => spy.mockRestore());
+
+        await expect(deliverMail(server, member.email)).rejects.toMatchObject({
+            responseCode: 451,
+        });
+    });
+
     test("defers mail while the org key is unavailable", async () => {
         const member = await createMember(server, { role: "admin" });
         await (await connectTestKey(server, member)).revokeToken();
@@ -129,6 +148,21 @@ describe("storing", () => {
         await deliverMail(server, member.email, { raw });
 
         expect(await listMail(member)).toHaveLength(2);
+    });
+
+    test.each([
+        ["one copy of a redelivery", "id A1", 1],
+        ["both of two equal alerts", "id A2", 2],
+    ])("keeps %s that only a relay has dated", async (_description, secondId, expectedCount) => {
+        const member = await createMember(server);
+        const alert = `From: ${SENDER_EMAIL}\r\n\r\nThe freezer door is open`;
+        await deliverMail(server, member.email, { raw: `Received: by relay id A1\r\n${alert}` });
+
+        await deliverMail(server, member.email, {
+            raw: `Received: by backup\r\nReceived: by relay ${secondId}\r\n${alert}`,
+        });
+
+        expect(await listMail(member)).toHaveLength(expectedCount);
     });
 
     test("gives recipients in two orgs their own copy of an attachment", async () => {

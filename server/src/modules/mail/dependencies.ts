@@ -3,6 +3,7 @@ import type { SecureContextOptions } from "node:tls";
 import type { Transporter } from "nodemailer";
 
 import type { Config } from "../../config.ts";
+import type { MessageParser } from "./inbound/parser-thread.ts";
 
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
@@ -10,6 +11,7 @@ import path from "node:path";
 import { createTransport } from "nodemailer";
 
 import { OperatorError } from "../../operator-error.ts";
+import { createThreadedParser } from "./inbound/parser-thread.ts";
 import { RELAY_TIMEOUT_MS } from "./limits.ts";
 
 export interface MailDependencies {
@@ -17,6 +19,7 @@ export interface MailDependencies {
     mailRelay: Pick<Transporter, "sendMail"> | null;
     /** By sender domain. */
     dkimKeys: Map<string, string>;
+    parseMail: MessageParser;
     /** Replaces the system's resolver in the SPF, DKIM and DMARC checks. */
     resolveDns?: DNSResolver;
     smtpCertificate: Pick<SecureContextOptions, "cert" | "key"> | null;
@@ -38,6 +41,7 @@ export function createMailDependencies(config: Config): MailDependencies {
         return {
             mailRelay,
             dkimKeys: new Map(DKIM_KEY_DIRECTORY ? readDkimKeys(DKIM_KEY_DIRECTORY) : []),
+            parseMail: createThreadedParser(),
             smtpCertificate:
                 SMTP_TLS_CERT_FILE && SMTP_TLS_KEY_FILE
                     ? {

@@ -1,5 +1,5 @@
 export { createMailDependencies, type MailDependencies } from "./dependencies.ts";
-export { parseMessage } from "./inbound/parse-message.ts";
+export { parseMessage, tryParseMessage } from "./inbound/parse-message.ts";
 export { receiveMessage } from "./inbound/receive.ts";
 export { SmtpError } from "./inbound/smtp-listener.ts";
 export { setSignature, updateMail } from "./mailbox/changes.ts";

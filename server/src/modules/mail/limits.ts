@@ -5,6 +5,8 @@ import { DAY_MS, HOUR_MS } from "../../clock.ts";
 export const MAX_INBOUND_MESSAGE_BYTES = 50 * 1024 * 1024;
 export const MAX_SMTP_CONNECTION_COUNT = 50;
 export const MAX_MIME_PART_COUNT = 500;
+export const MAX_HEADER_BYTES = 512 * 1024;
+export const MESSAGE_PARSE_TIMEOUT_MS = 45_000;
 export const MAX_DISPLAYED_BODY_LENGTH = 1_000_000;
 export const MAX_INLINE_IMAGE_BYTES = 10 * 1024 * 1024;
 export const MAX_HEADER_ADDRESS_COUNT = 500;

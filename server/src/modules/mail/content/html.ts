@@ -2,7 +2,6 @@ import type { Attributes } from "sanitize-html";
 
 import { unescape } from "node:querystring";
 
-import { convert } from "html-to-text";
 import sanitizeHtml from "sanitize-html";
 
 import { getQuoteAttributes, markHeaderBlock } from "./quotes.ts";
@@ -88,19 +87,4 @@ export function hasRemoteImages(sanitizedHtml: string): boolean {
 /** For a quoted message that leaves the org: its recipient's client decides what to load. */
 export function restoreRemoteImages(sanitizedHtml: string): string {
     return sanitizedHtml.replace(REMOTE_IMAGE, "$1src=");
-}
-
-export function convertHtmlToText(sanitizedHtml: string): string {
-    return convert(sanitizedHtml, {
-        selectors: [
-            { selector: "img", format: "skip" },
-            { selector: "td", format: "block" },
-            { selector: "a", options: { ignoreHref: true } },
-            ...["h1", "h2", "h3", "h4", "h5", "h6"].map((selector) => ({
-                selector,
-                options: { uppercase: false },
-            })),
-        ],
-        wordwrap: false,
-    });
 }

@@ -1,5 +1,7 @@
 import type { Attributes } from "sanitize-html";
 
+export const MAX_QUOTE_DEPTH = 8;
+
 const QUOTE_CLASS = /\b(gmail_quote|yahoo_quoted|protonmail_quote)\b/;
 /** These clients put a marker before the quoted message instead of an element around it. */
 const QUOTE_MARKER_ID =

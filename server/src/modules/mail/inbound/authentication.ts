@@ -1,7 +1,12 @@
 import type { ServerContext } from "../../../context.ts";
 import type { MailAddress } from "../schemas.ts";
 
+import { Readable } from "node:stream";
+import { setImmediate } from "node:timers/promises";
+
 import { authenticate } from "mailauth";
+
+const CHUNK_BYTES = 64 * 1024;
 
 /** What the SMTP session says about the sending server. */
 export interface SmtpClient {
@@ -23,7 +28,7 @@ export async function checkDmarc(
         // The member would read the name as the sender's address, which DMARC does not cover.
         return "fail";
     }
-    const { dmarc, dmarcSkipReason } = await authenticate(source, {
+    const { dmarc, dmarcSkipReason } = await authenticate(Readable.from(splitSource(source)), {
         ...client,
         disableArc: true,
         disableBimi: true,
@@ -35,4 +40,12 @@ export async function checkDmarc(
     }
     const { result } = dmarc.status;
     return result === "pass" || result === "fail" ? result : "none";
+}
+
+/** Returns to the event loop after each chunk, so that a large message stalls no other request. */
+async function* splitSource(source: Buffer): AsyncGenerator<Buffer> {
+    for (let offset = 0; offset < source.length; offset += CHUNK_BYTES) {
+        yield source.subarray(offset, offset + CHUNK_BYTES);
+        await setImmediate();
+    }
 }

@@ -10,13 +10,13 @@ import { createHash, randomUUID } from "node:crypto";
  */
 export function computeFingerprint(email: Email, parts: MessagePart[]): string {
     const { cc, date, from, html, messageId, subject, text, to } = email;
-    if (!messageId && !date) {
-        // A device's repeated alert cannot be told from a redelivery, and must not be dropped.
-        return randomUUID();
-    }
+    // A device's repeated alerts differ only in the time and queue id of their first relay. Without
+    // one, an alert cannot be told from a redelivery, and must not be dropped.
+    const firstHop = email.headers.findLast(({ key }) => key === "received")?.value;
+    const identity = messageId || date ? messageId : (firstHop ?? randomUUID());
     const partNames = parts.map((part) => part.name);
     const hash = createHash("sha256").update(
-        JSON.stringify([messageId, date, from, to, cc, subject, html, text, partNames]),
+        JSON.stringify([identity, date, from, to, cc, subject, html, text, partNames]),
     );
     for (const part of parts) {
         hash.update(part.bytes);

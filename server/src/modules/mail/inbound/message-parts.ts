@@ -12,7 +12,7 @@ const DISPLAYABLE_IMAGE_TYPE = /^image\/(gif|jpe?g|png|webp)$/;
 const mimeTypeSchema = fileInfoSchema.shape.mimeType.catch("application/octet-stream");
 
 export interface MessagePart {
-    bytes: Buffer;
+    bytes: Uint8Array;
     contentId?: string;
     /** The part is listed as an attachment even if the body embeds it. */
     isAttachment: boolean;
@@ -20,7 +20,7 @@ export interface MessagePart {
     name: string;
 }
 
-export function listParts({ attachments }: Email): MessagePart[] {
+export function listParts(attachments: Attachment[]): MessagePart[] {
     return removeCalendarCopy(attachments).map(convertAttachment);
 }
 
@@ -35,7 +35,7 @@ function convertAttachment({ content, ...attachment }: Attachment): MessagePart 
     // A right-to-left override can disguise the extension.
     const fileName = (attachment.filename ?? "").replace(/\p{Bidi_Control}/gu, "");
     return {
-        bytes: Buffer.from(content instanceof ArrayBuffer ? new Uint8Array(content) : content),
+        bytes: content instanceof ArrayBuffer ? new Uint8Array(content) : Buffer.from(content),
         contentId: attachment.contentId?.replace(/^<|>$/g, ""),
         isAttachment:
             attachment.disposition === "attachment" || !DISPLAYABLE_IMAGE_TYPE.test(mimeType),

@@ -8,20 +8,24 @@ import type { MessagePart } from "./message-parts.ts";
 
 import PostalMime from "postal-mime";
 
-import { convertHtmlToText, sanitizeBody } from "../content/html.ts";
-import { toSingleLine } from "../content/text.ts";
+import { convertHtmlToText } from "../content/html-to-text.ts";
+import { sanitizeBody } from "../content/html.ts";
+import { convertTextToHtml, toSingleLine } from "../content/text.ts";
 import { isCalendarFile } from "../itip/calendar-file.ts";
 import {
     MAX_ADDRESS_LENGTH,
     MAX_DISPLAYED_BODY_LENGTH,
     MAX_HEADER_ADDRESS_COUNT,
+    MAX_HEADER_BYTES,
     MAX_MIME_PART_COUNT,
 } from "../limits.ts";
+import { nameByContentLocation } from "./content-location.ts";
 import { computeFingerprint } from "./fingerprint.ts";
 import { addInlineImage, listOversizedBodies, listParts } from "./message-parts.ts";
 
 const DELIVERY_STATUS_TYPE = "message/delivery-status";
 
+/** Crosses a thread boundary, so it holds only plain data. */
 export interface ParsedMessage {
     fields: Partial<MailContent> & Pick<MailContent, "bodyText" | "from" | "subject">;
     attachments: MessagePart[];
@@ -31,9 +35,17 @@ export interface ParsedMessage {
     fingerprint: string;
 }
 
-export async function parseMessage(source: Buffer): Promise<ParsedMessage> {
-    const email = await PostalMime.parse(source, { maxPartCount: MAX_MIME_PART_COUNT });
-    const allParts = listParts(email);
+/** Resolves null for a malformed message, and drops the error, which can quote the sender's text. */
+export function tryParseMessage(source: Uint8Array): Promise<ParsedMessage | null> {
+    return parseMessage(source).catch(() => null);
+}
+
+export async function parseMessage(source: Uint8Array): Promise<ParsedMessage> {
+    const email = await PostalMime.parse(source, {
+        maxHeadersSize: MAX_HEADER_BYTES,
+        maxPartCount: MAX_MIME_PART_COUNT,
+    });
+    const allParts = listParts(await nameByContentLocation(email.attachments, source));
     const statusParts = allParts.filter((part) => part.mimeType === DELIVERY_STATUS_TYPE);
     const parts = allParts.filter((part) => !statusParts.includes(part));
     const inlineImages: MessagePart[] = [];
@@ -43,9 +55,11 @@ export async function parseMessage(source: Buffer): Promise<ParsedMessage> {
           )
         : undefined;
     const mainText = email.text?.trim() ? email.text : convertHtmlToText(bodyHtml ?? "");
-    const bodyText = [mainText, ...statusParts.map((part) => part.bytes.toString())]
+    const bodyText = [mainText, ...statusParts.map((part) => decodeUtf8(part.bytes))]
         .filter(Boolean)
-        .join("\n");
+        .join("\n")
+        .slice(0, MAX_DISPLAYED_BODY_LENGTH)
+        .trimEnd();
     const [from = { name: "", email: "" }] = convertAddresses(email.from && [email.from]);
     const calendarPart = parts.find((part) =>
         isCalendarFile({ ...part, sizeBytes: part.bytes.length }),
@@ -60,17 +74,21 @@ export async function parseMessage(source: Buffer): Promise<ParsedMessage> {
             subject: email.subject ?? "",
             messageId: extractMessageIds(email.messageId)[0] ?? null,
             references: extractMessageIds(email.references ?? email.inReplyTo),
-            bodyHtml,
-            bodyText: bodyText.slice(0, MAX_DISPLAYED_BODY_LENGTH).trimEnd(),
+            bodyHtml: bodyHtml ?? convertTextToHtml(bodyText),
+            bodyText,
         },
         attachments: [
             ...parts.filter((part) => part.isAttachment || !inlineImages.includes(part)),
             ...listOversizedBodies(email),
         ],
         inlineImages,
-        calendarText: calendarPart?.bytes.toString(),
+        calendarText: calendarPart && decodeUtf8(calendarPart.bytes),
         fingerprint: computeFingerprint(email, parts),
     };
+}
+
+function decodeUtf8(bytes: Uint8Array): string {
+    return new TextDecoder().decode(bytes);
 }
 
 function convertAddresses(addresses: Address[] = []): MailAddress[] {

@@ -7,6 +7,8 @@ import type { DmarcVerdict } from "./authentication.ts";
 import type { MessagePart } from "./message-parts.ts";
 import type { ParsedMessage } from "./parse-message.ts";
 
+import pLimit from "p-limit";
+
 import { storeFile } from "../../files/index.ts";
 import { getEmailDomain } from "../../orgs/index.ts";
 import { createContent } from "../content/mail-content.ts";
@@ -16,6 +18,8 @@ import { receiveCalendar } from "../itip/receive-calendar.ts";
 import { deliverMails } from "../mailbox/delivery.ts";
 import { openMailbox } from "../mailbox/mailbox.ts";
 import { findOwnMailId } from "../mailbox/policy.ts";
+
+const PARALLEL_FILE_COUNT = 4;
 
 type StoredFiles = Pick<MailContent, "attachments" | "inlineImages">;
 
@@ -80,10 +84,13 @@ async function storeParts(
     { attachments, inlineImages }: ParsedMessage,
 ): Promise<StoredFiles> {
     const filesByPart = new Map<MessagePart, FileInfo>();
-    for (const part of new Set([...attachments, ...inlineImages])) {
-        const file = await storeFile(context, orgId, part.bytes);
-        filesByPart.set(part, { ...file, mimeType: part.mimeType, name: part.name });
-    }
+    await pLimit(PARALLEL_FILE_COUNT).map(
+        new Set([...attachments, ...inlineImages]),
+        async (part) => {
+            const file = await storeFile(context, orgId, part.bytes);
+            filesByPart.set(part, { ...file, mimeType: part.mimeType, name: part.name });
+        },
+    );
     return {
         attachments: attachments.flatMap((part) => filesByPart.get(part) ?? []),
         inlineImages: inlineImages.flatMap((part) => filesByPart.get(part) ?? []),

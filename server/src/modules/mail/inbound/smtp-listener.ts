@@ -17,7 +17,6 @@ import {
 } from "../limits.ts";
 import { findRecipients } from "../mailbox/mailbox.ts";
 import { checkDmarc } from "./authentication.ts";
-import { parseMessage } from "./parse-message.ts";
 import { receiveMessage } from "./receive.ts";
 
 const CLOSE_TIMEOUT_MS = 10_000;
@@ -105,9 +104,10 @@ async function receiveData(
     { envelope, hostNameAppearsAs, remoteAddress }: SMTPServerSession,
 ): Promise<void> {
     const source = await readSource(stream);
-    const message = await parseMessage(source).catch(() => {
-        throw new SmtpError(554, "The message has too many parts or cannot be parsed");
-    });
+    const message = await context.parseMail(source);
+    if (message === null) {
+        throw new SmtpError(554, "The message has too many parts or headers, or cannot be parsed");
+    }
     const client = {
         helo: hostNameAppearsAs,
         ip: remoteAddress,
