@@ -117,6 +117,25 @@ for (const format of ["csv", "text"] as const) {
     }
 }
 
+for (const [description, bytes, expectedText] of [
+    ["Windows-1252", Buffer.from("Müller zahlt 3 \x80", "latin1"), "Müller zahlt 3 €"],
+    ["Windows-1252 with one symbol", Buffer.from("Temp 37°C", "latin1"), "Temp 37°C"],
+    ["Windows-1250", Buffer.from("Jméno M\xecsto Ji\xf8í Plze\xf2 Tomá\x9a", "latin1"), "Plzeň"],
+    ["UTF-8 with one late accent", Buffer.from(`${"in the end ".repeat(5000)}René`), "René"],
+] as const) {
+    test(`decodes text in ${description}`, async ({ page }) => {
+        await openDocument(page, "text", bytes);
+
+        await expect(page.locator("pre")).toContainText(expectedText);
+    });
+}
+
+test("keeps the decimal commas of a csv file with semicolons", async ({ page }) => {
+    await openDocument(page, "csv", Buffer.from("Name;Wert\nMeier, Anna;1,5\nRoy, Zoe;2,5\n"));
+
+    await expect(page.getByRole("cell", { exact: true, name: "1,5" })).toBeVisible();
+});
+
 test("reports a docx with a password as encrypted", async ({ page }) => {
     const signature = Buffer.from("d0cf11e0a1b11ae1", "hex");
     const docx = Buffer.concat([signature, Buffer.from("EncryptedPackage", "utf16le")]);

@@ -3,6 +3,7 @@ import type { WorkBook } from "@e965/xlsx";
 import type { FileSource } from "../file-source";
 
 import { read } from "@e965/xlsx";
+import Papa from "papaparse";
 
 import { addMessageListener, sendMessage } from "../bridge";
 import { decodeText } from "../decode-text";
@@ -23,7 +24,14 @@ export async function renderWorkbook(source: FileSource, container: HTMLElement)
 
 export async function renderCsv(source: FileSource, container: HTMLElement): Promise<void> {
     const text = await decodeText(await source.readBytes());
-    showWorkbook(read(text, { ...PARSING_OPTIONS, raw: true, type: "string" }), container);
+    const options = { ...PARSING_OPTIONS, FS: detectDelimiter(text), raw: true };
+    showWorkbook(read(text, { ...options, type: "string" }), container);
+}
+
+/** SheetJS takes the most frequent character, which splits decimal commas. Papa compares the rows. */
+function detectDelimiter(text: string): string | undefined {
+    const { errors, meta } = Papa.parse(text, { preview: 1, skipEmptyLines: true });
+    return errors.some(({ type }) => type === "Delimiter") ? undefined : meta.delimiter;
 }
 
 function showWorkbook(workbook: WorkBook, container: HTMLElement): void {
