@@ -19,12 +19,22 @@ const KINDS = [
 ] as const;
 
 const PHOTO_FORMAT_PATTERN = /^(image\/)?(avif|hei[cf]|jpe?g)$/;
+const TIFF_EXTENSION_PATTERN = /^(arw|cr2|dng|nef|tiff?)$/;
 
 export type FileKind = (typeof KINDS)[number]["kind"] | "other";
 
-/** Whether `file` has a format in which phone cameras record the location. */
+/** Whether `file` has a format in which phone cameras save photos. */
 export function isPhoto({ mimeType, name }: Pick<FileInfo, "mimeType" | "name">): boolean {
     return [getFileExtension(name), mimeType].some((format) => PHOTO_FORMAT_PATTERN.test(format));
+}
+
+export function isImageOrVideo(file: Pick<FileInfo, "mimeType" | "name">): boolean {
+    const kind = getFileKind(file);
+    return (
+        kind === "image" ||
+        kind === "video" ||
+        TIFF_EXTENSION_PATTERN.test(getFileExtension(file.name))
+    );
 }
 
 /** The extension takes precedence, because mail programs and pickers often state a generic type. */

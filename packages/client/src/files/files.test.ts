@@ -146,7 +146,7 @@ test("imports a photo as a new JPEG", async () => {
     const device = await signInDevice(member);
     const source = device.platform.fileSystem.createDeviceFile("IMG_1.HEIC", "GPS", "image/heic");
 
-    const file = await device.session.services.files.importPhoto(source);
+    const file = await device.session.services.files.importMedia(source);
 
     expect(file).toMatchObject({ mimeType: "image/jpeg", name: "IMG_1.jpg" });
     expect(String(await downloadContent(device, file))).toBe("jpeg 4096");
@@ -156,17 +156,31 @@ test("removes the metadata of a photo that is stored on the server", async () =>
     const device = await signInDevice(member);
     const photo = { ...(await storeFile(device, "GPS")), name: "Ward.jpg" };
 
-    const copy = await device.session.services.files.removePhotoMetadata(photo);
+    const copy = await device.session.services.files.removeMetadata(photo);
 
     expect(String(await downloadContent(device, copy))).toBe("jpeg 4096");
 });
 
+test.each(["importMedia", "removeMetadata"])("erases a video's location in %s", async (method) => {
+    const device = await signInDevice(member);
+    const { files } = device.session.services;
+    const content = "\0\0\0\x0cftypisom\0\0\0\x13moov\0\0\0\x0budtaGPS";
+    const source = device.platform.fileSystem.createDeviceFile("Ward.mp4", content, "video/mp4");
+
+    const video =
+        method === "importMedia"
+            ? await files.importMedia(source)
+            : await files.removeMetadata(await files.importFile(source));
+
+    expect(String(await downloadContent(device, video))).toMatch(/moov.{4}free\0{3}$/);
+});
+
 test("does not encode an imported photo twice", async () => {
     const { platform, session } = await signInDevice(member);
-    const { importPhoto, removePhotoMetadata } = session.services.files;
-    const photo = await importPhoto(platform.fileSystem.createDeviceFile("IMG_1.jpg", "GPS"));
+    const { importMedia, removeMetadata } = session.services.files;
+    const photo = await importMedia(platform.fileSystem.createDeviceFile("IMG_1.jpg", "GPS"));
 
-    expect(await removePhotoMetadata(photo)).toEqual(photo);
+    expect(await removeMetadata(photo)).toEqual(photo);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { v4 as createUuid } from "uuid";
 import { ApiError } from "../api";
 import { StartUploadBody } from "../schemas";
 import { getFilePath } from "./file-name";
+import { eraseMetadata } from "./metadata/erase-metadata";
 
 const MAX_PHOTO_EDGE = 4096;
 
@@ -24,9 +25,15 @@ export async function importFile({ fileSystem }: Platform, source: DeviceFile): 
     return { ...identity, mimeType, sizeBytes: entry.sizeBytes };
 }
 
-/** Imports a copy that has no location or other metadata. Videos and animations stay unchanged. */
-export async function importPhoto(platform: Platform, source: DeviceFile): Promise<FileInfo> {
-    if (/^(image\/gif|video\/)/.test(source.mimeType)) return importFile(platform, source);
+/** Imports a copy that has no location or other metadata. A GIF animation stays unchanged. */
+export function importMedia(platform: Platform, source: DeviceFile): Promise<FileInfo> {
+    if (source.mimeType === "image/gif") return importFile(platform, source);
+    return source.mimeType.startsWith("video/")
+        ? importVideo(platform, source)
+        : importPhoto(platform, source);
+}
+
+async function importPhoto(platform: Platform, source: DeviceFile): Promise<FileInfo> {
     const format = source.mimeType === "image/png" ? "png" : "jpeg";
     const { uri } = await platform.imageEncoder
         .encodeImage(source.uri, {
@@ -39,4 +46,12 @@ export async function importPhoto(platform: Platform, source: DeviceFile): Promi
         });
     const name = source.name.replace(/(\.[a-z\d]+)?$/i, format === "png" ? ".png" : ".jpg");
     return importFile(platform, { mimeType: `image/${format}`, name, uri });
+}
+
+async function importVideo(platform: Platform, source: DeviceFile): Promise<FileInfo> {
+    const original = await importFile(platform, source);
+    const originalPath = getFilePath("outbox", original);
+    const video = await eraseMetadata(platform.fileSystem, original, originalPath);
+    if (video !== original) await platform.fileSystem.deleteFile(originalPath);
+    return video;
 }

@@ -9,9 +9,9 @@ import { runInBackground } from "../platform";
 import { downloadFile } from "./download";
 import { findOnlyCopy, reserveEncryptedCopy } from "./encrypted-copies";
 import { encryptSource } from "./encrypted-segments";
-import { isPhoto } from "./file-kind";
+import { isImageOrVideo, isPhoto } from "./file-kind";
 import { getFilePath } from "./file-name";
-import { importFile, importPhoto } from "./import-file";
+import { importFile, importMedia } from "./import-file";
 import {
     deleteDecryptedFiles,
     findLocalFile,
@@ -19,6 +19,7 @@ import {
     releaseImportedFiles,
     trimCache,
 } from "./local-files";
+import { eraseMetadata } from "./metadata/erase-metadata";
 import { createTransfers } from "./transfers";
 import { uploadFile } from "./upload";
 
@@ -31,10 +32,10 @@ declare module "../session/session-context" {
 export interface FileService extends SessionService {
     /** The file stays in app storage until the app restarts, and while an outbox payload has its id. */
     importFile: (source: DeviceFile) => Promise<FileInfo>;
-    /** `importFile` without the photo's location and other metadata. */
-    importPhoto: (source: DeviceFile) => Promise<FileInfo>;
-    /** Resolves a copy without metadata if `file` is a photo that can have some, and else `file`. */
-    removePhotoMetadata: (file: FileInfo) => Promise<FileInfo>;
+    /** `importFile` without the photo's or video's location and other metadata. */
+    importMedia: (source: DeviceFile) => Promise<FileInfo>;
+    /** Resolves a copy without the location if `file` is an image or video that can have one, and else `file`. */
+    removeMetadata: (file: FileInfo) => Promise<FileInfo>;
     /** Idempotent and resumable. An outbox handler calls it before the request that attaches `files`. */
     uploadFiles: (files: readonly FileInfo[], signal?: AbortSignal) => Promise<void>;
     /** `uploadFiles` for an E2E message. The server gets a new id, and neither name nor type. */
@@ -57,14 +58,14 @@ export function createFileService(context: SessionContext): FileService {
     const downloads = createTransfers();
     const uploads = createTransfers();
     // Encoding is lossy, so no photo is encoded twice.
-    const encodedPhotoIds = new Set<string>();
+    const cleanedFileIds = new Set<string>();
     const retainedFileIds = new Set<string>();
     let unsubscribe: Unsubscribe | undefined;
 
-    async function importEncodedPhoto(source: DeviceFile): Promise<FileInfo> {
-        const photo = await importPhoto(platform, source);
-        encodedPhotoIds.add(photo.id);
-        return photo;
+    async function importAndRecordMedia(source: DeviceFile): Promise<FileInfo> {
+        const file = await importMedia(platform, source);
+        cleanedFileIds.add(file.id);
+        return file;
     }
 
     async function loadEntry(file: FileInfo, signal?: AbortSignal): Promise<FileEntry> {
@@ -99,10 +100,13 @@ export function createFileService(context: SessionContext): FileService {
 
     return {
         importFile: (source) => importFile(platform, source),
-        importPhoto: importEncodedPhoto,
-        async removePhotoMetadata(file) {
-            if (!isPhoto(file) || encodedPhotoIds.has(file.id)) return file;
-            return importEncodedPhoto({ ...file, uri: (await loadEntry(file)).uri });
+        importMedia: importAndRecordMedia,
+        async removeMetadata(file) {
+            if (!isImageOrVideo(file) || cleanedFileIds.has(file.id)) return file;
+            const entry = await loadEntry(file);
+            return isPhoto(file)
+                ? importAndRecordMedia({ ...file, uri: entry.uri })
+                : eraseMetadata(platform.fileSystem, file, entry);
         },
         async uploadFiles(files, signal) {
             for (const file of files) {

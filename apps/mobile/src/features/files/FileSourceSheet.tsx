@@ -29,7 +29,7 @@ export function FileSourceSheet({
 }: FileSourceSheetProps): ReactNode {
     const { t } = useTranslation("files");
     const { filePicker } = usePlatform();
-    const { importFile, importPhoto } = useSession().services.files;
+    const { importFile, importMedia } = useSession().services.files;
     const showCameraDenied = useCameraDeniedToast();
     const processFiles = useProcessFiles();
 
@@ -60,12 +60,12 @@ export function FileSourceSheet({
                     icon: "images-outline",
                     label: t("source.photos"),
                     onPress: async () =>
-                        importSources(await filePicker.pickPhotos({ isMultiple }), importPhoto),
+                        importSources(await filePicker.pickPhotos({ isMultiple }), importMedia),
                 },
                 {
                     icon: "camera-outline",
                     label: t("source.camera"),
-                    onPress: async () => importSources(await filePicker.takePhoto(), importPhoto),
+                    onPress: async () => importSources(await filePicker.takePhoto(), importMedia),
                 },
                 ...extraActions,
             ]}

@@ -9,7 +9,7 @@ export const MAX_ATTACHMENTS_PER_MESSAGE = 10;
 const MAX_THUMBNAIL_EDGE = 800;
 
 /**
- * Removes a photo's metadata, and rejects if that fails. Adds a thumbnail to an image that the
+ * Removes an image's or video's location, and rejects if that fails. Adds a thumbnail to an image that the
  * device can load and decode.
  */
 export async function createAttachment(
@@ -17,7 +17,7 @@ export async function createAttachment(
     files: FileService,
     originalFile: FileInfo,
 ): Promise<MessageAttachment> {
-    const file = await files.removePhotoMetadata(originalFile);
+    const file = await files.removeMetadata(originalFile);
     if (getFileKind(file) === "image") {
         try {
             return { ...file, thumbnail: await createThumbnail(platform, files, file) };
