@@ -36,7 +36,10 @@ test("adds the progress of all ranges to the bytes that are not missing", async 
     await transferInParallel(
         { ranges: ranges.slice(8), sizeBytes: 1000 },
         { reportProgress, signal },
-        (_range, control) => Promise.resolve(control.reportProgress(30)),
+        (_range, control) => {
+            control.reportProgress(30);
+            return Promise.resolve();
+        },
     );
 
     expect(reportProgress.mock.calls.flat()).toEqual([800, 830, 860, 930, 1000]);

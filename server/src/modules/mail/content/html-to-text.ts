@@ -7,7 +7,7 @@ import { MAX_QUOTE_DEPTH } from "./quotes.ts";
 /** Each level of quotes copies all lines inside it, so the deeper ones get no prefix. */
 const formatQuote: FormatCallback = (element, walk, builder, options) => {
     const format = countQuoteLevels(element) > MAX_QUOTE_DEPTH ? "block" : "blockquote";
-    builder.options.formatters?.[format]?.(element, walk, builder, options);
+    builder.options.formatters[format]?.(element, walk, builder, options);
 };
 
 /** Takes sanitized HTML, whose nesting is bounded. */
