@@ -21,12 +21,20 @@ export async function insertAuditEntries(dataset: Dataset, rowCount: number): Pr
     `.execute(dataset.database);
 }
 
-/** Inserts events and their calls. The events precede every measured range and have no definition. */
-export async function insertPastMeetings(dataset: Dataset, rowCount: number): Promise<void> {
+/**
+ * Inserts events and their calls, a third of them in `channelId`. The events precede every measured
+ * range and have no definition.
+ */
+export async function insertPastMeetings(
+    dataset: Dataset,
+    rowCount: number,
+    channelId: string | null,
+): Promise<void> {
     await sql`
         WITH meetings AS (
             SELECT gen_random_uuid() AS id, ${dataset.orgId}::uuid AS org_id,
-                ${selectOwnerId(dataset)} AS user_id, ${ROW_TIME} AS time
+                ${selectOwnerId(dataset)} AS user_id, ${ROW_TIME} AS time,
+                CASE row_index % 3 WHEN 0 THEN ${channelId}::uuid END AS channel_id
             FROM generate_series(0, ${rowCount - 1}) AS row_index
         ), new_events AS (
             INSERT INTO events (id, org_id, organizer_id, encrypted_definition)
@@ -41,7 +49,7 @@ export async function insertPastMeetings(dataset: Dataset, rowCount: number): Pr
             INSERT INTO calls (id, org_id, host_id, status, created_at, expires_at)
             SELECT id, org_id, user_id, 'ended', time, time FROM meetings
         )
-        INSERT INTO call_history_entries (org_id, call_id, user_id, outcome, started_at, ended_at)
-        SELECT org_id, id, user_id, 'joined', time, time FROM meetings
+        INSERT INTO call_history_entries (org_id, call_id, channel_id, user_id, outcome, started_at, ended_at)
+        SELECT org_id, id, channel_id, user_id, 'joined', time, time FROM meetings
     `.execute(dataset.database);
 }

@@ -8,8 +8,9 @@ import { z } from "zod";
 import { runWithContext } from "../../src/cli/command.ts";
 import { parseConfig } from "../../src/config.ts";
 import { insertChannels, insertMembers, insertMessages } from "./chat.ts";
+import { insertDriveItems } from "./drive.ts";
 import { insertAuditEntries, insertPastMeetings } from "./history.ts";
-import { insertDriveItems, insertMail, insertTasks } from "./records.ts";
+import { insertMail, insertTasks } from "./records.ts";
 import { insertSearchEntries } from "./search-entries.ts";
 import { generateTexts, getWord } from "./texts.ts";
 
@@ -34,11 +35,14 @@ const output = await runWithContext(parseConfig(process.env), async ({ database,
     };
     const channelIds = await insertChannels(dataset, options.channels);
     await insertMessages(dataset, channelIds, options.messageCount);
-    await Promise.all(
-        [insertAuditEntries, insertDriveItems, insertMail, insertPastMeetings, insertTasks].map(
-            (insertRows) => insertRows(dataset, options.recordCount),
-        ),
-    );
+    const { recordCount } = options;
+    const [folderId] = await Promise.all([
+        insertDriveItems(dataset, recordCount),
+        insertAuditEntries(dataset, recordCount),
+        insertMail(dataset, recordCount),
+        insertPastMeetings(dataset, recordCount, channelIds[0] ?? null),
+        insertTasks(dataset, recordCount),
+    ]);
     await insertSearchEntries(dataset);
     // Autovacuum also skips empty tables. Their statistics would make prepared plans scan them.
     const { rows: tables } = await sql<{ relname: string }>`
@@ -48,7 +52,12 @@ const output = await runWithContext(parseConfig(process.env), async ({ database,
         database,
     );
     await sql`CHECKPOINT`.execute(database);
-    const words = { frequent: getWord(1), medium: getWord(50), rare: getWord(2000) };
-    return JSON.stringify({ channelIds, members, words });
+    const words = {
+        frequent: getWord(1),
+        medium: getWord(50),
+        rare: getWord(2000),
+        uncommon: getWord(300),
+    };
+    return JSON.stringify({ channelIds, folderId, members, words });
 });
 console.log(output);
