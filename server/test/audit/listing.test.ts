@@ -48,6 +48,17 @@ test("filters by a member as actor or subject", async () => {
     ]);
 });
 
+test("pages through a member's entries as actor and subject", async () => {
+    const { admin, member } = await createLog();
+    const query = { limit: 1, userId: member.id };
+
+    const { body } = await admin.http.get("/audit").query(query);
+
+    expect(await listActions(admin, { ...query, cursor: body.nextCursor })).toEqual([
+        "member.rename",
+    ]);
+});
+
 test("filters by action", async () => {
     const { admin } = await createLog();
 

@@ -41,6 +41,15 @@ describe("names", () => {
         expect(await listNames(anna)).toEqual(["Rota (2).xlsx", "ROTA (3).xlsx", "Rota.xlsx"]);
     });
 
+    test("get consecutive numbers when many uploads clash", async () => {
+        const anna = await createMember(server);
+        const copyNames = [2, 3, 4, 5, 6, 7].map((copyNumber) => `Scan (${copyNumber}).pdf`);
+
+        await Promise.all(Array.from({ length: 7 }, () => addFile(anna, "Scan.pdf")));
+
+        expect(await listNames(anna)).toEqual([...copyNames, "Scan.pdf"]);
+    });
+
     test("stay within the limit when they get a number", async () => {
         const anna = await createMember(server);
         await addFile(anna, `${"ü".repeat(251)}.pdf`);
@@ -115,11 +124,12 @@ describe("sorting", async () => {
         );
     });
 
-    test("stays correct after many insertions between two names", async () => {
+    test.each(["ascending", "descending"])("stays correct after many %s insertions between two names", async (order) => {
         const marek = await createMember(server);
         const middleNames = Array.from({ length: 60 }, (_, index) => `m${index}`);
+        const insertedNames = order === "ascending" ? middleNames : middleNames.toReversed();
 
-        for (const name of ["a", "z", ...middleNames]) {
+        for (const name of ["a", "z", ...insertedNames]) {
             await addFolder(marek, name);
         }
 

@@ -105,6 +105,17 @@ test("applies the stronger of an own and an inherited share", async () => {
     expect((await marek.http.get(`/drive/items/${id}`)).body.item.canEdit).toBe(true);
 });
 
+test("pages through a member's own trash and what they trashed elsewhere, newest first", async () => {
+    const { id, marek } = await shareFolder("edit");
+
+    for (const itemId of [await addFolder(marek, "First"), id, await addFolder(marek, "Last")]) {
+        server.clock.advance(1000);
+        await trashItem(marek, itemId);
+    }
+
+    expect(await listNames(marek, "/drive/views/trash", { limit: 1 })).toEqual(["Last", "Report.pdf", "First"]);
+});
+
 test("keeps a file in its owner's trash when an editor empties theirs", async () => {
     const { anna, id, marek } = await shareFolder("edit");
     await trashItem(marek, id);

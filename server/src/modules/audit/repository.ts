@@ -10,37 +10,51 @@ import { createPage, parseCursor } from "../../api/pagination.ts";
 /** The number of entries that an export or verification holds in memory. */
 export const SCAN_BATCH_SIZE = 1000;
 
+const NEWEST_FIRST = sql`at DESC, sequence_number DESC`;
+
 /** Lists the newest entries first. */
 export async function listAuditEntries(
     database: Database,
     orgId: string,
-    { action, cursor, from, limit, to, userId }: AuditFilter & PageQuery,
+    { cursor, limit, userId, ...filter }: AuditFilter & PageQuery,
 ): Promise<Page<AuditEntry>> {
+    const lastNumber = parseCursor(z.int(), cursor);
+    const query = selectEntries(database, orgId, filter, lastNumber)
+        .orderBy(NEWEST_FIRST)
+        .limit(limit + 1);
+    // An OR would read all of the member's entries. Each part of a union reads one page.
+    const entryQuery =
+        userId === undefined
+            ? query
+            : database
+                  .selectFrom(query.where("actorId", "=", userId).as("actorEntries"))
+                  .selectAll()
+                  .union((builder) => builder.parens(query.where("subjectId", "=", userId)));
+    const rows = await database
+        .selectFrom(entryQuery.as("entries"))
+        .leftJoin("auditIpAddresses", "entryId", "id")
+        .selectAll("entries")
+        .select("ipAddress as ip")
+        .orderBy(NEWEST_FIRST)
+        .limit(limit + 1)
+        .execute();
+    const entries = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+    return createPage(entries, limit, (entry) => entry.sequenceNumber);
+}
+
+function selectEntries(
+    database: Database,
+    orgId: string,
+    { action, from, to }: Omit<AuditFilter, "userId">,
+    lastNumber: number | null,
+) {
     let query = database
         .selectFrom("auditEntries")
-        .leftJoin("auditIpAddresses", "entryId", "id")
-        .select([
-            "id",
-            "sequenceNumber",
-            "action",
-            "actorId",
-            "targetId",
-            "subjectId",
-            "at",
-            "ipAddress as ip",
-        ])
-        .where("auditEntries.orgId", "=", orgId);
-    // In sequence order, the first page of an old time range would scan every later entry.
-    const isSortedByTime = from !== undefined || to !== undefined;
-    const lastNumber = parseCursor(z.int(), cursor);
+        .select(["id", "sequenceNumber", "action", "actorId", "targetId", "subjectId", "at"])
+        .where("orgId", "=", orgId);
     if (lastNumber !== null) {
         const lastTime = sql`(SELECT at FROM audit_entries WHERE org_id = ${orgId} AND sequence_number = ${lastNumber})`;
-        query = isSortedByTime
-            ? query.where(sql<boolean>`(at, sequence_number) < (${lastTime}, ${lastNumber})`)
-            : query.where("sequenceNumber", "<", lastNumber);
-    }
-    if (userId !== undefined) {
-        query = query.where((where) => where.or({ actorId: userId, subjectId: userId }));
+        query = query.where(sql<boolean>`(at, sequence_number) < (${lastTime}, ${lastNumber})`);
     }
     if (action !== undefined) {
         query = query.where("action", "=", action);
@@ -51,11 +65,5 @@ export async function listAuditEntries(
     if (to !== undefined) {
         query = query.where("at", "<", new Date(to));
     }
-    const rows = await query
-        .$if(isSortedByTime, (builder) => builder.orderBy("at", "desc"))
-        .orderBy("sequenceNumber", "desc")
-        .limit(limit + 1)
-        .execute();
-    const entries = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
-    return createPage(entries, limit, (entry) => entry.sequenceNumber);
+    return query;
 }

@@ -56,16 +56,17 @@ async function listAffectedUserIds(
     if (item === undefined) {
         return [];
     }
-    const subtree =
-        item.kind === "folder"
-            ? await selectSubtree(transaction, itemId).select("id").execute()
-            : [{ id: itemId }];
-    const itemIds = [...item.ancestorIds, ...subtree.map(({ id }) => id)];
     const shares = await transaction
         .selectFrom("driveShares")
         .select("userId")
-        .distinct()
-        .where("itemId", "=", sql<string>`any(${itemIds})`)
+        .where("itemId", "=", sql<string>`any(${[...item.ancestorIds, itemId]})`)
+        .$if(item.kind === "folder", (query) =>
+            query.union(
+                selectSubtree(transaction, itemId)
+                    .innerJoin("driveShares", "itemId", "id")
+                    .select("userId"),
+            ),
+        )
         .execute();
     return [item.driveId, ...shares.map((share) => share.userId)];
 }

@@ -4,11 +4,11 @@ import type { DriveChange } from "./change-drive.ts";
 
 import { getOrgRoom } from "../../realtime/rooms.ts";
 import { DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
+import { deleteSubtrees } from "./deletion.ts";
 import { relocateItem } from "./organize.ts";
 import { getTopLevel } from "./policy.ts";
 import { selectItems, selectSubtree } from "./repository.ts";
 import { indexSubtree } from "./search.ts";
-import { deleteSubtree } from "./trash.ts";
 
 export async function eraseDrive(
     { database, keyRing, realtime }: ServerContext,
@@ -25,12 +25,10 @@ export async function eraseDrive(
 
         const privateItems = await transaction
             .selectFrom("driveItems")
-            .select("id")
+            .select(["id", "kind"])
             .where((where) => where.and({ containerId: userId, orgId }))
             .execute();
-        for (const { id } of privateItems) {
-            await deleteSubtree(transaction, orgId, id);
-        }
+        await deleteSubtrees(transaction, orgId, privateItems);
 
         const updateItems = transaction.updateTable("driveItems").where("orgId", "=", orgId);
         await updateItems

@@ -8,9 +8,8 @@ import { pageQuerySchema } from "../../api/pagination.ts";
 import { idParamsSchema, idSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
 import { searchQuerySchema } from "../search/index.ts";
-import { listFolder } from "./folder-list.ts";
+import { getItem, listFolder } from "./browse.ts";
 import { createItemRoutes } from "./item-routes.ts";
-import { getItem, listView } from "./lists.ts";
 import { createDriveDataHandler } from "./personal-data.ts";
 import { createDriveFilePolicy } from "./recents.ts";
 import { createDriveRetentionRules } from "./retention.ts";
@@ -24,6 +23,7 @@ import {
 } from "./schemas.ts";
 import { searchItems } from "./search.ts";
 import { listShares, revokeShare, shareItem } from "./shares.ts";
+import { listView } from "./views.ts";
 
 export function createDriveModule(context: ServerContext): ServerModule {
     return {

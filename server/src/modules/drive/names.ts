@@ -1,18 +1,15 @@
 import type { DriveChange } from "./change-drive.ts";
 import type { Location } from "./policy.ts";
+import type { RankRange } from "./ranks.ts";
 import type { ItemRow } from "./repository.ts";
 
 import path from "node:path";
 
-import { sql } from "kysely";
-
 import { ApiError } from "../../api/api-error.ts";
 import { MAX_FILE_NAME_LENGTH } from "../files/index.ts";
 import { decryptName } from "./presenter.ts";
+import { allocateRank, findRankRange } from "./ranks.ts";
 
-/** Closer ranks are renumbered, well before a double runs out of precision. */
-const MIN_RANK_GAP = 1e-7;
-const SAMPLE_INTERVAL_COUNT = 16;
 const MAX_EXTENSION_LENGTH = 17;
 
 // Stored ranks depend on this order: "Scan 2" precedes "Scan 10", and "Ä" sorts with "A".
@@ -27,14 +24,14 @@ type NameColumns = Pick<ItemRow, "encryptedName" | "nameRank">;
 
 /** Returns the name columns of `item`. Refuses a name that another item has, in any case. */
 export async function claimName(change: DriveChange, item: NamedItem): Promise<NameColumns> {
-    const columns = await findNameColumns(change, item);
-    if (columns === null) {
+    const range = await findNameRange(change, item);
+    if (range === null) {
         throw new ApiError(
             "name_taken",
             `Another item of parentId ${String(item.parentId)} has that name`,
         );
     }
-    return columns;
+    return createNameColumns(change, item, range);
 }
 
 /** Like `claimName`, but numbers a name that is taken: `Report (2).pdf`. */
@@ -42,12 +39,27 @@ export async function claimNumberedName(
     change: DriveChange,
     item: NamedItem,
 ): Promise<NameColumns> {
-    let columns = await findNameColumns(change, item);
-    for (let copyNumber = 2; columns === null; copyNumber += 1) {
-        const name = replaceExtension(item.name, ` (${copyNumber})${getExtension(item.name)}`);
-        columns = await findNameColumns(change, { ...item, name });
+    const range = await findNameRange(change, item);
+    if (range !== null) {
+        return createNameColumns(change, item, range);
     }
-    return columns;
+
+    const isTaken = async (copyNumber: number) =>
+        (await findNameRange(change, addCopyNumber(item, copyNumber))) === null;
+    // An exponential search, because a folder can hold thousands of copies of one name.
+    let [takenNumber, freeNumber] = [1, 2];
+    while (await isTaken(freeNumber)) {
+        [takenNumber, freeNumber] = [freeNumber, freeNumber * 2];
+    }
+    while (freeNumber - takenNumber > 1) {
+        const middleNumber = Math.floor((takenNumber + freeNumber) / 2);
+        if (await isTaken(middleNumber)) {
+            takenNumber = middleNumber;
+        } else {
+            freeNumber = middleNumber;
+        }
+    }
+    return claimName(change, addCopyNumber(item, freeNumber));
 }
 
 /** Returns the extension with its dot, or "". */
@@ -66,77 +78,30 @@ export function replaceExtension(name: string, suffix: string): string {
     );
 }
 
-/** The database cannot compare encrypted names, so each query samples a narrower range of ranks. */
-async function findNameColumns(change: DriveChange, item: NamedItem): Promise<NameColumns | null> {
-    let [lowerRank, upperRank] = [-Infinity, Infinity];
-    let siblings = await sampleSiblings(change, item, lowerRank, upperRank);
-    while (siblings.length > 0) {
-        for (const sibling of siblings) {
-            const order = compareNames(item.name, decryptName(change.cipher, sibling));
-            if (order === 0) {
-                return null;
-            }
-            if (order < 0) {
-                upperRank = sibling.nameRank;
-                break;
-            }
-            lowerRank = sibling.nameRank;
-        }
-        siblings = await sampleSiblings(change, item, lowerRank, upperRank);
-    }
-    if (upperRank - lowerRank < MIN_RANK_GAP) {
-        await renumberSiblings(change, item);
-        return findNameColumns(change, item);
-    }
-    return {
-        encryptedName: change.cipher.encryptText(item.id, item.name),
-        nameRank: getRankBetween(lowerRank, upperRank),
-    };
+function addCopyNumber(item: NamedItem, copyNumber: number): NamedItem {
+    const suffix = ` (${copyNumber})${getExtension(item.name)}`;
+    return { ...item, name: replaceExtension(item.name, suffix) };
 }
 
-/** Returns siblings at evenly spaced ranks between `lowerRank` and `upperRank`, in rank order. */
-async function sampleSiblings(
-    { transaction }: DriveChange,
+/** Decrypts one sibling for each step of a binary search. Returns null if the name is taken. */
+function findNameRange(
+    { cipher, transaction }: DriveChange,
     item: NamedItem,
-    lowerRank: number,
-    upperRank: number,
-) {
-    const isCandidate = sql`${matchSiblings(item)} AND name_rank > ${lowerRank} AND name_rank < ${upperRank}`;
-    const { rows } = await sql<Pick<ItemRow, "encryptedName" | "id" | "nameRank">>`
-        SELECT DISTINCT sibling.*
-        FROM (SELECT min(name_rank), max(name_rank) FROM drive_items WHERE ${isCandidate}) AS bounds,
-            generate_series(0, ${SAMPLE_INTERVAL_COUNT}::int) AS step,
-            LATERAL (
-                SELECT id, encrypted_name, name_rank FROM drive_items
-                WHERE ${isCandidate} AND name_rank >= bounds.min
-                    + (bounds.max - bounds.min) * step / ${SAMPLE_INTERVAL_COUNT}::int
-                ORDER BY name_rank LIMIT 1
-            ) AS sibling
-        ORDER BY name_rank
-    `.execute(transaction);
-    return rows;
+): Promise<RankRange | null> {
+    return findRankRange(transaction, item, (sibling) =>
+        compareNames(item.name, decryptName(cipher, sibling)),
+    );
 }
 
-async function renumberSiblings({ transaction }: DriveChange, item: NamedItem): Promise<void> {
-    await sql`
-        UPDATE drive_items SET name_rank = ranked.name_rank
-        FROM (
-            SELECT id, row_number() OVER (ORDER BY name_rank) AS name_rank
-            FROM drive_items WHERE ${matchSiblings(item)}
-        ) AS ranked
-        WHERE drive_items.id = ranked.id
-    `.execute(transaction);
-}
-
-function matchSiblings({ driveId, id, parentId }: NamedItem) {
-    return sql`container_id = ${parentId ?? driveId} AND trashed_at IS NULL AND id <> ${id}`;
-}
-
-function getRankBetween(lowerRank: number, upperRank: number): number {
-    if (lowerRank === -Infinity) {
-        return upperRank === Infinity ? 0 : upperRank - 1;
-    }
-    return upperRank === Infinity ? lowerRank + 1 : (lowerRank + upperRank) / 2;
+async function createNameColumns(
+    { cipher, transaction }: DriveChange,
+    item: NamedItem,
+    range: RankRange,
+): Promise<NameColumns> {
+    return {
+        encryptedName: cipher.encryptText(item.id, item.name),
+        nameRank: await allocateRank(transaction, item, range),
+    };
 }
 
 /** The collator alone would also equate "01" and "1". */

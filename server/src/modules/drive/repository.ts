@@ -1,4 +1,4 @@
-import type { Selectable, SelectQueryBuilder, Updateable } from "kysely";
+import type { RawBuilder, Selectable, SelectQueryBuilder, Updateable } from "kysely";
 
 import type { Caller } from "../../api/caller.ts";
 import type { Database, Transaction } from "../../database/database.ts";
@@ -77,6 +77,11 @@ export function listReadableItems(
         .execute();
 }
 
+/** Matches what a member trashed in other members' drives. It repeats the predicate of its index. */
+export function matchTrashedElsewhere(userId: string): RawBuilder<boolean> {
+    return sql`(trashed_by_id = ${userId} AND trashed_by_id <> drive_id AND trashed_at IS NOT NULL)`;
+}
+
 /** Selects an item and everything below it. */
 export function selectSubtree(
     database: Database,
@@ -85,6 +90,11 @@ export function selectSubtree(
     return database
         .selectFrom("driveItems")
         .where(sql<boolean>`(id = ${itemId} OR ancestor_ids @> ${[itemId]})`);
+}
+
+export async function listSubtreeIds(database: Database, itemId: string): Promise<string[]> {
+    const rows = await selectSubtree(database, itemId).select("id").execute();
+    return rows.map(({ id }) => id);
 }
 
 export async function updateItem(

@@ -5,7 +5,10 @@ import type { Expiry, RetentionRule } from "../../hooks/retention.ts";
 import { countRows } from "../../database/count-rows.ts";
 import { getOrgRoom } from "../../realtime/rooms.ts";
 import { DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
-import { deleteSubtree } from "./trash.ts";
+import { deleteSubtrees } from "./deletion.ts";
+
+/** Bounds the time for which the lock delays members' changes. */
+const BATCH_SIZE = 200;
 
 export function createDriveRetentionRules(context: ServerContext): RetentionRule[] {
     return [
@@ -22,19 +25,20 @@ async function deleteExpiredItems(
     expiry: Expiry,
 ): Promise<void> {
     const { orgId } = expiry;
-    const items = await selectExpiredItems(database, expiry).select("id").execute();
-    for (const { id } of items) {
+    const expiredItems = await selectExpiredItems(database, expiry).select("id").execute();
+    for (let offset = 0; offset < expiredItems.length; offset += BATCH_SIZE) {
+        const itemIds = expiredItems.slice(offset, offset + BATCH_SIZE).map(({ id }) => id);
         await database.transaction().execute(async (transaction) => {
             await lockDrives(transaction, orgId);
-            // A member can have restored the item since it was listed.
-            if (
-                (await countRows(selectExpiredItems(transaction, expiry).where("id", "=", id))) > 0
-            ) {
-                await deleteSubtree(transaction, orgId, id);
-            }
+            // A member can have restored an item since it was listed.
+            const items = await selectExpiredItems(transaction, expiry)
+                .select(["id", "kind"])
+                .where("id", "in", itemIds)
+                .execute();
+            await deleteSubtrees(transaction, orgId, items);
         });
     }
-    if (items.length > 0) {
+    if (expiredItems.length > 0) {
         realtime.invalidateResource(getOrgRoom(orgId), DRIVE_RESOURCE);
     }
 }

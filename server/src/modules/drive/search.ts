@@ -9,7 +9,7 @@ import { sql } from "kysely";
 
 import { createRecordLister, indexRecords, searchRecords } from "../search/index.ts";
 import { decryptName, presentItem } from "./presenter.ts";
-import { listReadableItems, selectSubtree } from "./repository.ts";
+import { listReadableItems, listSubtreeIds } from "./repository.ts";
 
 /** Bounds the time for which decryption blocks the process. */
 const INDEX_BATCH_SIZE = 1000;
@@ -42,9 +42,7 @@ export async function indexItems(
 
 /** Call it when an item gets its first share, loses its last one, or inherits different ones. */
 export async function indexSubtree(change: DriveChange, itemId: string): Promise<void> {
-    const rows = await selectSubtree(change.transaction, itemId).select("id").execute();
-    const itemIds = rows.map(({ id }) => id);
-    await indexItems(change, itemIds);
+    await indexItems(change, await listSubtreeIds(change.transaction, itemId));
 }
 
 export async function searchItems(

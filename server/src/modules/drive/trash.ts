@@ -1,16 +1,13 @@
 import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
-import type { Transaction } from "../../database/database.ts";
 
 import { ApiError } from "../../api/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
-import { removeFileReferences } from "../files/index.ts";
-import { removeRecords } from "../search/index.ts";
 import { changeDrive, DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
-import { selectTrash } from "./lists.ts";
+import { deleteSubtrees } from "./deletion.ts";
 import { relocateItem } from "./organize.ts";
 import { authorizeTrashAccess, getPermissions, getTopLevel } from "./policy.ts";
-import { listReadableItems, selectSubtree, updateItem } from "./repository.ts";
+import { listReadableItems, matchTrashedElsewhere, selectItems, updateItem } from "./repository.ts";
 
 export function trashItem(context: ServerContext, caller: Caller, itemId: string): Promise<void> {
     return changeDrive(context, caller, itemId, async ({ transaction }) => {
@@ -48,7 +45,7 @@ export function deleteItem(context: ServerContext, caller: Caller, itemId: strin
         if (!item.isInTrash) {
             throw new ApiError("not_found", `Drive item id ${itemId} is not in the trash`);
         }
-        await deleteSubtree(transaction, orgId, itemId);
+        await deleteSubtrees(transaction, orgId, [item]);
     });
 }
 
@@ -59,26 +56,22 @@ export async function emptyTrash(
 ): Promise<void> {
     await database.transaction().execute(async (transaction) => {
         await lockDrives(transaction, caller.orgId);
-        for (const item of await selectTrash(transaction, caller).execute()) {
-            await (getPermissions(caller, item).canManage
-                ? deleteSubtree(transaction, caller.orgId, item.id)
-                : updateItem(transaction, item.id, { trashedById: null }));
-        }
+        const items = await selectItems(transaction, caller)
+            .where("trashedAt", "is not", null)
+            .where((where) =>
+                where.or([
+                    where("driveId", "=", caller.userId),
+                    matchTrashedElsewhere(caller.userId),
+                ]),
+            )
+            .execute();
+        const ownItems = items.filter((item) => getPermissions(caller, item).canManage);
+        await deleteSubtrees(transaction, caller.orgId, ownItems);
+        await transaction
+            .updateTable("driveItems")
+            .set({ trashedById: null })
+            .where(matchTrashedElsewhere(caller.userId))
+            .execute();
     });
     realtime.invalidateResource(getUserRoom(caller.userId), DRIVE_RESOURCE);
-}
-
-export async function deleteSubtree(
-    transaction: Transaction,
-    orgId: string,
-    itemId: string,
-): Promise<void> {
-    const deletedRows = await transaction
-        .deleteFrom("driveItems")
-        .where("id", "in", selectSubtree(transaction, itemId).select("id"))
-        .returning("id")
-        .execute();
-    const itemIds = deletedRows.map(({ id }) => id);
-    await removeFileReferences(transaction, "drive_item", itemIds);
-    await removeRecords(transaction, { orgId, recordType: "drive_item" }, itemIds);
 }

@@ -2,7 +2,7 @@ import type { Caller } from "../../api/caller.ts";
 import type { Page } from "../../api/pagination.ts";
 import type { ServerContext } from "../../context.ts";
 import type { ItemRow } from "./repository.ts";
-import type { DriveItem, FolderQuery } from "./schemas.ts";
+import type { DriveItem, DriveItemDetails, FolderQuery } from "./schemas.ts";
 
 import { sql } from "kysely";
 import { z } from "zod";
@@ -11,7 +11,7 @@ import { createPage, parseCursor } from "../../api/pagination.ts";
 import { timestampSchema } from "../../api/schemas.ts";
 import { authorizeItem } from "./policy.ts";
 import { presentItem } from "./presenter.ts";
-import { selectItems } from "./repository.ts";
+import { listReadableItems, selectItems } from "./repository.ts";
 
 const SORT_COLUMNS = {
     modified: ["modifiedAt", "nameRank"],
@@ -25,6 +25,21 @@ const cursorSchema = z.object({
     nameRank: z.number(),
     sizeBytes: z.int32(),
 });
+
+export async function getItem(
+    { database, keyRing }: ServerContext,
+    caller: Caller,
+    itemId: string,
+): Promise<DriveItemDetails> {
+    const item = await authorizeItem(database, caller, itemId);
+    const ancestors = await listReadableItems(database, caller, item.ancestorIds);
+    ancestors.sort((left, right) => left.ancestorIds.length - right.ancestorIds.length);
+    const cipher = await keyRing.getRecordCipher(caller.orgId);
+    return {
+        item: presentItem(cipher, caller, item),
+        ancestors: ancestors.map((row) => presentItem(cipher, caller, row)),
+    };
+}
 
 /** Lists the folders first, then the files. */
 export async function listFolder(
