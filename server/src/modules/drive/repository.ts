@@ -6,6 +6,7 @@ import type { DB, DriveAccess, DriveItems } from "../../database/schema.generate
 
 import { sql } from "kysely";
 
+import { createOpaqueLimit } from "../../database/ordered-scan.ts";
 import { MAX_ITEM_COUNT } from "./schemas.ts";
 
 /** An item with one member's access to it. */
@@ -52,7 +53,7 @@ export function selectItems(
                 SELECT count(*) FROM (
                     SELECT FROM drive_items AS child
                     WHERE child.container_id = drive_items.id AND child.trashed_at IS NULL
-                    ORDER BY child.name_rank LIMIT ${MAX_ITEM_COUNT}
+                    ORDER BY child.name_rank LIMIT ${createOpaqueLimit(MAX_ITEM_COUNT)}
                 ) AS children
             ) END`.as("itemCount"),
         ]);

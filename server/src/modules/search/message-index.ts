@@ -7,6 +7,7 @@ import type { ListCandidates, SortKey } from "./candidates.ts";
 
 import { sql } from "kysely";
 
+import { createOpaqueLimit } from "../../database/ordered-scan.ts";
 import { compareSortKey, NEWEST_FIRST } from "./candidates.ts";
 import { createTokenizer, tokenizeQuery } from "./tokens.ts";
 
@@ -68,13 +69,12 @@ export function createMessageLister(
     channelIds: string[],
 ): ListCandidates {
     async function listEntries(conditions: RawBuilder<boolean>[], limit: number) {
-        // The limit for each channel keeps the plan an ordered index scan, whatever the statistics.
         const { rows } = await sql<SortKey>`
             SELECT entries.*
             FROM unnest(${channelIds}::uuid[]) AS channels (id), LATERAL (
                 SELECT record_id, sort_time FROM message_search_entries
                 WHERE channel_id = channels.id AND ${sql.join(conditions, sql` AND `)}
-                ORDER BY ${NEWEST_FIRST} LIMIT ${limit}
+                ORDER BY ${NEWEST_FIRST} LIMIT ${createOpaqueLimit(limit)}
             ) AS entries
             ORDER BY ${NEWEST_FIRST} LIMIT ${limit}
         `.execute(database);

@@ -6,11 +6,12 @@ import type { RecordType } from "./schemas.ts";
 
 import { sql } from "kysely";
 
+import { createOpaqueLimit } from "../../database/ordered-scan.ts";
 import { compareSortKey, NEWEST_FIRST } from "./candidates.ts";
 import { createTokenizer, tokenizeQuery } from "./tokens.ts";
 
-/** A scope with more matches than this is scanned from its newest entry, which soon fills a page. */
 const MAX_SORTED_MATCH_COUNT = 1000;
+const PROBED_ENTRIES_PER_CANDIDATE = 4;
 
 /** One org's records of one type. */
 interface RecordIndex {
@@ -70,6 +71,11 @@ export async function removeRecords(
         .execute();
 }
 
+/**
+ * Scans a scope from its newest entry if the scope is small or the words are frequent in it, and
+ * otherwise sorts the matches of the inverted index. The planner cannot estimate a frequency within
+ * one scope, so the query counts it: first among the newest entries, then in the inverted index.
+ */
 export function createRecordLister(
     database: Database,
     { cipher, recordType }: Omit<RecordIndex, "orgId">,
@@ -77,30 +83,41 @@ export function createRecordLister(
 ): ListCandidates {
     return async ({ before, limit, queryWords }) => {
         const tokenLists = tokenizeQuery(cipher.indexKeys, queryWords);
-        const hasScopedTokens = tokenLists.map(
-            (tokens) => sql`get_scoped_tokens(record_type, scope_id, tokens)
-                @> get_scoped_tokens(${recordType}, scopes.id, ${tokens})`,
+        const hasTokens = sql.join(
+            tokenLists.map((tokens) => sql`tokens @> ${tokens}`),
+            sql` OR `,
         );
-        const hasTokens = tokenLists.map((tokens) => sql`tokens @> ${tokens}`);
-        const isInScope = sql`scope_id = scopes.id AND record_type = ${recordType}`;
-        const isBefore = compareSortKey("<", before);
-        const hasFewMatches = sql`(SELECT count(*) <= ${MAX_SORTED_MATCH_COUNT} FROM matches)`;
-        // The planner cannot estimate a token's frequency in one scope, so the query counts it.
+        const hasScopedTokens = sql.join(
+            tokenLists.map(
+                (tokens) => sql`get_scoped_tokens(record_type, scope_id, tokens)
+                    @> get_scoped_tokens(${recordType}, scopes.id, ${tokens})`,
+            ),
+            sql` OR `,
+        );
+        const isInRange = sql`scope_id = scopes.id AND record_type = ${recordType}
+            AND ${compareSortKey("<", before)}`;
+        const probedCount = limit * PROBED_ENTRIES_PER_CANDIDATE;
         const { rows } = await sql<SortKey>`
             SELECT DISTINCT entries.*
             FROM unnest(${scopeIds}::uuid[]) AS scopes (id), LATERAL (
-                WITH matches AS MATERIALIZED (
+                WITH newest_entries AS (
+                    SELECT tokens FROM search_entries WHERE ${isInRange}
+                    ORDER BY ${NEWEST_FIRST} LIMIT ${createOpaqueLimit(probedCount)}
+                ), matches AS (
                     SELECT record_id, record_type, scope_id, sort_time FROM search_entries
-                    WHERE ${sql.join(hasScopedTokens, sql` OR `)}
-                    LIMIT ${MAX_SORTED_MATCH_COUNT + 1}
+                    WHERE ${hasScopedTokens} LIMIT ${MAX_SORTED_MATCH_COUNT + 1}
+                ), strategy AS (
+                    SELECT count(*) < ${probedCount}
+                        OR count(*) FILTER (WHERE ${hasTokens}) >= ${limit}
+                        OR (SELECT count(*) FROM matches) > ${MAX_SORTED_MATCH_COUNT} AS is_scan_cheap
+                    FROM newest_entries
                 )
                 SELECT record_id, sort_time FROM matches
-                WHERE ${hasFewMatches} AND ${isInScope} AND ${isBefore}
+                WHERE NOT (SELECT is_scan_cheap FROM strategy) AND ${isInRange}
                 UNION ALL (
                     SELECT record_id, sort_time FROM search_entries
-                    WHERE NOT ${hasFewMatches} AND ${isInScope} AND ${isBefore}
-                        AND (${sql.join(hasTokens, sql` OR `)})
-                    ORDER BY ${NEWEST_FIRST} LIMIT ${limit}
+                    WHERE (SELECT is_scan_cheap FROM strategy) AND ${isInRange} AND (${hasTokens})
+                    ORDER BY ${NEWEST_FIRST} LIMIT ${createOpaqueLimit(limit)}
                 )
             ) AS entries
             ORDER BY ${NEWEST_FIRST} LIMIT ${limit}

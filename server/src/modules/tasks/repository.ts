@@ -5,6 +5,7 @@ import type { Task, TaskCursor, TaskStatus } from "./schemas.ts";
 import { sql } from "kysely";
 
 import { ApiError } from "../../api/api-error.ts";
+import { createOpaqueLimit } from "../../database/ordered-scan.ts";
 
 export interface OrgCipher {
     cipher: RecordCipher;
@@ -63,7 +64,7 @@ export async function listTaskKeys(
         .select(["status", "sortValue", "id"])
         .where("orgId", "=", orgId)
         .orderBy(sql`status, sort_value, id`)
-        .limit(limit);
+        .limit(createOpaqueLimit(limit));
     if (status) {
         query = query.where("status", "=", status);
     }
