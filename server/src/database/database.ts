@@ -24,6 +24,8 @@ export async function connectPool(databaseUrl: string, logger: Logger): Promise<
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         max: MAX_CONNECTION_COUNT,
+        // The estimated cost of a query over many scopes triggers compilation, which takes 250 ms.
+        options: "-c jit=off",
         types: typeParsers,
     });
 
