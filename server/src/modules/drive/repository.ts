@@ -27,10 +27,12 @@ type ItemQuery = SelectQueryBuilder<DB, "driveItems", ItemRow>;
 const ANCESTOR_IDS = sql`drive_items.ancestor_ids`;
 const PATH_IDS = sql`drive_items.ancestor_ids || drive_items.id`;
 
-// An aggregate keeps this a lookup per row: the planner could turn EXISTS into a scan of the trash.
-const IS_IN_TRASH = sql<boolean>`(
-    SELECT count(path.trashed_at) > 0 FROM drive_items AS path WHERE path.id = ANY (${PATH_IDS})
-)`;
+// A subquery for each id stays a primary key lookup. For a join or ANY, the planner can choose to
+// read the whole trash, or all of a member's shares, for each row.
+const IS_IN_TRASH = sql<boolean>`(drive_items.trashed_at IS NOT NULL OR EXISTS (
+    SELECT FROM unnest(${ANCESTOR_IDS}) AS ancestor_id
+    WHERE (SELECT trashed_at IS NOT NULL FROM drive_items AS ancestor WHERE id = ancestor_id)
+))`;
 
 /** Selects the org's items, whether or not `caller` may read them. */
 export function selectItems(
@@ -108,6 +110,7 @@ export async function updateItem(
 
 function selectAccess(userId: string, itemIds: typeof PATH_IDS) {
     return sql<DriveAccess | null>`(
-        SELECT max(access) FROM drive_shares WHERE user_id = ${userId} AND item_id = ANY (${itemIds})
+        SELECT max((SELECT access FROM drive_shares WHERE item_id = path_id AND user_id = ${userId}))
+        FROM unnest(${itemIds}) AS path_id
     )`;
 }

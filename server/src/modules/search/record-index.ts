@@ -96,14 +96,14 @@ export function createRecordLister(
         );
         const isInRange = sql`scope_id = scopes.id AND record_type = ${recordType}
             AND ${compareSortKey("<", before)}`;
+        const selectNewest = (entryCount: number | null) => sql`
+            SELECT record_id, sort_time, tokens FROM search_entries WHERE ${isInRange}
+            ORDER BY ${NEWEST_FIRST} LIMIT ${createOpaqueLimit(entryCount)}`;
         const probedCount = limit * PROBED_ENTRIES_PER_CANDIDATE;
         const { rows } = await sql<SortKey>`
             SELECT DISTINCT entries.*
             FROM unnest(${scopeIds}::uuid[]) AS scopes (id), LATERAL (
-                WITH newest_entries AS (
-                    SELECT tokens FROM search_entries WHERE ${isInRange}
-                    ORDER BY ${NEWEST_FIRST} LIMIT ${createOpaqueLimit(probedCount)}
-                ), matches AS (
+                WITH newest_entries AS (${selectNewest(probedCount)}), matches AS (
                     SELECT record_id, record_type, scope_id, sort_time FROM search_entries
                     WHERE ${hasScopedTokens} LIMIT ${MAX_SORTED_MATCH_COUNT + 1}
                 ), strategy AS (
@@ -115,9 +115,9 @@ export function createRecordLister(
                 SELECT record_id, sort_time FROM matches
                 WHERE NOT (SELECT is_scan_cheap FROM strategy) AND ${isInRange}
                 UNION ALL (
-                    SELECT record_id, sort_time FROM search_entries
-                    WHERE (SELECT is_scan_cheap FROM strategy) AND ${isInRange} AND (${hasTokens})
-                    ORDER BY ${NEWEST_FIRST} LIMIT ${createOpaqueLimit(limit)}
+                    SELECT record_id, sort_time FROM (${selectNewest(null)}) AS all_entries
+                    WHERE (SELECT is_scan_cheap FROM strategy) AND (${hasTokens})
+                    ORDER BY ${NEWEST_FIRST} LIMIT ${limit}
                 )
             ) AS entries
             ORDER BY ${NEWEST_FIRST} LIMIT ${limit}

@@ -8,7 +8,6 @@ import { encodeCursor, parseCursor } from "../../api/pagination.ts";
 import { idSchema, timestampSchema } from "../../api/schemas.ts";
 import { createMatcher, extractWords } from "./tokens.ts";
 
-const SECOND_BATCH_SIZE = 200;
 const MAX_CANDIDATES_PER_REQUEST = 1000;
 
 const cursorSchema = z.object({
@@ -41,10 +40,7 @@ export async function searchRecords<Item extends { id: string }>(
     const isMatch = createMatcher(queryWords);
     let before = parseCursor(cursorSchema, cursor);
     let lastMatch: SortKey | undefined;
-    // Most candidates match, so the first batch is only one page and the row that shows a next one.
-    const firstBatchSize = limit + 1;
-    const lastBatchSize = MAX_CANDIDATES_PER_REQUEST - firstBatchSize - SECOND_BATCH_SIZE;
-    for (const batchSize of [firstBatchSize, SECOND_BATCH_SIZE, lastBatchSize]) {
+    for (const batchSize of listBatchSizes(limit)) {
         const { candidates, scanEnd } = await listCandidates({
             before,
             limit: batchSize,
@@ -68,4 +64,10 @@ export async function searchRecords<Item extends { id: string }>(
         }
     }
     return { items, nextCursor: encodeCursor(before) };
+}
+
+/** Most candidates match, so the first batch is one page and the row that shows a next one. */
+function listBatchSizes(limit: number): number[] {
+    const sizes = [limit + 1, Math.ceil(limit / 2), 200];
+    return [...sizes, sizes.reduce((remainder, size) => remainder - size, MAX_CANDIDATES_PER_REQUEST)];
 }
