@@ -12,11 +12,15 @@ import { z } from "zod";
 
 import { createPage, parseCursor } from "../../api/pagination.ts";
 import { idSchema, timestampSchema } from "../../api/schemas.ts";
+import { createOpaqueLimit } from "../../database/ordered-scan.ts";
 import { getPermissions } from "./policy.ts";
 import { presentItem } from "./presenter.ts";
 import { matchTrashedElsewhere, selectItems, selectReadableItems } from "./repository.ts";
 
 type ViewRow = ItemRow & { sortTime: Date };
+
+/** Bounds the scan when the used files have since been trashed or unshared. */
+const MAX_RECENT_COUNT = 1000;
 
 const NEWEST_FIRST = sql`sort_time DESC, id DESC`;
 
@@ -61,11 +65,17 @@ function selectViewParts(database: Database, caller: Caller, view: DriveView) {
     const trashedItems = selectItems(database, caller)
         .where("trashedAt", "is not", null)
         .select(sql<Date>`trashed_at`.as("sortTime"));
+    const recents = database
+        .selectFrom("driveRecents")
+        .select(["itemId", "usedAt"])
+        .where("userId", "=", userId)
+        .orderBy("usedAt", "desc")
+        .orderBy("itemId", "desc")
+        .limit(createOpaqueLimit(MAX_RECENT_COUNT));
     const partsByView: Record<DriveView, AliasableExpression<ViewRow>[]> = {
         recent: [
             readableItems
-                .innerJoin("driveRecents", "itemId", "id")
-                .where("userId", "=", userId)
+                .innerJoin(recents.as("recents"), "itemId", "id")
                 .select("usedAt as sortTime"),
         ],
         shared: [
