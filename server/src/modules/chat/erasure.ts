@@ -12,7 +12,7 @@ import { eraseReactions } from "./reactions/repository.ts";
 
 /** Every step appends events, so that the other members' devices erase their copies too. */
 export async function eraseChatData(context: ServerContext, subject: DataSubject): Promise<void> {
-    await deleteSentMessages(context, subject);
+    await deleteSentMessages(context, { orgId: subject.orgId, senderIds: [subject.userId] });
     await removeReactions(context, subject);
     await leaveChannels(context, subject);
 }

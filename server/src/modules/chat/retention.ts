@@ -21,9 +21,8 @@ export function createChatRetentionRules(context: ServerContext): RetentionRule[
                         .where("deleted", "=", false),
                 ),
             async deleteExpired(expiry) {
-                for (const { id } of await selectUserIds(expiry.orgId).execute()) {
-                    await deleteSentMessages(context, { ...expiry, userId: id });
-                }
+                const users = await selectUserIds(expiry.orgId).execute();
+                await deleteSentMessages(context, { ...expiry, senderIds: users.map(({ id }) => id) });
             },
         },
     ];

@@ -1,5 +1,5 @@
 import type { ServerContext } from "../../../context.ts";
-import type { Transaction } from "../../../database/database.ts";
+import type { Database, Transaction } from "../../../database/database.ts";
 import type { ChannelEventType } from "../../../database/schema.generated.ts";
 
 import { sql } from "kysely";
@@ -11,9 +11,12 @@ import { eraseContent } from "./erase-content.ts";
 
 /** Bounds the time for which a channel's lock delays sends. */
 const BATCH_SIZE = 500;
+/** Bounds the number of ids in memory. */
+const MAX_LISTED_MESSAGE_COUNT = 50_000;
 
 interface BulkChange {
-    actorId: string;
+    /** Null attributes each event to the sender of its message. */
+    actorId: string | null;
     applyChange: (transaction: Transaction, messageIds: string[]) => Promise<void>;
     channelId: string;
     messageIds: string[];
@@ -21,28 +24,25 @@ interface BulkChange {
     type: ChannelEventType;
 }
 
-/** Deletes a member's messages: those from before `cutoff`, or without it all of them. */
+/** Deletes the messages of `senderIds`: those from before `cutoff`, or without it all of them. */
 export async function deleteSentMessages(
     context: ServerContext,
-    { cutoff, orgId, userId }: { cutoff?: Date; orgId: string; userId: string },
+    { cutoff, orgId, senderIds }: { cutoff?: Date; orgId: string; senderIds: string[] },
 ): Promise<void> {
-    const query = context.database
-        .selectFrom("messages")
-        .select(["channelId", sql<string[]>`json_agg(id)`.as("messageIds")])
-        .where("senderId", "=", userId)
-        .where("deleted", "=", false)
-        .groupBy("channelId");
-    for (const channel of await (
-        cutoff ? query.where("createdAt", "<", cutoff) : query
-    ).execute()) {
-        await changeMessages(context, {
-            ...channel,
-            actorId: userId,
-            applyChange: (transaction, messageIds) => eraseContent(transaction, orgId, messageIds),
-            orgId,
-            type: "message.deleted",
-        });
-    }
+    let messageCount: number;
+    do {
+        const channels = await listSentMessageIds(context.database, senderIds, cutoff);
+        for (const channel of channels) {
+            await changeMessages(context, {
+                ...channel,
+                actorId: null,
+                applyChange: (transaction, ids) => eraseContent(transaction, orgId, ids),
+                orgId,
+                type: "message.deleted",
+            });
+        }
+        messageCount = channels.reduce((sum, { messageIds }) => sum + messageIds.length, 0);
+    } while (messageCount === MAX_LISTED_MESSAGE_COUNT);
 }
 
 /** Changes messages of one channel without authorization, and appends one event for each. */
@@ -74,6 +74,27 @@ export async function publishStoredEvent(
     }
 }
 
+async function listSentMessageIds(
+    database: Database,
+    senderIds: string[],
+    cutoff: Date | undefined,
+): Promise<Pick<BulkChange, "channelId" | "messageIds">[]> {
+    // OFFSET 0 keeps one index lookup per sender. A plain join can scan all messages instead.
+    const { rows } = await sql<Pick<BulkChange, "channelId" | "messageIds">>`
+        SELECT channel_id, json_agg(id) AS message_ids
+        FROM (
+            SELECT sent.* FROM unnest(${senderIds}::uuid[]) AS senders (user_id), LATERAL (
+                SELECT channel_id, id FROM messages
+                WHERE sender_id = user_id AND created_at < ${cutoff ?? "infinity"} AND NOT deleted
+                OFFSET 0
+            ) AS sent
+            LIMIT ${MAX_LISTED_MESSAGE_COUNT}
+        ) AS listed
+        GROUP BY channel_id
+    `.execute(database);
+    return rows;
+}
+
 /** Locks the channel, makes each event its message's version, and returns the last number. */
 async function appendEvents(
     transaction: Transaction,
@@ -86,15 +107,15 @@ async function appendEvents(
         .returning("lastSequenceNumber")
         .executeTakeFirstOrThrow();
     await sql`
-        WITH appended AS (
-            INSERT INTO channel_events (org_id, channel_id, type, actor_id, message_id, sequence_number)
-            SELECT ${orgId}, ${channelId}, ${type}, ${actorId}, id,
-                ordinality + ${lastSequenceNumber - messageIds.length}
-            FROM unnest(${messageIds}::uuid[]) WITH ORDINALITY AS targets (id, ordinality)
-            RETURNING message_id, sequence_number
+        WITH changed AS (
+            UPDATE messages SET version = ordinality + ${lastSequenceNumber - messageIds.length}
+            FROM unnest(${messageIds}::uuid[]) WITH ORDINALITY AS targets (message_id, ordinality)
+            WHERE id = message_id AND id = ANY (${messageIds})
+            RETURNING id, sender_id, version
         )
-        UPDATE messages SET version = appended.sequence_number
-        FROM appended WHERE id = message_id AND id = ANY (${messageIds})
+        INSERT INTO channel_events (org_id, channel_id, type, actor_id, message_id, sequence_number)
+        SELECT ${orgId}, ${channelId}, ${type}, coalesce(${actorId}, sender_id), id, version
+        FROM changed
     `.execute(transaction);
     return lastSequenceNumber;
 }
