@@ -124,17 +124,20 @@ describe("sorting", async () => {
         );
     });
 
-    test.each(["ascending", "descending"])("stays correct after many %s insertions between two names", async (order) => {
-        const marek = await createMember(server);
-        const middleNames = Array.from({ length: 60 }, (_, index) => `m${index}`);
-        const insertedNames = order === "ascending" ? middleNames : middleNames.toReversed();
+    test.each(["ascending", "descending"])(
+        "stays correct after many %s insertions between two names",
+        async (order) => {
+            const marek = await createMember(server);
+            const middleNames = Array.from({ length: 60 }, (_, index) => `m${index}`);
+            const insertedNames = order === "ascending" ? middleNames : middleNames.toReversed();
 
-        for (const name of ["a", "z", ...insertedNames]) {
-            await addFolder(marek, name);
-        }
+            for (const name of ["a", "z", ...insertedNames]) {
+                await addFolder(marek, name);
+            }
 
-        expect(await listNames(marek)).toEqual(["a", ...middleNames, "z"]);
-    });
+            expect(await listNames(marek)).toEqual(["a", ...middleNames, "z"]);
+        },
+    );
 });
 
 describe("content", () => {

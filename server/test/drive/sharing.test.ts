@@ -113,7 +113,11 @@ test("pages through a member's own trash and what they trashed elsewhere, newest
         await trashItem(marek, itemId);
     }
 
-    expect(await listNames(marek, "/drive/views/trash", { limit: 1 })).toEqual(["Last", "Report.pdf", "First"]);
+    expect(await listNames(marek, "/drive/views/trash", { limit: 1 })).toEqual([
+        "Last",
+        "Report.pdf",
+        "First",
+    ]);
 });
 
 test("keeps a file in its owner's trash when an editor empties theirs", async () => {

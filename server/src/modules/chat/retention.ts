@@ -22,7 +22,10 @@ export function createChatRetentionRules(context: ServerContext): RetentionRule[
                 ),
             async deleteExpired(expiry) {
                 const users = await selectUserIds(expiry.orgId).execute();
-                await deleteSentMessages(context, { ...expiry, senderIds: users.map(({ id }) => id) });
+                await deleteSentMessages(context, {
+                    ...expiry,
+                    senderIds: users.map(({ id }) => id),
+                });
             },
         },
     ];

@@ -69,5 +69,8 @@ export async function searchRecords<Item extends { id: string }>(
 /** Most candidates match, so the first batch is one page and the row that shows a next one. */
 function listBatchSizes(limit: number): number[] {
     const sizes = [limit + 1, Math.ceil(limit / 2), 200];
-    return [...sizes, sizes.reduce((remainder, size) => remainder - size, MAX_CANDIDATES_PER_REQUEST)];
+    return [
+        ...sizes,
+        sizes.reduce((remainder, size) => remainder - size, MAX_CANDIDATES_PER_REQUEST),
+    ];
 }
