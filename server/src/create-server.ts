@@ -1,4 +1,5 @@
 import type { Express } from "express";
+import type { Server } from "node:http";
 
 import type { ServerContext, ServerDependencies } from "./context.ts";
 import type { BoundListener, PortVariable } from "./http/listen.ts";
@@ -9,7 +10,7 @@ import { assertRestoreConfirmed } from "./database/identity.ts";
 import { assertMigrated } from "./database/migrations.ts";
 import { collectHooks } from "./hooks/module-hooks.ts";
 import { createApp } from "./http/create-app.ts";
-import { createHttpServer } from "./http/http-server.ts";
+import { createHttpServer, drainHttpServer } from "./http/http-server.ts";
 import { listenOnPort } from "./http/listen.ts";
 import { connectJobQueue } from "./jobs/job-queue.ts";
 import { createModules } from "./modules/index.ts";
@@ -87,16 +88,15 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
 
     const portListeners = modules.flatMap((module) => module.portListener ?? []);
     const boundListeners: BoundListener[] = [];
-    let isStarted = false;
+    let httpServer: Server | undefined;
     return {
         app,
         context,
         modules,
         async start(rootApp) {
             await assertRestoreConfirmed(database);
-            const httpServer = createHttpServer(rootApp);
+            httpServer = createHttpServer(rootApp);
             io.attach(httpServer);
-            isStarted = true;
             for (const module of modules) {
                 await module.start?.();
             }
@@ -114,8 +114,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
             return { ...ports, PORT: await listenOnPort(httpServer, options) };
         },
         async stop() {
-            if (isStarted) {
-                await io.close();
+            if (httpServer) {
+                await drainHttpServer(httpServer, () => io.close());
                 for (const listener of boundListeners) {
                     await listener.close();
                 }

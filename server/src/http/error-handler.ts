@@ -16,7 +16,7 @@ const disconnectErrorSchema = z.object({
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     // Express identifies an error handler by its four parameters.
-    return (error: unknown, _request, response, _next) => {
+    return (error: unknown, request, response, _next) => {
         if (response.destroyed && disconnectErrorSchema.safeParse(error).success) {
             return;
         }
@@ -26,6 +26,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
             response.destroy();
             return;
         }
+        // A partly read body would block the connection. `resume` has no effect during an iteration.
+        request.on("data", () => undefined);
         response.status(status).type("json").json({ code, message });
     };
 }

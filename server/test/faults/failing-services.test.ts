@@ -1,6 +1,7 @@
 import type { Socket } from "node:net";
 
 import { once } from "node:events";
+import { Agent } from "node:http";
 import { createServer } from "node:net";
 
 import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
@@ -54,6 +55,18 @@ describe("a full disk", () => {
 
         expect([status, body.code]).toEqual([507, "storage_full"]);
         await putPart(member, file.id, 0, content).expect(204);
+    });
+
+    test("leaves the connection of a refused part usable", async () => {
+        const member = await createMember(server);
+        const file = await startUpload(member, content.length);
+        const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+        onTestFinished(() => agent.destroy());
+        simulateFullDisk();
+
+        await putPart(member, file.id, 0, content).agent(agent).expect(507);
+
+        await member.http.get("/me").agent(agent).timeout(20_000).expect(200);
     });
 
     test("defers inbound mail with an attachment", async () => {

@@ -4,14 +4,16 @@ import { once } from "node:events";
 import { Agent, get, request } from "node:http";
 import { finished } from "node:stream/promises";
 
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { dropDatabase, generateTestDatabaseUrl } from "../../dev/databases.ts";
 import { startDevServer } from "../../dev/dev-server.ts";
+import { DRAIN_TIMEOUT_MS } from "../../src/http/http-server.ts";
 import { connectMember } from "../support/chat.ts";
 import { computeSha256, startUpload } from "../support/files.ts";
 
-test("finishes a running upload at shutdown, and then closes its keep-alive connection", async () => {
+/** Starts a server, and on it an upload whose `content` is not sent yet. */
+async function startPendingUpload() {
     const databaseUrl = generateTestDatabaseUrl();
     const server = await startDevServer({
         DATABASE_URL: databaseUrl,
@@ -33,6 +35,11 @@ test("finishes a running upload at shutdown, and then closes its keep-alive conn
         method: "PUT",
     });
     await once(upload, "continue");
+    return { agent, content, member, server, upload };
+}
+
+test("finishes a running upload at shutdown, and then closes its keep-alive connection", async () => {
+    const { agent, content, member, server, upload } = await startPendingUpload();
 
     const shutdown = server.stop();
     await expect.poll(() => member.socket.connected).toBe(false);
@@ -43,5 +50,18 @@ test("finishes a running upload at shutdown, and then closes its keep-alive conn
     await expect(
         once(get(`${server.url}/health`, { agent }), "response").then(() => "served"),
     ).rejects.toThrow();
+    await shutdown;
+});
+
+test("closes a stalled upload after the drain timeout", async () => {
+    const { server, upload } = await startPendingUpload();
+    const failure = once(upload, "error");
+    vi.useFakeTimers({ toFake: ["setTimeout"] });
+
+    const shutdown = server.stop();
+    vi.advanceTimersByTime(DRAIN_TIMEOUT_MS);
+    vi.useRealTimers();
+
+    expect(await failure).toMatchObject([{ code: "ECONNRESET" }]);
     await shutdown;
 });
