@@ -7,6 +7,7 @@ import { createCallsModule } from "./calls/index.ts";
 import { createChatModule } from "./chat/index.ts";
 import { createDevicesModule } from "./devices/index.ts";
 import { createDriveModule } from "./drive/index.ts";
+import { createFailoverModule } from "./failover/index.ts";
 import { createFilesModule } from "./files/index.ts";
 import { createGdprModule } from "./gdpr/index.ts";
 import { createHealthModule } from "./health/index.ts";
@@ -37,6 +38,7 @@ export function createModules(context: ServerContext): ServerModule[] {
         createChatModule(context),
         createDevicesModule(context),
         createDriveModule(context),
+        createFailoverModule(context),
         createFilesModule(context),
         createGdprModule(context),
         createInvitationsModule(context),

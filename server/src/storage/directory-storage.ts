@@ -13,10 +13,14 @@ export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
         async writeObject(key, content) {
             const objectPath = path.join(rootDirectory, key);
             await mkdir(path.dirname(objectPath), { mode: 0o700, recursive: true });
-            await pipeline(
-                content,
-                createWriteStream(objectPath, { ...STREAM_OPTIONS, flush: true, mode: 0o600 }),
-            );
+            const options = { ...STREAM_OPTIONS, flush: true, mode: 0o600 };
+            try {
+                await pipeline(content, createWriteStream(objectPath, options));
+            } catch (error) {
+                // A partial object would occupy the last free space of a full disk.
+                await rm(objectPath, { force: true });
+                throw error;
+            }
         },
         readObject: (key, range) =>
             createReadStream(path.join(rootDirectory, key), { ...STREAM_OPTIONS, ...range }),

@@ -1,8 +1,10 @@
 import type { Socket } from "node:net";
 
 import { once } from "node:events";
+import { existsSync } from "node:fs";
 import { Agent } from "node:http";
 import { createServer } from "node:net";
+import path from "node:path";
 
 import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
 
@@ -67,6 +69,20 @@ describe("a full disk", () => {
         await putPart(member, file.id, 0, content).agent(agent).expect(507);
 
         await member.http.get("/me").agent(agent).timeout(20_000).expect(200);
+    });
+
+    test("keeps no partial object of a failed write", async () => {
+        const { config, storage } = server.context;
+        const objectPath = path.join(config.STORAGE_DIRECTORY, "partial");
+        async function* failAfterFirstChunk() {
+            yield content;
+            await expect.poll(() => existsSync(objectPath)).toBe(true);
+            throw new Error("No space");
+        }
+
+        await expect(storage.writeObject("partial", failAfterFirstChunk())).rejects.toThrow("No space");
+
+        expect(existsSync(objectPath)).toBe(false);
     });
 
     test("defers inbound mail with an attachment", async () => {

@@ -1,11 +1,11 @@
 import type { Database } from "../database";
 import type { Platform } from "../platform";
-import type { OutboxRow } from "./outbox-repository";
+import type { OutboxRow } from "./repository";
 
 import { Mutex } from "async-mutex";
 
 import { ApiError, getErrorCode, getRetryDelayMs, isTransientError } from "../api";
-import { deleteEntry, listRows, setErrorCode } from "./outbox-repository";
+import { deleteEntry, listOutboxRows, setErrorCode } from "./repository";
 import { selectQueueHeads } from "./queue-order";
 
 interface DispatcherOptions {
@@ -49,7 +49,7 @@ export function createDispatcher({ database, platform, send }: DispatcherOptions
         if (!platform.network.isOnline()) return;
         // An attempt that ends during the read leaves a stale row, and dispatches again itself.
         const busyQueueKeys = new Set(attemptsByQueueKey.keys());
-        const heads = selectQueueHeads(await listRows(database));
+        const heads = selectQueueHeads(await listOutboxRows(database));
         if (!isRunning) return;
 
         const delaysMs: number[] = [];

@@ -9,8 +9,8 @@ import { openTestDatabase } from "../../test/local-database";
 import { createEntry } from "../../test/test-operation";
 import { ApiError } from "../api";
 import { createOutbox } from "./outbox";
-import { countOutboxEntries, listOutboxEntries } from "./outbox-repository";
-import { outboxMigrations } from "./outbox-table";
+import { countOutboxEntries, listOutboxEntries } from "./repository";
+import { outboxMigrations } from "./table";
 
 const HOUR_MS = 3_600_000;
 

@@ -2,11 +2,11 @@ import type { Database, DatabaseHandle } from "../database";
 import type { Platform, Unsubscribe } from "../platform";
 import type { Realtime } from "../realtime";
 import type { NewOutboxEntry, OperationKind, OutboxHandler } from "./operations";
-import type { OutboxRow } from "./outbox-repository";
+import type { OutboxRow } from "./repository";
 
 import { combineSubscriptions } from "../platform";
 import { createDispatcher } from "./dispatcher";
-import { deleteEntry, insertEntry, listRows, parseEntry, setErrorCode } from "./outbox-repository";
+import { deleteEntry, insertEntry, listOutboxRows, parseOutboxEntry, setErrorCode } from "./repository";
 import { selectWithDependants } from "./queue-order";
 
 export interface Outbox {
@@ -35,7 +35,7 @@ export function createOutbox({ database, onCommit, platform, realtime }: OutboxO
     const dispatcher = createDispatcher({
         database,
         platform,
-        send: (entry, signal) => getHandler(entry).send(parseEntry(entry), signal),
+        send: (entry, signal) => getHandler(entry).send(parseOutboxEntry(entry), signal),
     });
 
     function getHandler({ kind }: OutboxRow): OutboxHandler<OperationKind> {
@@ -46,11 +46,11 @@ export function createOutbox({ database, onCommit, platform, realtime }: OutboxO
 
     function deleteWithDependants(id: string): Promise<boolean> {
         return database.transaction().execute(async (transaction) => {
-            const entries = await listRows(transaction);
+            const entries = await listOutboxRows(transaction);
             const discardedEntries = selectWithDependants(entries, (entry) => entry.id === id);
             for (const entry of discardedEntries.reverse()) {
                 await deleteEntry(transaction, entry.id);
-                await getHandler(entry).discard?.(parseEntry(entry), transaction);
+                await getHandler(entry).discard?.(parseOutboxEntry(entry), transaction);
             }
             return discardedEntries.length > 0;
         });

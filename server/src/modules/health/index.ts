@@ -4,15 +4,7 @@ import type { ServerModule } from "../../server-module.ts";
 import { sql } from "kysely";
 import { z } from "zod";
 
-import { acceptFailover } from "../../database/identity.ts";
 import { definePublicRoute } from "../../http/route.ts";
-import { defineJob, defineJobHandler } from "../../jobs/job.ts";
-
-const failoverJob = defineJob({
-    name: "accept-database-failover",
-    payload: z.object({}),
-    schedule: "* * * * *",
-});
 
 const healthSchema = z.object({ status: z.literal("ok") }).meta({ id: "Health" });
 const HEALTHY = { status: "ok" } as const;
@@ -42,6 +34,5 @@ export function createHealthModule(context: ServerContext): ServerModule {
                 },
             }),
         ],
-        jobHandlers: [defineJobHandler(failoverJob, () => acceptFailover(context.database))],
     };
 }

@@ -41,6 +41,10 @@ export function createCatchUp(context: SessionContext, sync: ChannelSync): Catch
         }
 
         const rowsById = new Map(rows.map((row) => [row.id, row]));
+        await storeEventKeys(
+            context,
+            states.filter(({ id }) => rowsById.get(id)?.lastEventKey === null),
+        );
         await Promise.all(
             states.map((state) =>
                 semaphore.runExclusive(() => reconcileChannel(state, rowsById.get(state.id))),
@@ -84,6 +88,21 @@ async function loadAllChannels(context: SessionContext, cursor?: string): Promis
     });
     await storeNewChannels(context, page.items);
     if (page.nextCursor !== null) await loadAllChannels(context, page.nextCursor);
+}
+
+/** A snapshot gives a cursor without its event's key. A cursor that has moved since is skipped. */
+async function storeEventKeys({ database }: SessionContext, states: ChannelState[]): Promise<void> {
+    if (states.length === 0) return;
+    await database.transaction().execute(async (transaction) => {
+        for (const { id, lastEventKey, lastSequenceNumber } of states) {
+            await transaction
+                .updateTable("channels")
+                .set({ lastEventKey })
+                .where((where) => where.and({ id, lastSequenceNumber }))
+                .where("lastEventKey", "is", null)
+                .execute();
+        }
+    });
 }
 
 function hasSameMemberState(state: ChannelState, row: ChannelRow): boolean {

@@ -12,7 +12,7 @@ import { createKeyedMutex } from "../keyed-mutex";
 import { findMemberChannel, isEncryptedChannel } from "../storage/channels";
 import { upsertMessages } from "../storage/messages";
 import { applyChannelEvents } from "./apply-channel-event";
-import { continuesFromCursor, rewindChannel, storeEventKey } from "./rewind-channel";
+import { continuesFromCursor, rewindChannel } from "./rewind-channel";
 import { evictChannel, storeNewChannels } from "./snapshots";
 
 /** Synchronising up to this event fetches a channel only if it is not stored. */
@@ -135,7 +135,6 @@ export function createChannelSync(context: E2eContext): ChannelSync {
                     return advanceTo(id, lastSequenceNumber);
                 }
                 verifiedIds.add(id);
-                if (row.lastEventKey === null) await storeEventKey(database, state);
             }),
         loadMessages: (channelId, fetchMessages) =>
             runExclusive(channelId, async () => {

@@ -1,4 +1,4 @@
-import type { Channel, ChannelEvent, ChannelState, Message } from "../../api";
+import type { Channel, ChannelEvent, Message } from "../../api";
 import type { Database } from "../../database";
 import type { SessionContext } from "../../session";
 import type { ChannelRow } from "../storage/tables";
@@ -16,18 +16,6 @@ export function continuesFromCursor(row: ChannelRow, [event]: ChannelEvent[]): b
         event?.sequenceNumber === row.lastSequenceNumber &&
         (row.lastEventKey === null || row.lastEventKey === getEventKey(event))
     );
-}
-
-/** Completes a cursor that came from a snapshot, unless it has moved since. */
-export async function storeEventKey(
-    database: Database,
-    { id, lastEventKey, lastSequenceNumber }: ChannelState,
-): Promise<void> {
-    await database
-        .updateTable("channels")
-        .set({ lastEventKey })
-        .where((where) => where.and({ id, lastSequenceNumber }))
-        .execute();
 }
 
 /**

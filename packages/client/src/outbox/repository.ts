@@ -31,7 +31,7 @@ export async function insertEntry<Kind extends OperationKind>(
     return id;
 }
 
-export function listRows(
+export function listOutboxRows(
     database: Database,
     { queueKey }: OutboxFilter = {},
 ): Promise<OutboxRow[]> {
@@ -45,7 +45,7 @@ export async function listOutboxEntries(
     database: Database,
     filter?: OutboxFilter,
 ): Promise<OutboxEntry[]> {
-    return (await listRows(database, filter)).map(parseEntry);
+    return (await listOutboxRows(database, filter)).map(parseOutboxEntry);
 }
 
 export async function countOutboxEntries(database: Database): Promise<number> {
@@ -69,7 +69,7 @@ export async function deleteEntry(database: Database, id: string): Promise<void>
 }
 
 /** `insertEntry` is the only writer, so `payload` has the type that belongs to `kind`. */
-export function parseEntry(row: OutboxRow): OutboxEntry {
+export function parseOutboxEntry(row: OutboxRow): OutboxEntry {
     const payload: unknown = JSON.parse(row.payload);
     return { ...row, payload } as OutboxEntry;
 }
