@@ -1,8 +1,9 @@
+import type { IncomingMessage } from "node:http";
 import type { Socket } from "node:net";
 
 import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { Agent } from "node:http";
+import { Agent, request } from "node:http";
 import { createServer } from "node:net";
 import path from "node:path";
 
@@ -11,7 +12,7 @@ import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { listenOnPort } from "../../src/http/listen.ts";
 import { PART_BYTES } from "../../src/modules/files/parts.ts";
 import { createChat, requestSend } from "../support/chat.ts";
-import { putPart, startUpload, uploadFile } from "../support/files.ts";
+import { computeSha256, putPart, startUpload, uploadFile } from "../support/files.ts";
 import { createOutsideEmail, deliverMail, listMail, submitMail } from "../support/mail.ts";
 import { createMember } from "../support/members.ts";
 import { startTestServer } from "../support/test-server.ts";
@@ -66,9 +67,19 @@ describe("a full disk", () => {
         onTestFinished(() => agent.destroy());
         simulateFullDisk();
 
-        await putPart(member, file.id, 0, content).agent(agent).expect(507);
+        // supertest would stop sending at the early response.
+        const upload = request(`${server.url}/files/${file.id}/parts/0`, {
+            agent,
+            headers: {
+                Authorization: `Bearer ${member.accessToken}`,
+                "Content-SHA256": computeSha256(content),
+            },
+            method: "PUT",
+        });
+        const response: IncomingMessage = (await once(upload.end(content), "response"))[0];
 
-        await member.http.get("/me").agent(agent).timeout(20_000).expect(200);
+        expect(response.resume().statusCode).toBe(507);
+        await member.http.get("/me").agent(agent).expect(200);
     });
 
     test("keeps no partial object of a failed write", async () => {
