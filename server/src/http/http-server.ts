@@ -30,7 +30,10 @@ export function createHttpServer(listener: RequestListener): Server {
 }
 
 /** Runs `closeServer`, and closes the connections that are still busy after DRAIN_TIMEOUT_MS. */
-export async function drainHttpServer(server: Server, closeServer: () => Promise<void>): Promise<void> {
+export async function drainHttpServer(
+    server: Server,
+    closeServer: () => Promise<void>,
+): Promise<void> {
     const timer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
     await closeServer();
     clearTimeout(timer);

@@ -91,7 +91,9 @@ describe("a full disk", () => {
             throw new Error("No space");
         }
 
-        await expect(storage.writeObject("partial", failAfterFirstChunk())).rejects.toThrow("No space");
+        await expect(storage.writeObject("partial", failAfterFirstChunk())).rejects.toThrow(
+            "No space",
+        );
 
         expect(existsSync(objectPath)).toBe(false);
     });

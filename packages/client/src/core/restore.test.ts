@@ -89,7 +89,6 @@ it("keeps the E2E history and the outbox when members sign in again after a rest
 
 it("converges after a restore that the server does not know of", async () => {
     const { anna, channelId: encryptedId, marek, org } = await createEncryptedChat(server);
-    const lostMember = await org.createMember();
     // When marek returns, the server has fewer, as many and more events than his device.
     const [behindId, levelId, overtakenId] = [
         await createChannel(anna, [marek]),
@@ -98,7 +97,8 @@ it("converges after a restore that the server does not know of", async () => {
     ];
     await sendToAll([anna, marek], encryptedId, "saved");
     const dump = await dumpDatabase();
-    await signInMlsDevice(lostMember).then((device) => device.setOnline(false));
+    const lostMember = await org.createMember();
+    (await signInMlsDevice(lostMember)).setOnline(false);
     await addMember(anna, encryptedId, lostMember.id);
     for (const channelId of [encryptedId, behindId, levelId, overtakenId]) {
         await sendToAll([anna, marek], channelId, "lost");

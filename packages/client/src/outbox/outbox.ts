@@ -6,7 +6,13 @@ import type { OutboxRow } from "./repository";
 
 import { combineSubscriptions } from "../platform";
 import { createDispatcher } from "./dispatcher";
-import { deleteEntry, insertEntry, listOutboxRows, parseOutboxEntry, setErrorCode } from "./repository";
+import {
+    deleteEntry,
+    insertEntry,
+    listOutboxRows,
+    parseOutboxEntry,
+    setErrorCode,
+} from "./repository";
 import { selectWithDependants } from "./queue-order";
 
 export interface Outbox {
