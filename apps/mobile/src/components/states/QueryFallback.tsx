@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { getErrorCode } from "@kontor/client/api";
 import { useTranslation } from "react-i18next";
 
+import { DetailsSkeleton } from "./DetailsSkeleton";
 import { EmptyState } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
 import { SkeletonList } from "./Skeleton";
@@ -14,10 +15,16 @@ export interface QueryState {
 }
 
 /** What a screen shows while `query` has no data: offline, error with retry, or a skeleton. */
-export function QueryFallback({ query }: { query?: QueryState }): ReactNode {
+export function QueryFallback({
+    query,
+    skeleton = "list",
+}: {
+    query?: QueryState;
+    skeleton?: "details" | "list";
+}): ReactNode {
     const { t } = useTranslation();
     if (!query?.error) {
-        return <SkeletonList />;
+        return skeleton === "list" ? <SkeletonList /> : <DetailsSkeleton />;
     }
     if (getErrorCode(query.error) === "network_error") {
         return (

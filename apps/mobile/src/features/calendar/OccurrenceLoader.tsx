@@ -36,7 +36,7 @@ export function OccurrenceLoader({
                     title={t("missing.title")}
                 />
             ) : (
-                <QueryFallback query={query} />
+                <QueryFallback query={query} skeleton="details" />
             )}
         </Screen>
     );

@@ -11,7 +11,7 @@ export function PendingForm({ query, title }: PendingFormProps): ReactNode {
     return (
         <Screen>
             <FormHeader title={title} />
-            <QueryFallback query={query} />
+            <QueryFallback query={query} skeleton="details" />
         </Screen>
     );
 }

@@ -26,7 +26,7 @@ export function TaskLoader({ children, isFrozen = false, taskId }: TaskLoaderPro
     return (
         <Screen>
             <BarHeader title={t("task")} />
-            {view === undefined && <QueryFallback query={query} />}
+            {view === undefined && <QueryFallback query={query} skeleton="details" />}
             {view === null && (
                 <EmptyState
                     icon="checkbox-outline"

@@ -53,7 +53,9 @@ export function LoadFailureState({
         <ScrollBody className="p-0">
             <EmptyState
                 action={{ label: t("loadFailure.retry"), onPress: onRetry }}
-                icon="cloud-offline-outline"
+                icon={
+                    errorCode === "network_error" ? "cloud-offline-outline" : "alert-circle-outline"
+                }
                 message={t(`errors:${errorCode}`)}
                 title={t("loadFailure.title")}
             />

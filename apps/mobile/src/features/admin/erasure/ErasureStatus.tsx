@@ -15,7 +15,7 @@ export function ErasureStatus({ userId }: { userId: string }): ReactNode {
     const query = useErasure(userId);
     const heir = useMember(query.data?.heirId)?.displayName ?? "";
     if (!query.data) {
-        return <QueryFallback query={query} />;
+        return <QueryFallback query={query} skeleton="details" />;
     }
     const { completedAt } = query.data;
     const action = { label: t("erasure.close"), onPress: () => navigation.goBack() };

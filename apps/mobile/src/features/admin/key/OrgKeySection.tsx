@@ -20,6 +20,7 @@ export function OrgKeySection(): ReactNode {
             {!orgKey && error && (
                 <MenuRow
                     icon="key-outline"
+                    numberOfLines={0}
                     onPress={openKeyScreen}
                     subtitle={getErrorText(error)}
                     title={t("status.unknown")}

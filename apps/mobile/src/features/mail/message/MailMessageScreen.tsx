@@ -33,7 +33,7 @@ export function MailMessageScreen({ route }: StaticScreenProps<{ mailId: string 
         return (
             <Screen>
                 <BarHeader />
-                <QueryFallback query={query} />
+                <QueryFallback query={query} skeleton="details" />
             </Screen>
         );
     }
