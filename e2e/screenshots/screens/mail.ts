@@ -14,8 +14,11 @@ const OPEN_DRAFT: Step[] = [
 ];
 const OPEN_ROW_MENU: Step[] = [OPEN_INBOX, longPress("Conference travel")];
 
-const pressBodyLink: Step = ({ page }) =>
-    page.locator("iframe").contentFrame().getByRole("link").click();
+const pressBodyLink: Step = async ({ page }) => {
+    await page.locator("iframe").contentFrame().getByRole("link").click();
+    // Takes the focus out of the frame, where the Escape key would not reach the app.
+    await page.getByRole("alertdialog").getByRole("heading").click();
+};
 
 const sendToUnknownAddress: Step = async (device) => {
     const api = await signInApi(device, UNPICTURED_EMAIL);
@@ -70,7 +73,7 @@ export const mailScreens: Screen[] = [
     {
         name: "mail-link",
         path,
-        steps: [...OPEN_FORGED_MESSAGE, pressBodyLink, waitForText("common:link.title")],
+        steps: [...OPEN_FORGED_MESSAGE, pressBodyLink],
     },
 
     { name: "mail-reply", path, steps: [...OPEN_MESSAGE, ["button", "mail:respond.replyAll"]] },

@@ -2,6 +2,7 @@ import type { MailAddress } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
 import { getDisplayName } from "@kontor/client/mail";
+import { useMembersById } from "@kontor/client/members";
 
 import { Avatar } from "../../components";
 import { MemberAvatar } from "../people";
@@ -17,4 +18,10 @@ export function CorrespondentAvatar({ address, memberId }: CorrespondentAvatarPr
     ) : (
         <Avatar id={address.email} name={getDisplayName(address)} />
     );
+}
+
+/** Only for an address that the member chose: a sender's address does not prove who wrote. */
+export function RecipientAvatar({ address }: { address: MailAddress }): ReactNode {
+    const member = [...useMembersById().values()].find(({ email }) => email === address.email);
+    return <CorrespondentAvatar address={address} memberId={member?.id ?? null} />;
 }

@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { FieldError, Icon, ListRow, StatusBadge, Text } from "../../../components";
 import { useFormats } from "../../../i18n";
-import { CorrespondentAvatar } from "../CorrespondentAvatar";
+import { CorrespondentAvatar, RecipientAvatar } from "../CorrespondentAvatar";
 import { useMailTexts } from "../use-mail-texts";
 
 interface MailRowContentProps extends Partial<ComponentProps<typeof ListRow>> {
@@ -27,10 +27,11 @@ export function MailRowContent({ mail, showsFolder, ...props }: MailRowContentPr
             isHighlighted={!mail.read}
             leading={
                 <View className="self-start">
-                    <CorrespondentAvatar
-                        address={correspondents[0] ?? mail.from}
-                        memberId={isOwn ? null : mail.senderId}
-                    />
+                    {isOwn ? (
+                        <RecipientAvatar address={correspondents[0] ?? mail.from} />
+                    ) : (
+                        <CorrespondentAvatar address={mail.from} memberId={mail.senderId} />
+                    )}
                 </View>
             }
 
