@@ -40,6 +40,15 @@ test.each(Object.entries(fileHashes))("opens file %s", async (fileId, expectedHa
     expect(computeSha256(body)).toBe(expectedHash);
 });
 
+test.each([
+    ["a shared file", "/search/drive?query=draft", { name: "Budget review draft.pptx" }],
+    ["a shared folder", "/search/drive?query=staff", { name: "Staff notices" }],
+    ["a file in a shared folder", "/search/drive?query=fire", { name: "Fire safety.pdf" }],
+    ["an assigned task", "/tasks?filter=mine&query=infusion", { title: "Order infusion pumps" }],
+])("finds %s", async (_, path, expectedItem) => {
+    expect((await http.get(path)).body.items).toMatchObject([expectedItem]);
+});
+
 test("verifies and continues the audit chain of each org", async () => {
     const output = await runCommand(["verify-audit"], {
         DATABASE_URL: databaseUrl,
