@@ -15,7 +15,7 @@ export async function insertAuditEntries(dataset: Dataset, rowCount: number): Pr
         )
         INSERT INTO audit_entries (id, org_id, sequence_number, action, actor_id, target_id, at, hash)
         SELECT gen_random_uuid(), org_id, first_number + row_index,
-            (${actions}::text[])[1 + row_index % ${actions.length}],
+            (${actions}::text[])[1 + abs(hashint4(row_index) % ${actions.length})],
             ${selectOwnerId(dataset)}, org_id, ${ROW_TIME}, sha256('')
         FROM chain, generate_series(0, ${rowCount - 1}) AS row_index
     `.execute(dataset.database);

@@ -6,6 +6,7 @@ import type { Dataset } from "./dataset.ts";
 import { sql } from "kysely";
 
 import { createTokenizer } from "../../src/modules/search/tokens.ts";
+import { STATUS_TAGS } from "../../src/modules/tasks/search.ts";
 import { START_TIME } from "./dataset.ts";
 import { TEXT_COUNT } from "./texts.ts";
 
@@ -31,16 +32,17 @@ export async function insertSearchEntries({
         JOIN texts ON index = ${TEXT_INDEX} ORDER BY time`;
     const insertRecordEntries = sql`${withTexts}
         INSERT INTO search_entries (org_id, record_type, record_id, scope_id, sort_time, tokens)
-        SELECT ${orgId}, records.*, tokens
+        SELECT ${orgId}, record_type, id, scope_id, time, tokens || tags
         FROM (
-            SELECT 'drive_item', id, drive_id, modified_at AS time FROM drive_items
-            UNION SELECT 'drive_item', id, user_id, modified_at
+            SELECT 'drive_item', id, drive_id, modified_at, NULL::integer[] FROM drive_items
+            UNION SELECT 'drive_item', id, user_id, modified_at, NULL
                 FROM drive_items JOIN drive_shares ON item_id = id
-            UNION SELECT 'drive_item', id, item_id, modified_at
+            UNION SELECT 'drive_item', id, item_id, modified_at, NULL
                 FROM drive_items JOIN drive_shares ON item_id = parent_id
-            UNION SELECT 'mail', id, owner_id, received_at FROM mail_messages
-            UNION SELECT 'task', id, unnest(ARRAY[scope_id, assignee_id]), updated_at FROM tasks
-        ) AS records
+            UNION SELECT 'mail', id, owner_id, received_at, NULL FROM mail_messages
+            UNION SELECT 'task', id, unnest(ARRAY[scope_id, assignee_id]), updated_at,
+                ARRAY[(${JSON.stringify(STATUS_TAGS)}::json ->> status::text)::integer] FROM tasks
+        ) AS records (record_type, id, scope_id, time, tags)
         JOIN texts ON index = ${TEXT_INDEX} ORDER BY time`;
     await Promise.all([
         insertMessageEntries.execute(database),

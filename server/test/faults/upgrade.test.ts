@@ -45,6 +45,7 @@ test.each([
     ["a shared folder", "/search/drive?query=staff", { name: "Staff notices" }],
     ["a file in a shared folder", "/search/drive?query=fire", { name: "Fire safety.pdf" }],
     ["an assigned task", "/tasks?filter=mine&query=infusion", { title: "Order infusion pumps" }],
+    ["a task by its status", "/tasks?status=todo&query=summer", { title: "Plan the summer party" }],
 ])("finds %s", async (_, path, expectedItem) => {
     expect((await http.get(path)).body.items).toMatchObject([expectedItem]);
 });

@@ -26,6 +26,8 @@ interface IndexedRecord {
     scopeIds: string[];
     /** Results are ordered by this time, newest first. */
     sortTime: Date;
+    /** Stands for a readable property, such as a status. It is stored like a token, but not hashed. */
+    tag?: number;
     text: string;
 }
 
@@ -36,11 +38,11 @@ export async function indexRecords(
     records: IndexedRecord[],
 ): Promise<void> {
     const tokenizeText = createTokenizer(cipher.currentIndexKey);
-    const entries = records.map(({ id, scopeIds, sortTime, text }) => ({
+    const entries = records.map(({ id, scopeIds, sortTime, tag, text }) => ({
         id,
         scopeIds: [...new Set(scopeIds)],
         sortTime,
-        tokens: tokenizeText(text),
+        tokens: tokenizeText(text).concat(tag ?? []),
     }));
     await sql`
         WITH records AS (
@@ -80,9 +82,12 @@ export function createRecordLister(
     database: Database,
     { cipher, recordType }: Omit<RecordIndex, "orgId">,
     scopeIds: string[],
+    requiredTag?: number,
 ): ListCandidates {
     return async ({ before, limit, queryWords }) => {
-        const tokenLists = tokenizeQuery(cipher.indexKeys, queryWords);
+        const tokenLists = tokenizeQuery(cipher.indexKeys, queryWords).map((tokens) =>
+            tokens.concat(requiredTag ?? []),
+        );
         const hasTokens = sql.join(
             tokenLists.map((tokens) => sql`tokens @> ${tokens}`),
             sql` OR `,

@@ -7,12 +7,16 @@ import type { Task } from "./schemas.ts";
 import { createRecordLister, indexRecords, searchRecords } from "../search/index.ts";
 import { loadTasks } from "./repository.ts";
 
+/** The index stores these values. */
+export const STATUS_TAGS = { done: 3, in_progress: 2, todo: 1 } as const;
+
 /** The assignee is a scope too, so that a search of their tasks reads no others. */
 export function indexTasks(transaction: Transaction, org: OrgCipher, tasks: Task[]): Promise<void> {
     const records = tasks.map((task) => ({
         id: task.id,
         scopeIds: [getScopeId(org, task), ...(task.assigneeId === null ? [] : [task.assigneeId])],
         sortTime: new Date(task.updatedAt),
+        tag: STATUS_TAGS[task.status],
         text: getSearchText(task),
     }));
     return indexRecords(transaction, { ...org, recordType: "task" }, records);
@@ -26,7 +30,12 @@ export function searchTasks(
 ): Promise<Page<Task>> {
     const index = { ...org, recordType: "task" } as const;
     return searchRecords(query, {
-        listCandidates: createRecordLister(database, index, assigneeId ? [assigneeId] : scopeIds),
+        listCandidates: createRecordLister(
+            database,
+            index,
+            assigneeId ? [assigneeId] : scopeIds,
+            status && STATUS_TAGS[status],
+        ),
         loadItems: async (taskIds) =>
             (await loadTasks(database, org, taskIds))
                 .filter((task) => scopeIds.includes(getScopeId(org, task)))
