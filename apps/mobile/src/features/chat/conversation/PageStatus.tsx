@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { useIsOnline } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button, Text } from "../../../components";
 import { MessageSkeletons } from "./MessageSkeletons";
@@ -15,13 +16,20 @@ interface PageStatusProps {
 export function PageStatus({ hasFailed, onRetry }: PageStatusProps): ReactNode {
     const { t } = useTranslation(["chat", "common"]);
     const isOnline = useIsOnline();
-
     if (!hasFailed) return <MessageSkeletons />;
-    if (isOnline)
-        return <Button label={t("common:loadMoreFailed")} onPress={onRetry} variant="text" />;
     return (
-        <Text className="p-4 text-center" variant="caption">
-            {t("conversation.moreOffline")}
-        </Text>
+        <View className="items-center gap-3 p-4">
+            <Text className="text-center" variant="caption">
+                {t(isOnline ? "conversation.moreFailed" : "conversation.moreOffline")}
+            </Text>
+            {isOnline && (
+                <Button
+                    isCompact
+                    label={t("common:tryAgain")}
+                    onPress={onRetry}
+                    variant="secondary"
+                />
+            )}
+        </View>
     );
 }

@@ -70,7 +70,8 @@ function MemberDeviceList({ channelId }: { channelId: string }): ReactNode {
                     {t("devices.hint")}
                 </Text>
             }
-            items={sections}
+            // Without an answer from the server, an empty list does not mean that there is no device.
+            items={query.isError && devices?.length === 0 ? undefined : sections}
             query={query}
             renderItem={({ member, memberDevices }) => (
                 <View className="gap-2">
