@@ -8,7 +8,10 @@ import { CallEntriesProvider } from "../../calls";
 import { MessageList, type MessageListProps } from "./MessageList";
 import { MessageSkeletons } from "./MessageSkeletons";
 
-interface MessageHistoryProps extends Omit<MessageListProps, "conversation"> {
+interface MessageHistoryProps extends Omit<
+    MessageListProps,
+    "conversation" | "onJumpToLatest" | "opensAtEnd"
+> {
     parentId?: string;
 }
 
@@ -23,6 +26,13 @@ export function MessageHistory({ parentId, ...props }: MessageHistoryProps): Rea
     const [hasSettled, setHasSettled] = useState(false);
     if (!hasSettled && conversation.status === "ready" && conversation.isSettled)
         setHasSettled(true);
+    // A jump replaces the loaded range and mounts the list again, which must then ignore its anchor.
+    const [hasJumped, setHasJumped] = useState(false);
+
+    function jumpToLatest(): void {
+        setHasJumped(true);
+        conversation.jumpToLatest();
+    }
 
     switch (conversation.status) {
         case "failed": {
@@ -38,7 +48,13 @@ export function MessageHistory({ parentId, ...props }: MessageHistoryProps): Rea
         case "ready":
             return (
                 <CallEntriesProvider channelId={props.channel.id} conversation={conversation}>
-                    <MessageList conversation={conversation} key={String(hasSettled)} {...props} />
+                    <MessageList
+                        conversation={conversation}
+                        key={String(hasSettled)}
+                        onJumpToLatest={jumpToLatest}
+                        opensAtEnd={hasJumped}
+                        {...props}
+                    />
                 </CallEntriesProvider>
             );
     }

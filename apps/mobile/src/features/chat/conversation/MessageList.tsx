@@ -35,7 +35,9 @@ export interface MessageListProps {
     channel: ChannelSummary;
     conversation: ConversationState;
     editedMessageId?: string;
+    onJumpToLatest: () => void;
     onOpenSheet: (request: MessageSheetRequest) => void;
+    opensAtEnd: boolean;
     ref: Ref<MessageListHandle>;
 }
 
@@ -44,17 +46,21 @@ export function MessageList({
     channel,
     conversation,
     editedMessageId,
+    onJumpToLatest,
     onOpenSheet,
+    opensAtEnd,
     ref,
 }: MessageListProps): ReactNode {
     const { hasNewer, items, parent } = conversation;
     const listRef = useRef<FlashListRef<ConversationItem>>(null);
-    const [initialIndex] = useState(() => findInitialIndex(items, anchorMessageId));
+    const [initialIndex] = useState(() =>
+        opensAtEnd ? undefined : findInitialIndex(items, anchorMessageId),
+    );
     const { isAtEnd, listProps, scrollToEnd } = useEndAnchor(listRef, { hasNewer, initialIndex });
     const highlightedId = editedMessageId ?? anchorMessageId;
 
     function scrollToLatest(): void {
-        if (hasNewer) conversation.jumpToLatest();
+        if (hasNewer) onJumpToLatest();
         scrollToEnd();
     }
 
