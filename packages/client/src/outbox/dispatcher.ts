@@ -5,8 +5,8 @@ import type { OutboxRow } from "./repository";
 import { Mutex } from "async-mutex";
 
 import { ApiError, getErrorCode, getRetryDelayMs, isTransientError } from "../api";
-import { deleteEntry, listOutboxRows, setErrorCode } from "./repository";
 import { selectQueueHeads } from "./queue-order";
+import { deleteEntry, listOutboxRows, setErrorCode } from "./repository";
 
 interface DispatcherOptions {
     database: Database;

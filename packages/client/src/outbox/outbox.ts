@@ -6,6 +6,7 @@ import type { OutboxRow } from "./repository";
 
 import { combineSubscriptions } from "../platform";
 import { createDispatcher } from "./dispatcher";
+import { selectWithDependants } from "./queue-order";
 import {
     deleteEntry,
     insertEntry,
@@ -13,7 +14,6 @@ import {
     parseOutboxEntry,
     setErrorCode,
 } from "./repository";
-import { selectWithDependants } from "./queue-order";
 
 export interface Outbox {
     /** A service registers its handlers when it is created, before the outbox starts. */

@@ -25,7 +25,9 @@ export async function presentEvents(
 
 function presentEvent(cipher: RecordCipher, row: EventRow, message?: Message): ChannelEvent {
     const { actorId, channelId, encryptedEmoji, messageId, sequenceNumber, type } = row;
-    const header = { actorId, channelId, createdAt: row.createdAt.toISOString(), sequenceNumber };
+    // The send path publishes its events without reading their rows.
+    const createdAt = type === "message.created" ? undefined : row.createdAt.toISOString();
+    const header = { actorId, channelId, createdAt, sequenceNumber };
     switch (type) {
         case "channel.renamed":
             return { ...header, type, name: decryptChannelName(cipher, { ...row, id: channelId }) };

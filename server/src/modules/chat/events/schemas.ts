@@ -9,7 +9,9 @@ const eventHeaderSchema = z.object({
     channelId: idSchema,
     sequenceNumber: z.int32(),
     actorId: idSchema,
-    createdAt: timestampSchema.optional().describe("A socket event can omit it"),
+    createdAt: timestampSchema
+        .optional()
+        .describe("Absent from message.created, and from a devices.revoked on the socket"),
 });
 
 const messageEventSchema = eventHeaderSchema
