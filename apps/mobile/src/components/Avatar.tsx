@@ -74,6 +74,8 @@ export function AvatarStack({ maxCount = 4, people, size = 24 }: AvatarStackProp
 function getInitials(name: string): string {
     const [first = "", ...others] = name
         .normalize("NFC")
+        // Skips a title such as "Dr.", but not an initial.
+        .replace(/^(?:\p{L}{2,}\.\s+)+/u, "")
         .split(/\s+/)
         .flatMap((word) => /^[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
     return (first + (others.at(-1) ?? "")).toUpperCase();
