@@ -90,15 +90,16 @@ export function PreJoin({
                     {activeCallId !== target.callId && ` ${t("leavesOtherCall")}`}
                 </Text>
                 {children}
+                <Text className="text-center" variant="metadata">
+                    {t("encryptionNotice")}
+                </Text>
+                {/* Last, so that the toast about the copied link does not cover it. */}
                 <Button
                     hasBrackets
                     isDisabled={!isOnline || isStarting}
                     label={t("preJoin.join")}
                     {...submit}
                 />
-                <Text className="text-center" variant="metadata">
-                    {t("encryptionNotice")}
-                </Text>
             </ScrollBody>
         </DarkScreen>
     );
