@@ -1,7 +1,8 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+
 import { getFileExtension } from "@kontor/client/files";
 import { RenameDriveItemBody } from "@kontor/client/schemas";
 import { useSession } from "@kontor/client/session";
-import { type StaticScreenProps } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
