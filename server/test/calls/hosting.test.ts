@@ -38,12 +38,19 @@ test("adds a guest to the call on admission", async () => {
     await expect.poll(guest.listParticipantIds).toContain(guest.participantId);
 });
 
-test("closes the socket of a guest who is turned away, and refuses its token", async () => {
+test("closes the socket of a refused guest", async () => {
     const { admissionPath, guest, host } = await startCallWithWaitingGuest();
 
     await host.http.post(admissionPath).send({ isAdmitted: false }).expect(204);
 
     await expect.poll(() => guest.closeEvents).toEqual([{ code: "removed_from_call" }]);
+});
+
+test("rejects the room token of a refused guest", async () => {
+    const { admissionPath, guest, host } = await startCallWithWaitingGuest();
+
+    await host.http.post(admissionPath).send({ isAdmitted: false }).expect(204);
+
     await expect(connectRoom(server, guest)).rejects.toThrow("removed_from_call");
 });
 

@@ -130,20 +130,24 @@ test("issues TURN credentials that expire within an hour", async () => {
     expect(Math.ceil((parseInt(username) - Date.now() / 1000) / 3600)).toBe(1);
 });
 
-test("reuses a media section for a new speaker, and pauses one that nothing requests", () => {
-    const newSpeaker = { feedId: "c", feedMid: "0", layer: 0, type: "audio" };
+test("reuses a media section for a new speaker", () => {
+    const newSpeaker = { feedId: "b", feedMid: "0", layer: 0, type: "audio" };
 
     const plan = planSubscriptions(
-        [
-            { feedId: "a", mid: "0", setting: 2, type: "video" },
-            { feedId: "b", mid: "1", setting: 0, type: "audio" },
-        ],
+        [{ feedId: "a", mid: "0", setting: 0, type: "audio" }],
         [newSpeaker],
     );
 
-    expect(plan).toMatchObject({
-        additions: [],
-        configurations: [{ mid: "0", setting: "paused" }],
-        switches: [{ mid: "1", stream: newSpeaker }],
-    });
+    expect(plan).toMatchObject({ additions: [], switches: [{ mid: "0", stream: newSpeaker }] });
+});
+
+test("pauses an unrequested video section instead of reusing it for audio", () => {
+    const newSpeaker = { feedId: "b", feedMid: "0", layer: 0, type: "audio" };
+
+    const plan = planSubscriptions(
+        [{ feedId: "a", mid: "0", setting: 2, type: "video" }],
+        [newSpeaker],
+    );
+
+    expect(plan).toMatchObject({ configurations: [{ mid: "0", setting: "paused" }], switches: [] });
 });

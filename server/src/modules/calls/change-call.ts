@@ -1,5 +1,6 @@
 import type { Updateable } from "kysely";
 
+import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
 import type { Transaction } from "../../database/database.ts";
 import type { DB } from "../../database/schema.generated.ts";
@@ -8,6 +9,7 @@ import type { CallRow } from "./repository.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
 import { getChannelRoom } from "../chat/index.ts";
 import { notifyMember } from "../notifications/index.ts";
+import { authorizeHost } from "./policy.ts";
 
 export const CALL_CHANGED_TOPIC = "call-changed";
 
@@ -44,6 +46,16 @@ export async function changeCall<Result>(
         });
     await announceChange(context, previousCall, call);
     return result;
+}
+
+export async function changeCallAsHost<Result>(
+    context: ServerContext,
+    caller: Caller,
+    callId: string,
+    applyChange: (change: CallChange) => Promise<Result>,
+): Promise<Result> {
+    await authorizeHost(context.database, caller, callId);
+    return changeCall(context, callId, applyChange);
 }
 
 export async function updateCall(

@@ -1,5 +1,8 @@
+import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
+
 import type { ServerContext } from "../../context.ts";
-import type { Transaction } from "../../database/database.ts";
+import type { Database, Transaction } from "../../database/database.ts";
+import type { DB } from "../../database/schema.generated.ts";
 import type { CallRow } from "./repository.ts";
 
 import { ApiError } from "../../api/api-error.ts";
@@ -65,25 +68,40 @@ export async function authorizeLink(context: ServerContext, token: string): Prom
     if (encryptedToken === null) {
         throw new ApiError("call_link_revoked", "The host replaced the link with this token");
     }
-    if (call.expiresAt <= context.clock.now()) {
-        throw new ApiError("call_link_expired", `token expired at ${call.expiresAt.toISOString()}`);
-    }
-    if (call.isSeries && !(await hasCurrentOccurrence(context, call.id))) {
-        throw new ApiError("call_link_inactive", "token is valid only around an occurrence");
-    }
+    await assertLinkValid(context.database, call, context.clock.now());
     return call;
 }
 
-async function hasCurrentOccurrence(
-    { clock, database }: ServerContext,
-    callId: string,
-): Promise<boolean> {
-    const occurrence = await database
+export async function assertLinkValid(database: Database, call: CallRow, now: Date): Promise<void> {
+    if (call.expiresAt <= now) {
+        throw new ApiError(
+            "call_link_expired",
+            `The link expired at ${call.expiresAt.toISOString()}`,
+        );
+    }
+    await database
+        .selectFrom("calls")
+        .select("id")
+        .where("id", "=", call.id)
+        .where((builder) => isLinkValid(builder, now))
+        .executeTakeFirstOrThrow(
+            () => new ApiError("call_link_inactive", "The link is valid only around an occurrence"),
+        );
+}
+
+/** A link is valid until its call expires, and that of a series only around an occurrence. */
+export function isLinkValid(
+    builder: ExpressionBuilder<DB, "calls">,
+    now: Date,
+): Expression<SqlBool> {
+    const currentOccurrence = builder
         .selectFrom("callOccurrences")
         .select("callId")
-        .where("callId", "=", callId)
-        .where("startsAt", "<=", addMilliseconds(clock.now(), MEETING_LINK_MARGIN_MS))
-        .where("endsAt", ">", addMilliseconds(clock.now(), -MEETING_LINK_MARGIN_MS))
-        .executeTakeFirst();
-    return occurrence !== undefined;
+        .whereRef("callOccurrences.callId", "=", "calls.id")
+        .where("startsAt", "<=", addMilliseconds(now, MEETING_LINK_MARGIN_MS))
+        .where("endsAt", ">", addMilliseconds(now, -MEETING_LINK_MARGIN_MS));
+    return builder.and([
+        builder("calls.expiresAt", ">", now),
+        builder.or([builder("isSeries", "=", false), builder.exists(currentOccurrence)]),
+    ]);
 }

@@ -55,7 +55,7 @@ export async function saveMeetingCall(
     return callId;
 }
 
-/** Ends the link of the event's call, if it has one. People who are in the call can finish it. */
+/** Ends the link of the event's call, if it has one. Members who are in the call can finish it. */
 export async function cancelMeetingCall(
     { clock }: ServerContext,
     transaction: Transaction,

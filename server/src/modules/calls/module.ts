@@ -10,7 +10,7 @@ import { defineJobHandler } from "../../jobs/job.ts";
 import { defineSocketHandler } from "../../realtime/socket-handler.ts";
 import { destroyRoomJob } from "./lifecycle.ts";
 import { HEARTBEAT_INTERVAL_MS } from "./limits.ts";
-import { evictRevokedDevices, expireSlots } from "./participants/eviction.ts";
+import { evictExpiredGuests, evictRevokedDevices, expireSlots } from "./participants/eviction.ts";
 import { joinAsMember } from "./participants/join.ts";
 import { createCallDataHandler } from "./personal-data.ts";
 import { expireRingingCalls } from "./ringing.ts";
@@ -36,6 +36,7 @@ export function createCallsModule(context: ServerContext): ServerModule {
     const enforceTimeouts = coalesceRuns(async () => {
         await expireRingingCalls(context);
         await expireSlots(context);
+        await evictExpiredGuests(context);
     });
 
     return {

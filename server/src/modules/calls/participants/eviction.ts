@@ -2,6 +2,7 @@ import type { ServerContext } from "../../../context.ts";
 import type { Revocation } from "../../../hooks/revocation.ts";
 
 import { changeCall } from "../change-call.ts";
+import { isLinkValid } from "../links.ts";
 import { endCallIfEmpty, updateParticipant } from "./slots.ts";
 
 /** Frees the slots whose heartbeat has stopped, whichever server process held their sockets. */
@@ -25,6 +26,31 @@ export async function expireSlots(context: ServerContext): Promise<void> {
             await update
                 .where("status", "=", "waiting")
                 .set({ status: "waiting_timed_out" })
+                .execute();
+            await endCallIfEmpty(context, change);
+        });
+    }
+}
+
+/** Takes guests out of the calls whose link has expired, and deletes their names. */
+export async function evictExpiredGuests(context: ServerContext): Promise<void> {
+    const callsWithGuests = context.database
+        .selectFrom("callParticipants")
+        .select("callId")
+        .where("encryptedGuestName", "is not", null);
+    const calls = await context.database
+        .selectFrom("calls")
+        .select("id")
+        .where("id", "in", callsWithGuests)
+        .where((builder) => builder.not(isLinkValid(builder, context.clock.now())))
+        .execute();
+    for (const { id } of calls) {
+        await changeCall(context, id, async (change) => {
+            await change.transaction
+                .updateTable("callParticipants")
+                .set({ encryptedGuestName: null, status: "link_expired" })
+                .where("callId", "=", id)
+                .where("userId", "is", null)
                 .execute();
             await endCallIfEmpty(context, change);
         });

@@ -4,8 +4,8 @@ import type { CallChange } from "../change-call.ts";
 import type { ParticipantRow } from "../repository.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
-import { changeCall, updateCall } from "../change-call.ts";
-import { authorizeCallAccess, authorizeHost, canAdmitGuests } from "../policy.ts";
+import { changeCall, changeCallAsHost, updateCall } from "../change-call.ts";
+import { authorizeCallAccess, canAdmitGuests } from "../policy.ts";
 import { recordGuestEntry } from "./join.ts";
 import { assertCapacity, endCallIfEmpty, updateParticipant } from "./slots.ts";
 
@@ -20,8 +20,7 @@ export async function muteParticipant(
     caller: Caller,
     { id: callId, participantId }: ParticipantAddress,
 ): Promise<void> {
-    await authorizeHost(context.database, caller, callId);
-    await changeCall(context, callId, async (change) => {
+    await changeCallAsHost(context, caller, callId, async (change) => {
         const { hostMuteCount } = await getParticipant(change, participantId, "joined");
         await updateParticipant(change.transaction, participantId, {
             hostMuteCount: hostMuteCount + 1,
@@ -36,8 +35,7 @@ export async function removeParticipant(
     caller: Caller,
     { id: callId, participantId }: ParticipantAddress,
 ): Promise<void> {
-    await authorizeHost(context.database, caller, callId);
-    await changeCall(context, callId, async (change) => {
+    await changeCallAsHost(context, caller, callId, async (change) => {
         const { userId } = await getParticipant(change, participantId, "joined");
         await updateParticipant(change.transaction, participantId, { status: "removed" });
         if (userId === null) {

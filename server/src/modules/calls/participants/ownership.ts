@@ -5,6 +5,7 @@ import type { ParticipantRow } from "../repository.ts";
 import { ApiError } from "../../../api/api-error.ts";
 import { hashToken } from "../../../crypto/tokens.ts";
 import { CALL_CHANGED_TOPIC, changeCall } from "../change-call.ts";
+import { assertLinkValid } from "../links.ts";
 import { assertCapacity, endCallIfEmpty, getSlotExpiry } from "./slots.ts";
 
 /** The socket that holds a participant's slot. */
@@ -31,6 +32,9 @@ export async function acquireSlot(
     if (participant?.status === "removed") {
         throw new ApiError("removed_from_call", "The host removed the participant");
     }
+    if (participant?.status === "link_expired") {
+        throw new ApiError("call_link_expired", "The link of the guest has expired");
+    }
     if (participant?.refusalCode !== null || participant.status === "left") {
         throw new ApiError("call_ended", "roomToken does not belong to a current participant");
     }
@@ -53,15 +57,15 @@ function resumeSlot(
     { callId, id, status, userId }: Pick<ParticipantRow, "callId" | "id" | "status" | "userId">,
 ): Promise<void> {
     return changeCall(context, callId, async (change) => {
-        const { expiresAt, isAdmissionRequired } = change.call;
+        const { call, transaction } = change;
         const isGuest = userId === null;
-        if (isGuest && expiresAt <= context.clock.now()) {
-            throw new ApiError("call_link_expired", `The link of callId ${callId} has expired`);
+        if (isGuest) {
+            await assertLinkValid(transaction, call, context.clock.now());
         }
-        const mustWait = status === "waiting_timed_out" || (isGuest && isAdmissionRequired);
+        const mustWait = status === "waiting_timed_out" || (isGuest && call.isAdmissionRequired);
         const resumedStatus = mustWait ? "waiting" : "joined";
         await assertCapacity(change, resumedStatus);
-        await change.transaction
+        await transaction
             .updateTable("callParticipants")
             .set({ expiresAt: getSlotExpiry(context), status: resumedStatus })
             .where("id", "=", id)

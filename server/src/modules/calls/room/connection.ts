@@ -73,6 +73,8 @@ export function openRoomConnection(
             closeSocket(getEndCode(snapshot.call));
         } else if (row.status === "removed") {
             closeSocket("removed_from_call");
+        } else if (row.status === "link_expired") {
+            closeSocket("call_link_expired");
         } else if (!row.roomTokenHash.equals(owner.roomTokenHash)) {
             closeSocket("joined_elsewhere");
         } else if (row.connectionId !== owner.connectionId) {

@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { idParamsSchema, idSchema } from "../../../api/schemas.ts";
 import { defineRoute } from "../../../http/route.ts";
-import { changeCall, updateCall } from "../change-call.ts";
+import { changeCallAsHost, updateCall } from "../change-call.ts";
 import { issueCallLink } from "../links.ts";
 import {
     answerWaitingGuest,
@@ -13,7 +13,6 @@ import {
     removeParticipant,
 } from "../participants/moderation.ts";
 import { revokeTimedOutGuests } from "../participants/slots.ts";
-import { authorizeHost } from "../policy.ts";
 import { callLinkSchema } from "../schemas.ts";
 
 const participantParamsSchema = idParamsSchema.extend({ participantId: idSchema });
@@ -29,8 +28,9 @@ export function createHostRoutes(context: ServerContext): Route[] {
             input: { params: idParamsSchema, body: z.object({ isAdmissionRequired: z.boolean() }) },
             output: z.void(),
             async handle({ body, caller, params }) {
-                await authorizeHost(context.database, caller, params.id);
-                await changeCall(context, params.id, (change) => updateCall(change, body));
+                await changeCallAsHost(context, caller, params.id, (change) =>
+                    updateCall(change, body),
+                );
             },
         }),
         defineRoute({
@@ -42,8 +42,7 @@ export function createHostRoutes(context: ServerContext): Route[] {
             input: { params: idParamsSchema },
             output: callLinkSchema,
             async handle({ caller, params }) {
-                await authorizeHost(context.database, caller, params.id);
-                const url = await changeCall(context, params.id, async (change) => {
+                const url = await changeCallAsHost(context, caller, params.id, async (change) => {
                     await revokeTimedOutGuests(change);
                     return issueCallLink(context, change.transaction, change.call);
                 });
