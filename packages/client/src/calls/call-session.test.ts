@@ -23,11 +23,17 @@ function listSources({ store }: TestParticipant) {
     return store.getState().streams.map(({ source }) => source);
 }
 
-test("receives audio in both directions, and no video that no tile shows", async () => {
+test("receives audio in both directions", async () => {
     const { guest, host } = await startTwoPersonCall();
 
     await guest.waitForPacket(host, "microphone");
     await host.waitForPacket(guest, "microphone");
+});
+
+test("receives no video that no tile shows", async () => {
+    const { guest, host } = await startTwoPersonCall();
+
+    await guest.waitForPacket(host, "microphone");
 
     expect(listSources(guest)).toEqual(["microphone"]);
 });
@@ -41,6 +47,21 @@ test("receives the simulcast layer that a tile requests", async () => {
         await guest.waitForPacket(host, "camera", layer);
     }
 });
+
+test.each([
+    { expectedLayer: 0, layer: 0 },
+    { expectedLayer: 1, layer: 2 },
+])(
+    "receives layer $expectedLayer of a screen on a request for $layer",
+    async ({ expectedLayer, layer }) => {
+        const { guest, host } = await startTwoPersonCall();
+        guest.setVideos([{ layer, participantId: host.id, source: "screen" }]);
+
+        await host.localMedia.setScreenOn(true);
+
+        await guest.waitForPacket(host, "screen", expectedLayer);
+    },
+);
 
 test("receives another camera after a page change", async () => {
     const { guest, host, joinAsGuest } = await startTwoPersonCall();
