@@ -8,6 +8,7 @@ import { afterEach, assert, expect, it, vi } from "vitest";
 
 import {
     createChannel,
+    createChat,
     getChat,
     openConversation,
     readBodies,
@@ -107,6 +108,22 @@ it("deletes the local copy of an expired attachment", async () => {
         ...(await fileSystem.listFiles("outbox")),
         ...(await fileSystem.listFiles("cache")),
     ]).toEqual([]);
+});
+
+it("deletes the local copy of an attachment after the member has left its channel", async () => {
+    const { anna, channelId, marek } = await createChat();
+    const file = await anna.session.services.files.importFile(
+        anna.platform.fileSystem.createDeviceFile("notes.txt", "Bed twelve", "text/plain"),
+    );
+    const attachments = [{ ...file, thumbnail: null }];
+    await getChat(anna).messages.sendMessage({ attachments, body: "", channelId });
+    await expect.poll(() => readBodies(marek, channelId)).toEqual([""]);
+    await marek.session.services.files.downloadFile(file);
+
+    await getChat(marek).channels.removeMember(channelId, marek.session.userId);
+    await marek.session.services.retention.deleteExpiredContent();
+
+    expect(await marek.platform.fileSystem.listFiles("cache")).toEqual([]);
 });
 
 it("deletes expired mail from the offline cache", async () => {

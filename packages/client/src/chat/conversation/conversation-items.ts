@@ -4,14 +4,12 @@ import type { ChatMessage } from "../messages/chat-message";
 import type { IndexRange } from "../storage/messages";
 import type { Timeline } from "../timeline";
 
-import dayjs from "dayjs";
-
 import { createUnsentMessage, presentMessage } from "../messages/chat-message";
 import { listChannelOperations } from "../messages/outbox-queue";
 import { findMessage, listMessages } from "../storage/messages";
 import { getTimelineId } from "../timeline";
 
-const GROUP_INTERVAL_MINUTES = 10;
+const GROUP_INTERVAL_MS = 10 * 60_000;
 
 export interface ConversationItem {
     message: ChatMessage;
@@ -55,12 +53,12 @@ export function createConversationItems(
 ): ConversationItem[] {
     return messages.map((message, index) => {
         const previous = messages[index - 1];
-        const createdAt = dayjs(message.createdAt);
-        const startsDay = !previous || !createdAt.isSame(previous.createdAt, "day");
+        const date = new Date(message.createdAt);
+        const startsDay = !previous || !isSameDay(date, new Date(previous.createdAt));
         const startsUnread = message.sequenceNumber === firstUnreadSequenceNumber;
         const continuesGroup =
             previous?.senderId === message.senderId &&
-            createdAt.diff(previous.createdAt, "minute") < GROUP_INTERVAL_MINUTES;
+            date.getTime() - Date.parse(previous.createdAt) < GROUP_INTERVAL_MS;
         return {
             message,
             startsDay,
@@ -68,4 +66,13 @@ export function createConversationItems(
             startsGroup: startsDay || startsUnread || !continuesGroup,
         };
     });
+}
+
+/** It runs for every loaded message on each change, where dayjs would dominate the cost. */
+function isSameDay(left: Date, right: Date): boolean {
+    return (
+        left.getDate() === right.getDate() &&
+        left.getMonth() === right.getMonth() &&
+        left.getFullYear() === right.getFullYear()
+    );
 }

@@ -118,16 +118,23 @@ it("takes order and time from the server when the device clock is wrong", async 
     expect(Date.parse(messages[1]?.createdAt ?? "")).toBeGreaterThanOrEqual(actualTime);
 });
 
-it("keeps the text of a refused send, and delivers the next one", async () => {
+it("keeps the text of a refused send", async () => {
     const { anna, channelId } = await createChat();
+
+    await sendMessage(anna, { body: OVERSIZED_BODY, channelId });
+
+    expect(await readMessages(anna, { channelId })).toMatchObject([
+        { body: OVERSIZED_BODY, failure: { code: "message_too_long" }, sendState: "failed" },
+    ]);
+});
+
+it("delivers the message that follows a refused one", async () => {
+    const { anna, channelId, marek } = await createChat();
 
     await sendMessage(anna, { body: OVERSIZED_BODY, channelId });
     await sendMessage(anna, { body: "next", channelId });
 
-    expect(await readMessages(anna, { channelId })).toMatchObject([
-        { body: "next", sendState: "sent" },
-        { body: OVERSIZED_BODY, failure: { code: "message_too_long" }, sendState: "failed" },
-    ]);
+    await expect.poll(() => readBodies(marek, channelId)).toEqual(["next"]);
 });
 
 it("removes a refused send on discard", async () => {

@@ -34,6 +34,16 @@ export async function isEncryptedChannel(database: Database, channelId: string):
     return row !== undefined;
 }
 
+export async function hasEncryptedChannel(database: Database): Promise<boolean> {
+    const row = await database
+        .selectFrom("channels")
+        .select("id")
+        .where("e2e", "=", 1)
+        .limit(1)
+        .executeTakeFirst();
+    return row !== undefined;
+}
+
 /** Without `e2e`, an encrypted DM takes precedence over a plain one. */
 export async function findDirectMessageId(
     database: Database,

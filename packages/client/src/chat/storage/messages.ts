@@ -51,6 +51,16 @@ export async function findMessage(
     return row && parseMessage(row);
 }
 
+export async function findMessages(database: Database, messageIds: string[]): Promise<Message[]> {
+    if (messageIds.length === 0) return [];
+    const rows = await database
+        .selectFrom("messages")
+        .select("json")
+        .where("id", "in", messageIds)
+        .execute();
+    return rows.map(parseMessage);
+}
+
 /** Lists the stored messages in `range`, oldest first. */
 export async function listMessages(
     database: Database,

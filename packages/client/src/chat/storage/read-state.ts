@@ -18,13 +18,14 @@ export async function replaceUnreadMessages(
     await database.replaceInto("unreadMessages").values(rows).execute();
 }
 
-export async function deleteUnreadMessage(
+export async function deleteUnreadMessages(
     database: Database,
     channelId: string,
-    sequenceNumber: number,
+    sequenceNumbers: number[],
 ): Promise<void> {
-    await deleteUnreadMessages(database, channelId)
-        .where("sequenceNumber", "=", sequenceNumber)
+    if (sequenceNumbers.length === 0) return;
+    await createUnreadDeletion(database, channelId)
+        .where("sequenceNumber", "in", sequenceNumbers)
         .execute();
 }
 
@@ -57,12 +58,12 @@ export function advanceReadState(
             .where("id", "=", channelId)
             .where("lastReadSequenceNumber", "<", lastReadSequenceNumber)
             .execute();
-        await deleteUnreadMessages(transaction, channelId)
+        await createUnreadDeletion(transaction, channelId)
             .where("sequenceNumber", "<=", lastReadSequenceNumber)
             .execute();
     });
 }
 
-function deleteUnreadMessages(database: Database, channelId: string) {
+function createUnreadDeletion(database: Database, channelId: string) {
     return database.deleteFrom("unreadMessages").where("channelId", "=", channelId);
 }

@@ -3,7 +3,7 @@ import type { E2eContext } from "../e2e-context";
 import type { Group } from "../group";
 import type { EventEffect } from "./event-effect";
 
-import { applyChannelEvents } from "../../sync/apply-channel-event";
+import { applyChannelEvents, selectNextEvents } from "../../sync/apply-channel-event";
 import { loadGroup, saveGroup } from "../group";
 import { readCommit } from "./read-commit";
 import { readEdit, readNewMessage } from "./read-message";
@@ -22,9 +22,7 @@ export async function applyEncryptedEvents(
     reportCursor?: (sequenceNumber: number) => void,
 ): Promise<void> {
     let cursor = channel.lastSequenceNumber;
-    const remainingEvents = events.filter(
-        (event, index) => event.sequenceNumber === cursor + index + 1,
-    );
+    const remainingEvents = selectNextEvents(events, cursor);
     if (remainingEvents.length === 0) return;
     let group = await loadGroup(context, channel.id);
 
