@@ -1,4 +1,4 @@
-import { foldText } from "../text";
+import { createWordMatcher, foldText } from "../text";
 
 export const EMOJI_CATEGORIES = [
     "smileys",
@@ -38,15 +38,9 @@ export function parseEmojiCatalog(catalogText: string): Emoji[] {
 
 /** Every word of `text` must occur in the emoji's label or keywords. Label matches come first. */
 export function searchEmoji(catalog: readonly Emoji[], text: string): Emoji[] {
-    const words = foldText(text).split(/\s+/);
-
-    function containsAllWords(candidate: string): boolean {
-        const foldedCandidate = foldText(candidate);
-        return words.every((word) => foldedCandidate.includes(word));
-    }
-
+    const isMatch = createWordMatcher(text);
     const matches = catalog.filter(({ character, keywords, label }) =>
-        containsAllWords(`${character} ${label} ${keywords}`),
+        isMatch(foldText(`${character} ${label} ${keywords}`)),
     );
-    return [...new Set([...matches.filter(({ label }) => containsAllWords(label)), ...matches])];
+    return [...new Set([...matches.filter(({ label }) => isMatch(foldText(label))), ...matches])];
 }

@@ -5,4 +5,5 @@ export {
     parseEmojiCatalog,
     searchEmoji,
 } from "./catalog";
-export { emojiMigrations, useRecentEmoji } from "./use-recent-emoji";
+export { emojiMigrations } from "./tables";
+export { useRecentEmoji } from "./use-recent-emoji";

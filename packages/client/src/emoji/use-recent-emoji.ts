@@ -1,22 +1,6 @@
-import type { Migration } from "../database";
 import type { Emoji } from "./catalog";
 
 import { useLocalQuery, useSession } from "../session";
-
-declare module "../database/tables" {
-    interface LocalTables {
-        recentEmoji: { character: string; usedAt: number };
-    }
-}
-
-export const emojiMigrations: Migration[] = [
-    {
-        name: "emoji-0001-recent",
-        statements: [
-            "create table recent_emoji (character text primary key, used_at integer not null)",
-        ],
-    },
-];
 
 /** Fills the list until the member's own choices displace them. */
 const DEFAULT_CHARACTERS =

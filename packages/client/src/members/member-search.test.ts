@@ -37,3 +37,9 @@ it.each(["muller", " MÜLL ", "Mu\u0308ller", "Müller, Zoe", "radiology@"])(
         expect(searchNames(text)).toEqual(["Zoe Müller"]);
     },
 );
+
+it("treats ß as ss", () => {
+    const weiss = createMember("Jonas Weiß", "jw@klinikum.example");
+
+    expect(searchMembers(createSearchEntries([weiss]), "weiss")).toEqual([weiss]);
+});

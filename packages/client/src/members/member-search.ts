@@ -1,6 +1,6 @@
 import type { Member } from "../api";
 
-import { foldText } from "../text";
+import { createWordMatcher, foldText } from "../text";
 
 export interface SearchEntry {
     member: Member;
@@ -20,8 +20,6 @@ export function createSearchEntries(members: Iterable<Member>): SearchEntry[] {
 
 /** Every word of `text` must occur in the name or address, ignoring case and accents. */
 export function searchMembers(entries: readonly SearchEntry[], text: string): Member[] {
-    const words = foldText(text).split(/[\s,]+/);
-    return entries
-        .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-        .map(({ member }) => member);
+    const isMatch = createWordMatcher(text);
+    return entries.filter(({ searchText }) => isMatch(searchText)).map(({ member }) => member);
 }

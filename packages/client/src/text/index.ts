@@ -1,3 +1,3 @@
 export { createExcerpt } from "./excerpt";
-export { containsWords, foldText } from "./fold-text";
+export { containsWords, createWordMatcher, foldText } from "./fold-text";
 export { splitLinks } from "./split-links";
