@@ -42,15 +42,17 @@ export { getSummaryBody, MAX_ATTACHMENTS_PER_MESSAGE } from "./messages/attachme
 export type { ChatMessage } from "./messages/chat-message";
 export { MAX_MESSAGE_LENGTH } from "./messages/message-actions";
 export { loadUnreadPreview } from "./messages/unread-preview";
+export { useMessageActions, usePinnedMessages } from "./messages/use-messages";
+export { useIsPresent } from "./presence/use-is-present";
+export { deleteExpiredMessages } from "./retention";
 export {
     MIN_SEARCH_LENGTH,
-    useMessageActions,
+    type SearchConsent,
     useMessageSearch,
-    usePinnedMessages,
-} from "./messages/use-messages";
-export { useIsPresent } from "./presence/use-is-present";
-export { chatRetentionMigrations, deleteExpiredMessages } from "./retention";
+    useSearchConsent,
+} from "./search/use-search";
 export { createChatService } from "./service";
+export { chatRetentionMigrations } from "./storage/deleted-attachments";
 export { chatMigrations } from "./storage/tables";
 export type { Timeline } from "./timeline";
 export { useReportTyping, useTypingUserIds } from "./typing/use-typing";

@@ -53,6 +53,7 @@ export function useDriveSearch(query: string): PagedList<DriveItem> {
     return usePagedList({
         queryKey: [DRIVE_RESOURCE, "search", query],
         fetchPage: (cursor) => api.searchDrive({ cursor, query }),
+        enabled: query !== "",
         gcTime: 0,
         keepsPreviousItems: true,
     });

@@ -1,15 +1,18 @@
 import type { ReactNode } from "react";
 
+import { useSearchConsent } from "@kontor/client/chat";
 import { useIsOnline } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Banner, List, SectionLabel, Text } from "../../components";
+import { SearchConsentBanner } from "../chat";
 import { useItemRows } from "../drive";
 import {
     type ResultGroup,
     type ResultRow,
     type SearchScope,
+    SERVER_SCOPES,
     useResultGroups,
 } from "./use-result-groups";
 
@@ -26,7 +29,9 @@ export function CombinedResults({ onScopeChange, query, scope }: CombinedResults
     const { t } = useTranslation(["search", "common"]);
     const isOnline = useIsOnline();
     const driveRows = useItemRows();
-    const groups = useResultGroups(query, driveRows.renderItem);
+    const consent = useSearchConsent(query);
+    const includesServer = consent.status === "granted" || SERVER_SCOPES.includes(scope);
+    const groups = useResultGroups({ includesServer, query }, driveRows.renderItem);
     const selectedGroup = groups.find((group) => group.scope === scope);
     const requests = (selectedGroup ? [selectedGroup] : groups).flatMap(
         ({ request }) => request ?? [],
@@ -52,6 +57,7 @@ export function CombinedResults({ onScopeChange, query, scope }: CombinedResults
 
     return (
         <View className="flex-1">
+            {(scope === "all" || scope === "messages") && <SearchConsentBanner consent={consent} />}
             {failedRequests.length > 0 && rows.length > 0 && (
                 <Banner
                     action={{ label: t("common:retry"), onPress: refetch }}

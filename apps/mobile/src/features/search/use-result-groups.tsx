@@ -40,21 +40,26 @@ export interface ResultGroup {
     scope: SearchScope;
 }
 
+/** The scopes that hold no E2E content and that the server searches. */
+export const SERVER_SCOPES: SearchScope[] = ["files", "tasks", "mail"];
+
+/** Without `includesServer`, no request carries `query`, and `SERVER_SCOPES` are left out. */
 export function useResultGroups(
-    query: string,
+    { includesServer, query }: { includesServer: boolean; query: string },
     renderDriveItem: (item: DriveItem) => ReactNode,
 ): ResultGroup[] {
+    const serverQuery = includesServer ? query : "";
     const people = useMemberSearch(query);
-    const messages = useMessageSearch({ query });
-    const files = useDriveSearch(query);
+    const messages = useMessageSearch({ includesServer, query });
+    const files = useDriveSearch(serverQuery);
     const occurrences = useStoredOccurrences();
     const events = useMemo(
         () => searchOccurrences(occurrences ?? [], query, new Date()),
         [occurrences, query],
     );
-    const tasks = useTasks({ filter: "team", query });
-    const mail = useMailSearch(query);
-    return [
+    const tasks = useTasks({ filter: "team", query: serverQuery || undefined });
+    const mail = useMailSearch(serverQuery);
+    const groups = [
         createGroup("people", {
             getId: ({ id }) => id,
             items: people,
@@ -90,6 +95,7 @@ export function useResultGroups(
             request: mail,
         }),
     ];
+    return groups.filter(({ scope }) => includesServer || !SERVER_SCOPES.includes(scope));
 }
 
 interface GroupSource<Item> extends Pick<ResultGroup, "request"> {

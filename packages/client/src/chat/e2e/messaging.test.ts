@@ -9,7 +9,7 @@ import {
     waitForOutbox,
 } from "../../../test/chat";
 import { createEncryptedChat, fetchBodies, fetchEpoch } from "../../../test/e2e";
-import { searchMessages } from "../messages/search";
+import { searchMessages } from "../search/search-messages";
 
 it("shows a message to its receiver and its sender", async () => {
     const { anna, channelId, marek } = await createEncryptedChat();
@@ -86,7 +86,11 @@ it("merges the device's search results with the server's, newest first", async (
     await sendMessage(anna, { body: "Dienstplan", channelId });
 
     await expect
-        .poll(async () => (await searchMessages(marek.session, { query: "uberg" })).items)
+        .poll(
+            async () =>
+                (await searchMessages(marek.session, { includesServer: true, query: "uberg" }))
+                    .items,
+        )
         .toMatchObject(["drei", "zwei", "eins"].map((word) => ({ body: `Übergabe ${word}` })));
 });
 
@@ -97,7 +101,11 @@ it("no longer finds text that was edited away or deleted", async () => {
     await messages.deleteMessage(await sendMessage(anna, { body: "rota", channelId }));
     await waitForOutbox(anna);
 
-    const { items } = await searchMessages(anna.session, { channelId, query: "rota" });
+    const { items } = await searchMessages(anna.session, {
+        channelId,
+        includesServer: true,
+        query: "rota",
+    });
 
     expect(items).toEqual([]);
 });

@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 
-import { type ChannelSummary, MIN_SEARCH_LENGTH, useMessageSearch } from "@kontor/client/chat";
+import {
+    type ChannelSummary,
+    MIN_SEARCH_LENGTH,
+    useMessageSearch,
+    useSearchConsent,
+} from "@kontor/client/chat";
 import { useIsOnline } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +14,7 @@ import { useDebounce } from "use-debounce";
 import { Banner, EmptyState, List, SectionLabel } from "../../../components";
 import { ChannelRow } from "../list/ChannelRow";
 import { type MessageResult, MessageResultRow } from "./MessageResultRow";
+import { SearchConsentBanner } from "./SearchConsentBanner";
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -34,9 +40,16 @@ export function SearchResults({
     const isOnline = useIsOnline();
     const query = searchText.trim();
     const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
-    const search = useMessageSearch({ channelId, query: debouncedQuery });
+    const consent = useSearchConsent(debouncedQuery);
+    // The search of one E2E channel never reaches the server, and that of a plain one must.
+    const isServerAllowed = channelId !== undefined || consent.status === "granted";
+    const search = useMessageSearch({
+        channelId,
+        includesServer: isOnline && isServerAllowed,
+        query: debouncedQuery,
+    });
     const hasQuery = query.length >= MIN_SEARCH_LENGTH;
-    const messages = hasQuery && isOnline ? search.data : [];
+    const messages = hasQuery ? search.data : [];
     const items = createItems(channels, messages ?? []);
 
     function renderItem(item: ResultItem): ReactNode {
@@ -52,7 +65,8 @@ export function SearchResults({
 
     return (
         <View className="flex-1 pt-2">
-            {search.isError && isOnline && channels.length > 0 && (
+            {hasQuery && !isServerAllowed && <SearchConsentBanner consent={consent} />}
+            {search.isError && channels.length > 0 && (
                 <Banner
                     action={{ label: t("common:retry"), onPress: () => search.refetch() }}
                     icon="alert-circle-outline"
@@ -71,7 +85,7 @@ export function SearchResults({
                 getKey={(item) => item.key}
                 isFiltered={hasQuery}
                 items={messages === undefined && items.length === 0 ? undefined : items}
-                query={hasQuery && isOnline ? search : undefined}
+                query={hasQuery ? search : undefined}
                 renderItem={renderItem}
             />
         </View>

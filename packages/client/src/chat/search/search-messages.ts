@@ -12,14 +12,20 @@ const EMPTY_PAGE: MessagePage = { items: [], nextCursor: null };
 /** Earlier pages hold the device's first `offset` results. */
 const cursorSchema = z.object({ serverCursor: z.string().optional(), offset: z.int().default(0) });
 
+export interface MessageSearch extends SearchMessagesParams {
+    /** Without it, `query` stays on the device, and only E2E channels are searched. */
+    includesServer: boolean;
+}
+
 /** Merges the server's results with this device's results from E2E channels, newest first. */
 export async function searchMessages(
     { api, database }: SessionContext,
-    { cursor = "{}", ...search }: SearchMessagesParams,
+    { cursor = "{}", includesServer, ...search }: MessageSearch,
 ): Promise<MessagePage> {
     const { offset, serverCursor } = cursorSchema.parse(JSON.parse(cursor));
     const deviceResults = (await searchDecryptedMessages(database, search)).slice(offset);
-    if (search.channelId && (await isEncryptedChannel(database, search.channelId))) {
+    const isEncrypted = search.channelId && (await isEncryptedChannel(database, search.channelId));
+    if (isEncrypted || !includesServer) {
         return { items: deviceResults, nextCursor: null };
     }
 

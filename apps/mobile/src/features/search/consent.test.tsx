@@ -1,0 +1,61 @@
+import { deliverMail } from "@kontor/testing/mail";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createTestChannel, pressButton } from "../../../test/chat-fixtures";
+import { renderApp } from "../../../test/render-app";
+
+/** Anna is in a plain and an E2E channel. `listRequestedUrls` covers the app's HTTP requests. */
+async function renderEncryptedChannelMember() {
+    const { anna, marekSession, sendAsMarek } = await createTestChannel();
+    await marekSession.api.createChannel({ e2e: true, memberIds: [anna.id], name: "oncology" });
+    await sendAsMarek("The biopsy room is free");
+    await deliverMail(anna, { subject: "Biopsy forms", text: "Signed." });
+    await renderApp(anna);
+    await screen.findByRole("button", { name: /oncology/ });
+    const openRequest = jest.spyOn(XMLHttpRequest.prototype, "open");
+    return { listRequestedUrls: () => openRequest.mock.calls.map(([, url]) => String(url)) };
+}
+
+async function searchEverything(text: string): Promise<void> {
+    await fireEvent.press(await screen.findByRole("tab", { name: /More/ }));
+    await pressButton("Search Kontor");
+    await fireEvent.changeText(await screen.findByPlaceholderText("Search Kontor"), text);
+}
+
+function searchChatList(text: string): Promise<void> {
+    return fireEvent.changeText(screen.getByLabelText("Search"), text);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+    { name: "the search for everything", search: searchEverything },
+    { name: "the chat list's search", search: searchChatList },
+])("keeps the words of $name on the device", async ({ search }) => {
+    const { listRequestedUrls } = await renderEncryptedChannelMember();
+
+    await search("biopsy");
+
+    await screen.findByText("No results");
+    expect(listRequestedUrls().filter((url) => url.includes("biopsy"))).toEqual([]);
+});
+
+test("searches the server on request", async () => {
+    await renderEncryptedChannelMember();
+    await searchEverything("biopsy");
+
+    await pressButton("Search the server too");
+
+    expect(await screen.findByText("Biopsy forms")).toBeOnTheScreen();
+});
+
+test("asks again for other words", async () => {
+    await renderEncryptedChannelMember();
+    await searchEverything("biopsy");
+    await pressButton("Search the server too");
+    await screen.findByText("Biopsy forms");
+
+    await fireEvent.changeText(screen.getByPlaceholderText("Search Kontor"), "biopsy result");
+
+    expect(await screen.findByText("Search the server too")).toBeOnTheScreen();
+});
