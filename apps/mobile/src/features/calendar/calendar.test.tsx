@@ -111,3 +111,17 @@ it("asks before it changes the dates of a series", async () => {
 
     expect(await screen.findByText("Change the series’ dates?")).toBeOnTheScreen();
 });
+
+it("copies the invite link when a meeting's call is started", async () => {
+    const member = await (await createTestOrg()).createMember();
+    await (await signInOtherDevice(member)).session.api.createEvent({ ...EVENT, hasCall: true });
+    const { platform } = await renderApp(member);
+    await pressControl("tab", "Calendar");
+    await pressControl("radio", "Agenda");
+    await pressControl("button", /Ward round/);
+
+    await pressControl("button", "Start call");
+
+    await screen.findByText("Invite link copied");
+    expect(platform.clipboard.writeText).toHaveBeenCalledWith(expect.stringContaining("/call#"));
+});
