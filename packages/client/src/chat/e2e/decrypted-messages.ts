@@ -26,7 +26,7 @@ export function findContentKeys(
 export async function replaceContent(
     database: Database,
     { attachments, channelId, createdAt, id }: Message,
-    { body, reactionKey, revision }: MessageContent,
+    { body, reactionKey, revision }: Omit<MessageContent, "attachments">,
 ): Promise<void> {
     await deleteContent(database, id);
     const firstKey = Date.parse(createdAt) * SORT_KEYS_PER_MILLISECOND;
@@ -67,5 +67,5 @@ export async function searchDecryptedMessages(
 }
 
 function extractWords(text: string): string[] {
-    return foldText(text.toUpperCase()).match(/[\p{L}\p{N}]+/gu) ?? [];
+    return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }

@@ -1,7 +1,8 @@
 import type { Migration } from "../../database";
 import type { ApplicationMessage } from "../../mls";
 
-export type NoticeKind = "devices_added" | "group_reset" | "history_hidden" | "members_joined";
+export type NoticeKind =
+    "device_rejoined" | "devices_added" | "group_reset" | "history_hidden" | "members_joined";
 
 declare module "../../database/tables" {
     interface LocalTables {

@@ -17,9 +17,9 @@ export const messageSchema = z
         timelineIndex: z.int32().describe("Gapless from 1 in the thread, or else in the channel"),
         body: z.string().nullable(),
         unreadableReason: z
-            .enum(["not_joined", "undecryptable"])
+            .enum(["missed", "not_joined", "undecryptable"])
             .optional()
-            .describe("Why there is no content. Only a device sets not_joined, in an E2E channel"),
+            .describe("Why there is no content. Only a device sets missed and not_joined"),
         ciphertext: z
             .string()
             .optional()

@@ -8,6 +8,7 @@ import { Icon, type IconName, Text } from "../../../components";
 import { useNameList } from "./use-name-list";
 
 const ICON_BY_KIND: Record<EncryptionNotice["kind"], IconName> = {
+    device_rejoined: "alert-circle-outline",
     devices_added: "phone-portrait-outline",
     group_reset: "refresh-outline",
     history_hidden: "lock-closed-outline",

@@ -1,5 +1,4 @@
 import type { ChannelCommitEvent } from "../../../api";
-import type { Database } from "../../../database";
 import type { GroupState, ParsedCommit } from "../../../mls";
 import type { E2eContext } from "../e2e-context";
 import type { Group } from "../group";
@@ -21,6 +20,7 @@ import { getNewestStoredIndex } from "../../storage/messages";
 import { tryProtocolOperation } from "../e2e-context";
 import { fetchGroupInfo } from "../group-info";
 import { insertNotice } from "../notices";
+import { insertCommitNotices } from "./commit-notices";
 
 interface Transition {
     /** Null if this device is not in the next epoch, and undefined if it cannot enter it. */
@@ -65,12 +65,11 @@ export async function readCommit(
                 await markWelcomeUsed(transaction, getGroupVersion(state.groupContext));
             }
             if (leaves.length > 0) {
-                if (isNewGroup)
-                    await insertNotice(transaction, event, "group_reset", [event.actorId]);
-                await insertDeviceNotices(transaction, event, {
-                    isExternal: commit?.isExternal,
+                await insertCommitNotices(transaction, event, {
+                    commit,
                     leaves,
                     nextLeaves,
+                    ownDeviceId: context.deviceId,
                 });
             }
             if (
@@ -123,25 +122,4 @@ async function getTransition(
     return {
         state: await tryProtocolOperation(context, () => applyCommit(identity, state, commit)),
     };
-}
-
-/** Compares whole trees, so that a device cannot enter unseen through a reset or a new Welcome. */
-async function insertDeviceNotices(
-    transaction: Database,
-    event: ChannelCommitEvent,
-    {
-        isExternal,
-        leaves,
-        nextLeaves,
-    }: { isExternal?: boolean; leaves: Group["leaves"]; nextLeaves: Group["leaves"] },
-): Promise<void> {
-    const knownIds = new Set(leaves.map((leaf) => leaf.deviceId));
-    const userIds = nextLeaves
-        .filter((leaf) => !knownIds.has(leaf.deviceId))
-        .map((leaf) => leaf.userId);
-    const isLaterDevice = (userId: string) =>
-        isExternal === true || leaves.some((leaf) => leaf.userId === userId);
-    const newMemberIds = userIds.filter((userId) => !isLaterDevice(userId));
-    await insertNotice(transaction, event, "devices_added", userIds.filter(isLaterDevice));
-    await insertNotice(transaction, event, "members_joined", newMemberIds);
 }

@@ -14,7 +14,7 @@ import { decodeContent } from "../content";
 import { findContentKeys, replaceContent } from "../decrypted-messages";
 import { tryProtocolOperation } from "../e2e-context";
 import { insertPlaceholders, removeContent } from "./placeholders";
-import { changeStoredMessage } from "./resolve-changes";
+import { changeStoredMessage, resolveMissedEdit } from "./resolve-changes";
 
 export async function readNewMessage(
     context: E2eContext,
@@ -32,7 +32,10 @@ export async function readNewMessage(
         async store(transaction) {
             if (await findMessage(transaction, message.id)) return null;
             await insertPlaceholders(transaction, missingParents);
-            if (!result) return { ...event, message: removeContent(message, "undecryptable") };
+            if (!result) {
+                const reason = group.isBroken ? "missed" : "undecryptable";
+                return { ...event, message: removeContent(message, reason) };
+            }
             await deleteOutgoingMessage(transaction, result.ciphertext);
             const attachments = await registerAttachments(
                 transaction,
@@ -58,7 +61,13 @@ export async function readEdit(
     const { editCiphertext, message } = event;
     const address = { ...message, channelId: group.channelId };
     const result = await openCiphertext(context, group, address, editCiphertext);
-    if (!result) return { group, store: () => null };
+    if (!result) {
+        const isMissed = group.isBroken && editCiphertext !== undefined;
+        return {
+            group,
+            store: (transaction) => (isMissed ? resolveMissedEdit(transaction, event) : null),
+        };
+    }
     const { content, nextState, sender } = result;
     return {
         group: { ...group, state: nextState },
@@ -73,7 +82,10 @@ export async function readEdit(
                     ...content,
                     reactionKey: keys.reactionKey,
                 });
-                return { ...getMessageFields(content), editedAt: message.editedAt };
+                return {
+                    ...getMessageFields(content),
+                    editedAt: event.createdAt ?? message.editedAt,
+                };
             });
         },
     };
@@ -102,7 +114,12 @@ async function openCiphertext(
 }
 
 function getMessageFields({ body }: MessageContent): Partial<Message> {
-    return { body, deleted: false, mentionedUserIds: listMentionedUserIds(body) };
+    return {
+        body,
+        deleted: false,
+        mentionedUserIds: listMentionedUserIds(body),
+        unreadableReason: undefined,
+    };
 }
 
 /** A reply is reachable only through its parent, which can be older than this device's leaf. */

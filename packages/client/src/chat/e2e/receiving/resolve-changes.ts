@@ -9,7 +9,7 @@ import type { E2eContext } from "../e2e-context";
 
 import { deleteEncryptedCopies } from "../../../files";
 import { findMessage } from "../../storage/messages";
-import { deleteContent, findContentKeys } from "../decrypted-messages";
+import { deleteContent, findContentKeys, replaceContent } from "../decrypted-messages";
 import { tryProtocolOperation } from "../e2e-context";
 import { decryptEmoji } from "../reaction-cipher";
 import { removeContent } from "./placeholders";
@@ -38,6 +38,21 @@ export function resolveDeletion(
         await deleteContent(transaction, message.id);
         await deleteEncryptedCopies(transaction, message.id);
         return removeContent({ ...message, deleted: true });
+    });
+}
+
+/** Removes the replaced text, which would pass as current. The keys stay for a later edit. */
+export function resolveMissedEdit(
+    transaction: Database,
+    event: ChannelMessageEvent,
+): Promise<ChannelEvent | null> {
+    return changeStoredMessage(transaction, event, async (message) => {
+        const keys = await findContentKeys(transaction, message.id);
+        // After a restore of the server, the log repeats edits that this device has read.
+        const wasRead = message.editedAt && event.createdAt && message.editedAt >= event.createdAt;
+        if (!keys || wasRead) return null;
+        await replaceContent(transaction, message, { ...keys, body: "" });
+        return { body: null, mentionedUserIds: [], unreadableReason: "missed" };
     });
 }
 
