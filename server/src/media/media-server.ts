@@ -7,7 +7,7 @@ export interface StreamIdentity {
 }
 
 export interface StreamRequest extends StreamIdentity {
-    /** The highest simulcast layer to forward: 0 (180p) to 2 (720p). A screen has 0 and 1. */
+    /** The simulcast layer of a camera, from 0 (180p) to 2 (720p). */
     layer: number;
 }
 

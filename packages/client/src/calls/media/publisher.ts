@@ -8,11 +8,7 @@ const CAMERA_ENCODINGS: RtpEncoding[] = [
     { active: true, maxBitrate: 1_500_000, rid: "h", scaleResolutionDownBy: 1 },
 ];
 
-/** Text would be illegible at a quarter of the size. A request for layer 2 receives layer 1. */
-const SCREEN_ENCODINGS: RtpEncoding[] = [
-    { active: true, maxBitrate: 250_000, maxFramerate: 5, rid: "l", scaleResolutionDownBy: 2 },
-    { active: true, maxBitrate: 1_500_000, maxFramerate: 10, rid: "m", scaleResolutionDownBy: 1 },
-];
+const SCREEN_ENCODINGS: RtpEncoding[] = [{ active: true, maxBitrate: 1_500_000, maxFramerate: 10 }];
 
 interface CameraFeed {
     audioTrack: MediaTrack | null;
