@@ -12,8 +12,8 @@ import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
 
 export { ChatListScreen } from "./list/ChatListScreen";
 export { MessageResultRow } from "./search/MessageResultRow";
-export { useShowDirectMessage } from "./use-show-direct-message";
 export { SearchConsentBanner } from "./search/SearchConsentBanner";
+export { useShowDirectMessage } from "./use-show-direct-message";
 
 export const chatScreens = {
     AddChannelMembers: {

@@ -12,6 +12,7 @@ import {
 } from "../../../test/chat";
 import { signInDevice } from "../../../test/clients";
 import { countOutboxEntries } from "../../outbox";
+import { evictChannel } from "../sync/snapshots";
 import { MAX_MESSAGE_LENGTH } from "./message-actions";
 import { fetchPins, readPins } from "./pins";
 
@@ -83,6 +84,19 @@ it("drops a queued reaction to a message that was deleted meanwhile", async () =
     await getChat(marek).messages.setReaction(message, "👍", true);
     await getChat(anna).messages.deleteMessage(message);
     await waitForOutbox(anna);
+
+    marek.setOnline(true);
+
+    await expect.poll(() => countOutboxEntries(marek.session.database)).toBe(0);
+});
+
+it("drops a queued reaction in a channel that was evicted before the catch-up", async () => {
+    const { anna, channelId, marek, members } = await createChat();
+    const message = await sendMessage(marek, { body: "hello", channelId });
+    marek.setOnline(false);
+    await getChat(marek).messages.setReaction(message, "👍", true);
+    await getChat(anna).channels.removeMember(channelId, members.marek.id);
+    await evictChannel(marek.session, channelId);
 
     marek.setOnline(true);
 

@@ -35,11 +35,13 @@ export function getChannelQueueKey(channelId: string): string {
     return `channel:${channelId}`;
 }
 
-/** Lists the channel's queued and failed operations, oldest first. */
+/** Lists the queued and failed operations of `channelId`, or of all channels, oldest first. */
 export async function listChannelOperations(
     database: Database,
-    channelId: string,
+    channelId?: string,
 ): Promise<ChatOperation[]> {
-    const entries = await listOutboxEntries(database, { queueKey: getChannelQueueKey(channelId) });
+    const filter =
+        channelId === undefined ? undefined : { queueKey: getChannelQueueKey(channelId) };
+    const entries = await listOutboxEntries(database, filter);
     return entries.filter((entry): entry is ChatOperation => entry.kind in ACTION_BY_KIND);
 }

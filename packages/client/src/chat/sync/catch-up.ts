@@ -55,8 +55,8 @@ export function createCatchUp(context: SessionContext, sync: ChannelSync): Catch
         for (const { id } of rows.filter((row) => !listedIds.has(row.id))) {
             // The member can have joined after the list was made, so only a 404 evicts the channel.
             await sync.syncChannel(id);
-            await discardOrphanedOperations(context, id);
         }
+        await discardOrphanedOperations(context);
     }
 
     async function reconcileChannel(state: ChannelState, row?: ChannelRow): Promise<void> {

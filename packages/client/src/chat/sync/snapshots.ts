@@ -55,15 +55,18 @@ export function evictChannel({ database }: SessionContext, channelId: string): P
     });
 }
 
-/** Discards the operations on the messages of an evicted channel, which no screen can show. */
-export async function discardOrphanedOperations(
-    { database, outbox }: SessionContext,
-    channelId: string,
-): Promise<void> {
-    if (await findMemberChannel(database, channelId)) return;
-    const operations = await listChannelOperations(database, channelId);
+/**
+ * Discards the operations on the messages of evicted channels, which no screen can show. Call it
+ * only when all of the member's channels are stored.
+ */
+export async function discardOrphanedOperations({
+    database,
+    outbox,
+}: SessionContext): Promise<void> {
+    const operations = await listChannelOperations(database);
     const operationIds = new Set(operations.map((operation) => operation.id));
-    for (const { dependsOnId, id } of operations) {
-        if (dependsOnId !== null && !operationIds.has(dependsOnId)) await outbox.discard(id);
+    for (const { dependsOnId, id, payload } of operations) {
+        if (dependsOnId === null || operationIds.has(dependsOnId)) continue;
+        if (!(await findMemberChannel(database, payload.channelId))) await outbox.discard(id);
     }
 }
