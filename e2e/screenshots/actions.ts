@@ -32,7 +32,10 @@ export function openAppLink(device: Device, url: string): Promise<void> {
 }
 
 /** Rewrites later JSON responses from `pathname`. The screen must be `isIsolated`. */
-export function patchResponses<Body>(pathname: RegExp, patch: (body: Body) => unknown): Action {
+export function patchResponses<Body>(
+    pathname: RegExp,
+    patch: (body: Body) => Record<keyof Body, unknown>,
+): Action {
     return ({ page, serverUrl }) =>
         page.route(
             (url) => url.origin === serverUrl && pathname.test(url.pathname),

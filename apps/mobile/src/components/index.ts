@@ -48,7 +48,6 @@ export { SwitchRow } from "./rows/SwitchRow";
 export { Spinner } from "./Spinner";
 export { Banner } from "./states/Banner";
 export { EmptyState } from "./states/EmptyState";
-export { ErrorState } from "./states/ErrorState";
 export { OfflineBanner } from "./states/OfflineBanner";
 export { QueryFallback } from "./states/QueryFallback";
 export { RefreshFailedBanner } from "./states/RefreshFailedBanner";
