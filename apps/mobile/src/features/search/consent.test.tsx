@@ -13,7 +13,7 @@ async function renderEncryptedChannelMember() {
     await renderApp(anna);
     await screen.findByRole("button", { name: /oncology/ });
     const openRequest = jest.spyOn(XMLHttpRequest.prototype, "open");
-    return { listRequestedUrls: () => openRequest.mock.calls.map(([, url]) => String(url)) };
+    return { listRequestedUrls: () => openRequest.mock.calls.map(([, url]) => url) };
 }
 
 async function searchEverything(text: string): Promise<void> {
