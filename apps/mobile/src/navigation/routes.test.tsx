@@ -62,9 +62,7 @@ function listRoutePaths({ config: { groups = {}, screens = {} } }: StaticNavigat
         .flatMap((screensByName) => Object.entries(screensByName))
         .flatMap(([name, route]) => {
             const target = route.screen ?? route;
-            return "config" in target
-                ? listRoutePaths(target).map((path) => [name, ...path])
-                : [[name]];
+            return target.config ? listRoutePaths(target).map((path) => [name, ...path]) : [[name]];
         });
 }
 

@@ -110,7 +110,7 @@ it("keeps only the plaintext that a screen shows when the app enters the backgro
     const { thumbnail, ...file } = await receiveAttachment(marek, channelId);
     assert(thumbnail);
     await downloadText(marek, thumbnail);
-    await marek.session.queryClient.fetchQuery({
+    await marek.session.queryClient.query({
         queryKey: [LOCAL_FILE_RESOURCE, file.id, file.name],
         queryFn: () => marek.session.services.files.downloadFile(file),
     });
