@@ -17,7 +17,10 @@ const chatRows: Omit<Screen, "path">[] = [
     { name: "chat-list", states: ["filled", "empty", "offline"], apiPath: /^\/channels/ },
     {
         name: "chat-list-search",
-        steps: [["searchbox", "common:search", "rota"]],
+        steps: [
+            ["searchbox", "common:search", "rota"],
+            ["button", "search:consent.action"],
+        ],
         emptySteps: [["searchbox", "common:search", "zeppelin"]],
         cleanupSteps: [["button", "common:clear"]],
         states: ["filled", "offline"],
