@@ -51,6 +51,8 @@ export function SearchResults({
     const hasQuery = query.length >= MIN_SEARCH_LENGTH;
     const messages = hasQuery ? search.data : [];
     const items = createItems(channels, messages ?? []);
+    // The previous search's items stay while the next one runs, also if there were none.
+    const isIncomplete = messages === undefined || search.isFetching;
 
     function renderItem(item: ResultItem): ReactNode {
         switch (item.type) {
@@ -84,7 +86,7 @@ export function SearchResults({
                 getItemType={(item) => item.type}
                 getKey={(item) => item.key}
                 isFiltered={hasQuery}
-                items={messages === undefined && items.length === 0 ? undefined : items}
+                items={isIncomplete && items.length === 0 ? undefined : items}
                 query={hasQuery ? search : undefined}
                 renderItem={renderItem}
             />
