@@ -4,6 +4,7 @@ import type { SessionContext } from "../../session";
 import type { ChannelRow } from "../storage/tables";
 
 import { getErrorCode } from "../../api";
+import { rewindNotices } from "../e2e/notices";
 import { updateChannel } from "../storage/channels";
 import { parseMessage, upsertMessages } from "../storage/messages";
 import { getTimelineId } from "../timeline";
@@ -64,13 +65,12 @@ async function rewindEncryptedChannel(context: SessionContext, channel: Channel)
 
     await database.transaction().execute(async (transaction) => {
         await renumberMessages(transaction, messages, commonSequenceNumber);
-        for (const tableName of ["mlsNotices", "unreadMessages"] as const) {
-            await transaction
-                .deleteFrom(tableName)
-                .where("channelId", "=", channelId)
-                .where("sequenceNumber", ">", commonSequenceNumber)
-                .execute();
-        }
+        await rewindNotices(transaction, channelId, commonSequenceNumber);
+        await transaction
+            .deleteFrom("unreadMessages")
+            .where("channelId", "=", channelId)
+            .where("sequenceNumber", ">", commonSequenceNumber)
+            .execute();
         await transaction.deleteFrom("channelMembers").where("channelId", "=", channelId).execute();
         await storeSnapshot(transaction, userId, channel);
         await updateChannel(transaction, channelId, { lastSequenceNumber: cursor });
