@@ -4,7 +4,8 @@ import type { ReadBytes } from "../upload";
 export interface ByteEdit {
     length: number;
     offset: number;
-    replacement: Uint8Array;
+    /** Without it, the bytes become zeros, so that no other byte moves. */
+    replacement?: Uint8Array;
 }
 
 export interface ByteSource {
@@ -26,17 +27,14 @@ export function decodeAscii(view: DataView, offset: number, length: number): str
     return String.fromCharCode(...new Uint8Array(view.buffer, offset, length));
 }
 
-/** Writes the ASCII `prefix` and then zeros, so that no other byte moves. */
-export function createErasure(
-    source: ByteSource,
-    offset: number,
-    length: number,
-    prefix = "",
-): ByteEdit {
+/** Allocates nothing, because the erasures of a malformed file can add up to many times its size. */
+export function createErasure(source: ByteSource, offset: number, length: number): ByteEdit {
     assertInFile(source, offset, length);
-    const replacement = new Uint8Array(length);
-    replacement.set(new TextEncoder().encode(prefix));
-    return { length, offset, replacement };
+    return { length, offset };
+}
+
+export function createOverwrite(offset: number, asciiText: string): ByteEdit {
+    return { length: asciiText.length, offset, replacement: new TextEncoder().encode(asciiText) };
 }
 
 function assertInFile({ sizeBytes }: ByteSource, offset: number, length: number): void {

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 
 import { getFilePath } from "../file-name";
 import { eraseMetadata } from "./erase-metadata";
+import { listTiffEdits } from "./tiff";
 
 /** Takes and resolves bytes as Latin-1 text. */
 async function eraseFromContent(content: string): Promise<string> {
@@ -89,4 +90,21 @@ test("keeps the meta box that holds a HEIF image", async () => {
     const content = createBox("ftyp", "heic") + createBox("meta", "image");
 
     expect(await eraseFromContent(content)).toBe(content);
+});
+
+test("erases a TIFF value that many entries share without a copy for each", async () => {
+    const [entryCount, valueBytes] = [100, 1000];
+    const valueOffset = 8 + 2 + entryCount * 12 + 4;
+    const entry = `${encodeInteger(700, 2)}\0\x01${encodeInteger(valueBytes, 4)}${encodeInteger(valueOffset, 4)}`;
+    const header = `MM\0*\0\0\0\x08${encodeInteger(entryCount, 2)}${entry.repeat(entryCount)}\0\0\0\0`;
+    const content = header + "x".repeat(valueBytes);
+    const bytes = Uint8Array.from(Buffer.from(content, "latin1"));
+
+    const edits = await listTiffEdits({
+        readBytes: (offset, length) => Promise.resolve(bytes.slice(offset, offset + length)),
+        sizeBytes: bytes.length,
+    });
+
+    expect(edits.filter(({ replacement }) => replacement)).toEqual([]);
+    expect(await eraseFromContent(content)).toBe(header + "\0".repeat(valueBytes));
 });

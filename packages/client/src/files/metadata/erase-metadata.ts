@@ -74,8 +74,12 @@ async function applyEdits(
     )) {
         await copyUntil(offset);
         // The pages of a TIFF file can share their values, and then edits overlap.
-        await appendBytes(replacement.subarray(position - offset));
-        position = Math.max(position, offset + length);
+        const remainingBytes = offset + length - position;
+        if (remainingBytes <= 0) continue;
+        await appendBytes(
+            replacement?.subarray(position - offset) ?? new Uint8Array(remainingBytes),
+        );
+        position += remainingBytes;
     }
     await copyUntil(sizeBytes);
 }

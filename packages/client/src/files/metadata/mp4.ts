@@ -1,6 +1,6 @@
 import type { ByteEdit, ByteSource } from "./byte-edit";
 
-import { createErasure, decodeAscii, readView } from "./byte-edit";
+import { createErasure, createOverwrite, decodeAscii, readView } from "./byte-edit";
 
 const BOX_HEADER_BYTES = 8;
 const LARGE_BOX_HEADER_BYTES = 16;
@@ -29,7 +29,7 @@ export async function listMp4Edits(
             edits.push(...(await listMp4Edits(source, dataOffset, boxEnd)));
         } else if (METADATA_TYPES.includes(type)) {
             edits.push(
-                createErasure(source, offset + 4, type.length, "free"),
+                createOverwrite(offset + 4, "free"),
                 createErasure(source, dataOffset, boxEnd - dataOffset),
             );
         }

@@ -1,6 +1,6 @@
 import type { ByteEdit, ByteSource } from "./byte-edit";
 
-import { createErasure, decodeAscii, readView } from "./byte-edit";
+import { createErasure, createOverwrite, decodeAscii, readView } from "./byte-edit";
 
 const FILE_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;
@@ -17,7 +17,7 @@ export async function listWebpEdits(source: ByteSource): Promise<ByteEdit[]> {
         const dataBytes = header.getUint32(4, true);
         if (type === "EXIF" || type === "XMP ") {
             edits.push(
-                createErasure(source, offset, type.length, "JUNK"),
+                createOverwrite(offset, "JUNK"),
                 createErasure(source, dataOffset, dataBytes),
             );
         } else if (type === "VP8X") {
