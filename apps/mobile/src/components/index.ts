@@ -23,6 +23,7 @@ export { modalScreenOptions } from "./layout/screen-options";
 export { ScrollBody } from "./layout/ScrollBody";
 export { TitleHeader } from "./layout/TitleHeader";
 export { useOpenMoreScreen } from "./layout/use-open-more-screen";
+export { useShowMessage } from "./layout/use-show-message";
 export { LinkedText } from "./LinkedText";
 export { List } from "./List";
 export { Logo } from "./Logo";

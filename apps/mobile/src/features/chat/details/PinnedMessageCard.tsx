@@ -4,12 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Avatar, Card, Icon, IconButton, Text } from "../../../components";
+import { Avatar, Card, Icon, IconButton, Text, useShowMessage } from "../../../components";
 import { useFormats } from "../../../i18n";
 import { MessageAttachments } from "../attachments/MessageAttachments";
 import { MessageBody } from "../message/MessageBody";
 import { useMemberNames } from "../use-member-names";
-import { useShowMessage } from "../use-show-message";
 
 interface PinnedMessageCardProps {
     message: ChatMessage;

@@ -4,11 +4,10 @@ import { type ChatMessage, getPlainText, getSummaryBody, useChannel } from "@kon
 import { createExcerpt } from "@kontor/client/text";
 import { useTranslation } from "react-i18next";
 
-import { Avatar, ListRow, Span, Text } from "../../../components";
+import { Avatar, ListRow, Span, Text, useShowMessage } from "../../../components";
 import { useFormats } from "../../../i18n";
 import { getChannelLabel } from "../channel-label";
 import { useMemberNames } from "../use-member-names";
-import { useShowMessage } from "../use-show-message";
 
 export type MessageResult = Pick<
     ChatMessage,
