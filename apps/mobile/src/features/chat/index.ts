@@ -12,6 +12,7 @@ import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
 
 export { ChatListScreen } from "./list/ChatListScreen";
 export { MessageResultRow } from "./search/MessageResultRow";
+export { NoDeviceResults } from "./search/NoDeviceResults";
 export { SearchConsentBanner } from "./search/SearchConsentBanner";
 export { useShowDirectMessage } from "./use-show-direct-message";
 

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Banner, List, SectionLabel, Text } from "../../components";
-import { SearchConsentBanner } from "../chat";
+import { NoDeviceResults, SearchConsentBanner } from "../chat";
 import { useItemRows } from "../drive";
 import {
     type ResultGroup,
@@ -31,6 +31,7 @@ export function CombinedResults({ onScopeChange, query, scope }: CombinedResults
     const driveRows = useItemRows();
     const consent = useSearchConsent(query);
     const includesServer = consent.status === "granted" || SERVER_SCOPES.includes(scope);
+    const isServerSkipped = !includesServer && (scope === "all" || scope === "messages");
     const groups = useResultGroups({ includesServer, query }, driveRows.renderItem);
     const selectedGroup = groups.find((group) => group.scope === scope);
     const requests = (selectedGroup ? [selectedGroup] : groups).flatMap(
@@ -57,7 +58,7 @@ export function CombinedResults({ onScopeChange, query, scope }: CombinedResults
 
     return (
         <View className="flex-1">
-            {(scope === "all" || scope === "messages") && <SearchConsentBanner consent={consent} />}
+            {isServerSkipped && <SearchConsentBanner consent={consent} />}
             {failedRequests.length > 0 && rows.length > 0 && (
                 <Banner
                     action={{ label: t("common:retry"), onPress: refetch }}
@@ -66,10 +67,10 @@ export function CombinedResults({ onScopeChange, query, scope }: CombinedResults
                 />
             )}
             <List
-                empty={null}
+                empty={<NoDeviceResults />}
                 getItemType={(row) => row.type}
                 getKey={(row) => row.key}
-                isFiltered
+                isFiltered={!isServerSkipped}
                 items={rows.length === 0 && isIncomplete ? undefined : rows}
                 key={scope}
                 query={

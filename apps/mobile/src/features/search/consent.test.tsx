@@ -36,7 +36,7 @@ test.each([
 
     await search("biopsy");
 
-    await screen.findByText("No results");
+    await screen.findByText("Nothing on this device");
     expect(listRequestedUrls().filter((url) => url.includes("biopsy"))).toEqual([]);
 });
 

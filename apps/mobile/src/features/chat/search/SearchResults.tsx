@@ -14,6 +14,7 @@ import { useDebounce } from "use-debounce";
 import { Banner, EmptyState, List, SectionLabel } from "../../../components";
 import { ChannelRow } from "../list/ChannelRow";
 import { type MessageResult, MessageResultRow } from "./MessageResultRow";
+import { NoDeviceResults } from "./NoDeviceResults";
 import { SearchConsentBanner } from "./SearchConsentBanner";
 
 const SEARCH_DEBOUNCE_MS = 250;
@@ -43,11 +44,8 @@ export function SearchResults({
     const consent = useSearchConsent(debouncedQuery);
     // The search of one E2E channel never reaches the server, and that of a plain one must.
     const isServerAllowed = channelId !== undefined || consent.status === "granted";
-    const search = useMessageSearch({
-        channelId,
-        includesServer: isOnline && isServerAllowed,
-        query: debouncedQuery,
-    });
+    const includesServer = isOnline && isServerAllowed;
+    const search = useMessageSearch({ channelId, includesServer, query: debouncedQuery });
     const hasQuery = query.length >= MIN_SEARCH_LENGTH;
     const messages = hasQuery ? search.data : [];
     const items = createItems(channels, messages ?? []);
@@ -77,15 +75,19 @@ export function SearchResults({
             )}
             <List
                 empty={
-                    <EmptyState
-                        icon="search-outline"
-                        message={t("search.hint", { limit: MIN_SEARCH_LENGTH })}
-                        title={t("search.title")}
-                    />
+                    hasQuery ? (
+                        <NoDeviceResults />
+                    ) : (
+                        <EmptyState
+                            icon="search-outline"
+                            message={t("search.hint", { limit: MIN_SEARCH_LENGTH })}
+                            title={t("search.title")}
+                        />
+                    )
                 }
                 getItemType={(item) => item.type}
                 getKey={(item) => item.key}
-                isFiltered={hasQuery}
+                isFiltered={hasQuery && includesServer}
                 items={isIncomplete && items.length === 0 ? undefined : items}
                 query={hasQuery ? search : undefined}
                 renderItem={renderItem}
