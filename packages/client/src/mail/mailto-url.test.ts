@@ -9,6 +9,10 @@ it("reads the recipients and the subject", () => {
     });
 });
 
+it("ignores the case of a field's name", () => {
+    expect(parseMailtoUrl("mailto:eva@outside.example?Subject=Rota")?.subject).toBe("Rota");
+});
+
 it("ignores a web address", () => {
     expect(parseMailtoUrl("https://outside.example/mailto:eva")).toBeUndefined();
 });
