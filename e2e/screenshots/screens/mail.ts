@@ -75,7 +75,6 @@ export const mailScreens: Screen[] = [
         path,
         steps: [...OPEN_FORGED_MESSAGE, pressBodyLink],
     },
-
     { name: "mail-reply", path, steps: [...OPEN_MESSAGE, ["button", "mail:respond.replyAll"]] },
     { name: "mail-forward", path, steps: [...OPEN_MESSAGE, ["button", "mail:respond.forward"]] },
     {
@@ -109,6 +108,11 @@ export const mailScreens: Screen[] = [
         name: "mail-no-subject",
         path: "/new-mail?to=eva@outside.example",
         steps: [["button", "mail:compose.send"]],
+    },
+    {
+        name: "mail-recipient",
+        path: "/new-mail?to=eva@outside.example",
+        steps: [["button", "eva@outside.example"]],
     },
     {
         name: "mail-suggestions",

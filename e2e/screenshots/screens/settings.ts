@@ -27,6 +27,11 @@ export const settingsScreens: Screen[] = [
         states: ["filled", "offline"],
         apiPath: /^\/me$/,
     },
+    {
+        name: "settings-photo",
+        path: "/settings/profile",
+        steps: [["button", "settings:photo.add"]],
+    },
     { name: "settings-password", path: "/settings/password", states: ["filled", "offline"] },
     {
         name: "settings-notifications",
