@@ -21,7 +21,6 @@ export function AnswerButtons({ onAnswer, response }: AnswerButtonsProps): React
             {ANSWERS.map((answer) => (
                 <Button
                     className="grow px-1"
-
                     isCompact
                     key={answer}
                     label={t(`${answer === response ? "response" : "answer"}.${answer}`)}

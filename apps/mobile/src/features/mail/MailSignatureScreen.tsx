@@ -16,7 +16,6 @@ export function MailSignatureScreen(): ReactNode {
 
 function SignatureForm({ signature }: { signature: string }): ReactNode {
     const { t } = useTranslation(["mail", "common"]);
-
     const setSignature = useSetMailSignature();
     const form = useZodForm(SetMailSignatureBody, { signature });
     const submit = useSaveForm(form, {

@@ -29,7 +29,6 @@ interface TaskFormProps {
 
 export function TaskForm({ initialValues, onSave, statuses, title }: TaskFormProps): ReactNode {
     const { t } = useTranslation(["tasks", "common", "errors"]);
-
     const form = useZodForm(taskFormSchema, initialValues);
     const { control } = form;
     const { onChange: setAssigneeId, value: assigneeId } = useController({

@@ -9,8 +9,8 @@ export const MAX_ATTACHMENTS_PER_MESSAGE = 10;
 const MAX_THUMBNAIL_EDGE = 800;
 
 /**
- * Removes an image's or video's location, and rejects if that fails. Adds a thumbnail to an image that the
- * device can load and decode.
+ * Removes an image's or video's location, and rejects if that fails. Adds a thumbnail to an image
+ * that the device can load and decode.
  */
 export async function createAttachment(
     platform: Platform,

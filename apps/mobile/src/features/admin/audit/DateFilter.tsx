@@ -17,7 +17,6 @@ interface DateFilterProps {
 
 export function DateFilter({ onChange, value }: DateFilterProps): ReactNode {
     const { t } = useTranslation(["audit", "common"]);
-
     const selectedDayCount = value && (findPresetDayCount(value) ?? CUSTOM_DAY_COUNT);
 
     function getLabel(dayCount: number | undefined): string {
@@ -36,7 +35,6 @@ export function DateFilter({ onChange, value }: DateFilterProps): ReactNode {
     return (
         <OptionChip
             onChange={(dayCount) => onChange(dayCount ? getRecentDays(dayCount) : undefined)}
-
             options={[undefined, ...PRESET_DAY_COUNTS, CUSTOM_DAY_COUNT].map((dayCount) => ({
                 label: getLabel(dayCount),
                 value: dayCount,

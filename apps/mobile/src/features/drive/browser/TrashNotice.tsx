@@ -17,7 +17,6 @@ interface TrashNoticeProps {
 /** Says how long deleted items stay, beside a button that deletes them all. */
 export function TrashNotice({ label, notice, onEmpty, question }: TrashNoticeProps): ReactNode {
     const { t } = useTranslation("drive");
-
     const confirm = useConfirm();
     const trashDays = useRetentionPolicy().data?.trashDays;
 

@@ -29,7 +29,6 @@ const MAX_DISPLAYED_COUNT = 999;
 
 export function MailScreen(): ReactNode {
     const { t } = useTranslation("mail");
-
     const [folder, setFolder] = useState<MailFolder>("inbox");
     const { data: mailbox } = useMailbox();
     const refusedCount = useRefusedMailCount();
