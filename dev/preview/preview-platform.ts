@@ -7,6 +7,7 @@ import {
 } from "@kontor/testing/fake-device-calendar";
 import { createFakePushGateway, type FakePushGateway } from "@kontor/testing/fake-push-gateway";
 import { webCryptoFileCipher } from "@kontor/testing/web-crypto-file-cipher";
+import Constants from "expo-constants";
 
 import { authSession } from "./stand-ins/auth-session";
 import { createBackButton } from "./stand-ins/back-button";
@@ -39,6 +40,7 @@ export interface PreviewPlatform extends AppPlatform {
 export function createPreviewPlatform(serverUrl: string): PreviewPlatform {
     return {
         ...callCapabilities,
+        appVersion: String(Constants.expoConfig?.version),
         authSession,
         backButton: createBackButton(),
         clipboard: createClipboard(serverUrl),

@@ -14,6 +14,7 @@ export function createFakeAppPlatform(clientPlatform: FakePlatform): FakeAppPlat
         ...clientPlatform,
         ...createFakeViewerCapabilities(),
         ...createFakeCallCapabilities(),
+        appVersion: "1.2.3",
         backButton: { intercept: jest.fn(() => jest.fn()) },
         clipboard: { writeText: jest.fn(() => Promise.resolve()) },
         csvExport: { shareFile: jest.fn(() => Promise.resolve()) },

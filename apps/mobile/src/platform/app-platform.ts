@@ -9,6 +9,7 @@ import type { ViewerCapabilities } from "./viewer-capabilities";
 
 /** Every device capability that an entry point provides to `App`. */
 export interface AppPlatform extends CallCapabilities, Platform, ViewerCapabilities {
+    appVersion: string;
     backButton: BackButton;
     clipboard: Clipboard;
     csvExport: CsvExport;
@@ -54,7 +55,10 @@ export interface DateTimePickerProps {
 
 export interface DeviceLock {
     /** Asks for biometrics or the passcode. `unavailable`: the device has no screen lock. */
-    authenticate: (prompt: string) => Promise<"accepted" | "rejected" | "unavailable">;
+    authenticate: (texts: {
+        cancelLabel: string;
+        promptMessage: string;
+    }) => Promise<"accepted" | "rejected" | "unavailable">;
     /** Hides the app's content in the app switcher. On Android it also blocks screenshots. */
     setPreviewHidden: (isHidden: boolean) => Promise<void>;
 }

@@ -12,9 +12,9 @@ import { Platform } from "react-native";
 const MAX_BLUR_INTENSITY = 1;
 
 export const deviceLock: DeviceLock = {
-    async authenticate(promptMessage) {
+    async authenticate(texts) {
         if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "unavailable";
-        return (await authenticateAsync({ promptMessage })).success ? "accepted" : "rejected";
+        return (await authenticateAsync(texts)).success ? "accepted" : "rejected";
     },
     setPreviewHidden(isHidden) {
         if (Platform.OS === "android") {

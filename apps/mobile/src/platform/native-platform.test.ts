@@ -11,6 +11,7 @@ jest.mock("@react-native-community/netinfo", () => ({
 }));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-calendar", () => ({}));
+jest.mock("expo-constants", () => ({ expoConfig: { version: "2.3.4" } }));
 jest.mock("expo-crypto", () => ({}));
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
@@ -31,3 +32,7 @@ it.each(["csv-exports", "DocumentPicker", "ImageManipulator", "ImagePicker"])(
         expect(file.exists).toBe(false);
     },
 );
+
+it("takes the app version from the manifest", () => {
+    expect(createNativePlatform().appVersion).toBe("2.3.4");
+});

@@ -1,5 +1,8 @@
 import type { AppPlatform } from "./app-platform";
 
+import Constants from "expo-constants";
+import { z } from "zod";
+
 import { createAudioPlayer } from "./audio-player";
 import { backButton } from "./back-button";
 import { createClientPlatform } from "./client-platform";
@@ -26,6 +29,7 @@ export function createNativePlatform(): AppPlatform {
     return {
         ...clientPlatform,
         ...createCallCapabilities(clientPlatform.logger),
+        appVersion: z.string().parse(Constants.expoConfig?.version),
         backButton,
         clipboard,
         csvExport,

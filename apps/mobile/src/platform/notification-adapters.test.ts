@@ -8,7 +8,7 @@ import { createNotifier } from "./notifier";
 import { pushGateway } from "./push-gateway";
 
 jest.mock("expo-local-authentication", () => ({
-    authenticateAsync: () => Promise.resolve({ error: "user_cancel", success: false }),
+    authenticateAsync: jest.fn(() => Promise.resolve({ error: "user_cancel", success: false })),
     getEnrolledLevelAsync: jest.fn(),
     SecurityLevel: { NONE: 0, SECRET: 1 },
 }));
@@ -32,6 +32,7 @@ jest.mock("expo-screen-capture", () => ({
 }));
 
 const isAndroid = Platform.OS === "android";
+const PROMPT_TEXTS = { cancelLabel: "Abbrechen", promptMessage: "Kontor entsperren" };
 
 test("treats a permission that can still be requested as undetermined", async () => {
     expect(await createNotifier().getPermission()).toBe("undetermined");
@@ -80,7 +81,17 @@ test.each([
 ])("reports a cancelled prompt at security level %d as %s", async (level, expected) => {
     jest.mocked(LocalAuthentication.getEnrolledLevelAsync).mockResolvedValue(level);
 
-    expect(await deviceLock.authenticate("Unlock")).toBe(expected);
+    expect(await deviceLock.authenticate(PROMPT_TEXTS)).toBe(expected);
+});
+
+test("replaces the library's English cancel label", async () => {
+    jest.mocked(LocalAuthentication.getEnrolledLevelAsync).mockResolvedValue(
+        LocalAuthentication.SecurityLevel.SECRET,
+    );
+
+    await deviceLock.authenticate(PROMPT_TEXTS);
+
+    expect(LocalAuthentication.authenticateAsync).toHaveBeenLastCalledWith(PROMPT_TEXTS);
 });
 
 test("hides the app switcher preview with the function that the platform supports", async () => {

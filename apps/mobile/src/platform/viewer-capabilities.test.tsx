@@ -1,5 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { createAudioPlayer as createNativePlayer, setAudioModeAsync } from "expo-audio";
+import { useVideoPlayer } from "expo-video";
+import { AppState, Platform } from "react-native";
 
 import { createAudioPlayer } from "./audio-player";
 import { VideoPlayer } from "./video-player";
@@ -19,7 +21,11 @@ jest.mock("expo-audio", () => ({
 }));
 jest.mock("expo-video", () => {
     const failedPlayer = { addListener: () => ({ remove: jest.fn() }), status: "error" };
-    return { useVideoPlayer: () => failedPlayer, VideoView: "VideoView" };
+    return { useVideoPlayer: jest.fn(() => failedPlayer), VideoView: "VideoView" };
+});
+
+beforeEach(() => {
+    AppState.currentState = "active";
 });
 
 describe("WebView", () => {
@@ -76,6 +82,34 @@ describe("createAudioPlayer", () => {
         );
     });
 
+    it("turns off the library's automatic resumption in the foreground", async () => {
+        await createTestPlayer().player.play();
+
+        expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+            expect.objectContaining({ shouldPlayInBackground: true }),
+        );
+    });
+
+    it.each([
+        ["active", 0],
+        ["background", 1],
+    ] as const)("in app state %s, pauses playback %d times", (appState, expectedCount) => {
+        const { emitStatus, nativePlayer } = createTestPlayer();
+        AppState.currentState = appState;
+
+        emitStatus({ error: null, playing: true });
+
+        expect(nativePlayer.pause).toHaveBeenCalledTimes(expectedCount);
+    });
+
+    it("pauses before the release on Android only", () => {
+        const { nativePlayer, player } = createTestPlayer();
+
+        player.release();
+
+        expect(nativePlayer.pause).toHaveBeenCalledTimes(Platform.OS === "android" ? 1 : 0);
+    });
+
     it("returns to the start when playback ends", () => {
         const { emitStatus, nativePlayer } = createTestPlayer();
 
@@ -99,4 +133,24 @@ it("reports a video that cannot be decoded", async () => {
     await render(<VideoPlayer label="Training" onError={onError} uri="file:///training.mp4" />);
 
     expect(onError).toHaveBeenCalled();
+});
+
+it("offers no full screen, which the app lock cannot cover", async () => {
+    await render(<VideoPlayer label="Training" onError={jest.fn()} uri="file:///training.mp4" />);
+
+    expect(screen.getByLabelText("Training")).toHaveProp("fullscreenOptions", { enable: false });
+});
+
+it.each([
+    ["active", 1],
+    ["background", 0],
+] as const)("in app state %s, starts a new video %d times", async (appState, expectedCount) => {
+    AppState.currentState = appState;
+    await render(<VideoPlayer label="Training" onError={jest.fn()} uri="file:///training.mp4" />);
+    const { lastCall, results } = jest.mocked(useVideoPlayer).mock;
+    const nativePlayer = { ...results.at(-1)?.value, play: jest.fn() };
+
+    lastCall?.[1]?.(nativePlayer);
+
+    expect(nativePlayer.play).toHaveBeenCalledTimes(expectedCount);
 });

@@ -23,7 +23,7 @@ export interface AudioListener {
     onStatus: (status: AudioStatus) => void;
 }
 
-/** Pauses and returns to the start when playback ends. */
+/** Pauses in the background. When playback ends, it pauses and returns to the start. */
 export interface AudioPlayer {
     pause(): void;
     play(): Promise<void>;

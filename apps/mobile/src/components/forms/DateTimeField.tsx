@@ -51,7 +51,12 @@ export function DateTimeField({
                 onPress={openPicker}
             />
             {draft && dateTimePicker.kind === "inline" && (
-                <Sheet isOpen onClose={() => setDraft(null)} title={props.label}>
+                <Sheet
+                    isContentDraggable={false}
+                    isOpen
+                    onClose={() => setDraft(null)}
+                    title={props.label}
+                >
                     <View className="items-center px-4 pb-4">
                         <dateTimePicker.View {...props} onChange={setDraft} value={draft} />
                     </View>

@@ -16,6 +16,8 @@ const MIN_BACKDROP_HEIGHT = 56;
 export interface SheetProps {
     /** Rendered through a portal: keep the state of a text input in a component inside the sheet. */
     children?: ReactNode;
+    /** False for `children` with a vertical gesture of their own. The handle stays draggable. */
+    isContentDraggable?: boolean;
     /** Fills the screen and leaves scrolling to `children`. By default the sheet fits its content. */
     isFullHeight?: boolean;
     isOpen: boolean;
@@ -25,6 +27,7 @@ export interface SheetProps {
 
 export function Sheet({
     children,
+    isContentDraggable = true,
     isFullHeight = false,
     isOpen,
     onClose,
@@ -68,7 +71,7 @@ export function Sheet({
                 accessible={false}
                 animationConfigs={ANIMATION_CONFIG}
                 backgroundComponent={SheetBackground}
-                enableContentPanningGesture={!isFullHeight}
+                enableContentPanningGesture={isContentDraggable && !isFullHeight}
                 enableDynamicSizing={!isFullHeight}
                 enablePanDownToClose
                 handleComponent={SheetHandle}

@@ -40,13 +40,17 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
 }
 
 function UnlockPrompt({ onUnlock }: { onUnlock: () => void }): ReactNode {
-    const { t } = useTranslation("settings");
+    const { t } = useTranslation(["settings", "common"]);
     const { deviceLock } = usePlatform();
     const { showError } = useToast();
 
     async function requestUnlock(): Promise<void> {
+        const result = await deviceLock.authenticate({
+            cancelLabel: t("common:cancel"),
+            promptMessage: t("appLock.prompt"),
+        });
         // `unavailable` unlocks too: only someone who knows the device's passcode can remove it.
-        if ((await deviceLock.authenticate(t("appLock.prompt"))) !== "rejected") onUnlock();
+        if (result !== "rejected") onUnlock();
     }
 
     const promptOnMount = useEffectEvent(() => void requestUnlock().catch(showError));

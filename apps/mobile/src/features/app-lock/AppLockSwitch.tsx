@@ -6,13 +6,16 @@ import { usePlatform } from "../../platform";
 import { usePreferences } from "../../preferences";
 
 export function AppLockSwitch(): ReactNode {
-    const { t } = useTranslation("settings");
+    const { t } = useTranslation(["settings", "common"]);
     const { deviceLock } = usePlatform();
     const { isAppLockEnabled, setPreferences } = usePreferences();
     const [isUnavailable, setIsUnavailable] = useState(false);
 
     async function changeValue(isEnabled: boolean): Promise<void> {
-        const result = await deviceLock.authenticate(t("appLock.confirmPrompt"));
+        const result = await deviceLock.authenticate({
+            cancelLabel: t("common:cancel"),
+            promptMessage: t("appLock.confirmPrompt"),
+        });
         setIsUnavailable(result === "unavailable");
         if (result === "rejected") return;
         setPreferences({ isAppLockEnabled: isEnabled && result === "accepted" });

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 
 import { useTranslation } from "react-i18next";
 
-import { BarHeader, OfflineBanner, Screen, ScrollBody } from "../../components";
+import { BarHeader, OfflineBanner, Screen, ScrollBody, Text } from "../../components";
+import { usePlatform } from "../../platform";
 import { DeviceSyncSection } from "../calendar";
 import { MailSettingsSection } from "../mail";
 import { NotificationsSection } from "../notifications";
@@ -14,6 +15,7 @@ import { SignOutSection } from "./SignOutSection";
 
 export function SettingsScreen(): ReactNode {
     const { t } = useTranslation("settings");
+    const { appVersion } = usePlatform();
     return (
         <Screen>
             <BarHeader title={t("title")} />
@@ -27,6 +29,9 @@ export function SettingsScreen(): ReactNode {
                 <SecuritySection />
                 <ExportSection />
                 <SignOutSection />
+                <Text className="text-center" selectable variant="metadata">
+                    {t("appVersion", { version: appVersion })}
+                </Text>
             </ScrollBody>
         </Screen>
     );
