@@ -13,6 +13,7 @@ export { TextField } from "./forms/TextField";
 export { useDiscardGuard } from "./forms/use-discard-guard";
 export { useFormSubmit } from "./forms/use-form-submit";
 export { useSaveForm } from "./forms/use-save-form";
+export { useSearchQuery } from "./forms/use-search-query";
 export { useZodForm } from "./forms/use-zod-form";
 export { Icon, IconBadge, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";

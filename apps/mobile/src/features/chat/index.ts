@@ -13,8 +13,8 @@ import { ChannelSearchScreen } from "./search/ChannelSearchScreen";
 export { ChatListScreen } from "./list/ChatListScreen";
 export { MessageResultRow } from "./search/MessageResultRow";
 export { NoDeviceResults } from "./search/NoDeviceResults";
+export { PersonResultRow } from "./search/PersonResultRow";
 export { SearchConsentBanner } from "./search/SearchConsentBanner";
-export { useShowDirectMessage } from "./use-show-direct-message";
 
 export const chatScreens = {
     AddChannelMembers: {

@@ -2,7 +2,6 @@ import { MIN_SEARCH_LENGTH } from "@kontor/client/chat";
 import { searchMessagesQueryQueryMax } from "@kontor/client/schemas";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 
 import {
     BarHeader,
@@ -12,17 +11,16 @@ import {
     Screen,
     ScrollBody,
     SearchField,
+    useSearchQuery,
 } from "../../components";
 import { CombinedResults } from "./CombinedResults";
 import { SEARCH_SCOPES, type SearchScope } from "./use-result-groups";
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function SearchScreen(): ReactNode {
     const { t } = useTranslation("search");
     const [text, setText] = useState("");
     const [scope, setScope] = useState<SearchScope>("all");
-    const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+    const query = useSearchQuery(text);
     return (
         <Screen>
             <BarHeader title={t("title")} />

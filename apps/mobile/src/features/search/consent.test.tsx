@@ -40,6 +40,16 @@ test.each([
     expect(listRequestedUrls().filter((url) => url.includes("biopsy"))).toEqual([]);
 });
 
+test("finds a member in the chat list without sending the name", async () => {
+    const { listRequestedUrls } = await renderEncryptedChannelMember();
+
+    await searchChatList("kowal");
+
+    await screen.findByText("Marek Kowalski");
+    await screen.findByText("Search the server too");
+    expect(listRequestedUrls().filter((url) => url.includes("kowal"))).toEqual([]);
+});
+
 test("searches the server on request", async () => {
     await renderEncryptedChannelMember();
     await searchEverything("biopsy");

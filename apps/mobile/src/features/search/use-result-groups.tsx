@@ -9,10 +9,10 @@ import { useMemberSearch } from "@kontor/client/members";
 import { useTasks } from "@kontor/client/tasks";
 import { type ReactNode, useMemo } from "react";
 
-import { MessageResultRow } from "../chat";
+import { MessageResultRow, PersonResultRow } from "../chat";
 import { MailRow } from "../mail";
 import { TaskRow } from "../tasks";
-import { EventResultRow, PersonResultRow } from "./ResultRows";
+import { EventResultRow } from "./EventResultRow";
 
 export const SEARCH_SCOPES = [
     "all",

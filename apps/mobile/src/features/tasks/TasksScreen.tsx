@@ -5,7 +5,6 @@ import { listTasksQueryQueryMax } from "@kontor/client/schemas";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 
 import {
     BarHeader,
@@ -15,10 +14,10 @@ import {
     OptionChip,
     Screen,
     SearchField,
+    useSearchQuery,
 } from "../../components";
 import { TaskList } from "./TaskList";
 
-const SEARCH_DEBOUNCE_MS = 200;
 const FILTERS = ["mine", "team"] as const;
 const STATUSES = [undefined, ...Object.values(TaskStatus)];
 
@@ -30,7 +29,7 @@ export function TasksScreen(): ReactNode {
 
     // Null while the search field is hidden.
     const [searchText, setSearchText] = useState<string | null>(null);
-    const [query] = useDebounce(searchText?.trim() ?? "", SEARCH_DEBOUNCE_MS);
+    const query = useSearchQuery(searchText ?? "");
 
     return (
         <Screen>

@@ -74,15 +74,18 @@ export function ConversationView({
             style={{ flex: 1 }}
         >
             <KeyboardGestureArea interpolator="ios" style={{ flex: 1 }}>
-                <MessageHistory
-                    anchorMessageId={anchorMessageId}
-                    channel={channel}
-                    editedMessageId={editedMessage?.id}
-                    onOpenSheet={setSheetRequest}
-                    parentId={parentId}
-                    ref={listRef}
-                />
-                <TypingIndicator timeline={timeline} />
+                {/* Below Android 11, the gesture area has no view to position the indicator in. */}
+                <View className="flex-1" testID="conversation-history">
+                    <MessageHistory
+                        anchorMessageId={anchorMessageId}
+                        channel={channel}
+                        editedMessageId={editedMessage?.id}
+                        onOpenSheet={setSheetRequest}
+                        parentId={parentId}
+                        ref={listRef}
+                    />
+                    <TypingIndicator timeline={timeline} />
+                </View>
                 {channel.e2e && <EncryptionBanners channelId={channel.id} />}
             </KeyboardGestureArea>
             <View

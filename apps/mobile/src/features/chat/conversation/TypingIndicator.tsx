@@ -13,17 +13,21 @@ export function TypingIndicator({ timeline }: { timeline: Timeline }): ReactNode
     const getName = useMemberNames();
     const [first, second, third] = useTypingUserIds(timeline).map(getName);
 
-    function getLabel(): string {
-        if (third) return t("typing.several");
-        return second ? t("typing.pair", { first, second }) : t("typing.single", { first });
-    }
-
     if (first === undefined) return null;
+    const names = second ? t("typing.pair", { first, second }) : first;
     return (
-        <View className="absolute bottom-0 left-0 max-w-[80%] flex-row items-center gap-2 rounded-tr-row bg-background py-0.5 pl-4 pr-3">
-            <Skeleton className="h-1.5 w-1.5 rounded-full bg-accent-text" />
+        <View
+            testID="typing-indicator"
+            accessible
+            className="absolute bottom-0 left-0 max-w-[80%] flex-row items-center gap-1 rounded-tr-row bg-background py-0.5 pl-4 pr-3"
+        >
+            <Skeleton className="mr-1 h-1.5 w-1.5 rounded-full bg-accent-text" />
             <Text className="shrink" numberOfLines={1} variant="metadata">
-                {getLabel()}
+                {third ? t("typing.several") : names}
+            </Text>
+            {/* A separate element, so that only the names are truncated. */}
+            <Text variant="metadata">
+                {t(second ? "typing.pluralVerb" : "typing.singularVerb")}
             </Text>
         </View>
     );

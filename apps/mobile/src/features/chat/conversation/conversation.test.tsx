@@ -25,7 +25,26 @@ describe("a conversation", () => {
 
         marekSession.services.chat.typing.reportTyping({ channelId });
 
-        expect(await screen.findByText(/^Marek Kowalski is typing/)).toBeOnTheScreen();
+        expect(await screen.findByTestId("typing-indicator")).toHaveTextContent(
+            /^Marek Kowalski\s*is typing…$/,
+        );
+    });
+
+    it("never truncates the typing indicator's verb", async () => {
+        const { channelId, marekSession } = await renderWithMessage("Notes are in");
+
+        marekSession.services.chat.typing.reportTyping({ channelId });
+
+        expect(await screen.findByText("is typing…")).not.toHaveProp("numberOfLines");
+    });
+
+    it("positions the typing indicator in a view of its own, above the composer", async () => {
+        const { channelId, marekSession } = await renderWithMessage("Notes are in");
+
+        marekSession.services.chat.typing.reportTyping({ channelId });
+
+        const indicator = await screen.findByTestId("typing-indicator");
+        expect(screen.getByTestId("conversation-history")).toContainElement(indicator);
     });
 
     it("shows a mention inside code as the member's name", async () => {

@@ -12,7 +12,7 @@ import {
     TitleHeader,
 } from "../../../components";
 import { PermissionPrompt } from "../../notifications";
-import { SearchResults } from "../search/SearchResults";
+import { ChatListSearchResults } from "../search/ChatListSearchResults";
 import { ChannelList } from "./ChannelList";
 
 const FILTERS = ["all", "unread", "channels", "direct"] as const;
@@ -61,7 +61,7 @@ export function ChatListScreen(): ReactNode {
                 />
             )}
             {isSearching ? (
-                <SearchResults channels={channels.data} searchText={searchText} />
+                <ChatListSearchResults channels={channels.data} searchText={searchText} />
             ) : (
                 <>
                     <ChannelList filter={filter} query={channels} />

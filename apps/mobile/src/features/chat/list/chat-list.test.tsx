@@ -68,6 +68,27 @@ it("shows the time of a search hit before its channel", async () => {
     expect(await screen.findByText(/ · #handover$/)).toBeOnTheScreen();
 });
 
+it("starts a DM with a member found by name", async () => {
+    await renderWithUnreadMessage("Notes are in");
+    await fireEvent.changeText(screen.getByLabelText("Search"), "kowal");
+
+    await pressButton(/Marek Kowalski/);
+
+    expect(await screen.findByLabelText("Message Marek Kowalski")).toBeOnTheScreen();
+});
+
+it("lists a member with a DM only as a conversation", async () => {
+    const { anna, marekSession } = await createTestChannel();
+    await marekSession.api.openDirectMessage({ userId: anna.id });
+    await renderApp(anna);
+    await screen.findByRole("button", { name: /handover/ });
+
+    await fireEvent.changeText(screen.getByLabelText("Search"), "kowal");
+
+    await screen.findByText("Conversations");
+    expect(screen.getAllByText("Marek Kowalski")).toHaveLength(1);
+});
+
 it("no longer lists a channel that the member left", async () => {
     await renderConversation((await createTestChannel()).anna);
     await pressButton("Details");

@@ -1,3 +1,4 @@
+import type { Member } from "@kontor/client/api";
 import type { ReactNode } from "react";
 
 import {
@@ -9,19 +10,18 @@ import {
 import { useIsOnline } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDebounce } from "use-debounce";
 
-import { Banner, EmptyState, List, SectionLabel } from "../../../components";
+import { Banner, EmptyState, List, SectionLabel, useSearchQuery } from "../../../components";
 import { ChannelRow } from "../list/ChannelRow";
 import { type MessageResult, MessageResultRow } from "./MessageResultRow";
 import { NoDeviceResults } from "./NoDeviceResults";
+import { PersonResultRow } from "./PersonResultRow";
 import { SearchConsentBanner } from "./SearchConsentBanner";
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 type ResultItem =
     | { channel: ChannelSummary; key: string; type: "channel" }
-    | { key: "conversations" | "messages"; type: "label" }
+    | { key: "conversations" | "messages" | "people"; type: "label" }
+    | { key: string; member: Member; type: "member" }
     | { key: string; message: MessageResult; type: "message" };
 
 interface SearchResultsProps {
@@ -29,18 +29,21 @@ interface SearchResultsProps {
     channelId?: string;
     /** Conversations whose title matches, listed above the messages. */
     channels?: ChannelSummary[];
+    /** Listed between the conversations and the messages. */
+    members?: Member[];
     searchText: string;
 }
 
 export function SearchResults({
     channelId,
     channels = [],
+    members = [],
     searchText,
 }: SearchResultsProps): ReactNode {
     const { t } = useTranslation(["chat", "common"]);
     const isOnline = useIsOnline();
     const query = searchText.trim();
-    const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+    const debouncedQuery = useSearchQuery(query);
     const consent = useSearchConsent(debouncedQuery);
     // The search of one E2E channel never reaches the server, and that of a plain one must.
     const isServerAllowed = channelId !== undefined || consent.status === "granted";
@@ -48,7 +51,7 @@ export function SearchResults({
     const search = useMessageSearch({ channelId, includesServer, query: debouncedQuery });
     const hasQuery = query.length >= MIN_SEARCH_LENGTH;
     const messages = hasQuery ? search.data : [];
-    const items = createItems(channels, messages ?? []);
+    const items = createItems(channels, members, messages ?? []);
     // The previous search's items stay while the next one runs, also if there were none.
     const isIncomplete = messages === undefined || search.isFetching;
 
@@ -58,6 +61,8 @@ export function SearchResults({
                 return <ChannelRow channel={item.channel} />;
             case "label":
                 return <SectionLabel label={t(`search.${item.key}`)} />;
+            case "member":
+                return <PersonResultRow member={item.member} />;
             case "message":
                 return <MessageResultRow message={item.message} searchText={debouncedQuery} />;
         }
@@ -66,7 +71,7 @@ export function SearchResults({
     return (
         <View className="flex-1 pt-2">
             {hasQuery && !isServerAllowed && <SearchConsentBanner consent={consent} />}
-            {search.isError && channels.length > 0 && (
+            {search.isError && channels.length + members.length > 0 && (
                 <Banner
                     action={{ label: t("common:retry"), onPress: () => search.refetch() }}
                     icon="alert-circle-outline"
@@ -96,10 +101,16 @@ export function SearchResults({
     );
 }
 
-function createItems(channels: ChannelSummary[], messages: MessageResult[]): ResultItem[] {
+function createItems(
+    channels: ChannelSummary[],
+    members: Member[],
+    messages: MessageResult[],
+): ResultItem[] {
     const items: ResultItem[] = [];
     if (channels.length > 0) items.push({ key: "conversations", type: "label" });
     for (const channel of channels) items.push({ channel, key: channel.id, type: "channel" });
+    if (members.length > 0) items.push({ key: "people", type: "label" });
+    for (const member of members) items.push({ key: member.id, member, type: "member" });
     if (messages.length > 0) items.push({ key: "messages", type: "label" });
     for (const message of messages) items.push({ key: message.id, message, type: "message" });
     return items;

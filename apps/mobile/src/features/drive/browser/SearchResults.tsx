@@ -3,18 +3,16 @@ import type { ReactNode } from "react";
 import { useDriveSearch } from "@kontor/client/drive";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useDebounce } from "use-debounce";
 
-import { EmptyState, List } from "../../../components";
+import { EmptyState, List, useSearchQuery } from "../../../components";
 import { useItemRows } from "../items/use-item-rows";
 
-const SEARCH_DEBOUNCE_MS = 250;
 /** A shorter query finds only whole words. */
 const MIN_PREFIX_LENGTH = 3;
 
 export function SearchResults({ query }: { query: string }): ReactNode {
     const { t } = useTranslation("drive");
-    const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+    const debouncedQuery = useSearchQuery(query);
     const results = useDriveSearch(debouncedQuery);
     const { menu, renderItem } = useItemRows();
     const isOutdated = debouncedQuery !== query || results.isPlaceholderData;

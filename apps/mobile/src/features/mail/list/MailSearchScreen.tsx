@@ -4,7 +4,6 @@ import { useMailSearch } from "@kontor/client/mail";
 import { searchMailQueryQueryMax } from "@kontor/client/schemas";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
 
 import {
     BarHeader,
@@ -13,15 +12,14 @@ import {
     OfflineBanner,
     Screen,
     SearchField,
+    useSearchQuery,
 } from "../../../components";
 import { MailRow } from "./MailRow";
-
-const SEARCH_DELAY_MS = 250;
 
 export function MailSearchScreen(): ReactNode {
     const { t } = useTranslation("mail");
     const [text, setText] = useState("");
-    const [searchText] = useDebounce(text.trim(), SEARCH_DELAY_MS);
+    const searchText = useSearchQuery(text);
     const query = useMailSearch(searchText);
     return (
         <Screen>
