@@ -1,0 +1,3 @@
+// The entry point of the worker thread. Each export is a task.
+export { tryParseHeaders } from "./parse-headers.ts";
+export { tryParseMessage } from "./parse-message.ts";
