@@ -1,10 +1,10 @@
 import type { TestMember } from "../support/members.ts";
 
 import ICAL from "ical.js";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { GUEST_MAIL_LIMIT } from "../../src/modules/calendar/limits.ts";
-import { countAttempt } from "../../src/modules/rate-limits/index.ts";
+import { countAttempt, getAttemptCount } from "../../src/modules/rate-limits/index.ts";
 import { createInvitation } from "../support/accounts.ts";
 import { createEvent } from "../support/calendar.ts";
 import { acceptMailInvitation, listSpringStarts, waitForCalendar } from "../support/invitations.ts";
@@ -177,13 +177,52 @@ test("delivers a reply to an organiser in the org without the relay", async () =
     });
 });
 
-test("refuses a save above the limit of guest mail", async () => {
-    const { eventId, input, organizer } = await arrangeEvent();
-    await Promise.all(
-        Array.from({ length: GUEST_MAIL_LIMIT.maxCount - 1 }, () =>
-            countAttempt(server.context, GUEST_MAIL_LIMIT, organizer.id),
-        ),
-    );
+describe("at the limit of guest mail", () => {
+    const OCCURRENCE_PATH = "/occurrences/2030-03-25T09:00:00.000Z";
 
-    expect((await organizer.http.put(`/events/${eventId}`).send(input)).status).toBe(429);
+    async function arrangeSeriesAtLimit(fields: object = {}) {
+        const series = await arrangeEvent({
+            repeat: "weekly",
+            repeatUntil: "2030-04-01",
+            ...fields,
+        });
+        const { id } = series.organizer;
+        const usedCount = await getAttemptCount(server.context, GUEST_MAIL_LIMIT, id);
+        await Promise.all(
+            Array.from({ length: GUEST_MAIL_LIMIT.maxCount - usedCount }, () =>
+                countAttempt(server.context, GUEST_MAIL_LIMIT, id),
+            ),
+        );
+        return series;
+    }
+
+    test.each([
+        ["a save", "", {}],
+        ["a save that removes every guest", "", { externalEmails: [] }],
+        ["the edit of an occurrence", OCCURRENCE_PATH, { title: "Audit; part 2" }],
+    ])("refuses %s", async (_description, path, fields) => {
+        const { eventId, input, organizer } = await arrangeSeriesAtLimit();
+
+        const response = await organizer.http.put(`/events/${eventId}${path}`).send({
+            ...input,
+            ...fields,
+        });
+
+        expect(response.status).toBe(429);
+    });
+
+    test.each([
+        ["the event", ""],
+        ["an occurrence", OCCURRENCE_PATH],
+    ])("refuses the deletion of %s", async (_description, path) => {
+        const { eventId, organizer } = await arrangeSeriesAtLimit();
+
+        expect((await organizer.http.delete(`/events/${eventId}${path}`)).status).toBe(429);
+    });
+
+    test("deletes an event without guests", async () => {
+        const { eventId, organizer } = await arrangeSeriesAtLimit({ externalEmails: [] });
+
+        expect((await organizer.http.delete(`/events/${eventId}`)).status).toBe(204);
+    });
 });

@@ -1,5 +1,11 @@
+import type { Caller } from "../../api/caller.ts";
+import type { ServerContext } from "../../context.ts";
 import type { Database } from "../../database/database.ts";
 import type { EventInput } from "./schemas.ts";
+
+import { enforceRateLimit } from "../rate-limits/index.ts";
+import { loadEvents } from "./event-repository.ts";
+import { GUEST_MAIL_LIMIT } from "./limits.ts";
 
 /** Turns each active member's address in `externalEmails` into an entry of `attendeeIds`. */
 export async function resolveMemberEmails(
@@ -20,4 +26,26 @@ export async function resolveMemberEmails(
         attendeeIds: [...input.attendeeIds, ...members.map(({ id }) => id)],
         externalEmails: input.externalEmails.filter((email) => !memberEmails.includes(email)),
     };
+}
+
+/** Counts a change of an event that has outside guests before or after it, outside a transaction. */
+export async function limitGuestMail(
+    context: ServerContext,
+    caller: Caller,
+    eventId: string,
+    nextExternalEmails: string[] = [],
+): Promise<void> {
+    if (nextExternalEmails.length > 0 || (await isOrganizerWithGuests(context, caller, eventId))) {
+        await enforceRateLimit(context, GUEST_MAIL_LIMIT, caller.userId);
+    }
+}
+
+async function isOrganizerWithGuests(
+    { database, keyRing }: ServerContext,
+    { orgId, userId }: Caller,
+    eventId: string,
+): Promise<boolean> {
+    const cipher = await keyRing.getRecordCipher(orgId);
+    const [event] = await loadEvents(database, { cipher, orgId }, [eventId]);
+    return event?.organizerId === userId && event.definition.externalAttendees.length > 0;
 }

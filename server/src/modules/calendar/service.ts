@@ -8,12 +8,10 @@ import { randomUUID } from "node:crypto";
 
 import { ApiError } from "../../api/api-error.ts";
 import { assertActiveMembers } from "../members/index.ts";
-import { enforceRateLimit } from "../rate-limits/index.ts";
 import { changeEvent } from "./change-event.ts";
 import { hasSameTimes } from "./definition.ts";
 import { buildDefinition, createOverride, reviseDefinition } from "./edit-definition.ts";
-import { resolveMemberEmails } from "./guests.ts";
-import { GUEST_MAIL_LIMIT } from "./limits.ts";
+import { limitGuestMail, resolveMemberEmails } from "./guests.ts";
 import { findOccurrence } from "./occurrence-repository.ts";
 import { authorizeEventAccess, authorizeEventChange } from "./policy.ts";
 import { getEventDetails } from "./queries.ts";
@@ -23,7 +21,7 @@ export async function createEvent(
     caller: Caller,
     { id = randomUUID(), ...input }: NewEvent,
 ): Promise<EventDetails> {
-    await limitGuestMail(context, caller, input);
+    await limitGuestMail(context, caller, id, input.externalEmails);
     await changeEvent(context, getChangeTarget(caller, id), (current, transaction) => {
         const previous = current && authorizeEventChange(caller, current);
         return applyInput(context, transaction, caller, { id, input, previous });
@@ -37,7 +35,7 @@ export async function updateEvent(
     id: string,
     input: EventInput,
 ): Promise<EventDetails> {
-    await limitGuestMail(context, caller, input);
+    await limitGuestMail(context, caller, id, input.externalEmails);
     await changeEvent(context, getChangeTarget(caller, id), (current, transaction) => {
         const previous = authorizeEventChange(caller, current);
         return applyInput(context, transaction, caller, { id, input, previous });
@@ -45,21 +43,27 @@ export async function updateEvent(
     return getEventDetails(context, caller, { id });
 }
 
-export function deleteEvent(context: ServerContext, caller: Caller, id: string): Promise<void> {
-    return changeEvent(context, getChangeTarget(caller, id), (current) => {
+export async function deleteEvent(
+    context: ServerContext,
+    caller: Caller,
+    id: string,
+): Promise<void> {
+    await limitGuestMail(context, caller, id);
+    await changeEvent(context, getChangeTarget(caller, id), (current) => {
         authorizeEventChange(caller, current);
         return null;
     });
 }
 
 /** Changes one occurrence of a series, or cancels it if `content` is null. */
-export function changeOccurrence(
+export async function changeOccurrence(
     context: ServerContext,
     caller: Caller,
     key: OccurrenceParams,
     content: EventContent | null,
 ): Promise<void> {
-    return changeEvent(context, getChangeTarget(caller, key.id), async (current, transaction) => {
+    await limitGuestMail(context, caller, key.id);
+    await changeEvent(context, getChangeTarget(caller, key.id), async (current, transaction) => {
         const event = authorizeEventChange(caller, current);
         const { definition } = event;
         const occurrence = await findOccurrence(transaction, key, context.clock.now());
@@ -88,16 +92,6 @@ export function respondToEvent(
         );
         return { ...event, attendees };
     });
-}
-
-async function limitGuestMail(
-    context: ServerContext,
-    { userId }: Caller,
-    { externalEmails }: EventInput,
-): Promise<void> {
-    if (externalEmails.length > 0) {
-        await enforceRateLimit(context, GUEST_MAIL_LIMIT, userId);
-    }
 }
 
 function getChangeTarget({ orgId, userId }: Caller, eventId: string) {
