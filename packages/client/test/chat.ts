@@ -107,6 +107,7 @@ export async function readOverview(device: TestClient, channelId: string) {
 /** Opens a conversation as its screen does. */
 export async function openConversation(device: TestClient, timeline: Timeline, messageId?: string) {
     const conversation = createConversation(device.session, timeline);
+    onTestFinished(conversation.reopenOnRewind());
     await conversation.open(messageId);
     return {
         ...conversation,

@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
+import type { Unsubscribe } from "../../platform";
 import type { Session } from "../../session";
 import type { EncryptionNotice } from "../e2e/notices";
 import type { ChatMessage } from "../messages/chat-message";
@@ -35,6 +36,8 @@ export interface Conversation extends Pick<TimelineWindow, "loadNewer" | "loadOl
     store: StoreApi<WindowState>;
     /** Shows the messages around `messageId`, or else the unread ones once and then the newest. */
     open: (messageId?: string) => Promise<void>;
+    /** Shows the newest messages after each rewind, which invalidates the range of indexes. */
+    reopenOnRewind: () => Unsubscribe;
     readContent: (range: IndexRange) => Promise<ConversationContent>;
 }
 
@@ -46,20 +49,29 @@ export function createConversation(session: Session, timeline: Timeline): Conver
     /** Read once, so that the "New" divider stays when the messages are marked as read. */
     let unread: UnreadMessages | undefined = timeline.parentId ? { count: 0 } : undefined;
 
+    async function openWindow(messageId?: string): Promise<void> {
+        const timelineWindow = createTimelineWindow(session, timeline);
+        activeWindow = timelineWindow;
+        timelineWindow.store.subscribe((state) => {
+            if (activeWindow === timelineWindow) store.setState(state);
+        });
+        const isFirstOpening = unread === undefined;
+        unread ??= await readUnreadMessages(session, timeline.channelId);
+        const anchorId = messageId ?? (isFirstOpening ? unread.firstMessageId : undefined);
+        if (anchorId) await timelineWindow.openAtMessage(anchorId);
+        else await timelineWindow.openAtLatest(PAGE_SIZE + unread.count);
+    }
+
     return {
         store,
-        async open(messageId) {
-            const timelineWindow = createTimelineWindow(session, timeline);
-            activeWindow = timelineWindow;
-            timelineWindow.store.subscribe((state) => {
-                if (activeWindow === timelineWindow) store.setState(state);
-            });
-            const isFirstOpening = unread === undefined;
-            unread ??= await readUnreadMessages(session, timeline.channelId);
-            const anchorId = messageId ?? (isFirstOpening ? unread.firstMessageId : undefined);
-            if (anchorId) await timelineWindow.openAtMessage(anchorId);
-            else await timelineWindow.openAtLatest(PAGE_SIZE + unread.count);
-        },
+        open: openWindow,
+        reopenOnRewind: () =>
+            session.services.chat.sync.onRewind((channelId) => {
+                if (channelId !== timeline.channelId) return;
+                // The divider's sequence number can now belong to another message.
+                unread = { count: 0 };
+                void openWindow();
+            }),
         loadOlder: async () => activeWindow?.loadOlder(),
         loadNewer: async () => activeWindow?.loadNewer(),
         retry: async () => activeWindow?.retry(),

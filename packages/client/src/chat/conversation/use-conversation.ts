@@ -50,6 +50,7 @@ export function useConversation({
     const { range, ...state } = useStore(conversation.store);
 
     useEffect(() => void conversation.open(anchorMessageId), [anchorMessageId, conversation]);
+    useEffect(() => conversation.reopenOnRewind(), [conversation]);
     useEffect(
         () => session.realtime.onConnect(() => void conversation.retry()),
         [conversation, session],

@@ -20,6 +20,8 @@ declare module "../../database/tables" {
             keyUpdatedAt: number;
             changeSequenceNumber: number | null;
         };
+        /** The commits that the group reflects, so that a rewind does not replay them. */
+        mlsAppliedCommits: { channelId: string; sequenceNumber: number; eventKey: string | null };
         /** Own messages of the current epoch until their event arrives: a sender cannot decrypt. */
         mlsOutgoingMessages: ApplicationMessage & {
             operationId: string;
@@ -105,6 +107,17 @@ export const e2eMigrations: Migration[] = [
         statements: [
             "create table encrypted_channels (id text primary key) without rowid",
             "insert into encrypted_channels select id from channels where e2e = 1",
+        ],
+    },
+    {
+        name: "chat-e2e-0003-applied-commits",
+        statements: [
+            `create table mls_applied_commits (
+                channel_id text not null,
+                sequence_number integer not null,
+                event_key text,
+                primary key (channel_id, sequence_number)
+            ) without rowid`,
         ],
     },
 ];

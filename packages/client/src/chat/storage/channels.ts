@@ -7,6 +7,7 @@ const CHANNEL_CONTENT_TABLES = [
     "messages",
     "unreadMessages",
     "messageDrafts",
+    "mlsAppliedCommits",
     "mlsGroups",
     "mlsNotices",
     "mlsOutgoingMessages",

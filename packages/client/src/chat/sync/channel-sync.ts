@@ -1,4 +1,5 @@
 import type { ChannelEvent, ChannelState, Message } from "../../api";
+import type { Unsubscribe } from "../../platform";
 import type { E2eContext } from "../e2e/e2e-context";
 import type { ReportProgress } from "../e2e/progress";
 import type { KeyedMutex } from "../keyed-mutex";
@@ -27,6 +28,8 @@ export interface ChannelSync {
     reconcileChannel: (state: ChannelState, row: ChannelRow | undefined) => Promise<void>;
     /** Stores the result of `fetchMessages`. Events wait meanwhile, so that it misses none. */
     loadMessages: (channelId: string, fetchMessages: () => Promise<Message[]>) => Promise<void>;
+    /** Fires after a rewind has replaced or renumbered the stored messages of a channel. */
+    onRewind: (listener: (channelId: string) => void) => Unsubscribe;
     /** Runs a task under the lock of a channel. The task must call none of the functions above. */
     runExclusive: KeyedMutex;
 }
@@ -37,6 +40,7 @@ export function createChannelSync(context: E2eContext): ChannelSync {
     // The server can be restored between two connections, so each one checks a cursor before use.
     const verifiedIds = new Set<string>();
     realtime.onConnect(() => verifiedIds.clear());
+    const rewindListeners = new Set<(channelId: string) => void>();
 
     /** Resolves 0 if the channel is not stored. A stored channel has at least one event. */
     async function getCursor(channelId: string): Promise<number> {
@@ -73,6 +77,7 @@ export function createChannelSync(context: E2eContext): ChannelSync {
             });
             if (!continuesFromCursor(channel, page.items)) {
                 await rewindChannel(context, channel);
+                for (const listener of rewindListeners) listener(channelId);
                 continue;
             }
             verifiedIds.add(channelId);
@@ -112,6 +117,10 @@ export function createChannelSync(context: E2eContext): ChannelSync {
 
     return {
         runExclusive,
+        onRewind(listener) {
+            rewindListeners.add(listener);
+            return () => rewindListeners.delete(listener);
+        },
         receiveEvent: (event) =>
             runExclusive(event.channelId, async () => {
                 // The ciphertext of an edit is delivered only on request.

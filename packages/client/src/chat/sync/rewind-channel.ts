@@ -4,6 +4,7 @@ import type { SessionContext } from "../../session";
 import type { ChannelRow } from "../storage/tables";
 
 import { getErrorCode } from "../../api";
+import { listAppliedCommits } from "../e2e/applied-commits";
 import { rewindNotices } from "../e2e/notices";
 import { updateChannel } from "../storage/channels";
 import { parseMessage, upsertMessages } from "../storage/messages";
@@ -45,7 +46,10 @@ async function reloadPlainChannel(context: SessionContext, channel: Channel): Pr
     });
 }
 
-/** Keeps every decrypted message and the MLS group, and replays from the last common message. */
+/**
+ * Keeps every decrypted message and the MLS group, and replays from the last common message or
+ * commit. The group would refuse a commit that it has already applied.
+ */
 async function rewindEncryptedChannel(context: SessionContext, channel: Channel): Promise<void> {
     const { database, userId } = context;
     const { id: channelId, joinedSequenceNumber, lastSequenceNumber } = channel;
@@ -57,7 +61,10 @@ async function rewindEncryptedChannel(context: SessionContext, channel: Channel)
     const messages = rows
         .map(parseMessage)
         .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
-    const commonSequenceNumber = await findCommonSequenceNumber(context, messages);
+    const messageSequenceNumber = await findCommonMessageNumber(context, messages);
+    const commonSequenceNumber =
+        (await findCommonCommitNumber(context, channelId, messageSequenceNumber)) ??
+        messageSequenceNumber;
     const cursor = Math.max(
         commonSequenceNumber,
         joinedSequenceNumber ? joinedSequenceNumber - 1 : lastSequenceNumber,
@@ -66,11 +73,13 @@ async function rewindEncryptedChannel(context: SessionContext, channel: Channel)
     await database.transaction().execute(async (transaction) => {
         await renumberMessages(transaction, messages, commonSequenceNumber);
         await rewindNotices(transaction, channelId, commonSequenceNumber);
-        await transaction
-            .deleteFrom("unreadMessages")
-            .where("channelId", "=", channelId)
-            .where("sequenceNumber", ">", commonSequenceNumber)
-            .execute();
+        for (const tableName of ["mlsAppliedCommits", "unreadMessages"] as const) {
+            await transaction
+                .deleteFrom(tableName)
+                .where("channelId", "=", channelId)
+                .where("sequenceNumber", ">", commonSequenceNumber)
+                .execute();
+        }
         await transaction.deleteFrom("channelMembers").where("channelId", "=", channelId).execute();
         await storeSnapshot(transaction, userId, channel);
         await updateChannel(transaction, channelId, { lastSequenceNumber: cursor });
@@ -84,7 +93,7 @@ async function rewindEncryptedChannel(context: SessionContext, channel: Channel)
 }
 
 /** Resolves the sequence number of the newest of `messages` that the server still has, or 0. */
-async function findCommonSequenceNumber(
+async function findCommonMessageNumber(
     { api }: SessionContext,
     messages: Message[],
 ): Promise<number> {
@@ -97,6 +106,23 @@ async function findCommonSequenceNumber(
         }
     }
     return 0;
+}
+
+/** Resolves the sequence number of the newest applied commit above `after` that the server has. */
+async function findCommonCommitNumber(
+    { api, database }: SessionContext,
+    channelId: string,
+    after: number,
+): Promise<number | undefined> {
+    const commits = await listAppliedCommits(database, channelId, after);
+    for (const { eventKey, sequenceNumber } of commits) {
+        const query = { after: sequenceNumber - 1, limit: 1 };
+        const [event] = (await api.listChannelEvents(channelId, query)).data.items;
+        if (event?.sequenceNumber === sequenceNumber && getEventKey(event) === eventKey) {
+            return sequenceNumber;
+        }
+    }
+    return undefined;
 }
 
 /**

@@ -17,6 +17,7 @@ import {
     parseCommit,
 } from "../../../mls";
 import { getNewestStoredIndex } from "../../storage/messages";
+import { insertAppliedCommit } from "../applied-commits";
 import { tryProtocolOperation } from "../e2e-context";
 import { fetchGroupInfo } from "../group-info";
 import { insertNotice } from "../notices";
@@ -55,6 +56,7 @@ export async function readCommit(
             changeSequenceNumber: hasJoined ? event.sequenceNumber : group.changeSequenceNumber,
         },
         async store(transaction) {
+            await insertAppliedCommit(transaction, channelId, event);
             // An accepted message precedes this commit in the log, so the rest are stale.
             await transaction
                 .deleteFrom("mlsOutgoingMessages")
