@@ -19,6 +19,7 @@ export { Icon, IconBadge, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
 export { BarHeader } from "./layout/BarHeader";
 export { FormHeader, FormScreen } from "./layout/FormScreen";
+export { PendingForm } from "./layout/PendingForm";
 export { Screen, useBottomInset } from "./layout/Screen";
 export { modalScreenOptions } from "./layout/screen-options";
 export { ScrollBody } from "./layout/ScrollBody";

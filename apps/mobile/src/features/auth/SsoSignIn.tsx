@@ -42,7 +42,7 @@ export function SsoSignIn({ email, orgName, serverUrl }: SsoSignInProps): ReactN
 
     return (
         <AuthLayout message={email} overline={orgName} title={t("sso.title")}>
-            <Button hasBrackets icon="finger-print" label={t("sso.continue")} onPress={signIn} />
+            <Button hasBrackets label={t("sso.continue")} onPress={signIn} />
             <FieldError message={errorText} />
             <Text variant="caption">{t("sso.hint")}</Text>
         </AuthLayout>

@@ -4,8 +4,7 @@ import { useMailbox, useSetMailSignature } from "@kontor/client/mail";
 import { SetMailSignatureBody } from "@kontor/client/schemas";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen, FormTextField, useSaveForm, useZodForm } from "../../components";
-import { PendingForm } from "./PendingForm";
+import { FormScreen, FormTextField, PendingForm, useSaveForm, useZodForm } from "../../components";
 
 export function MailSignatureScreen(): ReactNode {
     const { t } = useTranslation("mail");

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import {
     FormScreen,
     MenuRow,
-    QueryFallback,
+    PendingForm,
     Section,
     useSaveForm,
     useZodForm,
@@ -20,11 +20,7 @@ export function ProfileScreen(): ReactNode {
     const { t } = useTranslation("settings");
     const query = useAccount();
     if (query.data === undefined) {
-        return (
-            <FormScreen title={t("profile.title")}>
-                <QueryFallback query={query} />
-            </FormScreen>
-        );
+        return <PendingForm query={query} title={t("profile.title")} />;
     }
     return <ProfileForm account={query.data} />;
 }

@@ -89,7 +89,11 @@ function MissingMember(): ReactNode {
     const { t } = useTranslation("admin");
     const directory = useDirectorySync();
     return directory.isLoaded ? (
-        <EmptyState icon="person-outline" title={t("member.notFound")} />
+        <EmptyState
+            icon="person-outline"
+            message={t("member.missing.message")}
+            title={t("member.missing.title")}
+        />
     ) : (
         <QueryFallback query={directory} />
     );

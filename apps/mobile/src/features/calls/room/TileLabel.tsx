@@ -12,6 +12,7 @@ export function TileLabel({ children, label }: { children: ReactNode; label: str
                 {children}
                 <Text
                     className="shrink font-medium"
+                    ellipsizeMode="middle"
                     maxFontSizeMultiplier={1.4}
                     numberOfLines={1}
                     tone="primary"

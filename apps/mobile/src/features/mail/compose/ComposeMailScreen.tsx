@@ -14,8 +14,8 @@ import {
 } from "@kontor/client/mail";
 import { useTranslation } from "react-i18next";
 
+import { PendingForm } from "../../../components";
 import { useFormats } from "../../../i18n";
-import { PendingForm } from "../PendingForm";
 import { FULL_DATE_FIELDS, useHeaderFields } from "../use-header-fields";
 import { useOwnEmail } from "../use-own-email";
 import { DraftEditor } from "./DraftEditor";

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useOpenedDraft } from "@kontor/client/mail";
 import { useTranslation } from "react-i18next";
 
-import { PendingForm } from "../PendingForm";
+import { PendingForm } from "../../../components";
 import { DraftEditor } from "./DraftEditor";
 
 export function MailDraftScreen({ route }: StaticScreenProps<{ mailId: string }>): ReactNode {

@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 
-import { FormHeader, QueryFallback, Screen } from "../../components";
+import { QueryFallback } from "../states/QueryFallback";
+import { FormHeader } from "./FormScreen";
+import { Screen } from "./Screen";
 
 interface PendingFormProps extends ComponentProps<typeof QueryFallback> {
     title: string;
