@@ -27,6 +27,11 @@ const chatRows: Omit<Screen, "path">[] = [
         apiPath: /^\/search\/messages$/,
     },
     {
+        name: "chat-list-people",
+        steps: [["searchbox", "common:search", "so"]],
+        cleanupSteps: [["button", "common:clear"]],
+    },
+    {
         name: "chat-list-actions",
         steps: [longPress("procurement")],
     },

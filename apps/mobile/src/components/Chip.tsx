@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
-import { usePlatform } from "../platform";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 
@@ -14,14 +13,6 @@ interface ChipProps {
     onPress: () => void;
     role?: "button" | "radio";
     trailingIcon?: IconName;
-}
-
-interface FilterChipsProps<Value> {
-    /** Further chips, rendered after `options`. */
-    children?: ReactNode;
-    onChange: (value: Value) => void;
-    options: readonly { label: string; value: Value }[];
-    value: Value;
 }
 
 export function Chip({
@@ -58,47 +49,5 @@ export function Chip({
                 {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}
             </View>
         </Pressable>
-    );
-}
-
-/** A horizontally scrolling row of chips that includes the screen's edge padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-    return (
-        <View>
-            <ScrollView
-                contentContainerClassName="gap-1.5 px-4 py-1"
-                horizontal
-                keyboardShouldPersistTaps="handled"
-                showsHorizontalScrollIndicator={false}
-            >
-                {children}
-            </ScrollView>
-        </View>
-    );
-}
-
-export function FilterChips<Value extends string>({
-    children,
-    onChange,
-    options,
-    value,
-}: FilterChipsProps<Value>): ReactNode {
-    const { haptics } = usePlatform();
-    return (
-        <ChipRow>
-            {options.map((option) => (
-                <Chip
-                    isSelected={option.value === value}
-                    key={option.value}
-                    label={option.label}
-                    onPress={() => {
-                        haptics.play("selection");
-                        onChange(option.value);
-                    }}
-                    role="radio"
-                />
-            ))}
-            {children}
-        </ChipRow>
     );
 }

@@ -1,7 +1,8 @@
 export { Avatar, AvatarPhotoContext, AvatarStack } from "./Avatar";
 export { CountBadge, StatusBadge } from "./Badge";
 export { Button, type ButtonAction } from "./Button";
-export { Chip, ChipRow, FilterChips } from "./Chip";
+export { Chip } from "./Chip";
+export { ChipRow, FilterChips } from "./ChipRow";
 export { CornerBrackets } from "./CornerBrackets";
 export { DateTimeField } from "./forms/DateTimeField";
 export { FieldError } from "./forms/FieldError";
