@@ -31,6 +31,7 @@ export function AuditLogScreen(): ReactNode {
     const [selectedEntry, setSelectedEntry] = useState<AuditEntry>();
     const entries = useAuditEntries(filter);
     const exportAuditLog = useExportAuditLog();
+    const emptyStateKey = Object.values(filter).some(Boolean) ? "noMatches" : "empty";
 
     async function shareExport(): Promise<void> {
         const csv = await exportAuditLog.mutateAsync(filter);
@@ -62,13 +63,12 @@ export function AuditLogScreen(): ReactNode {
                 empty={
                     <EmptyState
                         icon="receipt-outline"
-                        message={t("empty.message")}
-                        title={t("empty.title")}
+                        message={t(`${emptyStateKey}.message`)}
+                        title={t(`${emptyStateKey}.title`)}
                     />
                 }
                 getKey={(entry) => entry.id}
                 header={<VerificationStatus />}
-                isFiltered={Object.values(filter).some(Boolean)}
                 items={entries.data}
                 query={entries}
                 renderItem={renderEntry}

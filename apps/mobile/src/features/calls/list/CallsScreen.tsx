@@ -78,7 +78,7 @@ export function CallsScreen(): ReactNode {
         <Screen>
             <TitleHeader title={t("title")} />
             <OfflineBanner message={t("offline")} />
-            <StartButtons />
+            <StartButtons hasBrackets={items !== undefined && items.length > 0} />
             <List
                 empty={
                     <EmptyState
@@ -100,7 +100,7 @@ export function CallsScreen(): ReactNode {
     );
 }
 
-function StartButtons(): ReactNode {
+function StartButtons({ hasBrackets }: { hasBrackets: boolean }): ReactNode {
     const { t } = useTranslation("calls");
     const navigation = useNavigation();
     const isOnline = useIsOnline();
@@ -109,7 +109,7 @@ function StartButtons(): ReactNode {
         <View className="flex-row flex-wrap gap-3 px-4 pb-1.5 pt-2">
             <Button
                 className="min-w-[45%] grow px-2"
-                hasBrackets
+                hasBrackets={hasBrackets}
                 icon="videocam"
                 isDisabled={!isOnline}
                 label={t("start")}

@@ -15,8 +15,8 @@ export function EncryptionSwitch({ hint, onChange, value }: EncryptionSwitchProp
     return (
         <Section hint={hint}>
             <SwitchRow
-                icon="lock-closed-outline"
-                iconTone="success"
+                icon={value ? "lock-closed-outline" : "lock-open-outline"}
+                iconTone={value ? "success" : undefined}
                 onChange={onChange}
                 title={t("title")}
                 value={value}
