@@ -58,7 +58,7 @@ it("returns to the managed key after a confirmation", async () => {
     await pressButton("Manage key");
 
     await pressButton("Return to the managed key");
-    await pressButton("Return");
+    await pressButton("Use managed key");
 
     expect(await screen.findByText("Managed key")).toBeOnTheScreen();
 });
