@@ -6,9 +6,11 @@ import { waitForShutdownSignal } from "./shutdown.ts";
 
 await runEntryPoint(async () => {
     const server = await createServer(createDependencies(parseConfig(process.env)));
+    // Without a listener, a signal would end the process while it already serves requests and jobs.
+    const shutdownSignal = waitForShutdownSignal();
     const { PORT: port } = await server.start(server.app);
     server.context.logger.info({ port }, "Kontor is listening");
 
-    await waitForShutdownSignal();
+    await shutdownSignal;
     await server.stop();
 });
