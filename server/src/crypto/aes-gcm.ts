@@ -19,17 +19,21 @@ export function deriveKey(key: Buffer, purpose: string): Buffer {
 
 /** Returns nonce, ciphertext and tag. Decryption requires the same `associatedData`. */
 export function encryptBytes(key: Buffer, plaintext: Buffer, associatedData: string): Buffer {
-    return Buffer.concat(encryptChunks(key, [plaintext], associatedData));
+    return Buffer.concat(encryptIntoChunks(key, plaintext, associatedData));
 }
 
-/** `encryptBytes` for large data: neither `chunks` nor the result is copied into one buffer. */
-export function encryptChunks(key: Buffer, chunks: Uint8Array[], associatedData: string): Buffer[] {
+/** `encryptBytes` for large data: the result is not copied into one buffer. */
+export function encryptIntoChunks(
+    key: Buffer,
+    plaintext: Buffer,
+    associatedData: string,
+): Buffer[] {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.from(associatedData));
-    const encryptedChunks = chunks.map((chunk) => cipher.update(chunk));
+    const ciphertext = cipher.update(plaintext);
     // In GCM, this only computes the tag and returns no bytes.
     cipher.final();
-    return [nonce, ...encryptedChunks, cipher.getAuthTag()];
+    return [nonce, ciphertext, cipher.getAuthTag()];
 }
 
 export function decryptBytes(key: Buffer, ciphertext: Buffer, associatedData: string): Buffer {

@@ -1,9 +1,10 @@
 import type { ObjectStorage } from "./object-storage.ts";
 
-import { createReadStream, createWriteStream } from "node:fs";
-import { mkdir, rm } from "node:fs/promises";
+import { createReadStream } from "node:fs";
+import { mkdir, open, rm } from "node:fs/promises";
 import path from "node:path";
-import { pipeline } from "node:stream/promises";
+
+import { pipeAndRelease } from "./release-buffers.ts";
 
 /** Several segments share one system call. */
 const STREAM_OPTIONS = { highWaterMark: 512 * 1024 };
@@ -13,9 +14,12 @@ export function createDirectoryStorage(rootDirectory: string): ObjectStorage {
         async writeObject(key, content) {
             const objectPath = path.join(rootDirectory, key);
             await mkdir(path.dirname(objectPath), { mode: 0o700, recursive: true });
-            const options = { ...STREAM_OPTIONS, flush: true, mode: 0o600 };
+            const file = await open(objectPath, "w", 0o600);
             try {
-                await pipeline(content, createWriteStream(objectPath, options));
+                await pipeAndRelease(
+                    content,
+                    file.createWriteStream({ ...STREAM_OPTIONS, flush: true }),
+                );
             } catch (error) {
                 // A partial object would occupy the last free space of a full disk.
                 await rm(objectPath, { force: true });

@@ -4,6 +4,8 @@ import assert from "node:assert";
 
 import { S3 } from "@aws-sdk/client-s3";
 
+import { releaseBuffer } from "./release-buffers.ts";
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 120_000;
 
@@ -44,7 +46,9 @@ export function createS3Storage({
             for await (const chunk of content) {
                 chunks.push(chunk);
             }
-            await client.putObject({ Body: Buffer.concat(chunks), Bucket: bucket, Key: key });
+            const body = Buffer.concat(chunks);
+            chunks.forEach(releaseBuffer);
+            await client.putObject({ Body: body, Bucket: bucket, Key: key });
         },
         async *readObject(key, { end, start }) {
             const { Body } = await client.getObject({

@@ -86,7 +86,7 @@ describe("a full disk", () => {
         const { config, storage } = server.context;
         const objectPath = path.join(config.STORAGE_DIRECTORY, "partial");
         async function* failAfterFirstChunk() {
-            yield content;
+            yield Buffer.alloc(PART_BYTES);
             await expect.poll(() => existsSync(objectPath)).toBe(true);
             throw new Error("No space");
         }

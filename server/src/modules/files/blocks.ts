@@ -1,41 +1,35 @@
 import type { ByteRange } from "../../storage/object-storage.ts";
 
+import { releaseBuffer } from "../../storage/release-buffers.ts";
+
 export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
 /**
- * Regroups `source` into blocks of `blockBytes`, of which only the last can be shorter. A block is
- * a list of views into the chunks of `source`, because each copy adds to the garbage collection.
+ * Regroups `source` into blocks of `blockBytes`, of which only the last can be shorter. All blocks
+ * share one buffer, so a block is valid only until the next one is requested.
  */
 export async function* splitIntoBlocks(
     source: ByteSource,
     blockBytes: number,
-): AsyncGenerator<Uint8Array[]> {
-    let slices: Uint8Array[] = [];
+): AsyncGenerator<Buffer> {
+    const block = Buffer.allocUnsafeSlow(blockBytes);
     let filledBytes = 0;
     for await (const chunk of source) {
         for (let offset = 0; offset < chunk.length;) {
             const slice = chunk.subarray(offset, offset + blockBytes - filledBytes);
-            slices.push(slice);
+            block.set(slice, filledBytes);
             filledBytes += slice.length;
             offset += slice.length;
             if (filledBytes === blockBytes) {
-                yield slices;
-                slices = [];
+                yield block;
                 filledBytes = 0;
             }
         }
     }
     if (filledBytes > 0) {
-        yield slices;
+        yield block.subarray(0, filledBytes);
     }
-}
-
-/** Copies only a block that has several slices. */
-export function joinSlices(slices: Uint8Array[]): Buffer {
-    const [slice] = slices;
-    return slice && slices.length === 1
-        ? Buffer.from(slice.buffer, slice.byteOffset, slice.length)
-        : Buffer.concat(slices);
+    releaseBuffer(block);
 }
 
 /** Returns the indexes of the first and the last block that `range` touches. */

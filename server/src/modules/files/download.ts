@@ -8,9 +8,9 @@ import type { FileRow } from "./repository.ts";
 import assert from "node:assert";
 import { once } from "node:events";
 import { Readable } from "node:stream";
-import { pipeline } from "node:stream/promises";
 
 import { ApiError } from "../../api/api-error.ts";
+import { pipeAndRelease } from "../../storage/release-buffers.ts";
 import { clampToBlock, getBlockRange } from "./blocks.ts";
 import { PART_BYTES, readPart } from "./parts.ts";
 import { authorizeRead } from "./policy.ts";
@@ -24,7 +24,7 @@ export async function openFile(
 ): Promise<Readable> {
     const file = await findFile(context.database, orgId, fileId);
     assert(file?.missingPartCount === 0, `Org ${orgId} has no complete file with id ${fileId}`);
-    return openRange(context, file, getFullRange(file));
+    return Readable.from(await openRange(context, file, getFullRange(file)), { objectMode: false });
 }
 
 export async function sendFile(
@@ -45,7 +45,8 @@ export async function sendFile(
     // RFC 9110 lets a server answer a malformed or multiple range with the whole content.
     const requestedRange = Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
     const { end, start } = requestedRange ?? getFullRange(file);
-    const content = await openRange(context, file, { end, start });
+    // Object mode passes each segment on unchanged. Byte mode would join buffered ones in a copy.
+    const content = Readable.from(await openRange(context, file, { end, start }));
     await recordRead?.();
     // A failure at the first segment can still be answered with an error status.
     await once(content, "readable");
@@ -57,14 +58,14 @@ export async function sendFile(
         .attachment()
         .type("application/octet-stream")
         .set({ "Accept-Ranges": "bytes", "Content-Length": end - start + 1 });
-    await pipeline(content, response);
+    await pipeAndRelease(content, response);
 }
 
 async function openRange(
     context: ServerContext,
     file: FileRow,
     range: ByteRange,
-): Promise<Readable> {
+): Promise<AsyncIterable<Buffer>> {
     const [dataKey, parts] = await Promise.all([
         context.keyRing.unwrapKey(file.orgId, file),
         listParts(context.database, file.id),
@@ -81,7 +82,7 @@ async function openRange(
             yield* readPart(context, dataKey, part, clampToBlock(range, PART_BYTES, partIndex));
         }
     }
-    return Readable.from(readParts(), { objectMode: false });
+    return readParts();
 }
 
 function getFullRange({ sizeBytes }: FileRow): ByteRange {

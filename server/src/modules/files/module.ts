@@ -6,6 +6,7 @@ import { z } from "zod";
 import { idParamsSchema } from "../../api/schemas.ts";
 import { defineRoute } from "../../http/route.ts";
 import { defineJob, defineJobHandler } from "../../jobs/job.ts";
+import { releaseAfterUse } from "../../storage/release-buffers.ts";
 import { cleanUpFiles } from "./clean-up.ts";
 import { sendFile } from "./download.ts";
 import { createFileDataHandler } from "./personal-data.ts";
@@ -49,7 +50,7 @@ export function createFilesModule(context: ServerContext): ServerModule {
                 handle: ({ caller, headers, params, request }) =>
                     uploadPart(context, caller, {
                         // A destroyed request could not carry the refusal of an oversized part.
-                        content: request.iterator({ destroyOnReturn: false }),
+                        content: releaseAfterUse(request.iterator({ destroyOnReturn: false })),
                         digest: Buffer.from(headers["content-sha256"], "hex"),
                         fileId: params.id,
                         partIndex: params.partIndex,

@@ -8,10 +8,11 @@ import { randomUUID } from "node:crypto";
 import {
     decryptBytes,
     deriveKey,
-    encryptChunks,
+    encryptIntoChunks,
     ENCRYPTION_OVERHEAD_BYTES,
 } from "../../crypto/aes-gcm.ts";
-import { clampToBlock, getBlockRange, joinSlices, splitIntoBlocks } from "./blocks.ts";
+import { releaseAfterUse } from "../../storage/release-buffers.ts";
+import { clampToBlock, getBlockRange, splitIntoBlocks } from "./blocks.ts";
 
 // Both sizes are part of the storage format.
 export const PART_BYTES = 4 * 1024 * 1024;
@@ -65,9 +66,12 @@ export async function* readPart(
         end: (lastIndex + 1) * ENCRYPTED_SEGMENT_BYTES - 1,
     });
     let segmentIndex = firstIndex;
-    for await (const slices of splitIntoBlocks(ciphertext, ENCRYPTED_SEGMENT_BYTES)) {
+    for await (const block of splitIntoBlocks(
+        releaseAfterUse(ciphertext),
+        ENCRYPTED_SEGMENT_BYTES,
+    )) {
         const { end, start } = clampToBlock(range, SEGMENT_BYTES, segmentIndex);
-        const segment = decryptBytes(partKey, joinSlices(slices), String(segmentIndex));
+        const segment = decryptBytes(partKey, block, String(segmentIndex));
         yield segment.subarray(start, end + 1);
         segmentIndex += 1;
     }
@@ -76,8 +80,8 @@ export async function* readPart(
 
 async function* encryptSegments(partKey: Buffer, plaintext: ByteSource): AsyncGenerator<Buffer> {
     let segmentIndex = 0;
-    for await (const slices of splitIntoBlocks(plaintext, SEGMENT_BYTES)) {
-        yield* encryptChunks(partKey, slices, String(segmentIndex));
+    for await (const segment of splitIntoBlocks(plaintext, SEGMENT_BYTES)) {
+        yield* encryptIntoChunks(partKey, segment, String(segmentIndex));
         segmentIndex += 1;
     }
 }

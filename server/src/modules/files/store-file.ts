@@ -23,11 +23,11 @@ export async function storeFile(
     const file = { id: randomUUID(), sizeBytes: 0 };
     const partIds: string[] = [];
     const source = content instanceof Uint8Array ? [content] : content;
-    for await (const slices of splitIntoBlocks(source, PART_BYTES)) {
+    for await (const block of splitIntoBlocks(source, PART_BYTES)) {
         partIds.push(
-            await writePart(context, dataKey, { orgId, partIndex: partIds.length }, slices),
+            await writePart(context, dataKey, { orgId, partIndex: partIds.length }, [block]),
         );
-        file.sizeBytes += slices.reduce((sum, slice) => sum + slice.length, 0);
+        file.sizeBytes += block.length;
     }
 
     const wrappedKey = await context.keyRing.wrapKey(orgId, dataKey);
