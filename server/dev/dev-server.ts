@@ -43,7 +43,7 @@ export async function startDevServer(environment: Environment): Promise<DevServe
         environment.PUBLIC_URL && config.PUBLIC_URL,
     );
     const dnsRecords = new Map<string, string>();
-    const dependencies = createDependencies(config);
+    const dependencies = await createDependencies(config);
     const server = await createServer({
         ...dependencies,
         clock,

@@ -8,7 +8,7 @@ import { createJanusMediaServer } from "./media/janus/janus-media-server.ts";
 import { createMailDependencies } from "./modules/mail/index.ts";
 import { createStorage } from "./storage/create-storage.ts";
 
-export function createDependencies(config: Config): ServerDependencies {
+export async function createDependencies(config: Config): Promise<ServerDependencies> {
     // PostgreSQL quotes row values in these fields of an error.
     const logger = pino({ level: config.LOG_LEVEL, redact: ["err.detail", "err.where"] });
     return {
@@ -18,6 +18,6 @@ export function createDependencies(config: Config): ServerDependencies {
         fetch,
         logger,
         mediaServer: createJanusMediaServer(config, logger),
-        storage: createStorage(config),
+        storage: await createStorage(config),
     };
 }

@@ -5,7 +5,7 @@ import { runEntryPoint } from "./operator-error.ts";
 import { waitForShutdownSignal } from "./shutdown.ts";
 
 await runEntryPoint(async () => {
-    const server = await createServer(createDependencies(parseConfig(process.env)));
+    const server = await createServer(await createDependencies(parseConfig(process.env)));
     // Without a listener, a signal would end the process while it already serves requests and jobs.
     const shutdownSignal = waitForShutdownSignal();
     const { PORT: port } = await server.start(server.app);

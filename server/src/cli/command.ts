@@ -59,7 +59,9 @@ export async function runWithContext(
     config: Config,
     callback: (context: ServerContext) => Promise<string>,
 ): Promise<string> {
-    const server = await createServer(createDependencies({ ...config, MULTI_PROCESS: false }));
+    const server = await createServer(
+        await createDependencies({ ...config, MULTI_PROCESS: false }),
+    );
     try {
         return await callback(server.context);
     } finally {

@@ -3,17 +3,18 @@ import type { ObjectStorage } from "./object-storage.ts";
 
 import { OperatorError } from "../operator-error.ts";
 import { createDirectoryStorage } from "./directory-storage.ts";
-import { createS3Storage } from "./s3-storage.ts";
 
-export function createStorage({
+export async function createStorage({
     S3_ACCESS_KEY_ID: accessKeyId,
     S3_BUCKET: bucket,
     S3_ENDPOINT: endpoint,
     S3_REGION: region,
     S3_SECRET_ACCESS_KEY: secretAccessKey,
     STORAGE_DIRECTORY: rootDirectory,
-}: Config): ObjectStorage {
+}: Config): Promise<ObjectStorage> {
     if (accessKeyId && bucket && endpoint && secretAccessKey) {
+        // The AWS SDK takes 6 MB of heap, which a process without S3 saves.
+        const { createS3Storage } = await import("./s3-storage.ts");
         return createS3Storage({ accessKeyId, bucket, endpoint, region, secretAccessKey });
     }
     if (accessKeyId ?? bucket ?? endpoint ?? secretAccessKey) {

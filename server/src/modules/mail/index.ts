@@ -1,7 +1,7 @@
 export { createMailDependencies, type MailDependencies } from "./dependencies.ts";
 export { parseMessage, tryParseMessage } from "./inbound/parse-message.ts";
 export { receiveMessage } from "./inbound/receive.ts";
-export { SmtpError } from "./inbound/smtp-listener.ts";
+export { SmtpError } from "./inbound/smtp-error.ts";
 export { setSignature, updateMail } from "./mailbox/changes.ts";
 export { createMailModule } from "./module.ts";
 export { saveDraft, sendMail } from "./outbound/submit.ts";

@@ -3,7 +3,6 @@ import type { ServerModule } from "../../server-module.ts";
 
 import { defineJobHandler } from "../../jobs/job.ts";
 import { createDownloadRecorder } from "../audit/index.ts";
-import { startSmtpListener } from "./inbound/smtp-listener.ts";
 import { sendEventMail } from "./itip/send-event-mail.ts";
 import { findOwnMailId } from "./mailbox/policy.ts";
 import { relayJob } from "./outbound/queue.ts";
@@ -27,7 +26,11 @@ export function createMailModule(context: ServerContext): ServerModule {
             sendEventMail(context, transaction, cipher, change),
         portListener: {
             variableName: "SMTP_PORT",
-            listen: (port) => startSmtpListener(context, port),
+            async listen(port) {
+                // The listener's libraries take 14 MB of heap, which a process without it saves.
+                const { startSmtpListener } = await import("./inbound/smtp-listener.ts");
+                return startSmtpListener(context, port);
+            },
         },
     };
 }

@@ -18,18 +18,9 @@ import {
 import { findRecipients } from "../mailbox/mailbox.ts";
 import { checkDmarc } from "./authentication.ts";
 import { receiveMessage } from "./receive.ts";
+import { SmtpError } from "./smtp-error.ts";
 
 const CLOSE_TIMEOUT_MS = 10_000;
-
-/** smtp-server answers with the `responseCode` and `message` of an error. */
-export class SmtpError extends Error {
-    readonly responseCode: number;
-
-    constructor(responseCode: number, message: string) {
-        super(message);
-        this.responseCode = responseCode;
-    }
-}
 
 export async function startSmtpListener(
     context: ServerContext,
