@@ -1,9 +1,9 @@
-import type { ComponentProps } from "react";
-
 import { ApiError } from "@kontor/client/api";
 import { screen, userEvent } from "@testing-library/react-native";
+import { type ComponentProps, useState } from "react";
 
 import { renderComponent } from "../../test/render-component";
+import { Button } from "./Button";
 import { List } from "./List";
 import { Text } from "./Text";
 
@@ -35,6 +35,28 @@ test("shows no results when a filter matches nothing", async () => {
     await renderList({ isFiltered: true, items: [] });
 
     expect(screen.getByText("No results")).toBeOnTheScreen();
+});
+
+test("keeps the header mounted when the items arrive", async () => {
+    function LoadingList() {
+        const [items, setItems] = useState<string[]>();
+        return (
+            <List
+                empty={null}
+                getKey={(item) => item}
+                header={<Button label="Load" onPress={() => setItems(["Rota.xlsx"])} />}
+                items={items}
+                renderItem={(item) => <Text>{item}</Text>}
+            />
+        );
+    }
+    await renderComponent(<LoadingList />);
+    const headerButton = screen.getByRole("button", { name: "Load" });
+
+    await userEvent.press(headerButton);
+
+    await screen.findByText("Rota.xlsx");
+    expect(headerButton).toBeOnTheScreen();
 });
 
 test("shows the offline state when nothing is cached", async () => {

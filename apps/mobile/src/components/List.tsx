@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { getErrorCode } from "@kontor/client/api";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { RefreshControl, View } from "react-native";
 
 import { useTheme } from "../theme";
 import { Button } from "./Button";
@@ -20,7 +20,7 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "te
     /** Follows the last row of a list without pages. */
     footer?: ReactElement;
     getKey: (item: Item) => string;
-    /** Scrolls with the rows and remounts when `items` empties, so a search field belongs outside. */
+    /** Scrolls with the rows. */
     header?: ReactElement;
     /** True while a search or filter narrows `items`, so that none means "No results". */
     isFiltered?: boolean;
@@ -57,53 +57,51 @@ export function List<Item>({
     const bottomInset = useBottomInset();
     const refreshItems = onRefresh ?? query?.refetch;
     const refresh = useAsyncAction(() => refreshItems?.());
-    const scrollProps = {
-        keyboardDismissMode: "on-drag",
-        keyboardShouldPersistTaps: "handled",
-        refreshControl: refreshItems && (
-            <RefreshControl
-                colors={[colors.accentText]}
-                onRefresh={refresh.runAction}
-                progressBackgroundColor={colors.surfaceElevated}
-                refreshing={refresh.isPending}
-                tintColor={colors.textMuted}
-            />
-        ),
-        testID,
-    } as const;
+    const hasItems = items !== undefined && items.length > 0;
+    const emptyState = isFiltered ? <NoResults /> : empty;
 
-    if (items === undefined || items.length === 0) {
-        const emptyState = isFiltered ? <NoResults /> : empty;
-        return (
-            <ScrollView contentContainerClassName="grow" {...scrollProps}>
-                {header}
-                {items === undefined ? <QueryFallback query={query} /> : emptyState}
-            </ScrollView>
-        );
-    }
+    // One FlashList renders every state. A remounted header would lose its focus and a running tap.
     return (
         <>
-            {query && !isFiltered && hasRefreshFailed(query) && (
+            {hasItems && query && !isFiltered && hasRefreshFailed(query) && (
                 <RefreshFailedBanner onRetry={query.refetch} />
             )}
             <FlashList
-                contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
+                contentContainerStyle={
+                    hasItems ? { paddingBottom: bottomInset + 12 } : { flexGrow: 1 }
+                }
                 data={items}
                 getItemType={getItemType}
+                keyboardDismissMode="on-drag"
+                keyboardShouldPersistTaps="handled"
                 keyExtractor={getKey}
-                ListFooterComponent={footer ?? (query && <PagingFooter query={query} />)}
+                ListEmptyComponent={<>{items ? emptyState : <QueryFallback query={query} />}</>}
+                ListFooterComponent={
+                    hasItems ? (footer ?? (query && <PagingFooter query={query} />)) : undefined
+                }
                 ListHeaderComponent={header}
                 // FlashList's default anchors the first visible row, which hides a row that moves to index 0.
                 maintainVisibleContentPosition={{ disabled: true }}
                 onEndReached={() => {
-                    if (query?.hasNextPage && !query.isFetchingNextPage) {
+                    if (hasItems && query?.hasNextPage && !query.isFetchingNextPage) {
                         query.fetchNextPage?.();
                     }
                 }}
+                refreshControl={
+                    refreshItems && (
+                        <RefreshControl
+                            colors={[colors.accentText]}
+                            onRefresh={refresh.runAction}
+                            progressBackgroundColor={colors.surfaceElevated}
+                            refreshing={refresh.isPending}
+                            tintColor={colors.textMuted}
+                        />
+                    )
+                }
                 renderItem={({ index, item }) => (
                     <View className="px-4 py-1">{renderItem(item, index)}</View>
                 )}
-                {...scrollProps}
+                testID={testID}
             />
         </>
     );
