@@ -21,14 +21,21 @@ const INITIAL_HEIGHT = 120;
 /** A taller page scrolls inside its view, which bounds the memory of the view's surface. */
 const MAX_HEIGHT = 20_000;
 
-export function MailBody({ mail }: { mail: MailMessage }): ReactNode {
+interface MailBodyProps {
+    /** Appears once the body's height is known, so that it does not move during a tap. */
+    footer: ReactNode;
+    mail: MailMessage;
+}
+
+export function MailBody({ footer, mail }: MailBodyProps): ReactNode {
     const { t } = useTranslation("mail");
     const { WebView } = usePlatform();
     const { scheme } = useTheme();
     const { showError } = useToast();
     const openFile = useOpenFile();
     const openLink = useOpenLink(mail);
-    const [height, setHeight] = useState(INITIAL_HEIGHT);
+    const [measuredHeight, setMeasuredHeight] = useState<number>();
+    const height = measuredHeight ?? INITIAL_HEIGHT;
     const [loadsRemoteImages, setLoadsRemoteImages] = useState(false);
     const inlineImageUris = useInlineImageUris(mail.inlineImages);
     const html = useMemo(
@@ -49,7 +56,7 @@ export function MailBody({ mail }: { mail: MailMessage }): ReactNode {
     function handleMessage(text: string): void {
         const message = parsePageMessage(text);
         if (message?.type === "height") {
-            setHeight(message.height + 1);
+            setMeasuredHeight(message.height + 1);
         } else if (message?.type === "link") {
             openLink(message.url).catch(showError);
         } else if (message?.type === "image") {
@@ -77,6 +84,7 @@ export function MailBody({ mail }: { mail: MailMessage }): ReactNode {
                     onMessage={handleMessage}
                 />
             </View>
+            {measuredHeight !== undefined && footer}
         </>
     );
 }

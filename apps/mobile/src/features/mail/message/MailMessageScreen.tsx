@@ -53,6 +53,7 @@ function MessageView({ mail }: { mail: MailMessage }): ReactNode {
     });
     useEffect(() => markRead(), []);
 
+    const attachmentList = <AttachmentList files={mail.attachments} />;
     return (
         <Screen>
             <BarHeader
@@ -76,11 +77,13 @@ function MessageView({ mail }: { mail: MailMessage }): ReactNode {
                     <InvitationCard invitation={invitation} key={invitation.eventId} />
                 ))}
                 {mail.deliveryFailure ? (
-                    <DeliveryFailureCard failure={mail.deliveryFailure} />
+                    <>
+                        <DeliveryFailureCard failure={mail.deliveryFailure} />
+                        {attachmentList}
+                    </>
                 ) : (
-                    <MailBody mail={mail} />
+                    <MailBody footer={attachmentList} mail={mail} />
                 )}
-                <AttachmentList files={mail.attachments} />
             </ScrollView>
             {!mail.deliveryFailure && <ResponseBar mail={mail} />}
         </Screen>
