@@ -6,6 +6,7 @@ import { randomUUID } from "node:crypto";
 import { createTestOrg } from "@kontor/testing/test-org";
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { pressButton } from "./interactions";
 import { renderApp, signInOtherDevice } from "./render-app";
 
 interface TestChannel {
@@ -48,10 +49,6 @@ export async function renderConversation(member: TestMember): ReturnType<typeof 
     return app;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-    await fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 export async function enterMessage(text: string): Promise<void> {
     const input = await screen.findByLabelText("Message #handover");
     const selection = { end: text.length, start: text.length };
@@ -62,8 +59,4 @@ export async function enterMessage(text: string): Promise<void> {
 export async function sendMessage(text: string): Promise<void> {
     await enterMessage(text);
     await pressButton("Send");
-}
-
-export async function openMessageMenu(text: string): Promise<void> {
-    await fireEvent(await screen.findByText(text), "longPress");
 }

@@ -17,6 +17,11 @@ jest.mock(
         jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,
 );
 
+// Metro bundles the source. Babel finds no worklets in the compiled file that Jest resolves.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+    jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
+
 // There is no layout engine, and FlashList renders no items without sizes.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
     ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

@@ -19,6 +19,11 @@ const openDevices: TestClient[] = [];
 
 configure({ asyncUtilTimeout: 25_000 });
 
+beforeAll(() => {
+    // Updates from the server arrive outside `act`, of which React would warn.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
     await cleanup();
     await Promise.all(openDevices.splice(0).map((device) => device.close()));

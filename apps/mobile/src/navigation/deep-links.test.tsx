@@ -2,7 +2,8 @@ import { createTestOrg } from "@kontor/testing/test-org";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { createTestChannel, pressButton } from "../../test/chat-fixtures";
+import { createTestChannel } from "../../test/chat-fixtures";
+import { pressButton } from "../../test/interactions";
 import { renderApp } from "../../test/render-app";
 import { submitCredentials } from "../../test/sign-in";
 

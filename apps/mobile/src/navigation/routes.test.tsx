@@ -2,9 +2,10 @@ import type { TestClient } from "@kontor/testing/test-client";
 import type { NavigationState, PartialState } from "@react-navigation/native";
 
 import { createTestClient } from "@kontor/testing/test-client";
-import { configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { configure, render, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeAppPlatform } from "../../test/fake-app-platform";
+import { pressButton } from "../../test/interactions";
 import {
     compileNativeStyles,
     installNativeStyles,
@@ -34,11 +35,6 @@ jest.mock("@react-navigation/native", () => {
         },
     };
 });
-
-// Metro bundles the source. Babel finds no worklets in the compiled file that Jest resolves.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-    jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
-);
 
 const consoleSpies = (["error", "log", "warn"] as const).map((name) => jest.spyOn(console, name));
 const routePaths = new Map(listRoutePaths(rootStack).map((path) => [path.at(-1), path]));
@@ -122,9 +118,7 @@ test.each(Object.keys(ROUTE_CASES))("renders %s with its native styles", async (
 test("renders a running call with its native styles", async () => {
     await renderRoute("Call");
 
-    await fireEvent.press(
-        await screen.findByRole("button", { disabled: false, name: /^(Join|Start) call/ }),
-    );
+    await pressButton(/^(Join|Start) call/);
     await screen.findByRole("button", { name: "Leave" });
 
     expect([...listStyleFaults(), ...listConsoleMessages()]).toEqual([]);

@@ -1,9 +1,8 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../../test/chat-fixtures";
+import { fillField, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
-import { fillField } from "../../../test/sign-in";
 
 const TOKEN = "kontor-dev-token";
 
@@ -15,7 +14,7 @@ async function openAdmin({ hasOwnKey = false } = {}) {
         await session.api.connectOrgKey({ ...key, token: TOKEN });
     }
     await renderApp(admin);
-    await userEvent.press(await screen.findByRole("tab", { name: /^More/ }));
+    await pressControl("tab", /^More/);
     await pressButton(/^\W*Admin/);
 }
 

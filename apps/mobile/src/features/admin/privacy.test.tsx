@@ -1,11 +1,12 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 
 async function pressButtons(...names: (RegExp | string)[]) {
     for (const name of names) {
-        await userEvent.press(await screen.findByRole("button", { name }));
+        await pressButton(name);
     }
 }
 
@@ -17,7 +18,7 @@ async function openMore() {
     const { api } = (await signInOtherDevice(admin)).session;
     await api.deactivateMember((await org.createMember({ displayName: "Peter Roth" })).id);
     await renderApp(admin);
-    await userEvent.press(await screen.findByRole("tab", { name: /^More/ }));
+    await pressControl("tab", /^More/);
     return api;
 }
 
@@ -32,7 +33,7 @@ it("offers the archive when the export is ready", async () => {
 it("sets a retention period only after the confirmation", async () => {
     const api = await openMore();
     await pressButtons(/^\W*Admin/, /Retention/, /Messages/);
-    await userEvent.press(await screen.findByRole("radio", { name: "10 years" }));
+    await pressControl("radio", "10 years");
     await screen.findByText(/^Nothing is that old yet/);
     expect((await api.getRetentionPolicy()).data.messageDays).toBeNull();
 

@@ -1,9 +1,9 @@
 import { createTestOrg } from "@kontor/testing/test-org";
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../../test/chat-fixtures";
+import { fillField, pressButton } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
-import { fillField, submitCredentials } from "../../../test/sign-in";
+import { submitCredentials } from "../../../test/sign-in";
 
 it("signs in with an address that has capitals and spaces", async () => {
     const member = await (await createTestOrg()).createMember();

@@ -1,8 +1,9 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
 
 import { expoCalendarMock, listNativeEvents } from "../../../test/expo-calendar-mock";
+import { fillField, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 import { createDeviceCalendar } from "../../platform/device-calendar";
 
@@ -16,26 +17,22 @@ jest.mock(
 const START = dayjs().add(1, "day").hour(10).startOf("hour");
 const EVENT = { end: START.add(1, "hour").toJSON(), start: START.toJSON(), title: "Ward round" };
 
-async function pressControl(role: string, name: RegExp | string) {
-    await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 /** Opens the form on the real expo-calendar adapter, and switches sync on. */
 async function openFormWithSync() {
     const { platform } = await renderApp(await (await createTestOrg()).createMember());
     Object.assign(platform.deviceCalendar, createDeviceCalendar(platform.secureStorage));
     platform.dateTimePicker = { kind: "dialog", open: ({ onChange }) => onChange(START.toDate()) };
     await pressControl("tab", "Calendar");
-    await pressControl("button", "New event");
+    await pressButton("New event");
     await pressControl("switch", /Sync to device calendar/);
 }
 
 it("writes an event for tomorrow at 10:00 to the device calendar", async () => {
     await openFormWithSync();
 
-    await userEvent.paste(screen.getByLabelText("Title"), EVENT.title);
-    await pressControl("button", /^Start date/);
-    await pressControl("button", "Save");
+    await fillField("Title", EVENT.title);
+    await pressButton(/^Start date/);
+    await pressButton("Save");
 
     const expectedEvent = {
         endDate: new Date(EVENT.end),
@@ -62,12 +59,12 @@ it("changes one occurrence of a series from the agenda", async () => {
     await renderApp(member);
     await pressControl("tab", "Calendar");
     await pressControl("radio", "Agenda");
-    await pressControl("button", /Ward round/);
+    await pressButton(/Ward round/);
 
-    await pressControl("button", "Edit");
-    await pressControl("button", "Only this event");
-    await userEvent.paste(await screen.findByLabelText("Title"), "Audit");
-    await pressControl("button", "Save");
+    await pressButton("Edit");
+    await pressButton("Only this event");
+    await fillField("Title", "Audit");
+    await pressButton("Save");
 
     await screen.findByRole("heading", { name: "Audit" });
     expect((await api.getEvent(data.event.id)).data).toMatchObject({
@@ -83,9 +80,9 @@ it("keeps the typed text of an event that another device deletes", async () => {
     await renderApp(member);
     await pressControl("tab", "Calendar");
     await pressControl("radio", "Agenda");
-    await pressControl("button", /Ward round/);
-    await pressControl("button", "Edit");
-    await userEvent.paste(await screen.findByLabelText("Notes"), "Two discharges");
+    await pressButton(/Ward round/);
+    await pressButton("Edit");
+    await fillField("Notes", "Two discharges");
 
     await api.deleteEvent(data.event.id);
 
@@ -101,13 +98,13 @@ it("asks before it changes the dates of a series", async () => {
     await renderApp(member);
     await pressControl("tab", "Calendar");
     await pressControl("radio", "Agenda");
-    await pressControl("button", /Ward round/);
-    await pressControl("button", "Edit");
-    await pressControl("button", "The whole series");
-    await pressControl("button", /Repeat/);
+    await pressButton(/Ward round/);
+    await pressButton("Edit");
+    await pressButton("The whole series");
+    await pressButton(/Repeat/);
     await pressControl("radio", /Every month/);
 
-    await pressControl("button", "Save");
+    await pressButton("Save");
 
     expect(await screen.findByText("Change the series’ dates?")).toBeOnTheScreen();
 });
@@ -118,9 +115,9 @@ it("copies the invite link when a meeting's call is started", async () => {
     const { platform } = await renderApp(member);
     await pressControl("tab", "Calendar");
     await pressControl("radio", "Agenda");
-    await pressControl("button", /Ward round/);
+    await pressButton(/Ward round/);
 
-    await pressControl("button", "Start call");
+    await pressButton("Start call");
 
     await screen.findByText("Invite link copied");
     expect(platform.clipboard.writeText).toHaveBeenCalledWith(expect.stringContaining("/call#"));

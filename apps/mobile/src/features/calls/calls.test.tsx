@@ -1,17 +1,14 @@
 import type { TestClient } from "@kontor/testing/test-client";
 
 import { createTestOrg } from "@kontor/testing/test-org";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
+import { fillField, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
-
-async function pressEnabledButton(name: RegExp | string): Promise<void> {
-    await fireEvent.press(await screen.findByRole("button", { disabled: false, name }));
-}
 
 async function openCallsTab() {
     const app = await renderApp(await (await createTestOrg()).createMember());
-    await fireEvent.press(await screen.findByRole("tab", { name: "Calls" }));
+    await pressControl("tab", "Calls");
     await screen.findByText("No calls yet");
     return app;
 }
@@ -42,13 +39,10 @@ async function pasteLinkAsGuest(
     const { url } = (await host.session.api.getCallLink(callId)).data;
     await prepareCall(host, callId);
     await renderApp();
-    await pressEnabledButton("Join a call as a guest");
-    await fireEvent.changeText(
-        await screen.findByLabelText("Call link"),
-        url.replace(/^.*(?=\/call#)/, member.serverUrl),
-    );
-    await pressEnabledButton("Continue");
-    await pressEnabledButton("Use this server");
+    await pressButton("Join a call as a guest");
+    await fillField("Call link", url.replace(/^.*(?=\/call#)/, member.serverUrl));
+    await pressButton("Continue");
+    await pressButton("Use this server");
 }
 
 test("cannot start a call offline", async () => {
@@ -63,14 +57,14 @@ test("keeps a minimised call and its audio session until the member leaves", asy
     const { platform } = await openCallsTab();
     const stopAudioSession = jest.fn();
     jest.mocked(platform.callAudio.startSession).mockReturnValue(stopAudioSession);
-    await pressEnabledButton("Start call");
-    await pressEnabledButton("Join call");
+    await pressButton("Start call");
+    await pressButton("Join call");
     await screen.findByText(/ · 1 of 50/);
 
-    await pressEnabledButton("Minimise");
+    await pressButton("Minimise");
     await screen.findByRole("button", { name: "Return to Your call" });
     expect(stopAudioSession).not.toHaveBeenCalled();
-    await pressEnabledButton("Leave");
+    await pressButton("Leave");
 
     expect(await screen.findByText(/^Call · 1 min/)).toBeVisible();
     expect(stopAudioSession).toHaveBeenCalledTimes(1);
@@ -80,11 +74,11 @@ test("joins muted, with a link to the settings, when permissions are denied", as
     const { platform } = await openCallsTab();
     jest.spyOn(platform.webRtc, "captureDevice").mockResolvedValue("denied");
     const openSettings = jest.spyOn(platform.links, "openSettings");
-    await pressEnabledButton("Start call");
-    await pressEnabledButton("Join call");
+    await pressButton("Start call");
+    await pressButton("Join call");
     await screen.findByRole("button", { name: "You, muted" });
 
-    await pressEnabledButton("Settings");
+    await pressButton("Settings");
 
     expect(screen.getByText("Kontor can’t use your camera or microphone.")).toBeVisible();
     expect(openSettings).toHaveBeenCalled();
@@ -94,8 +88,8 @@ test("rings for a DM call, and lists the caller after accepting", async () => {
     const { platform } = await receiveDirectCall();
     expect(platform.callAudio.playRingtone).toHaveBeenCalled();
 
-    await pressEnabledButton("Accept");
-    await pressEnabledButton("Participants");
+    await pressButton("Accept");
+    await pressButton("Participants");
 
     expect(await screen.findByRole("button", { name: /^Sofia Duarte, Host/ })).toBeOnTheScreen();
 });
@@ -103,9 +97,9 @@ test("rings for a DM call, and lists the caller after accepting", async () => {
 test("shows a declined call in the conversation", async () => {
     await receiveDirectCall();
 
-    await pressEnabledButton("Decline");
+    await pressButton("Decline");
     await waitFor(() => expect(screen.queryByText("Incoming call")).toBeNull());
-    await pressEnabledButton(/Sofia Duarte/);
+    await pressButton(/Sofia Duarte/);
 
     expect(await screen.findByText("Declined call")).toBeOnTheScreen();
 });
@@ -115,8 +109,8 @@ test("lets a guest wait for admission", async () => {
         session.api.updateCall(callId, { isAdmissionRequired: true }),
     );
 
-    await fireEvent.changeText(await screen.findByLabelText(/name/i), "F. Bianchi");
-    await pressEnabledButton("Join call");
+    await fillField(/name/i, "F. Bianchi");
+    await pressButton("Join call");
 
     expect(await screen.findByText("Waiting for the host")).toBeVisible();
 });

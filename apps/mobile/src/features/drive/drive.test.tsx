@@ -3,9 +3,10 @@ import type { Session } from "@kontor/client/session";
 import { randomUUID } from "node:crypto";
 
 import { createTestOrg } from "@kontor/testing/test-org";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { createTestChannel, pressButton, renderConversation } from "../../../test/chat-fixtures";
+import { createTestChannel, renderConversation } from "../../../test/chat-fixtures";
+import { fillField, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 
 async function addFile({ api }: Session, name: string): Promise<void> {
@@ -21,7 +22,7 @@ async function renderDrive() {
     await org.createMember({ displayName: "Marek Kowalski" });
     await addFile((await signInOtherDevice(anna)).session, "Report.pdf");
     const app = await renderApp(anna);
-    await fireEvent.press(await screen.findByRole("tab", { name: "Drive" }));
+    await pressControl("tab", "Drive");
     await screen.findByText("Report.pdf");
     return app;
 }
@@ -48,7 +49,7 @@ it("moves a file into a new folder", async () => {
     await renderDrive();
     await pressButton("Add");
     await pressButton("New folder");
-    await fireEvent.changeText(await screen.findByLabelText("Name"), "Ward 4");
+    await fillField("Name", "Ward 4");
     await pressButton("Create");
 
     await pressButton("Options for Report.pdf");
@@ -66,7 +67,7 @@ it("shares a file and changes the access", async () => {
     await pressButton("Options for Report.pdf");
     await pressButton("Share");
     await pressButton("Add people");
-    await fireEvent.press(await screen.findByRole("checkbox", { name: /Marek/ }));
+    await pressControl("checkbox", /Marek/);
     await pressButton("Share");
 
     await pressButton(/Marek/);
@@ -81,7 +82,7 @@ it("restores a file from the trash", async () => {
     await pressButton("Move to trash");
     await screen.findByText("No files");
 
-    await fireEvent.press(screen.getByRole("radio", { name: "Trash" }));
+    await pressControl("radio", "Trash");
     await pressButton("Options for Report.pdf");
     await pressButton("Restore");
 

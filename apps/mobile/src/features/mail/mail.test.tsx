@@ -1,7 +1,8 @@
 import { deliverMail, listRelayedMail } from "@kontor/testing/mail";
 import { createTestOrg } from "@kontor/testing/test-org";
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { fillField, longPressText, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp } from "../../../test/render-app";
 
 const INVITATION = [
@@ -15,19 +16,11 @@ const INVITATION = [
     "END:VCALENDAR",
 ].join("\r\n");
 
-async function pressControl(role: string, name: RegExp | string) {
-    await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function pasteText(label: string, text: string) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 async function openMailbox() {
     const member = await (await createTestOrg()).createMember();
     const app = await renderApp(member);
     await pressControl("tab", /More/);
-    await pressControl("button", /Mail/);
+    await pressButton(/Mail/);
     await screen.findByText("No messages");
     return { ...app, member };
 }
@@ -36,8 +29,8 @@ it("accepts an invitation that arrives while the inbox is open", async () => {
     const { member } = await openMailbox();
     await deliverMail(member, { icalEvent: INVITATION, subject: "Board" });
 
-    await pressControl("button", /Board/);
-    await pressControl("button", "Accept");
+    await pressButton(/Board/);
+    await pressButton("Accept");
 
     expect(await screen.findByRole("button", { name: "Accepted" })).toBeOnTheScreen();
 });
@@ -49,10 +42,10 @@ it("replies to an invitation in the app's language", async () => {
         localization.getLanguageTags = () => ["de-DE"];
     });
     await pressControl("tab", /Mehr/);
-    await pressControl("button", /E-Mail/);
-    await pressControl("button", /Board/);
+    await pressButton(/E-Mail/);
+    await pressButton(/Board/);
 
-    await pressControl("button", "Zusagen");
+    await pressButton("Zusagen");
 
     await waitFor(async () =>
         expect(await listRelayedMail(member)).toEqual([
@@ -61,16 +54,29 @@ it("replies to an invitation in the app's language", async () => {
     );
 });
 
+it("lists the attachments only once the body has its height", async () => {
+    const { member } = await openMailbox();
+    const attachments = [{ content: "cGRm", filename: "Report.pdf" }];
+    await deliverMail(member, { attachments, subject: "Board", text: "Attached." });
+    await pressButton(/Board/);
+    const body = await screen.findByLabelText("Message");
+    expect(screen.queryByText("Report.pdf")).toBeNull();
+
+    await fireEvent(body, "message", JSON.stringify({ height: 40, type: "height" }));
+
+    expect(screen.getByText("Report.pdf")).toBeOnTheScreen();
+});
+
 it("undoes the archiving of a message that a search found", async () => {
     const { member } = await openMailbox();
     await deliverMail(member, { subject: "Türmaße" });
-    await pressControl("button", "Search mail");
-    await pasteText("Search", "turm");
-    await pressControl("button", /Türmaße/);
-    await pressControl("button", "Archive");
+    await pressButton("Search mail");
+    await fillField("Search", "turm");
+    await pressButton(/Türmaße/);
+    await pressButton("Archive");
     await screen.findByText("Archive");
 
-    await pressControl("button", "Undo");
+    await pressButton("Undo");
 
     await waitFor(() => expect(screen.queryByText("Archive")).toBeNull());
 });
@@ -78,11 +84,11 @@ it("undoes the archiving of a message that a search found", async () => {
 it("archives the selected messages together", async () => {
     const { member } = await openMailbox();
     for (const subject of ["Rota", "Budget", "Audit"]) await deliverMail(member, { subject });
-    await userEvent.longPress(await screen.findByRole("button", { name: /Audit/ }));
-    await pressControl("button", "Select");
+    await longPressText("Audit");
+    await pressButton("Select");
     await pressControl("checkbox", /Rota/);
 
-    await pressControl("button", "Archive");
+    await pressButton("Archive");
 
     await screen.findByText("Archived");
     await waitFor(() => expect(screen.queryAllByText(/^(Audit|Rota)$/)).toEqual([]));
@@ -92,13 +98,13 @@ it("archives the selected messages together", async () => {
 it("sends a draft that was written offline to a pasted list", async () => {
     const { member, platform, setOnline } = await openMailbox();
     await setOnline(false);
-    await pressControl("button", "New message");
-    await pasteText("To", "Max <max@outside.example>; eva@outside.example");
-    await pasteText("Subject", "Rota");
-    await pressControl("button", "Close");
+    await pressButton("New message");
+    await fillField("To", "Max <max@outside.example>; eva@outside.example");
+    await fillField("Subject", "Rota");
+    await pressButton("Close");
     await pressControl("radio", "Drafts");
-    await pressControl("button", /Rota/);
-    await pressControl("button", "Send");
+    await pressButton(/Rota/);
+    await pressButton("Send");
     await screen.findByText("Sends when you reconnect");
 
     await setOnline(true);
@@ -113,15 +119,15 @@ it("sends a draft that was written offline to a pasted list", async () => {
 
 it("starts a new message with the saved signature", async () => {
     await openMailbox();
-    await pressControl("button", "Back");
-    await pressControl("button", /Settings/);
-    await pressControl("button", /Signature/);
-    await pasteText("Signature", "Ward 4");
-    await pressControl("button", "Save");
-    await pressControl("button", "Back");
+    await pressButton("Back");
+    await pressButton(/Settings/);
+    await pressButton(/Signature/);
+    await fillField("Signature", "Ward 4");
+    await pressButton("Save");
+    await pressButton("Back");
 
-    await pressControl("button", /Mail/);
-    await pressControl("button", "New message");
+    await pressButton(/Mail/);
+    await pressButton("New message");
 
     expect(await screen.findByLabelText("Message")).toHaveDisplayValue(/Ward 4/);
 });
@@ -130,11 +136,11 @@ it("invites an outside guest from the event form", async () => {
     const member = await (await createTestOrg()).createMember();
     await renderApp(member);
     await pressControl("tab", "Calendar");
-    await pressControl("button", "New event");
-    await pasteText("Title", "Audit");
+    await pressButton("New event");
+    await fillField("Title", "Audit");
 
-    await pasteText("Guests", "Eva@Outside.example");
-    await pressControl("button", "Save");
+    await fillField("Guests", "Eva@Outside.example");
+    await pressButton("Save");
 
     await waitFor(async () =>
         expect(await listRelayedMail(member)).toEqual([

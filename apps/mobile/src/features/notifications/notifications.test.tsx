@@ -3,9 +3,10 @@ import type { TestMember } from "@kontor/testing/test-org";
 import type { FakeAppPlatform } from "../../../test/fake-app-platform";
 
 import { TEST_PUSH } from "@kontor/testing/fake-push-gateway";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { createTestChannel, pressButton } from "../../../test/chat-fixtures";
+import { createTestChannel } from "../../../test/chat-fixtures";
+import { pressButton, pressControl } from "../../../test/interactions";
 import { renderApp } from "../../../test/render-app";
 
 async function renderWithPermission(
@@ -21,7 +22,7 @@ async function renderWithPermission(
 }
 
 async function openSettings() {
-    await fireEvent.press(await screen.findByRole("tab", { name: /More/ }));
+    await pressControl("tab", /More/);
     await pressButton(/Settings/);
 }
 
@@ -76,7 +77,7 @@ test("does not display a kind that is switched off", async () => {
     const platform = await renderWithPermission((await createTestChannel()).anna);
     await openSettings();
     await pressButton(/Choose what interrupts you/);
-    await fireEvent.press(await screen.findByRole("switch", { name: /Event reminders/ }));
+    await pressControl("switch", /Event reminders/);
 
     platform.pushGateway.emitPush({ kind: "reminder", targetId: "event" });
 

@@ -1,7 +1,8 @@
 import { deliverMail } from "@kontor/testing/mail";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createTestChannel, pressButton } from "../../../test/chat-fixtures";
+import { createTestChannel } from "../../../test/chat-fixtures";
+import { fillField, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp } from "../../../test/render-app";
 
 /** Anna is in a plain and an E2E channel. `listRequestedUrls` covers the app's HTTP requests. */
@@ -17,13 +18,13 @@ async function renderEncryptedChannelMember() {
 }
 
 async function searchEverything(text: string): Promise<void> {
-    await fireEvent.press(await screen.findByRole("tab", { name: /More/ }));
+    await pressControl("tab", /More/);
     await pressButton("Search Kontor");
     await fireEvent.changeText(await screen.findByPlaceholderText("Search Kontor"), text);
 }
 
 function searchChatList(text: string): Promise<void> {
-    return fireEvent.changeText(screen.getByLabelText("Search"), text);
+    return fillField("Search", text);
 }
 
 afterEach(() => jest.restoreAllMocks());

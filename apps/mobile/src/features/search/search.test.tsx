@@ -1,7 +1,8 @@
 import { deliverMail } from "@kontor/testing/mail";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createTestChannel, pressButton } from "../../../test/chat-fixtures";
+import { createTestChannel } from "../../../test/chat-fixtures";
+import { pressButton, pressControl } from "../../../test/interactions";
 import { renderApp } from "../../../test/render-app";
 
 async function renderResults() {
@@ -9,7 +10,7 @@ async function renderResults() {
     await sendAsMarek("Marek covers the night shift");
     await deliverMail(anna, { subject: "Contract for Marek", text: "Signed." });
     await renderApp(anna);
-    await fireEvent.press(await screen.findByRole("tab", { name: /More/ }));
+    await pressControl("tab", /More/);
     await pressButton("Search Kontor");
     await fireEvent.changeText(await screen.findByPlaceholderText("Search Kontor"), " MAREK ");
 }
@@ -25,7 +26,7 @@ test("finds people, messages and mail with one query", async () => {
 test("shows only the selected scope", async () => {
     await renderResults();
 
-    await fireEvent.press(screen.getByRole("radio", { name: "Mail" }));
+    await pressControl("radio", "Mail");
 
     await screen.findByText("Contract for Marek");
     expect(screen.queryByText("Marek Kowalski")).not.toBeOnTheScreen();

@@ -1,12 +1,12 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../../test/chat-fixtures";
+import { pressButton, pressControl } from "../../../test/interactions";
 import { renderApp } from "../../../test/render-app";
 
 it("shows the app version", async () => {
     await renderApp(await (await createTestOrg()).createMember());
-    await fireEvent.press(await screen.findByRole("tab", { name: /^More/ }));
+    await pressControl("tab", /^More/);
 
     await pressButton(/Settings/);
 

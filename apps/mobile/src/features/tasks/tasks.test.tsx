@@ -1,11 +1,8 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { fillField, longPressText, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
-
-async function pressButton(name: RegExp | string) {
-    await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function renderWithOtherDevice() {
     const member = await (await createTestOrg()).createMember();
@@ -17,7 +14,7 @@ async function openTaskList() {
     const { session, setOnline } = await renderWithOtherDevice();
     const taskId = crypto.randomUUID();
     await session.api.createTask({ assigneeId: session.userId, id: taskId, title: "Order pumps" });
-    await userEvent.press(await screen.findByRole("tab", { name: /^More/ }));
+    await pressControl("tab", /^More/);
     await pressButton(/Tasks/);
     await screen.findByText("To do · 1");
     return { api: session.api, setOnline, taskId };
@@ -38,7 +35,7 @@ it("says why an offline edit was refused, and keeps its text", async () => {
     await setOnline(false);
     await pressButton(/Order pumps/);
     await pressButton("Edit");
-    await userEvent.paste(await screen.findByLabelText("Description"), "Four pumps");
+    await fillField("Description", "Four pumps");
     await pressButton("Save");
     await api.deleteTask(taskId);
 
@@ -57,7 +54,7 @@ it("creates a task that links back to a message", async () => {
         id: crypto.randomUUID(),
     });
     await pressButton(/ward-4/);
-    await userEvent.longPress(await screen.findByText("Order pumps"));
+    await longPressText("Order pumps");
 
     await pressButton("Create task");
     await screen.findByText("Members of #ward-4");

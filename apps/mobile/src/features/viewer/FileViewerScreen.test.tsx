@@ -5,7 +5,7 @@ import { randomUUID } from "node:crypto";
 import { createTestOrg } from "@kontor/testing/test-org";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton } from "../../../test/chat-fixtures";
+import { fillField, pressButton, pressControl, pressText } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 import { getPreviewFormat } from "./preview-format";
 
@@ -18,9 +18,9 @@ async function renderDriveWithFile(name: string, content = "content") {
     await files.uploadFiles([file]);
     await session.api.createDriveFile({ file, id: randomUUID(), parentId: null });
     const app = await renderApp(member);
-    await fireEvent.press(await screen.findByRole("tab", { name: "Drive" }));
-    const row = await screen.findByText(name);
-    return { ...app, openFile: () => fireEvent.press(row) };
+    await pressControl("tab", "Drive");
+    await screen.findByText(name);
+    return { ...app, openFile: () => pressText(name) };
 }
 
 /** The test takes the part of the viewer page. */
@@ -54,7 +54,7 @@ it("passes the entered password to the page", async () => {
     await sendPageMessage({ type: "passwordRequired", isRetry: true });
     await screen.findByText("That password doesn’t open this PDF");
 
-    await fireEvent.changeText(screen.getByLabelText("Document password"), "ward4");
+    await fillField("Document password", "ward4");
     await pressButton("Unlock");
 
     await waitFor(() =>

@@ -4,10 +4,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 import {
     createTestChannel,
     enterMessage,
-    pressButton,
     renderConversation,
     sendMessage,
 } from "../../../../test/chat-fixtures";
+import { pressButton } from "../../../../test/interactions";
 
 async function expectStoredBodies(
     { channelId, marekSession }: Awaited<ReturnType<typeof createTestChannel>>,

@@ -1,13 +1,12 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
     createTestChannel,
     enterMessage,
-    openMessageMenu,
-    pressButton,
     renderConversation,
     sendMessage,
 } from "../../../../test/chat-fixtures";
+import { fillField, longPressText, pressButton, pressControl } from "../../../../test/interactions";
 import { en } from "../../../i18n/locales/en";
 import * as messageBodyModule from "../message/MessageBody";
 
@@ -88,10 +87,10 @@ describe("message actions", () => {
     it("marks an edited message", async () => {
         await renderConversation((await createTestChannel()).anna);
         await sendMessage("Round at 10");
-        await openMessageMenu("Round at 10");
+        await longPressText("Round at 10");
         await pressButton("Edit");
 
-        await fireEvent.changeText(screen.getByLabelText("Editing message"), "Round at 11");
+        await fillField("Editing message", "Round at 11");
         await pressButton("Save");
 
         expect(await screen.findByText("Round at 11 (edited)")).toBeOnTheScreen();
@@ -100,7 +99,7 @@ describe("message actions", () => {
     it("shows Message deleted after a confirmed deletion", async () => {
         await renderConversation((await createTestChannel()).anna);
         await sendMessage("Wrong channel");
-        await openMessageMenu("Wrong channel");
+        await longPressText("Wrong channel");
         await pressButton("Delete");
         await screen.findByText("Delete this message?");
 
@@ -112,7 +111,7 @@ describe("message actions", () => {
     it("offers neither Edit nor Delete on another member's message", async () => {
         await renderWithMessage("Notes are in");
 
-        await openMessageMenu("Notes are in");
+        await longPressText("Notes are in");
 
         await screen.findByRole("button", { name: "Copy text" });
         expect(screen.queryByRole("button", { name: /Edit|Delete/ })).not.toBeOnTheScreen();
@@ -120,9 +119,9 @@ describe("message actions", () => {
 
     it("adds a reaction found in the emoji picker", async () => {
         await renderWithMessage("We are live");
-        await openMessageMenu("We are live");
+        await longPressText("We are live");
         await pressButton("More emoji");
-        await fireEvent.changeText(await screen.findByLabelText("Search emoji"), "rocket");
+        await fillField("Search emoji", "rocket");
 
         await pressButton("rocket");
 
@@ -132,7 +131,7 @@ describe("message actions", () => {
     it("shows the address of a labelled link before opening it", async () => {
         await renderWithMessage("See [the rota](https://intranet.example/rota)");
 
-        await fireEvent.press(screen.getByRole("link", { name: "the rota" }));
+        await pressControl("link", "the rota");
 
         expect(await screen.findByText("https://intranet.example/rota")).toBeOnTheScreen();
     });

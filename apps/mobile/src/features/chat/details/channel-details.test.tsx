@@ -1,7 +1,8 @@
 import { createTestOrg } from "@kontor/testing/test-org";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { createTestChannel, pressButton, renderConversation } from "../../../../test/chat-fixtures";
+import { createTestChannel, renderConversation } from "../../../../test/chat-fixtures";
+import { fillField, pressButton, pressControl } from "../../../../test/interactions";
 import { signInOtherDevice } from "../../../../test/render-app";
 
 /** Opens the details of a channel that the member created with Marek but without Sofia. */
@@ -20,7 +21,7 @@ async function renderOwnChannelDetails() {
 it("renames a channel without the typed # and spaces", async () => {
     await renderOwnChannelDetails();
     await pressButton(/Rename channel/);
-    await fireEvent.changeText(await screen.findByLabelText("Name"), " #night-shift ");
+    await fillField("Name", " #night-shift ");
 
     await pressButton("Save");
 
@@ -30,7 +31,7 @@ it("renames a channel without the typed # and spaces", async () => {
 it("adds a member", async () => {
     await renderOwnChannelDetails();
     await pressButton(/Add members/);
-    await fireEvent.press(await screen.findByRole("checkbox", { name: /Sofia Duarte/ }));
+    await pressControl("checkbox", /Sofia Duarte/);
 
     await pressButton("Add");
 
@@ -52,7 +53,7 @@ it("mutes a channel", async () => {
     await pressButton("Details");
     await screen.findByText("Marek Kowalski");
 
-    await fireEvent.press(screen.getByRole("switch", { name: /Mute/ }));
+    await pressControl("switch", /Mute/);
 
     expect(await screen.findByRole("switch", { checked: true })).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { readStoredMessages } from "@kontor/testing/stored-messages";
 import { createTestOrg } from "@kontor/testing/test-org";
 import { waitUntil } from "@kontor/testing/wait-until";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { pressButton, renderConversation, sendMessage } from "../../../../test/chat-fixtures";
+import { renderConversation, sendMessage } from "../../../../test/chat-fixtures";
+import { pressButton, pressControl, pressText } from "../../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../../test/render-app";
 
 /** Marek has written before Anna's device joins. Sofia has no device. */
@@ -50,13 +51,13 @@ it("holds a message for the new device of a verified member", async () => {
 
 it("presets a new channel from the default that an admin switched on", async () => {
     await renderApp(await (await createTestOrg()).createMember({ role: "admin" }));
-    await fireEvent.press(await screen.findByRole("tab", { name: /More/ }));
+    await pressControl("tab", /More/);
     await pressButton(/^\W*Admin/);
-    await fireEvent.press(await screen.findByRole("switch", { name: /Encrypt new channels/ }));
+    await pressControl("switch", /Encrypt new channels/);
     await screen.findByRole("switch", { checked: true, name: /Encrypt new channels/ });
 
-    await fireEvent.press(screen.getByRole("tab", { name: /Chat/ }));
-    await fireEvent.press(await screen.findByText("New conversation"));
+    await pressControl("tab", /Chat/);
+    await pressText("New conversation");
     await pressButton(/New channel/);
 
     expect(await screen.findByRole("switch", { name: /End-to-end encryption/ })).toBeChecked();

@@ -1,7 +1,8 @@
 import { createTestOrg } from "@kontor/testing/test-org";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createTestChannel, pressButton, renderConversation } from "../../../../test/chat-fixtures";
+import { createTestChannel, renderConversation } from "../../../../test/chat-fixtures";
+import { fillField, pressButton, pressControl } from "../../../../test/interactions";
 import { renderApp } from "../../../../test/render-app";
 
 async function renderWithUnreadMessage(body: string) {
@@ -46,14 +47,14 @@ it("marks a conversation as read from its menu", async () => {
 it("hides channels under the Direct filter", async () => {
     await renderWithUnreadMessage("Notes are in");
 
-    await fireEvent.press(screen.getByRole("radio", { name: "Direct" }));
+    await pressControl("radio", "Direct");
 
     expect(await screen.findByText("No direct messages yet")).toBeOnTheScreen();
 });
 
 it("opens a search hit highlighted in its conversation", async () => {
     await renderWithUnreadMessage("The rota is ready");
-    await fireEvent.changeText(screen.getByLabelText("Search"), "rota");
+    await fillField("Search", "rota");
 
     await pressButton(/The rota is ready/);
 
@@ -63,14 +64,14 @@ it("opens a search hit highlighted in its conversation", async () => {
 it("shows the time of a search hit before its channel", async () => {
     await renderWithUnreadMessage("The rota is ready");
 
-    await fireEvent.changeText(screen.getByLabelText("Search"), "rota");
+    await fillField("Search", "rota");
 
     expect(await screen.findByText(/ · #handover$/)).toBeOnTheScreen();
 });
 
 it("starts a DM with a member found by name", async () => {
     await renderWithUnreadMessage("Notes are in");
-    await fireEvent.changeText(screen.getByLabelText("Search"), "kowal");
+    await fillField("Search", "kowal");
 
     await pressButton(/Marek Kowalski/);
 
@@ -83,7 +84,7 @@ it("lists a member with a DM only as a conversation", async () => {
     await renderApp(anna);
     await screen.findByRole("button", { name: /handover/ });
 
-    await fireEvent.changeText(screen.getByLabelText("Search"), "kowal");
+    await fillField("Search", "kowal");
 
     await screen.findByText("Conversations");
     expect(screen.getAllByText("Marek Kowalski")).toHaveLength(1);
