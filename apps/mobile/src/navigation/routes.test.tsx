@@ -2,7 +2,7 @@ import type { TestClient } from "@kontor/testing/test-client";
 import type { NavigationState, PartialState } from "@react-navigation/native";
 
 import { createTestClient } from "@kontor/testing/test-client";
-import { configure, render, screen, waitFor } from "@testing-library/react-native";
+import { configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeAppPlatform } from "../../test/fake-app-platform";
 import { pressButton } from "../../test/interactions";
@@ -120,6 +120,16 @@ test("renders a running call with its native styles", async () => {
 
     await pressButton(/^(Join|Start) call/);
     await screen.findByRole("button", { name: "Leave" });
+
+    expect([...listStyleFaults(), ...listConsoleMessages()]).toEqual([]);
+});
+
+test("renders a mail's attachments with their native styles", async () => {
+    await renderRoute("MailMessage");
+
+    const heightMessage = JSON.stringify({ height: 40, type: "height" });
+    await fireEvent(screen.getByLabelText("Message"), "message", heightMessage);
+    await screen.findByText("Report.pdf");
 
     expect([...listStyleFaults(), ...listConsoleMessages()]).toEqual([]);
 });
