@@ -54,5 +54,6 @@ export {
 export { createChatService } from "./service";
 export { chatRetentionMigrations } from "./storage/deleted-attachments";
 export { chatMigrations } from "./storage/tables";
+export { evictChannel } from "./sync/snapshots";
 export type { Timeline } from "./timeline";
 export { useReportTyping, useTypingUserIds } from "./typing/use-typing";

@@ -8,3 +8,8 @@ export interface Timeline {
 export function getTimelineId({ channelId, parentId }: Timeline): string {
     return parentId ? `${channelId}/${parentId}` : channelId;
 }
+
+export function parseTimelineId(timelineId: string): Timeline {
+    const [channelId = "", parentId = null] = timelineId.split("/");
+    return { channelId, parentId };
+}

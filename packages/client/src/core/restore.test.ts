@@ -11,7 +11,8 @@ import { waitUntil } from "@kontor/testing/wait-until";
 import { afterAll, expect, it } from "vitest";
 
 import { createChannel, getChat, readBodies, sendMessage } from "../../test/chat";
-import { addMember, createEncryptedChat, signInMlsDevice, syncDevice } from "../../test/e2e";
+import { addMember, createEncryptedChannel, createEncryptedChat, signInMlsDevice, syncDevice } from "../../test/e2e";
+import { writeDraft } from "../chat/storage/drafts";
 
 const runProgram = promisify(execFile);
 const SETTINGS = {
@@ -85,6 +86,31 @@ it("keeps the E2E history and the outbox when members sign in again after a rest
     await expectBodies(anna, channelId, ["saved", "lost", "unsent", "new"]);
     await expectBodies(marek, channelId, ["saved", "lost", "unsent", "new"]);
     await expectBodies(annasNewDevice, channelId, ["lost", "new"]);
+}, 120_000);
+
+it("keeps only the unsent text of an account and a channel that are newer than the backup", async () => {
+    const { anna, channelId, members, org } = await createEncryptedChat(server);
+    const dump = await dumpDatabase();
+    const lostMember = await org.createMember();
+    const sofia = await signInMlsDevice(lostMember);
+    const lostChannelId = await createEncryptedChannel(anna, [lostMember.id]);
+    await syncDevice(sofia);
+    await sendToAll([anna, sofia], lostChannelId, "lost");
+    for (const device of [anna, sofia]) device.setOnline(false);
+    await writeDraft(anna.session.database, { channelId: lostChannelId }, "draft");
+    await getChat(sofia).messages.sendMessage({ body: "unsent", channelId: lostChannelId });
+
+    await restoreDatabase(dump, "yes");
+
+    const recreatedMember = await org.createMember({ email: lostMember.email });
+    await signInAgain(anna, members.anna);
+    await signInAgain(sofia, recreatedMember);
+    await expectBodies(anna, lostChannelId, ["draft"]);
+    await expectBodies(sofia, lostChannelId, ["unsent"]);
+    await syncDevice(sofia);
+    await addMember(anna, channelId, recreatedMember.id);
+    await sendMessage(anna, { body: "new", channelId });
+    await expectBodies(sofia, channelId, ["new"]);
 }, 120_000);
 
 it("converges after a restore that the server does not know of", async () => {

@@ -99,6 +99,18 @@ describe("an expired session", () => {
         expect(await hasMarker(device)).toBe(false);
     });
 
+    it("erases local data for the successor of an erased member at the same address", async () => {
+        const { org, member, device } = await expireSession();
+        const { session: admin } = await signInDevice(await org.createMember({ role: "admin" }));
+        await admin.api.deactivateMember(member.id);
+        await admin.api.eraseMember(member.id, { heirId: admin.userId });
+        const { email, password } = await org.createMember({ email: member.email });
+
+        await device.client.signIn({ email, password });
+
+        expect(await hasMarker(device)).toBe(false);
+    });
+
     it("erases local data for another server address", async () => {
         const { member, device } = await expireSession();
         await device.client.setServerUrl(server.url);

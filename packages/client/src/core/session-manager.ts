@@ -13,6 +13,7 @@ import { createPublicApi } from "../api";
 import { eraseAccount, loadAccount, saveAccount } from "./account-storage";
 import { openSession } from "./open-session";
 import { createPendingSignOuts } from "./pending-sign-outs";
+import { eraseReceivedData, isRecreatedAccount } from "./recreated-account";
 import { startRevocationChecks } from "./revocation-check";
 import { toStoredTokens } from "./session-credentials";
 
@@ -106,7 +107,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
             void runTransition(async () => {
                 if (stopRevocationChecks !== stopChecks) return;
                 // Only open services can erase what they stored outside the database.
-                await openAccount(account);
+                if (!activeHandle) await openAccount(account);
                 await endSession(account, reason);
             });
         });
@@ -152,8 +153,12 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
         // The server keeps a device id only for the member who owns that device.
         if (previous && deviceId !== knownIdentity?.deviceId) {
-            if (!activeHandle) await openAccount(previous);
-            await signOut();
+            const { session } = activeHandle ?? (await openAccount(previous));
+            if (knownIdentity && !previous.tokens && (await isRecreatedAccount(session, data))) {
+                await eraseReceivedData(session);
+            } else {
+                await signOut();
+            }
         }
         const account = {
             identity: { serverUrl, userId, orgId, deviceId },

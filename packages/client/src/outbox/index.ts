@@ -1,4 +1,4 @@
 export type { OutboxEntry, OutboxHandler } from "./operations";
 export { createOutbox, type Outbox } from "./outbox";
-export { countOutboxEntries, listOutboxEntries } from "./repository";
+export { countOutboxEntries, insertEntry, listOutboxEntries, setErrorCode } from "./repository";
 export { outboxMigrations } from "./table";

@@ -4,10 +4,10 @@ import type { ChatMessage } from "../messages/chat-message";
 import type { IndexRange } from "../storage/messages";
 import type { Timeline } from "../timeline";
 
-import { createUnsentMessage, presentMessage } from "../messages/chat-message";
+import { presentMessage } from "../messages/chat-message";
 import { listChannelOperations } from "../messages/outbox-queue";
 import { findMessage, listMessages } from "../storage/messages";
-import { getTimelineId } from "../timeline";
+import { listUnsentMessages } from "./unsent-messages";
 
 const GROUP_INTERVAL_MS = 10 * 60_000;
 
@@ -24,21 +24,20 @@ export interface ConversationItem {
 
 /** Reads the messages in `range`. A range without an end also has the unsent ones, last. */
 export async function readTimeline(
-    { database, userId }: SessionContext,
+    context: SessionContext,
     timeline: Timeline,
     range: IndexRange,
 ): Promise<{ messages: ChatMessage[]; parent: ChatMessage | null }> {
+    const { database, userId } = context;
     // The outbox is read first: a send that is acknowledged meanwhile is then in both results.
     const operations = await listChannelOperations(database, timeline.channelId);
     const storedMessages = await listMessages(database, timeline, range);
     const parent = timeline.parentId ? await findMessage(database, timeline.parentId) : undefined;
 
     const storedIds = new Set(storedMessages.map((message) => message.id));
-    const unsentMessages = (range.lastIndex === null ? operations : [])
-        .filter((operation) => operation.kind === "message.send")
-        .filter((send) => getTimelineId(send.payload) === getTimelineId(timeline))
-        .filter((send) => !storedIds.has(send.id))
-        .map((send) => createUnsentMessage(send, userId));
+    const unsentMessages = (
+        range.lastIndex === null ? await listUnsentMessages(context, timeline, operations) : []
+    ).filter((message) => !storedIds.has(message.id));
     return {
         messages: [...storedMessages, ...unsentMessages].map((message) =>
             presentMessage(message, operations, userId),

@@ -27,7 +27,7 @@ export interface ChatMessage extends Omit<LocalMessage, "reactions"> {
 }
 
 export function createUnsentMessage(
-    { createdAt, id, payload }: OutboxEntry<"message.send">,
+    { createdAt, id, payload }: Pick<OutboxEntry<"message.send">, "createdAt" | "id" | "payload">,
     userId: string,
 ): LocalMessage {
     return {

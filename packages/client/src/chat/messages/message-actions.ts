@@ -77,7 +77,7 @@ export function createMessageActions(
     };
 }
 
-function createContent(body: string) {
+export function createContent(body: string): { body: string; mentionedUserIds: string[] } {
     return { body: body.trim(), mentionedUserIds: listMentionedUserIds(body) };
 }
 

@@ -31,6 +31,13 @@ export const ACTION_BY_KIND = {
     "message.pin": "pin",
 } as const satisfies Record<keyof ChatOperations, string>;
 
+/** Whether `operation` holds text that the member wrote. */
+export function hasText(
+    operation: ChatOperation,
+): operation is OutboxEntry<"message.edit" | "message.send"> {
+    return operation.kind === "message.send" || operation.kind === "message.edit";
+}
+
 export function getChannelQueueKey(channelId: string): string {
     return `channel:${channelId}`;
 }

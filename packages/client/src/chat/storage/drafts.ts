@@ -1,7 +1,7 @@
 import type { Database } from "../../database";
 import type { Timeline } from "../timeline";
 
-import { getTimelineId } from "../timeline";
+import { getTimelineId, parseTimelineId } from "../timeline";
 
 export async function readDraft(database: Database, timeline: Timeline): Promise<string> {
     const draft = await database
@@ -10,6 +10,16 @@ export async function readDraft(database: Database, timeline: Timeline): Promise
         .where("timelineId", "=", getTimelineId(timeline))
         .executeTakeFirst();
     return draft?.body ?? "";
+}
+
+/** Lists the timelines of `channelId` that have a draft. */
+export async function listDraftTimelines(database: Database, channelId: string): Promise<Timeline[]> {
+    const rows = await database
+        .selectFrom("messageDrafts")
+        .select("timelineId")
+        .where("channelId", "=", channelId)
+        .execute();
+    return rows.map(({ timelineId }) => parseTimelineId(timelineId));
 }
 
 /** A blank `body` deletes the draft. */

@@ -4,9 +4,11 @@ import type { SessionContext } from "../../session";
 import type { ChannelRow } from "../storage/tables";
 
 import { getErrorCode } from "../../api";
+import { convertDraftToFailedMessage } from "../drafts/failed-drafts";
 import { listAppliedCommits } from "../e2e/applied-commits";
 import { rewindNotices } from "../e2e/notices";
 import { updateChannel } from "../storage/channels";
+import { listDraftTimelines } from "../storage/drafts";
 import { parseMessage, upsertMessages } from "../storage/messages";
 import { getTimelineId } from "../timeline";
 import { getEventKey } from "./apply-channel-event";
@@ -33,6 +35,12 @@ export async function rewindChannel(context: SessionContext, row: ChannelRow): P
 
 async function reloadPlainChannel(context: SessionContext, channel: Channel): Promise<void> {
     const { api, database, userId } = context;
+    for (const timeline of await listDraftTimelines(database, channel.id)) {
+        if (!timeline.parentId || (await fetchMessage(context, timeline.parentId))) continue;
+        await database
+            .transaction()
+            .execute((transaction) => convertDraftToFailedMessage(transaction, timeline));
+    }
     const { data: page } = await api.listMessages(channel.id);
     await database.transaction().execute(async (transaction) => {
         for (const tableName of ["channelMembers", "messages", "unreadMessages"] as const) {
@@ -94,18 +102,24 @@ async function rewindEncryptedChannel(context: SessionContext, channel: Channel)
 
 /** Resolves the sequence number of the newest of `messages` that the server still has, or 0. */
 async function findCommonMessageNumber(
-    { api }: SessionContext,
+    context: SessionContext,
     messages: Message[],
 ): Promise<number> {
     for (const { id, sequenceNumber } of [...messages].reverse()) {
-        try {
-            const { data } = await api.getMessage(id);
-            if (data.sequenceNumber === sequenceNumber) return sequenceNumber;
-        } catch (error) {
-            if (getErrorCode(error) !== "not_found") throw error;
-        }
+        const message = await fetchMessage(context, id);
+        if (message?.sequenceNumber === sequenceNumber) return sequenceNumber;
     }
     return 0;
+}
+
+/** Resolves null if the server lacks the message. */
+async function fetchMessage({ api }: SessionContext, messageId: string): Promise<Message | null> {
+    try {
+        return (await api.getMessage(messageId)).data;
+    } catch (error) {
+        if (getErrorCode(error) !== "not_found") throw error;
+        return null;
+    }
 }
 
 /** Resolves the sequence number of the newest applied commit above `after` that the server has. */

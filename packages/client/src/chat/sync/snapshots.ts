@@ -2,7 +2,8 @@ import type { Channel } from "../../api";
 import type { Database } from "../../database";
 import type { SessionContext } from "../../session";
 
-import { listChannelOperations } from "../messages/outbox-queue";
+import { convertDraftToFailedMessage } from "../drafts/failed-drafts";
+import { hasText, listChannelOperations } from "../messages/outbox-queue";
 import {
     deleteChannel,
     deleteChannelContent,
@@ -11,6 +12,7 @@ import {
     replaceChannel,
     updateChannel,
 } from "../storage/channels";
+import { listDraftTimelines } from "../storage/drafts";
 import { insertMembers } from "../storage/members";
 import { upsertMessages } from "../storage/messages";
 import { replaceUnreadMessages } from "../storage/read-state";
@@ -44,20 +46,24 @@ export async function storeSnapshot(
     }
 }
 
-/** Erases a channel. Its row stays while it has unsent messages, so that their text can be seen. */
+/** Erases a channel. Its row stays while it has unsent text, so that the member can copy that. */
 export function evictChannel({ database }: SessionContext, channelId: string): Promise<void> {
     return database.transaction().execute(async (transaction) => {
+        if (await findMemberChannel(transaction, channelId)) {
+            for (const timeline of await listDraftTimelines(transaction, channelId)) {
+                await convertDraftToFailedMessage(transaction, timeline);
+            }
+        }
         await deleteChannelContent(transaction, channelId);
         const operations = await listChannelOperations(transaction, channelId);
-        const hasUnsentMessage = operations.some(({ kind }) => kind === "message.send");
-        if (hasUnsentMessage) await updateChannel(transaction, channelId, { isMember: 0 });
+        if (operations.some(hasText)) await updateChannel(transaction, channelId, { isMember: 0 });
         else await deleteChannel(transaction, channelId);
     });
 }
 
 /**
- * Discards the operations on the messages of evicted channels, which no screen can show. Call it
- * only when all of the member's channels are stored.
+ * Discards the operations without text on the messages of evicted channels, which no screen can
+ * show. Call it only when all of the member's channels are stored.
  */
 export async function discardOrphanedOperations({
     database,
@@ -65,7 +71,7 @@ export async function discardOrphanedOperations({
 }: SessionContext): Promise<void> {
     const operations = await listChannelOperations(database);
     const operationIds = new Set(operations.map((operation) => operation.id));
-    for (const { dependsOnId, id, payload } of operations) {
+    for (const { dependsOnId, id, payload } of operations.filter((entry) => !hasText(entry))) {
         if (dependsOnId === null || operationIds.has(dependsOnId)) continue;
         if (!(await findMemberChannel(database, payload.channelId))) await outbox.discard(id);
     }
