@@ -5,6 +5,7 @@ import { text } from "node:stream/consumers";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { HOUR_MS } from "../../src/clock.ts";
+import { tryParseHeaders } from "../../src/modules/mail/inbound/parse-headers.ts";
 import { MAX_INBOUND_MESSAGE_BYTES } from "../../src/modules/mail/limits.ts";
 import { listAuditActions } from "../support/accounts.ts";
 import { findTextsInDump } from "../support/database-dump.ts";
@@ -118,6 +119,14 @@ describe("the SMTP session", () => {
 });
 
 describe("storing", () => {
+    test("marks a message that was reduced to its headers", async () => {
+        const member = await createMember(server);
+        const spy = vi.spyOn(server.context, "parseMail").mockImplementation(tryParseHeaders);
+        onTestFinished(() => spy.mockRestore());
+
+        expect(await receiveMail(server, member, {})).toMatchObject({ isReduced: true });
+    });
+
     const headers = `From: ${SENDER_EMAIL}\r\nMessage-ID: <1@outside.example>\r\n\r\n`;
 
     test("keeps one copy of a message that is redelivered by another route", async () => {

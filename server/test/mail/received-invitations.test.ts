@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import { DAY_MS } from "../../src/clock.ts";
+import { GUEST_MAIL_LIMIT } from "../../src/modules/calendar/limits.ts";
 import { createMailRetentionRules } from "../../src/modules/mail/retention.ts";
+import { countAttempt } from "../../src/modules/rate-limits/index.ts";
 import { acceptMailInvitation, listSpringStarts, waitForCalendar } from "../support/invitations.ts";
 import {
     createCalendar,
@@ -53,6 +55,22 @@ test("keeps its wall-clock time across a clock change", async () => {
 
     expect(await listSpringStarts(member)).toEqual(["03-25T09:00", "04-01T08:00"]);
 });
+
+test.each(["/mail/invitations", "/events"])(
+    "refuses an answer under %s at the limit of guest mail",
+    async (path) => {
+        const { eventId, member } = await arrangeAcceptedInvitation();
+        await Promise.all(
+            Array.from({ length: GUEST_MAIL_LIMIT.maxCount - 1 }, () =>
+                countAttempt(server.context, GUEST_MAIL_LIMIT, member.id),
+            ),
+        );
+
+        const answer = member.http.put(`${path}/${String(eventId)}/response`);
+
+        expect((await answer.send({ response: "no" })).status).toBe(429);
+    },
+);
 
 test("is answered by iTIP", async () => {
     const { member, organizer } = await arrangeAcceptedInvitation();

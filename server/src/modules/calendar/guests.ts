@@ -40,12 +40,31 @@ export async function limitGuestMail(
     }
 }
 
-async function isOrganizerWithGuests(
-    { database, keyRing }: ServerContext,
-    { orgId, userId }: Caller,
+/** Counts an answer to an invitation that came by mail, outside a transaction. */
+export async function limitReplyMail(context: ServerContext, caller: Caller): Promise<void> {
+    await enforceRateLimit(context, GUEST_MAIL_LIMIT, caller.userId);
+}
+
+export async function hasOutsideOrganizer(
+    context: ServerContext,
+    caller: Caller,
     eventId: string,
 ): Promise<boolean> {
+    const event = await findEvent(context, caller, eventId);
+    return Boolean(event?.definition.externalOrganizer);
+}
+
+async function isOrganizerWithGuests(
+    context: ServerContext,
+    caller: Caller,
+    eventId: string,
+): Promise<boolean> {
+    const event = await findEvent(context, caller, eventId);
+    return event?.organizerId === caller.userId && event.definition.externalAttendees.length > 0;
+}
+
+async function findEvent({ database, keyRing }: ServerContext, { orgId }: Caller, eventId: string) {
     const cipher = await keyRing.getRecordCipher(orgId);
     const [event] = await loadEvents(database, { cipher, orgId }, [eventId]);
-    return event?.organizerId === userId && event.definition.externalAttendees.length > 0;
+    return event;
 }

@@ -14,6 +14,7 @@ export {
     responseSchema,
 } from "./definition.ts";
 export { loadEvents } from "./event-repository.ts";
+export { limitReplyMail } from "./guests.ts";
 export {
     MAX_EVENT_LOCATION_LENGTH,
     MAX_EVENT_NOTES_LENGTH,

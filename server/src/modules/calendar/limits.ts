@@ -7,7 +7,7 @@ export const MAX_EVENT_LOCATION_LENGTH = 300;
 export const MAX_EVENT_NOTES_LENGTH = 8000;
 export const MAX_ATTENDEE_COUNT = 500;
 export const MAX_EXTERNAL_ATTENDEE_COUNT = 100;
-/** Each change or deletion of an event with outside guests can send them mail. */
+/** Each change or deletion of an event with outside guests, and each answer to an outside organiser, can send mail. */
 export const GUEST_MAIL_LIMIT: RateLimit = {
     name: "event-guest-mail",
     maxCount: 300,

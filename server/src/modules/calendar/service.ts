@@ -11,7 +11,7 @@ import { assertActiveMembers } from "../members/index.ts";
 import { changeEvent } from "./change-event.ts";
 import { hasSameTimes } from "./definition.ts";
 import { buildDefinition, createOverride, reviseDefinition } from "./edit-definition.ts";
-import { limitGuestMail, resolveMemberEmails } from "./guests.ts";
+import { hasOutsideOrganizer, limitGuestMail, limitReplyMail, resolveMemberEmails } from "./guests.ts";
 import { findOccurrence } from "./occurrence-repository.ts";
 import { authorizeEventAccess, authorizeEventChange } from "./policy.ts";
 import { getEventDetails } from "./queries.ts";
@@ -79,13 +79,16 @@ export async function changeOccurrence(
     });
 }
 
-export function respondToEvent(
+export async function respondToEvent(
     context: ServerContext,
     caller: Caller,
     id: string,
     response: EventResponse,
 ): Promise<void> {
-    return changeEvent(context, getChangeTarget(caller, id), (current) => {
+    if (await hasOutsideOrganizer(context, caller, id)) {
+        await limitReplyMail(context, caller);
+    }
+    await changeEvent(context, getChangeTarget(caller, id), (current) => {
         const event = authorizeEventAccess(caller, current);
         const attendees = event.attendees.map((attendee) =>
             attendee.userId === caller.userId ? { ...attendee, response } : attendee,

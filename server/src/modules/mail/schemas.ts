@@ -95,6 +95,9 @@ export const messageSchema = summarySchema
         bodyHtml: z.string().describe("Sanitised. A remote image has data-remote-src, not src."),
         inlineImages: z.array(fileInfoSchema).describe("Index N is `cid:image-N@kontor`"),
         hasRemoteImages: z.boolean(),
+        isReduced: z
+            .boolean()
+            .describe("The body was too costly to parse. The only attachment is the original."),
         invitations: z.array(invitationSchema),
         source: sourceSchema.nullable().describe("The message that a draft answers or forwards"),
     })

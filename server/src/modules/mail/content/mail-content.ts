@@ -17,6 +17,7 @@ export const headerSchema = summarySchema.omit({
 export const bodySchema = messageSchema
     .pick({ replyTo: true, bodyHtml: true, inlineImages: true, source: true })
     .extend({
+        isReduced: z.boolean().default(false),
         messageId: z.string().nullable(),
         references: z.array(z.string()),
         events: z.array(z.object({ id: idSchema, recurrenceId: z.string().nullable() })),
@@ -49,6 +50,7 @@ export function createContent(fields: Partial<MailContent> & RequiredFields): Ma
         eventTime: null,
         events: [],
         deliveryFailure: null,
+        isReduced: false,
         messageId: null,
         source: null,
         ...fields,

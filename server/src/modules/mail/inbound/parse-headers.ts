@@ -18,6 +18,7 @@ export async function tryParseHeaders(source: Uint8Array): Promise<ParsedMessage
     }
     return {
         ...message,
+        fields: { ...message.fields, isReduced: true },
         attachments: [
             { bytes: source, isAttachment: true, mimeType: "message/rfc822", name: "message.eml" },
         ],

@@ -7,7 +7,7 @@ import type { Mailbox } from "../mailbox/mailbox.ts";
 import type { MailInvitation } from "../schemas.ts";
 
 import { ApiError } from "../../../api/api-error.ts";
-import { changeEvent, loadEvents } from "../../calendar/index.ts";
+import { changeEvent, limitReplyMail, loadEvents } from "../../calendar/index.ts";
 import { announceMailboxChange, openMailbox } from "../mailbox/mailbox.ts";
 import { findReceivedEvent } from "./received-event.ts";
 
@@ -53,6 +53,7 @@ export async function answerInvitation(
 ): Promise<void> {
     const { orgId, userId } = caller;
     const mailbox = await openMailbox(context, caller);
+    await limitReplyMail(context, caller);
     await changeEvent(
         context,
         { actorId: userId, eventId, orgId },

@@ -53,7 +53,6 @@ function MessageView({ mail }: { mail: MailMessage }): ReactNode {
     });
     useEffect(() => markRead(), []);
 
-    const attachmentList = <AttachmentList files={mail.attachments} />;
     return (
         <Screen>
             <BarHeader
@@ -76,16 +75,32 @@ function MessageView({ mail }: { mail: MailMessage }): ReactNode {
                 {mail.invitations.map((invitation) => (
                     <InvitationCard invitation={invitation} key={invitation.eventId} />
                 ))}
-                {mail.deliveryFailure ? (
-                    <>
-                        <DeliveryFailureCard failure={mail.deliveryFailure} />
-                        {attachmentList}
-                    </>
-                ) : (
-                    <MailBody footer={attachmentList} mail={mail} />
-                )}
+                <MessageContent mail={mail} />
             </ScrollView>
             {!mail.deliveryFailure && <ResponseBar mail={mail} />}
         </Screen>
+    );
+}
+
+function MessageContent({ mail }: { mail: MailMessage }): ReactNode {
+    const { t } = useTranslation("mail");
+    const attachmentList = <AttachmentList files={mail.attachments} />;
+    if (!mail.deliveryFailure && !mail.isReduced) {
+        return <MailBody footer={attachmentList} mail={mail} />;
+    }
+    return (
+        <>
+            {mail.deliveryFailure ? (
+                <DeliveryFailureCard failure={mail.deliveryFailure} />
+            ) : (
+                <Banner
+                    className="rounded-input border border-border px-3"
+                    icon="document-attach-outline"
+                    message={t("reduced")}
+                    tone="muted"
+                />
+            )}
+            {attachmentList}
+        </>
     );
 }
