@@ -2,12 +2,16 @@ import type { Express } from "express";
 import type { Server } from "node:http";
 
 import type { ServerContext, ServerDependencies } from "./context.ts";
+import type { SessionConnection } from "./database/session-connection.ts";
 import type { BoundListener, PortVariable } from "./http/listen.ts";
 import type { ServerModule } from "./server-module.ts";
+
+import { EventEmitter } from "node:events";
 
 import { connectPool, createDatabase } from "./database/database.ts";
 import { assertRestoreConfirmed } from "./database/identity.ts";
 import { assertMigrated } from "./database/migrations.ts";
+import { acquireProcessLock } from "./database/process-lock.ts";
 import { collectHooks } from "./hooks/module-hooks.ts";
 import { createApp } from "./http/create-app.ts";
 import { createHttpServer, drainHttpServer } from "./http/http-server.ts";
@@ -32,6 +36,8 @@ export interface KontorServer {
     start: (rootApp: Express) => Promise<BoundPorts>;
     /** Finishes running requests and jobs, then releases all connections. */
     stop: () => Promise<void>;
+    /** After `start`: rejects if another process took the database while this one was disconnected. */
+    waitForLockLoss: () => Promise<void>;
 }
 
 export async function createServer(dependencies: ServerDependencies): Promise<KontorServer> {
@@ -47,8 +53,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     }
 
     const io = createSocketServer();
-    const relayCommand = config.MULTI_PROCESS
-        ? connectProcessRelay(io, { logger, masterKey: config.MASTER_KEY, pool })
+    const localSignals = new EventEmitter();
+    const onSignal = (topic: string, recordId: string) => localSignals.emit(topic, recordId);
+    const relay = config.MULTI_PROCESS
+        ? await connectProcessRelay(io, { config, logger, onSignal, pool })
         : undefined;
     const context: ServerContext = {
         ...dependencies,
@@ -58,8 +66,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
         jobs: await connectJobQueue(config.DATABASE_URL, logger),
         keyRing: createKeyRing(() => context),
         pool,
-        processSignals: createProcessSignals(io, config.MULTI_PROCESS),
-        realtime: createRealtime(io, relayCommand),
+        processSignals: createProcessSignals(localSignals, relay),
+        realtime: createRealtime(io, relay?.sendMessage),
     };
 
     const modules = createModules(context);
@@ -89,12 +97,14 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
     const portListeners = modules.flatMap((module) => module.portListener ?? []);
     const boundListeners: BoundListener[] = [];
     let httpServer: Server | undefined;
+    let processLock: SessionConnection | undefined;
     return {
         app,
         context,
         modules,
         async start(rootApp) {
             await assertRestoreConfirmed(database);
+            processLock = await acquireProcessLock(config, logger);
             httpServer = createHttpServer(rootApp);
             io.attach(httpServer);
             for (const module of modules) {
@@ -125,7 +135,14 @@ export async function createServer(dependencies: ServerDependencies): Promise<Ko
             }
             await context.jobs.stop();
             context.mediaServer.close();
+            await relay?.close();
+            await processLock?.close();
             await pool.end();
+        },
+        async waitForLockLoss() {
+            if (processLock) {
+                throw await processLock.failure;
+            }
         },
     };
 }

@@ -11,6 +11,9 @@ await runEntryPoint(async () => {
     const { PORT: port } = await server.start(server.app);
     server.context.logger.info({ port }, "Kontor is listening");
 
-    await shutdownSignal;
-    await server.stop();
+    try {
+        await Promise.race([shutdownSignal, server.waitForLockLoss()]);
+    } finally {
+        await server.stop();
+    }
 });

@@ -9,7 +9,7 @@ import { Pool, TypeOverrides, types } from "pg";
 import { OperatorError } from "../operator-error.ts";
 
 const MAX_CONNECTION_COUNT = 20;
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** A `Transaction` is also a `Database`. */
 export type Database = Kysely<DB>;

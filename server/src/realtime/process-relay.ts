@@ -1,83 +1,97 @@
-import type { Pool, PoolClient } from "pg";
+import type { Pool } from "pg";
 import type { Logger } from "pino";
 
-import type { RoomCommand } from "./room-command.ts";
+import type { Config } from "../config.ts";
 import type { SocketServer } from "./socket-server.ts";
 
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { z } from "zod";
 
+import { coalesceRuns } from "../coalesce-runs.ts";
 import { decryptBytes, deriveKey, encryptBytes } from "../crypto/aes-gcm.ts";
+import { openProcessChannel } from "./process-channel.ts";
 import { applyRoomCommand, roomCommandSchema } from "./room-command.ts";
 
-const RELAY_EVENT_NAME = "room-commands";
-const commandListSchema = z.array(roomCommandSchema);
+const ASSOCIATED_DATA = "room-commands";
+
+const signalSchema = z.object({ type: z.literal("signal"), topic: z.string(), recordId: z.string() });
+const messageSchema = z.discriminatedUnion("type", [roomCommandSchema, signalSchema]);
+const batchSchema = z.array(messageSchema);
+
+type RelayMessage = z.output<typeof messageSchema>;
 
 interface RelayOptions {
+    config: Config;
     logger: Logger;
-    masterKey: Buffer;
+    onSignal: (topic: string, recordId: string) => void;
     pool: Pool;
 }
 
+export interface ProcessRelay {
+    sendMessage: (message: RelayMessage) => void;
+    /** Sends the queued messages first. */
+    close: () => Promise<void>;
+}
+
 /**
- * Connects `io` to the other server processes and returns the function that sends them a command.
- * Commands are encrypted, because the adapter writes large payloads to a table.
+ * Connects `io` to the other server processes. Messages keep their order, or a member who left a
+ * room could stay in it. They are encrypted, because PostgreSQL can write notifications to disk.
  */
-export function connectProcessRelay(
+export async function connectProcessRelay(
     io: SocketServer,
-    { logger, masterKey, pool }: RelayOptions,
-): (command: RoomCommand) => void {
-    const key = deriveKey(masterKey, "process-relay");
+    { config, logger, onSignal, pool }: RelayOptions,
+): Promise<ProcessRelay> {
+    const key = deriveKey(config.MASTER_KEY, "process-relay");
 
     function logRelayError(error: unknown): void {
         logger.error({ err: error }, "The relay between server processes failed");
     }
 
-    // A lost command can be a removal or a revocation. Clients reconnect, rejoin and catch up.
-    const adapterPool = createAdapterPool(pool, () => {
-        for (const socket of io.sockets.sockets.values()) {
-            socket.conn.close();
-        }
-    });
-    io.adapter(createAdapter(adapterPool, { errorHandler: logRelayError }));
-    io.on(RELAY_EVENT_NAME, (ciphertext: string) => {
+    function applyBatch(ciphertext: string): void {
         try {
-            const json = decryptBytes(key, Buffer.from(ciphertext, "base64"), RELAY_EVENT_NAME);
-            for (const command of commandListSchema.parse(JSON.parse(json.toString()))) {
-                applyRoomCommand(io, command);
+            const json = decryptBytes(key, Buffer.from(ciphertext, "base64"), ASSOCIATED_DATA);
+            for (const message of batchSchema.parse(JSON.parse(json.toString()))) {
+                if (message.type === "signal") {
+                    onSignal(message.topic, message.recordId);
+                } else {
+                    applyRoomCommand(io, message);
+                }
             }
         } catch (error) {
             logRelayError(error);
         }
+    }
+
+    const channel = await openProcessChannel({
+        databaseUrl: config.DATABASE_URL,
+        logger,
+        // A lost command can be a removal or a revocation. Clients reconnect, rejoin and catch up.
+        onConnect() {
+            for (const socket of io.sockets.sockets.values()) {
+                socket.conn.close();
+            }
+        },
+        onText: applyBatch,
+        pool,
     });
 
-    const queuedCommands: RoomCommand[] = [];
-
-    function sendQueuedCommands(): void {
-        const json = Buffer.from(JSON.stringify(queuedCommands.splice(0)));
-        const ciphertext = encryptBytes(key, json, RELAY_EVENT_NAME);
-        io.serverSideEmit(RELAY_EVENT_NAME, ciphertext.toString("base64"));
-    }
-
-    // The commands of one tick, such as the events of a batch of sends, share one notification.
-    return (command) => {
-        if (queuedCommands.push(command) === 1) {
-            process.nextTick(sendQueuedCommands);
+    // One batch is in flight at a time, and the messages that arrive meanwhile share the next.
+    const queuedMessages: RelayMessage[] = [];
+    const sendBatch = coalesceRuns(async () => {
+        if (queuedMessages.length > 0) {
+            const json = Buffer.from(JSON.stringify(queuedMessages.splice(0)));
+            await channel.sendText(encryptBytes(key, json, ASSOCIATED_DATA).toString("base64"));
         }
-    };
-}
+    });
 
-/**
- * The adapter calls `connect` only for its LISTEN connection, and never releases a lost one. Without
- * the release here, each PostgreSQL restart would cost the pool one slot.
- */
-function createAdapterPool(pool: Pool, onListenerConnect: () => void): Pool {
-    async function connectListener(): Promise<PoolClient> {
-        const client = await pool.connect();
-        client.once("end", () => client.release(true));
-        onListenerConnect();
-        return client;
-    }
-    const overrides = { connect: connectListener, query: pool.query.bind(pool) };
-    return Object.assign(Object.create(pool) as Pool, overrides);
+    return {
+        sendMessage(message) {
+            if (queuedMessages.push(message) === 1) {
+                sendBatch().catch(logRelayError);
+            }
+        },
+        async close() {
+            await sendBatch().catch(logRelayError);
+            await channel.close();
+        },
+    };
 }

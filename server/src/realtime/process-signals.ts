@@ -1,6 +1,6 @@
-import type { SocketServer } from "./socket-server.ts";
+import type { EventEmitter } from "node:events";
 
-import { EventEmitter } from "node:events";
+import type { ProcessRelay } from "./process-relay.ts";
 
 /** Tells every server process, this one included, that a record changed. Signals can be lost. */
 export interface ProcessSignals {
@@ -8,18 +8,18 @@ export interface ProcessSignals {
     subscribe: (topic: string, listener: (recordId: string) => void) => void;
 }
 
-export function createProcessSignals(io: SocketServer, isMultiProcess: boolean): ProcessSignals {
-    const localSignals = new EventEmitter();
+/** `relay` emits the signals of the other processes on `localSignals`. */
+export function createProcessSignals(
+    localSignals: EventEmitter,
+    relay: ProcessRelay | undefined,
+): ProcessSignals {
     return {
         publish(topic, recordId) {
             localSignals.emit(topic, recordId);
-            if (isMultiProcess) {
-                io.serverSideEmit(topic, recordId);
-            }
+            relay?.sendMessage({ type: "signal", topic, recordId });
         },
         subscribe(topic, listener) {
             localSignals.on(topic, listener);
-            io.on(topic, listener);
         },
     };
 }

@@ -16,7 +16,7 @@ export type RoomCommand = z.output<typeof roomCommandSchema>;
 
 /** Applies `command` to this process's sockets in `command.rooms`. */
 export function applyRoomCommand(io: SocketServer, command: RoomCommand): void {
-    const sockets = io.local.to(command.rooms);
+    const sockets = io.to(command.rooms);
     switch (command.type) {
         case "emit":
             sockets.emit(command.eventName, command.payload);

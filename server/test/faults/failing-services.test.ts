@@ -15,7 +15,10 @@ import { createChat, requestSend } from "../support/chat.ts";
 import { computeSha256, putPart, startUpload, uploadFile } from "../support/files.ts";
 import { createOutsideEmail, deliverMail, listMail, submitMail } from "../support/mail.ts";
 import { createMember } from "../support/members.ts";
+import { generateIntegers } from "../support/random.ts";
 import { startTestServer } from "../support/test-server.ts";
+
+const SEED = 9;
 
 // It accepts connections and never sends a greeting. keys/processes.test.ts covers the key service.
 const silentRelay = createServer();
@@ -33,14 +36,18 @@ afterAll(() => void silentRelay.close());
 describe("a full disk", () => {
     const content = Buffer.alloc(PART_BYTES);
 
-    /** Makes each write fail after its first chunk. Returns the function that ends the fault. */
-    function simulateFullDisk() {
+    /** Makes each write fail after `freeBytes`. Returns the function that ends the fault. */
+    function simulateFullDisk(freeBytes = 0) {
         const writeObject = vi.spyOn(server.context.storage, "writeObject");
         writeObject.mockImplementation(async (_key, chunks) => {
+            let writtenBytes = 0;
             for await (const chunk of chunks) {
-                throw Object.assign(new Error(`No space for ${chunk.length} bytes`), {
-                    code: "ENOSPC",
-                });
+                writtenBytes += chunk.length;
+                if (writtenBytes > freeBytes) {
+                    throw Object.assign(new Error(`No space for ${writtenBytes} bytes`), {
+                        code: "ENOSPC",
+                    });
+                }
             }
         });
         const restoreDisk = () => writeObject.mockRestore();
@@ -48,10 +55,10 @@ describe("a full disk", () => {
         return restoreDisk;
     }
 
-    test("refuses a part with storage_full until there is space again", async () => {
+    test.each([0, ...generateIntegers({ count: 2, max: PART_BYTES - 1, seed: SEED })])("refuses a part with storage_full while only %i bytes are free", async (freeBytes) => {
         const member = await createMember(server);
         const file = await startUpload(member, content.length);
-        const restoreDisk = simulateFullDisk();
+        const restoreDisk = simulateFullDisk(freeBytes);
 
         const { body, status } = await putPart(member, file.id, 0, content);
         restoreDisk();

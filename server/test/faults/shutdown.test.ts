@@ -11,6 +11,10 @@ import { startDevServer } from "../../dev/dev-server.ts";
 import { DRAIN_TIMEOUT_MS } from "../../src/http/http-server.ts";
 import { connectMember } from "../support/chat.ts";
 import { computeSha256, startUpload } from "../support/files.ts";
+import { generateIntegers } from "../support/random.ts";
+
+const SEED = 9;
+const CONTENT_BYTES = 256 * 1024;
 
 /** Starts a server, and on it an upload whose `content` is not sent yet. */
 async function startPendingUpload() {
@@ -22,7 +26,7 @@ async function startPendingUpload() {
     });
     onTestFinished(() => dropDatabase(databaseUrl));
     const member = await connectMember(server);
-    const content = Buffer.from("content");
+    const content = Buffer.alloc(CONTENT_BYTES, "content");
     const file = await startUpload(member, content.length);
     const agent = new Agent({ keepAlive: true });
     const upload = request(`${server.url}/files/${file.id}/parts/0`, {
@@ -40,10 +44,12 @@ async function startPendingUpload() {
 
 test("finishes a running upload at shutdown, and then closes its keep-alive connection", async () => {
     const { agent, content, member, server, upload } = await startPendingUpload();
+    const [offset = 0] = generateIntegers({ count: 1, max: CONTENT_BYTES - 1, seed: SEED });
+    upload.write(content.subarray(0, offset));
 
     const shutdown = server.stop();
     await expect.poll(() => member.socket.connected).toBe(false);
-    const response: IncomingMessage = (await once(upload.end(content), "response"))[0];
+    const response: IncomingMessage = (await once(upload.end(content.subarray(offset)), "response"))[0];
     await finished(response.resume());
 
     expect(response.statusCode).toBe(204);
