@@ -1,8 +1,10 @@
 import type { TestClient } from "@kontor/testing/test-client";
 
+import { createLocalMedia, openCallSession } from "@kontor/client/calls";
 import { createTestOrg } from "@kontor/testing/test-org";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createFakeAppPlatform } from "../../../test/fake-app-platform";
 import { fillField, pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 
@@ -25,9 +27,18 @@ async function receiveDirectCall() {
     const caller = await signInOtherDevice(await org.createMember({ displayName: "Sofia Duarte" }));
     const app = await renderApp(callee);
     const channel = (await caller.session.api.openDirectMessage({ userId: callee.id })).data;
-    await startCallOnDevice(caller, channel.id);
+    const callId = await startCallOnDevice(caller, channel.id);
     await screen.findByText("Incoming call");
-    return app;
+    return { ...app, caller, callId };
+}
+
+async function leaveCallOnDevice({ platform: devicePlatform, session }: TestClient, callId: string) {
+    const { roomToken } = await session.realtime.request("call:join", { callId });
+    const platform = createFakeAppPlatform(devicePlatform);
+    const localMedia = createLocalMedia(platform);
+    const call = openCallSession({ localMedia, platform, roomToken, serverUrl: session.serverUrl });
+    await waitFor(() => expect(call.store.getState().room).toBeTruthy());
+    await call.leave();
 }
 
 async function pasteLinkAsGuest(
@@ -92,6 +103,16 @@ test("rings for a DM call, and lists the caller after accepting", async () => {
     await pressButton("Participants");
 
     expect(await screen.findByRole("button", { name: /^Sofia Duarte, Host/ })).toBeOnTheScreen();
+});
+
+test("tells the remaining member of a DM call that nobody else is there", async () => {
+    const { caller, callId } = await receiveDirectCall();
+    await pressButton("Accept");
+    await screen.findByText(/ · 2 of 50/);
+
+    await leaveCallOnDevice(caller, callId);
+
+    expect(await screen.findByText("You’re the only one here.")).toBeOnTheScreen();
 });
 
 test("shows a declined call in the conversation", async () => {
