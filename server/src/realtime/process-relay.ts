@@ -13,7 +13,11 @@ import { applyRoomCommand, roomCommandSchema } from "./room-command.ts";
 
 const ASSOCIATED_DATA = "room-commands";
 
-const signalSchema = z.object({ type: z.literal("signal"), topic: z.string(), recordId: z.string() });
+const signalSchema = z.object({
+    type: z.literal("signal"),
+    topic: z.string(),
+    recordId: z.string(),
+});
 const messageSchema = z.discriminatedUnion("type", [roomCommandSchema, signalSchema]);
 const batchSchema = z.array(messageSchema);
 

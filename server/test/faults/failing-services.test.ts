@@ -55,17 +55,20 @@ describe("a full disk", () => {
         return restoreDisk;
     }
 
-    test.each([0, ...generateIntegers({ count: 2, max: PART_BYTES - 1, seed: SEED })])("refuses a part with storage_full while only %i bytes are free", async (freeBytes) => {
-        const member = await createMember(server);
-        const file = await startUpload(member, content.length);
-        const restoreDisk = simulateFullDisk(freeBytes);
+    test.each([0, ...generateIntegers({ count: 2, max: PART_BYTES - 1, seed: SEED })])(
+        "refuses a part with storage_full while only %i bytes are free",
+        async (freeBytes) => {
+            const member = await createMember(server);
+            const file = await startUpload(member, content.length);
+            const restoreDisk = simulateFullDisk(freeBytes);
 
-        const { body, status } = await putPart(member, file.id, 0, content);
-        restoreDisk();
+            const { body, status } = await putPart(member, file.id, 0, content);
+            restoreDisk();
 
-        expect([status, body.code]).toEqual([507, "storage_full"]);
-        await putPart(member, file.id, 0, content).expect(204);
-    });
+            expect([status, body.code]).toEqual([507, "storage_full"]);
+            await putPart(member, file.id, 0, content).expect(204);
+        },
+    );
 
     test("leaves the connection of a refused part usable", async () => {
         const member = await createMember(server);

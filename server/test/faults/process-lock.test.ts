@@ -2,7 +2,11 @@ import { Client } from "pg";
 import { pino } from "pino";
 import { expect, onTestFinished, test } from "vitest";
 
-import { dropDatabase, ensureDatabaseExists, generateTestDatabaseUrl } from "../../dev/databases.ts";
+import {
+    dropDatabase,
+    ensureDatabaseExists,
+    generateTestDatabaseUrl,
+} from "../../dev/databases.ts";
 import { acquireProcessLock } from "../../src/database/process-lock.ts";
 import { startTestServer } from "../support/test-server.ts";
 
@@ -22,7 +26,11 @@ async function createLockableDatabase() {
     onTestFinished(() => client.end());
     return {
         async acquireLock(MULTI_PROCESS: boolean, timeoutMs?: number) {
-            const lock = await acquireProcessLock({ DATABASE_URL, MULTI_PROCESS }, logger, timeoutMs);
+            const lock = await acquireProcessLock(
+                { DATABASE_URL, MULTI_PROCESS },
+                logger,
+                timeoutMs,
+            );
             onTestFinished(lock.close);
             return lock;
         },

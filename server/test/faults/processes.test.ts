@@ -29,7 +29,10 @@ async function interruptRelay(): Promise<void> {
     const listeners = sql`pg_stat_activity WHERE datname = current_database() AND query = 'LISTEN process_relay'`;
     await sql`SELECT pg_terminate_backend(pid, 10000) FROM ${listeners}`.execute(database);
     await expect
-        .poll(async () => (await sql`SELECT pid FROM ${listeners} AND state = 'idle'`.execute(database)).rows)
+        .poll(
+            async () =>
+                (await sql`SELECT pid FROM ${listeners} AND state = 'idle'`.execute(database)).rows,
+        )
         .toHaveLength(2);
 }
 

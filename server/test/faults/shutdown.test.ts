@@ -49,7 +49,9 @@ test("finishes a running upload at shutdown, and then closes its keep-alive conn
 
     const shutdown = server.stop();
     await expect.poll(() => member.socket.connected).toBe(false);
-    const response: IncomingMessage = (await once(upload.end(content.subarray(offset)), "response"))[0];
+    const response: IncomingMessage = (
+        await once(upload.end(content.subarray(offset)), "response")
+    )[0];
     await finished(response.resume());
 
     expect(response.statusCode).toBe(204);

@@ -11,7 +11,13 @@ import { waitUntil } from "@kontor/testing/wait-until";
 import { afterAll, expect, it } from "vitest";
 
 import { createChannel, getChat, readBodies, sendMessage } from "../../test/chat";
-import { addMember, createEncryptedChannel, createEncryptedChat, signInMlsDevice, syncDevice } from "../../test/e2e";
+import {
+    addMember,
+    createEncryptedChannel,
+    createEncryptedChat,
+    signInMlsDevice,
+    syncDevice,
+} from "../../test/e2e";
 import { writeDraft } from "../chat/storage/drafts";
 
 const runProgram = promisify(execFile);

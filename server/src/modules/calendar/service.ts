@@ -11,7 +11,12 @@ import { assertActiveMembers } from "../members/index.ts";
 import { changeEvent } from "./change-event.ts";
 import { hasSameTimes } from "./definition.ts";
 import { buildDefinition, createOverride, reviseDefinition } from "./edit-definition.ts";
-import { hasOutsideOrganizer, limitGuestMail, limitReplyMail, resolveMemberEmails } from "./guests.ts";
+import {
+    hasOutsideOrganizer,
+    limitGuestMail,
+    limitReplyMail,
+    resolveMemberEmails,
+} from "./guests.ts";
 import { findOccurrence } from "./occurrence-repository.ts";
 import { authorizeEventAccess, authorizeEventChange } from "./policy.ts";
 import { getEventDetails } from "./queries.ts";

@@ -32,7 +32,10 @@ async function receiveDirectCall() {
     return { ...app, caller, callId };
 }
 
-async function leaveCallOnDevice({ platform: devicePlatform, session }: TestClient, callId: string) {
+async function leaveCallOnDevice(
+    { platform: devicePlatform, session }: TestClient,
+    callId: string,
+) {
     const { roomToken } = await session.realtime.request("call:join", { callId });
     const platform = createFakeAppPlatform(devicePlatform);
     const localMedia = createLocalMedia(platform);

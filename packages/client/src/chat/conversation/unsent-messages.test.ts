@@ -16,10 +16,14 @@ import {
 import { updateChannel } from "../storage/channels";
 import { readDraft, writeDraft } from "../storage/drafts";
 
-type WriteText = (device: TestClient, message: { channelId: string; id: string }) => Promise<unknown>;
+type WriteText = (
+    device: TestClient,
+    message: { channelId: string; id: string },
+) => Promise<unknown>;
 
 const WRITERS: Record<string, WriteText> = {
-    "a draft": ({ session }, { channelId }) => writeDraft(session.database, { channelId }, "unsent"),
+    "a draft": ({ session }, { channelId }) =>
+        writeDraft(session.database, { channelId }, "unsent"),
     "a draft in a thread": ({ session }, { channelId, id }) =>
         writeDraft(session.database, { channelId, parentId: id }, "unsent"),
     "a reply": (device, { channelId, id }) =>

@@ -13,7 +13,10 @@ export async function readDraft(database: Database, timeline: Timeline): Promise
 }
 
 /** Lists the timelines of `channelId` that have a draft. */
-export async function listDraftTimelines(database: Database, channelId: string): Promise<Timeline[]> {
+export async function listDraftTimelines(
+    database: Database,
+    channelId: string,
+): Promise<Timeline[]> {
     const rows = await database
         .selectFrom("messageDrafts")
         .select("timelineId")
