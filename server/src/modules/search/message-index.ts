@@ -16,8 +16,11 @@ const TOKEN_BYTES = 4;
 const MAX_PACKED_TOKEN_COUNT = 600;
 /** One entry in 256 is sampled, so a scan ends after about 131,000 entries. */
 const MAX_SCANNED_SAMPLE_COUNT = 512;
-/** A scan proceeds in windows, each of which ends after this many sampled entries. */
-const WINDOW_SAMPLE_COUNTS = [2, 8, 32, 128, 256, MAX_SCANNED_SAMPLE_COUNT];
+/** A scan proceeds in windows, whose ends are counted in sampled entries. */
+const FIRST_WINDOW_SAMPLE_COUNT = 2;
+const MAX_WINDOW_GROWTH_FACTOR = 4;
+/** A window exceeds the size that is expected to fill the batch, so that it is usually the last. */
+const WINDOW_MARGIN_FACTOR = 1.25;
 
 /** None of these fields changes during the life of a message. */
 interface MessageKey {
@@ -89,7 +92,8 @@ export function createMessageLister(
         );
         const candidates: SortKey[] = [];
         let windowStart = before;
-        for (const sampleCount of WINDOW_SAMPLE_COUNTS) {
+        let sampleCount = FIRST_WINDOW_SAMPLE_COUNT;
+        for (;;) {
             const windowEnd = samples[sampleCount - 1] ?? null;
             const conditions = [
                 compareSortKey("<", windowStart),
@@ -100,10 +104,19 @@ export function createMessageLister(
             if (candidates.length === limit || windowEnd === null) {
                 return { candidates };
             }
+            if (sampleCount === MAX_SCANNED_SAMPLE_COUNT) {
+                return { candidates, scanEnd: windowEnd };
+            }
             windowStart = windowEnd;
+            sampleCount = getNextSampleCount(sampleCount, candidates.length / limit);
         }
-        return { candidates, scanEnd: samples.at(-1) };
     };
+}
+
+/** Extrapolates from the `filledFraction` of the batch that the scan found up to `sampleCount`. */
+function getNextSampleCount(sampleCount: number, filledFraction: number): number {
+    const growthFactor = Math.min(WINDOW_MARGIN_FACTOR / filledFraction, MAX_WINDOW_GROWTH_FACTOR);
+    return Math.min(Math.ceil(sampleCount * growthFactor), MAX_SCANNED_SAMPLE_COUNT);
 }
 
 /** Matches the entries that have all tokens of one of `tokenLists`. */
