@@ -67,10 +67,9 @@ export async function appendAuditEntry(
     const hash = computeEntryHash(key, chain.headLink, entry);
 
     await transaction
-        .insertInto("auditEntries")
-        .values({ ...entry, hash, orgId })
-        .execute();
-    await transaction
+        .with("newEntry", (query) =>
+            query.insertInto("auditEntries").values({ ...entry, hash, orgId }),
+        )
         .updateTable("auditChains")
         .set({ entryCount: entry.sequenceNumber, headLink: computeLink(key, hash) })
         .where("orgId", "=", orgId)

@@ -7,14 +7,14 @@ import type { NewFile, NewFolder, Replacement } from "./schemas.ts";
 
 import { ApiError } from "../../api/api-error.ts";
 import { authorizeFiles, setFileReferences } from "../files/index.ts";
-import { claimOperation } from "../operations/index.ts";
+import { claimOperation, isOperationApplied } from "../operations/index.ts";
 import { changeDrive } from "./change-drive.ts";
 import { claimName, claimNumberedName, getExtension, replaceExtension } from "./names.ts";
 import { assertFolderDepth } from "./organize.ts";
 import { authorizeDestination, authorizeItem } from "./policy.ts";
 import { decryptName } from "./presenter.ts";
 import { recordUse } from "./recents.ts";
-import { listReadableItems, updateItem } from "./repository.ts";
+import { updateItem } from "./repository.ts";
 import { indexItems } from "./search.ts";
 
 export function createFolder(
@@ -42,7 +42,7 @@ export async function replaceContent(
     itemId: string,
     { file, operationId }: Replacement,
 ): Promise<void> {
-    await authorizeContent(context, caller, itemId, file);
+    await authorizeContent(context, caller, operationId, file);
     await changeDrive(context, caller, itemId, async (change) => {
         const { cipher, transaction } = change;
         const item = await authorizeItem(transaction, caller, itemId, "canEdit");
@@ -117,15 +117,14 @@ async function assertNotMemberId(transaction: Transaction, folderId: string): Pr
     }
 }
 
-/** A repeated request finds `file` in the item already, and must not be audited as a download. */
+/** A repeated request changes nothing, and must not be audited as a download of `file`. */
 async function authorizeContent(
     context: ServerContext,
     caller: Caller,
-    itemId: string,
+    operationId: string,
     file: FileInfo,
 ): Promise<void> {
-    const [item] = await listReadableItems(context.database, caller, [itemId]);
-    if (item?.fileId !== file.id || item.sizeBytes !== file.sizeBytes) {
+    if (!(await isOperationApplied(context.database, caller, operationId))) {
         await authorizeFiles(context, caller, [file]);
     }
 }

@@ -11,6 +11,8 @@ import { sql } from "kysely";
 const MIN_RANK_GAP = 1e-7;
 const MIN_SPREAD_COUNT = 16;
 const SPREAD_GROWTH_FACTOR = 4;
+/** One statement reads the siblings for several steps of a binary search. */
+const SAMPLE_INTERVAL_COUNT = 16;
 
 type Sibling = Pick<ItemRow, "encryptedName" | "id" | "nameRank">;
 
@@ -31,16 +33,23 @@ export async function findRankRange(
     compareTo: (sibling: Sibling) => number,
 ): Promise<RankRange | null> {
     let range: RankRange = [-Infinity, Infinity];
-    let sibling = await findMiddleSibling(transaction, item, range);
-    while (sibling) {
+    let samples = await listSampleSiblings(transaction, item, range);
+    for (;;) {
+        const middleIndex = Math.floor(samples.length / 2);
+        const sibling = samples[middleIndex];
+        if (sibling === undefined) {
+            return range;
+        }
         const order = compareTo(sibling);
         if (order === 0) {
             return null;
         }
         range = order > 0 ? [sibling.nameRank, range[1]] : [range[0], sibling.nameRank];
-        sibling = await findMiddleSibling(transaction, item, range);
+        samples = order > 0 ? samples.slice(middleIndex + 1) : samples.slice(0, middleIndex);
+        if (samples.length === 0) {
+            samples = await listSampleSiblings(transaction, item, range);
+        }
     }
-    return range;
 }
 
 /** Returns a rank between the two neighbours that `findRankRange` found. */
@@ -60,20 +69,26 @@ export async function allocateRank(
         : (lowerRank + upperRank) / 2;
 }
 
-async function findMiddleSibling(
+/** Lists siblings at evenly spaced ranks within the range, in order. It is empty only if the range is. */
+async function listSampleSiblings(
     transaction: Transaction,
     item: LocatedItem,
     [lowerRank, upperRank]: RankRange,
-): Promise<Sibling | undefined> {
+): Promise<Sibling[]> {
     const isCandidate = sql`${matchSuccessors(item, lowerRank)} AND name_rank < ${upperRank}`;
     const { rows } = await sql<Sibling>`
-        SELECT id, encrypted_name, name_rank FROM drive_items
-        WHERE ${isCandidate} AND name_rank >= (
-            SELECT (min(name_rank) + max(name_rank)) / 2 FROM drive_items WHERE ${isCandidate}
-        )
-        ORDER BY name_rank LIMIT 1
+        SELECT DISTINCT ON (name_rank) sibling.*
+        FROM (SELECT min(name_rank), max(name_rank) FROM drive_items WHERE ${isCandidate}) AS bounds,
+            generate_series(0, ${SAMPLE_INTERVAL_COUNT}) AS step,
+            LATERAL (
+                SELECT id, encrypted_name, name_rank FROM drive_items
+                WHERE ${isCandidate}
+                    AND name_rank >= min + (max - min) * step / ${SAMPLE_INTERVAL_COUNT}
+                ORDER BY name_rank LIMIT 1
+            ) AS sibling
+        ORDER BY name_rank
     `.execute(transaction);
-    return rows[0];
+    return rows;
 }
 
 /**

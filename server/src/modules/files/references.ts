@@ -22,11 +22,9 @@ export async function setFileReferences(
         return;
     }
     await transaction
-        .updateTable("files")
-        .set({ expiresAt: null })
-        .where("id", "in", fileIds)
-        .execute();
-    await transaction
+        .with("keptFiles", (query) =>
+            query.updateTable("files").set({ expiresAt: null }).where("id", "in", fileIds),
+        )
         .insertInto("fileReferences")
         .values(
             [...new Set(fileIds)].map((fileId) => ({
