@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useCallback, useState } from "react";
 
 import { usePlatform } from "../../platform";
 import { useRequiredContext } from "../../use-required-context";
+import { IsConfirmOpenContext } from "./confirm-open-context";
 import { ConfirmDialog, type ConfirmOptions } from "./ConfirmDialog";
 import { OverlayHost } from "./Overlay";
 
@@ -29,7 +30,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     const [request] = requests;
     return (
         <ConfirmContext value={confirm}>
-            <OverlayHost>
+            <IsConfirmOpenContext value={request !== undefined}>
+<OverlayHost>
                 {children}
                 {request && (
                     <ConfirmDialog
@@ -41,6 +43,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
                     />
                 )}
             </OverlayHost>
+</IsConfirmOpenContext>
         </ConfirmContext>
     );
 }
