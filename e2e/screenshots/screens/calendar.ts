@@ -89,8 +89,18 @@ export const calendarScreens: Screen[] = [
     {
         name: "calendar-new-event-invalid",
         path: "/new-event",
+        cleanupSteps: DISCARD_FORM,
+        steps: [
+            ["textbox", "calendar:notes", "Bring the imaging."],
+            ["button", "common:save"],
+        ],
+    },
+    {
+        name: "calendar-new-event-refusals",
+        path: "/new-event",
         cleanupSteps: [...DISCARD_FORM, setPreviewSwitch("Allow calendar access", true)],
         steps: [
+            ["textbox", "calendar:form.title", "Tumour board"],
             setPreviewSwitch("Allow calendar access", false),
             ["textbox", "calendar:guests.title", "eva@outside.example, max@outside,"],
             ["button", "common:save"],

@@ -7,6 +7,8 @@ import { FieldError } from "./FieldError";
 import { PlainInput } from "./PlainInput";
 
 export interface TextFieldProps extends TextInputProps {
+    /** The view around the label, the input and the error. */
+    containerRef?: Ref<View>;
     error?: null | string;
     hint?: string;
     inputClassName?: string;
@@ -20,6 +22,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
     className,
+    containerRef,
     error,
     hint,
     inputClassName,
@@ -33,7 +36,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
     const [isFocused, setIsFocused] = useState(false);
     return (
-        <View className={twMerge("gap-2", className)}>
+        <View className={twMerge("gap-2", className)} ref={containerRef}>
             {!isLabelHidden && (
                 <Text aria-hidden variant="label">
                     {label}
