@@ -42,9 +42,14 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
     }
 
     function getSubtitle(): string {
-        if (channel.peerId === null) return t("members.count", { count: channel.memberCount });
         if (isPeerInactive) return t("conversation.deactivated");
-        return t(isPeerPresent ? "common:online" : "create.directMessage");
+        const isDirect = channel.peerId !== null;
+        if (isDirect && !isPeerPresent) {
+            return t(channel.e2e ? "encryption:label" : "create.directMessage");
+        }
+        const status = isDirect ? t("common:online") : t("members.count", { count: channel.memberCount });
+        // The full label does not fit beside the status on a screen that is 320 pt wide.
+        return channel.e2e ? `${status} · ${t("encryption:shortLabel")}` : status;
     }
 
     return (
@@ -62,7 +67,7 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
                 )
             }
             onTitlePress={channel.isMember ? showDetails : undefined}
-            subtitle={channel.e2e ? `${getSubtitle()} · ${t("encryption:label")}` : getSubtitle()}
+            subtitle={getSubtitle()}
             title={channel.title}
             titleAccessory={<ChannelStatusIcons channel={channel} />}
         />
