@@ -18,10 +18,10 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactNode
     const { action, actorId, at, ip, subjectId } = entry;
     const { t } = useTranslation("audit");
     const { formatTime } = useFormats();
+    const actorName = useSentenceName(actorId, "actor");
     const names = {
-        actor:
-            useMember(actorId)?.displayName ?? t(actorId === null ? "operator" : "unknownMember"),
-        subject: useMember(subjectId)?.displayName ?? t("unknownMember"),
+        actor: actorId === null ? t("operator") : actorName,
+        subject: useSentenceName(subjectId, "subject"),
     };
     const isKnown = isAuditAction(action);
     const icon = isKnown ? ACTION_ICONS[action] : "ellipsis-horizontal";
@@ -40,4 +40,15 @@ export function AuditEntryRow({ entry, onPress }: AuditEntryRowProps): ReactNode
             </Text>
         </MenuRow>
     );
+}
+
+/**
+ * A member without a name gets a noun phrase, which has one form for each `role`. Therefore no German
+ * sentence takes `subject` in the dative, and no French one puts it after a word that elides.
+ */
+function useSentenceName(memberId: string | null, role: "actor" | "subject"): string {
+    const { t } = useTranslation("audit");
+    const member = useMember(memberId);
+    if (!member) return t(`unknownMember.${role}`);
+    return member.status === "erased" ? t(`erasedMember.${role}`) : member.displayName;
 }
