@@ -14,6 +14,7 @@ import { type AppPlatform, PlatformContext } from "./platform";
 import { PreferencesProvider } from "./preferences";
 import { AppErrorBoundary } from "./startup/AppErrorBoundary";
 import { SessionLoader } from "./startup/SessionLoader";
+import { OverlaySchemeProvider } from "./theme";
 
 interface AppProps {
     defaultServerUrl: string;
@@ -29,7 +30,8 @@ export function App({ defaultServerUrl, platform }: AppProps): ReactNode {
                     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                         <KeyboardProvider>
                             <PreferencesProvider>
-                                <ToastProvider>
+                                <OverlaySchemeProvider>
+<ToastProvider>
                                     <AppErrorBoundary>
                                         <SessionLoader>
                                             <AppLockGate>
@@ -38,6 +40,7 @@ export function App({ defaultServerUrl, platform }: AppProps): ReactNode {
                                         </SessionLoader>
                                     </AppErrorBoundary>
                                 </ToastProvider>
+</OverlaySchemeProvider>
                             </PreferencesProvider>
                         </KeyboardProvider>
                     </SafeAreaProvider>

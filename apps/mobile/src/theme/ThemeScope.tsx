@@ -13,14 +13,16 @@ const variableStyles = {
 
 interface ThemeScopeProps {
     children: ReactNode;
+    /** By default the scope fills its parent. */
+    className?: string;
     scheme: ColorScheme;
 }
 
-/** Fills its parent and applies `scheme` to the class names and `useTheme` calls below it. */
-export function ThemeScope({ children, scheme }: ThemeScopeProps): ReactNode {
+/** Applies `scheme` to the class names and `useTheme` calls below it. */
+export function ThemeScope({ children, className = "flex-1", scheme }: ThemeScopeProps): ReactNode {
     return (
         <ColorSchemeContext value={scheme}>
-            <View className="flex-1" style={variableStyles[scheme]}>
+            <View className={className} style={variableStyles[scheme]}>
                 {children}
             </View>
         </ColorSchemeContext>

@@ -16,7 +16,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 import { usePlatform } from "../../platform";
-import { ThemeScope, TRANSITION_DURATION_MS, useTheme } from "../../theme";
+import { ThemeScope, TRANSITION_DURATION_MS, useOverlayScheme } from "../../theme";
 import { useRequiredContext } from "../../use-required-context";
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -33,7 +33,7 @@ interface OverlayProps {
  */
 export function Overlay({ children, onDismiss }: OverlayProps): ReactNode {
     const { backButton } = usePlatform();
-    const { scheme } = useTheme();
+    const scheme = useOverlayScheme();
     const navigation = use(NavigationContext);
     const setOverlayCount = useRequiredContext(SetOverlayCountContext, "OverlayHost");
     const overlayId = useId();

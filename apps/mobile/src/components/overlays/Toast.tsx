@@ -5,7 +5,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { TRANSITION_DURATION_MS } from "../../theme";
+import { ThemeScope, TRANSITION_DURATION_MS, useOverlayScheme } from "../../theme";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { useAnnouncement } from "../use-announcement";
@@ -27,6 +27,7 @@ export function Toast({
 }: ToastContent & { onActionPress: () => void }): ReactNode {
     const insets = useSafeAreaInsets();
     const keyboard = useKeyboardState();
+    const scheme = useOverlayScheme();
     useAnnouncement(message);
     return (
         <Animated.View
@@ -40,6 +41,7 @@ export function Toast({
                 right: 16,
             }}
         >
+<ThemeScope className="w-full" scheme={scheme}>
             <View
                 className="min-h-12 flex-row items-center gap-2.5 rounded-row border border-border-strong bg-surface-elevated px-3.5"
                 role={isError ? "alert" : "status"}
@@ -63,6 +65,7 @@ export function Toast({
                     </Pressable>
                 )}
             </View>
+</ThemeScope>
         </Animated.View>
     );
 }

@@ -4,7 +4,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 
 import { Screen } from "../../components";
-import { ThemeScope } from "../../theme";
+import { DarkOverlays, ThemeScope } from "../../theme";
 
 /** A screen that is dark in both themes. */
 export function DarkScreen({ children }: { children: ReactNode }): ReactNode {
@@ -12,6 +12,7 @@ export function DarkScreen({ children }: { children: ReactNode }): ReactNode {
     return (
         <ThemeScope scheme="dark">
             {isFocused && <StatusBar style="light" />}
+            {isFocused && <DarkOverlays />}
             <Screen>{children}</Screen>
         </ThemeScope>
     );
