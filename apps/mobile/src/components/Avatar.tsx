@@ -17,6 +17,8 @@ interface AvatarProps {
 interface AvatarStackProps {
     maxCount?: number;
     people: readonly { displayName: string; id: string }[];
+    /** Appends "+N" for the people beyond `maxCount`. */
+    showsOverflowCount?: boolean;
     size?: number;
 }
 
@@ -53,7 +55,8 @@ export function Avatar({ id, isOnline = false, name, size = 40 }: AvatarProps): 
     );
 }
 
-export function AvatarStack({ maxCount = 4, people, size = 24 }: AvatarStackProps): ReactNode {
+export function AvatarStack({ maxCount = 4, people, showsOverflowCount = false, size = 24 }: AvatarStackProps): ReactNode {
+    const overflowCount = people.length - maxCount;
     return (
         <View className="flex-row">
             {people.slice(0, maxCount).map((person, index) => (
@@ -67,6 +70,15 @@ export function AvatarStack({ maxCount = 4, people, size = 24 }: AvatarStackProp
                     <Avatar id={person.id} name={person.displayName} size={size} />
                 </View>
             ))}
+            {showsOverflowCount && overflowCount > 0 && (
+                <View className="-ml-1.5 rounded-full border border-surface">
+                    <View className="items-center justify-center rounded-full bg-border px-1" style={{ height: size, minWidth: size }}>
+                        <Span allowFontScaling={false} className="font-bold" style={{ fontSize: Math.round(size * 0.45) }} tone="primary">
+                            +{overflowCount}
+                        </Span>
+                    </View>
+                </View>
+            )}
         </View>
     );
 }

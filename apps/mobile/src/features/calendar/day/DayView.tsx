@@ -4,8 +4,10 @@ import type { ReactNode } from "react";
 import { addDays, getMinuteOfDay, layOutDay, toDay } from "@kontor/client/calendar";
 import dayjs from "dayjs";
 import { useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
+import { Banner } from "../../../components";
 import { SwipeArea } from "../SwipeArea";
 import { AllDayRow } from "./AllDayRow";
 import { EventBlock } from "./EventBlock";
@@ -19,15 +21,26 @@ interface DayViewProps {
     day: string;
     now: Date;
     occurrences: Occurrence[];
-    onCreate: (start: Date) => void;
+    /** Without `start`, the event gets the default start of the day. */
+    onCreate: (start?: Date) => void;
     onSelectDay: (day: string) => void;
 }
 
 export function DayView({ onSelectDay, ...props }: DayViewProps): ReactNode {
-    const { day, now, occurrences } = props;
+    const { t } = useTranslation("calendar");
+    const { day, now, occurrences, onCreate } = props;
     return (
         <SwipeArea onSwipe={(step) => onSelectDay(addDays(day, step))}>
             <View className="flex-1">
+                {occurrences.length === 0 && (
+                    <Banner
+                        action={{ label: t("emptyDay.action"), onPress: () => onCreate() }}
+                        icon="calendar-outline"
+                        message={t("emptyDay.message")}
+                        title={t("empty.title")}
+                        tone="muted"
+                    />
+                )}
                 <AllDayRow now={now} occurrences={occurrences.filter(({ isAllDay }) => isAllDay)} />
                 <Timeline key={day} {...props} />
             </View>

@@ -40,7 +40,8 @@ export function AttendeesRow({ control, eventId, isReadOnly }: AttendeesRowProps
                     <AvatarStack
                         maxCount={3}
                         people={attendeeIds.flatMap((id) => membersById.get(id) ?? [])}
-                        size={22}
+                        showsOverflowCount
+size={22}
                     />
                 }
             />
