@@ -46,6 +46,8 @@ export type DateTimePicker =
 
 export interface DateTimePickerProps {
     label: string;
+    /** The app's locale, as a BCP 47 tag. Android's dialog cannot apply it. */
+    locale: string;
     maximumDate?: Date;
     minimumDate?: Date;
     mode: "date" | "time";

@@ -16,6 +16,7 @@ it("reports the value that the native picker returns", async () => {
     const event = { nativeEvent: { timestamp: pickedDate.getTime(), utcOffset: 0 } };
     const props = {
         label: "Due date",
+        locale: "en-GB",
         mode: "date",
         onChange: jest.fn(),
         value: new Date(),

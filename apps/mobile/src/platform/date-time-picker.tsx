@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { DateTimePicker, DateTimePickerProps } from "./app-platform";
 
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { getLocales } from "expo-localization";
 import { Platform } from "react-native";
 
 export function createDateTimePicker(): DateTimePicker {
@@ -22,10 +23,12 @@ function openAndroidDialog(props: DateTimePickerProps): void {
 }
 
 function IosPicker({ label, onChange, ...props }: DateTimePickerProps): ReactNode {
+    // The calendar display mixes two languages when `locale` differs from the system's. The wheels do not.
+    const isSystemLanguage = props.locale.split("-")[0] === getLocales()[0].languageCode;
     return (
         <NativePicker
             accessibilityLabel={label}
-            display={props.mode === "date" ? "inline" : "spinner"}
+            display={props.mode === "date" && isSystemLanguage ? "inline" : "spinner"}
             onValueChange={(_event, date) => onChange(date)}
             {...props}
         />

@@ -12,7 +12,7 @@ import { Button } from "../Button";
 import { Chip } from "../Chip";
 import { Sheet } from "../overlays/Sheet";
 
-interface DateTimeFieldProps extends Omit<DateTimePickerProps, "value"> {
+interface DateTimeFieldProps extends Omit<DateTimePickerProps, "locale" | "value"> {
     hasError?: boolean;
     /** Shown while `value` is null. Defaults to `label`. */
     placeholder?: string;
@@ -26,7 +26,7 @@ export function DateTimeField({
     value,
     ...props
 }: DateTimeFieldProps): ReactNode {
-    const { t } = useTranslation();
+    const { i18n, t } = useTranslation();
     const { formatTime, formatWeekdayDate } = useFormats();
     const { dateTimePicker } = usePlatform();
     const [draft, setDraft] = useState<Date | null>(null);
@@ -36,7 +36,7 @@ export function DateTimeField({
         Keyboard.dismiss();
         const initialValue = value ?? new Date();
         if (dateTimePicker.kind === "dialog") {
-            dateTimePicker.open({ ...props, value: initialValue });
+            dateTimePicker.open({ ...props, locale: i18n.language, value: initialValue });
         } else {
             setDraft(initialValue);
         }
@@ -58,7 +58,7 @@ export function DateTimeField({
                     title={props.label}
                 >
                     <View className="items-center px-4 pb-4">
-                        <dateTimePicker.View {...props} onChange={setDraft} value={draft} />
+                        <dateTimePicker.View {...props} locale={i18n.language} onChange={setDraft} value={draft} />
                     </View>
                     <Button
                         className="mx-4"
