@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { expect } from "@playwright/test";
 
 import { findAxeViolations } from "./accessibility";
+import { waitForStableLayout } from "./stable-layout";
 
 const THEMES = ["dark", "light"] as const;
 const VIEWPORTS = [
@@ -31,11 +32,7 @@ export function listVariants(language: string): Variant[] {
 export async function applyVariant(page: Page, { theme, viewport }: Variant): Promise<void> {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme: theme });
-    // `onLayout` runs after the first frame, and its result is drawn in the second.
-    await page.evaluate(async () => {
-        await new Promise(requestAnimationFrame);
-        await new Promise(requestAnimationFrame);
-    });
+    await waitForStableLayout(page);
 }
 
 export async function captureVariant(page: Page, name: string, variant: Variant): Promise<void> {

@@ -41,6 +41,14 @@ const rooms: Omit<Screen, "path">[] = [
         steps: [hostCallWithWaitingGuest, ["button", "calls:controls.options"]],
     },
     {
+        name: "calls-link-copied",
+        steps: [["button", "calls:start"], ...JOIN_STEPS, ["button", "calls:link.copyShort"]],
+    },
+    {
+        name: "calls-replace-link",
+        steps: [hostCallWithWaitingGuest, ["button", "calls:controls.options"], ["button", "calls:link.replace"]],
+    },
+    {
         name: "calls-media-error",
         steps: [
             breakMediaConnections,

@@ -1,6 +1,7 @@
 import type { Screen, Step } from "../screen";
 
 import { longPress, setPreviewSwitch, waitForText } from "../actions";
+import { startColleagueTyping } from "../chat-actions";
 
 const OPEN_CHANNEL: Step = ["button", "ward-4-handover"];
 const OPEN_DETAILS: Step = ["button", "chat:details.title"];
@@ -28,7 +29,7 @@ const chatRows: Omit<Screen, "path">[] = [
     },
     {
         name: "chat-list-people",
-        steps: [["searchbox", "common:search", "so"]],
+        steps: [["searchbox", "common:search", "eli"]],
         cleanupSteps: [["button", "common:clear"]],
     },
     {
@@ -44,6 +45,11 @@ const chatRows: Omit<Screen, "path">[] = [
         ],
         states: ["filled", "offline"],
         apiPath: /^\/channels\/.+\/messages$/,
+    },
+    {
+        name: "chat-typing",
+        steps: [OPEN_CHANNEL, startColleagueTyping("ward-4-handover"), waitForText("chat:typing.singularVerb")],
+        isIsolated: true,
     },
     { name: "chat-direct-message", steps: [["button", "Sofia Duarte"]] },
     {

@@ -12,6 +12,12 @@ export const settingsScreens: Screen[] = [
         states: ["filled", "offline"],
     },
     {
+        name: "settings-version",
+        path: "/settings",
+        // Scrolls far enough for every variant, because the end of the content stays in view.
+        steps: [({ page }) => page.getByText(/^Kontor .*\d/).scrollIntoViewIfNeeded()],
+    },
+    {
         name: "settings-language",
         path: "/settings",
         steps: [["button", "settings:appearance.language"]],
