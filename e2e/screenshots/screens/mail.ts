@@ -50,7 +50,7 @@ export const mailScreens: Screen[] = [
         path,
         steps: [
             ...OPEN_ROW_MENU,
-            ["button", "mail:selection.start"],
+            ["button", "common:selection.start"],
             ["checkbox", "Dictation for"],
         ],
         cleanupSteps: [OPEN_INBOX],

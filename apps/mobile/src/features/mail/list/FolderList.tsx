@@ -1,21 +1,19 @@
 import type { EmptyMailFolderFolder, MailFolder } from "@kontor/client/api";
-import type { useMailFolder } from "@kontor/client/mail";
+import type { MailItem, useMailFolder } from "@kontor/client/mail";
 import type { ReactNode } from "react";
-
-import type { MailSelectionState } from "./use-mail-selection";
 
 import { useEmptyMailFolder } from "@kontor/client/mail";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, List } from "../../../components";
+import { EmptyState, List, type Selection } from "../../../components";
 import { TrashNotice } from "../../drive";
 import { FOLDER_ICONS } from "../use-mail-actions";
 import { MailRow } from "./MailRow";
 
 interface FolderListProps extends ReturnType<typeof useMailFolder> {
     folder: MailFolder;
-    selection: MailSelectionState;
+    selection: Selection<MailItem>;
 }
 
 export function FolderList({ folder, items, query, selection }: FolderListProps): ReactNode {
@@ -43,9 +41,9 @@ export function FolderList({ folder, items, query, selection }: FolderListProps)
             query={query}
             renderItem={(mail) => (
                 <MailRow
-                    isSelected={selection.mails?.includes(mail)}
+                    isSelected={selection.items?.includes(mail)}
                     mail={mail}
-                    onToggle={selection.toggleMail}
+                    onToggle={selection.toggleItem}
                 />
             )}
         />

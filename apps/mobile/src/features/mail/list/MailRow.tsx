@@ -2,10 +2,8 @@ import type { MailItem } from "@kontor/client/mail";
 
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Icon, type SheetAction, SwipeRow } from "../../../components";
+import { getSelectionRowProps, SwipeRow, useSelectAction } from "../../../components";
 import { useMailActions } from "../use-mail-actions";
 import { useMailTexts } from "../use-mail-texts";
 import { MailRowContent } from "./MailRowContent";
@@ -24,36 +22,16 @@ export const MailRow = memo(function MailRow({
     onToggle,
     showsFolder,
 }: MailRowProps): ReactNode {
-    const { t } = useTranslation("mail");
     const navigation = useNavigation();
     const { deleteAction, fileAction, menuActions } = useMailActions([mail]);
     const subject = useMailTexts().getSubject(mail);
     const isEditable = mail.folder === "drafts" || mail.isQueued;
-    const selectAction: SheetAction = {
-        icon: "checkmark-circle-outline",
-        label: t("selection.start"),
-        onPress: () => onToggle?.(mail.id),
-    };
+    const toggleMail = () => onToggle?.(mail.id);
+    const selectAction = useSelectAction(toggleMail);
 
     if (isSelected !== undefined) {
         return (
-            <MailRowContent
-                aria-checked={isSelected}
-                isDisabled={mail.isQueued}
-                isHighlighted={isSelected}
-                leading={
-                    <View className="w-10 items-center">
-                        <Icon
-                            name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-                            size={28}
-                            tone={isSelected ? "accent" : "muted"}
-                        />
-                    </View>
-                }
-                mail={mail}
-                onPress={selectAction.onPress}
-                role="checkbox"
-            />
+            <MailRowContent isDisabled={mail.isQueued} mail={mail} {...getSelectionRowProps(isSelected, toggleMail)} />
         );
     }
 

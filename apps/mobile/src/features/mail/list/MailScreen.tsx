@@ -18,12 +18,13 @@ import {
     IconButton,
     OfflineBanner,
     Screen,
+    SelectionHeader,
     useOpenMoreScreen,
+    useSelection,
 } from "../../../components";
+import { MailActionButtons } from "../MailActionButtons";
 import { useOwnEmail } from "../use-own-email";
 import { FolderList } from "./FolderList";
-import { SelectionHeader } from "./SelectionHeader";
-import { useMailSelection } from "./use-mail-selection";
 
 const MAX_DISPLAYED_COUNT = 999;
 
@@ -33,7 +34,8 @@ export function MailScreen(): ReactNode {
     const { data: mailbox } = useMailbox();
     const refusedCount = useRefusedMailCount();
     const contents = useMailFolder(folder);
-    const selection = useMailSelection(contents.items);
+    // The server does not have a queued message yet.
+    const selection = useSelection(contents.items?.filter(({ isQueued }) => !isQueued));
 
     function openFolder(nextFolder: MailFolder): void {
         selection.clear();
@@ -48,11 +50,11 @@ export function MailScreen(): ReactNode {
 
     return (
         <Screen>
-            {selection.mails ? (
+            {selection.items ? (
                 <SelectionHeader
-                    mails={selection.mails}
+                    actions={<MailActionButtons extraActions={[selection.selectAllAction]} mails={selection.items} onDone={selection.clear} />}
+count={selection.items.length}
                     onClear={selection.clear}
-                    onSelectAll={selection.selectAll}
                 />
             ) : (
                 <MailHeader />
