@@ -14,6 +14,9 @@ const OPEN_NEW_FOLDER: Step[] = [
     ["button", "drive:newFolder"],
 ];
 const CANCEL_UPLOAD: Step = ["button", "drive:upload.cancel"];
+const START_SELECTION: Step = ["button", "common:selection.start"];
+const SELECT_ITEMS: Step[] = [OPEN_MENU, START_SELECTION, ["checkbox", "Escape routes.png"]];
+const CLEAR_SELECTION: Step = ["radio", "drive:view.mine"];
 const CLEAR_SEARCH: Step = ["button", "common:clear"];
 
 const openFileMenu: Step = ({ page }) =>
@@ -93,6 +96,24 @@ export const driveScreens: Screen[] = [
     },
     { name: "drive-folder-actions", path, steps: [OPEN_MENU] },
     { name: "drive-file-actions", path, steps: [openFileMenu] },
+    {
+        name: "drive-selection",
+        path,
+        steps: SELECT_ITEMS,
+        cleanupSteps: [CLEAR_SELECTION],
+    },
+    {
+        name: "drive-selection-move",
+        path,
+        steps: [...SELECT_ITEMS, ["button", "drive:actions.move$"]],
+        cleanupSteps: [CLEAR_SELECTION],
+    },
+    {
+        name: "drive-selection-trash",
+        path,
+        steps: [OPEN_TRASH, OPEN_MENU, START_SELECTION, ["button", "common:selection.all"]],
+        cleanupSteps: [CLEAR_SELECTION],
+    },
     {
         name: "drive-rename",
         path,

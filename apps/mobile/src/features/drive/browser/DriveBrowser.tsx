@@ -1,7 +1,8 @@
 import { getErrorCode } from "@kontor/client/api";
-import { type DriveLocation, useDriveItem } from "@kontor/client/drive";
+import { type DriveLocation, useDriveItem, useDriveItems } from "@kontor/client/drive";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import {
     FilterChips,
@@ -9,13 +10,17 @@ import {
     OfflineBanner,
     Screen,
     SearchField,
+    SelectionHeader,
     TitleHeader,
+    useSelection,
 } from "../../../components";
+import { usePreferences } from "../../../preferences";
 import { AddSheet } from "./AddSheet";
 import { Breadcrumbs } from "./Breadcrumbs";
 import { LocationList } from "./LocationList";
 import { useOpenLocation } from "./locations";
 import { SearchResults } from "./SearchResults";
+import { SelectionActions } from "./SelectionActions";
 import { SortButton } from "./SortButton";
 
 const VIEWS = ["mine", "shared", "recent", "trash"] as const;
@@ -31,9 +36,27 @@ export function DriveBrowser({ location }: { location: DriveLocation }): ReactNo
     const canAdd = getErrorCode(error) !== "not_found" && (folder?.canEdit ?? true);
     const query = searchText.trim();
     const isSortable = query === "" && (folderId !== null || view === "mine");
+    const contents = useDriveItems(location, usePreferences().driveSort);
+    const selection = useSelection(contents.data?.filter(({ canMove }) => canMove));
+
+    function changeLocation(nextLocation: DriveLocation): void {
+        selection.clear();
+        openLocation(nextLocation);
+    }
+
+    function changeSearchText(text: string): void {
+        selection.clear();
+        setSearchText(text);
+    }
 
     return (
         <Screen>
+{selection.items ? (
+// As tall as `TitleHeader`, so that the rows do not move.
+<View className="min-h-16">
+<SelectionHeader actions={<><IconButton {...selection.selectAllAction} /><SelectionActions items={selection.items} onDone={selection.clear} /></>} count={selection.items.length} onClear={selection.clear} />
+</View>
+) : (
             <TitleHeader
                 actions={
                     <>
@@ -49,26 +72,28 @@ export function DriveBrowser({ location }: { location: DriveLocation }): ReactNo
                     </>
                 }
                 title={t("title")}
-            />
+            />)}
             <OfflineBanner />
             <SearchField
                 className="px-4 pt-2"
-                onChangeText={setSearchText}
+                onChangeText={changeSearchText}
                 placeholder={t("search")}
                 value={searchText}
             />
             {query === "" ? (
                 <>
                     <FilterChips
-                        onChange={(nextView) => openLocation({ folderId: null, view: nextView })}
+                        onChange={(nextView) => changeLocation({ folderId: null, view: nextView })}
                         options={VIEWS.map((value) => ({ label: t(`view.${value}`), value }))}
                         value={view}
                     />
-                    <Breadcrumbs location={location} onOpen={openLocation} />
+                    <Breadcrumbs location={location} onOpen={changeLocation} />
                     <LocationList
                         key={view}
                         location={location}
                         onAdd={canAdd ? () => setIsAdding(true) : undefined}
+query={contents}
+selection={selection}
                     />
                 </>
             ) : (

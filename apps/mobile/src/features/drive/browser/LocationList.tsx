@@ -4,31 +4,30 @@ import { type DriveItem, getErrorCode } from "@kontor/client/api";
 import {
     type DriveLocation,
     type DriveUpload,
-    useDriveItems,
+    type useDriveItems,
     useDriveUploads,
 } from "@kontor/client/drive";
 import { useSession } from "@kontor/client/session";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, List } from "../../../components";
-import { usePreferences } from "../../../preferences";
+import { EmptyState, List, type Selection } from "../../../components";
 import { UploadRow } from "../items/UploadRow";
 import { useItemRows } from "../items/use-item-rows";
 import { EmptyLocation } from "./EmptyLocation";
 import { useOpenLocation } from "./locations";
 import { TrashNotice } from "./TrashNotice";
 
-export function LocationList({
-    location,
-    onAdd,
-}: {
+interface LocationListProps {
     location: DriveLocation;
     onAdd?: () => void;
-}): ReactNode {
+    query: ReturnType<typeof useDriveItems>;
+    selection: Selection<DriveItem>;
+}
+
+export function LocationList({ location, onAdd, query, selection }: LocationListProps): ReactNode {
     const { folderId, view } = location;
     const { drive } = useSession().services;
-    const query = useDriveItems(location, usePreferences().driveSort);
-    const { menu, renderItem } = useItemRows();
+    const { menu, renderItem } = useItemRows(selection);
     // The top level lists every upload, including those whose folder no longer exists.
     const uploads = useDriveUploads().filter(({ payload }) =>
         folderId === null ? view !== "trash" : payload.parentId === folderId,

@@ -18,14 +18,16 @@ export interface ItemMenuState {
 
 interface ItemMenuProps extends ItemMenuState {
     onChange: (state: ItemMenuState | null) => void;
+    /** Starts a selection with `item`. Undefined in a list without selection. */
+    onSelect?: () => void;
 }
 
-export function ItemMenu({ item, onChange, sheet }: ItemMenuProps): ReactNode {
+export function ItemMenu({ item, onChange, onSelect, sheet }: ItemMenuProps): ReactNode {
     const { t } = useTranslation("drive");
     const { drive } = useSession().services;
     const confirm = useConfirm();
     const closeMenu = () => onChange(null);
-    const actions = useItemActions(item, (nextSheet) => onChange({ item, sheet: nextSheet }));
+    const actions = useItemActions(item, (nextSheet) => onChange({ item, sheet: nextSheet }), onSelect);
 
     async function confirmReplacement(file: FileInfo): Promise<void> {
         const isConfirmed = await confirm({
@@ -46,7 +48,7 @@ export function ItemMenu({ item, onChange, sheet }: ItemMenuProps): ReactNode {
                 </ActionSheet>
             );
         case "move":
-            return <MoveSheet item={item} onClose={closeMenu} />;
+            return <MoveSheet items={[item]} onClose={closeMenu} />;
         case "replace":
             return (
                 <FileSourceSheet

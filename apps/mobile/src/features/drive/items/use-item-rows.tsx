@@ -4,7 +4,7 @@ import { useSession } from "@kontor/client/session";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconButton } from "../../../components";
+import { getSelectionRowProps, IconButton, type Selection } from "../../../components";
 import { useOpenFile } from "../../viewer";
 import { getFolderLocation, useOpenLocation } from "../browser/locations";
 import { ItemMenu, type ItemMenuState } from "./ItemMenu";
@@ -16,8 +16,8 @@ interface ItemRows {
     renderItem: (item: DriveItem) => ReactNode;
 }
 
-/** Rows that open their item, and share one menu. */
-export function useItemRows(): ItemRows {
+/** Rows that open their item, and share one menu. While `selection` has items, they are checkboxes. */
+export function useItemRows(selection?: Selection<DriveItem>): ItemRows {
     const { t } = useTranslation("drive");
     const { userId } = useSession();
     const openFile = useOpenFile();
@@ -32,9 +32,12 @@ export function useItemRows(): ItemRows {
         else openFile({ file, ownerId, shareableItemId: canManage ? id : undefined });
     }
 
-    return {
-        menu: menuState && <ItemMenu onChange={setMenuState} {...menuState} />,
-        renderItem: (item) => (
+    function renderItem(item: DriveItem): ReactNode {
+        if (selection?.items) {
+            const rowProps = getSelectionRowProps(selection.items.includes(item), () => selection.toggleItem(item.id));
+            return <ItemRow isDisabled={!item.canMove} item={item} {...rowProps} />;
+        }
+        return (
             <ItemRow
                 action={
                     <IconButton
@@ -49,6 +52,11 @@ export function useItemRows(): ItemRows {
                 onLongPress={() => openMenu(item)}
                 onPress={() => openItem(item)}
             />
-        ),
+        );
+    }
+
+    return {
+        menu: menuState && <ItemMenu onChange={setMenuState} onSelect={selection && (() => selection.toggleItem(menuState.item.id))} {...menuState} />,
+        renderItem,
     };
 }

@@ -1,4 +1,4 @@
-import type { DriveItem } from "@kontor/client/api";
+import type { DriveSelection } from "../items/use-placement-actions";
 
 import { type DriveLocation, useDriveItem } from "@kontor/client/drive";
 import { useSession } from "@kontor/client/session";
@@ -11,43 +11,54 @@ import { Button, Sheet, useToast } from "../../../components";
 import { getFolderLocation } from "../browser/locations";
 import { PickerList } from "./PickerList";
 
-export function MoveSheet({ item, onClose }: { item: DriveItem; onClose: () => void }): ReactNode {
+interface MoveSheetProps {
+    items: DriveSelection;
+    onClose: () => void;
+    onMoved?: () => void;
+}
+
+export function MoveSheet({ items, onClose, onMoved }: MoveSheetProps): ReactNode {
     const { t } = useTranslation("drive");
     const { services, userId } = useSession();
     const { showToast } = useToast();
     const insets = useSafeAreaInsets();
+    // An item that the member does not manage must stay in its tree, so the picker starts there.
+    const restrictedItem = items.find(({ canManage }) => !canManage);
+    const startItem = restrictedItem ?? items[0];
     const [location, setLocation] = useState<DriveLocation>({
-        ...getFolderLocation(item, userId),
-        folderId: item.parentId,
+        ...getFolderLocation(startItem, userId),
+        folderId: startItem.parentId,
     });
     const folder = useDriveItem(location.folderId).data?.item;
     const isAllowed =
         location.folderId === null
-            ? location.view === "mine" && item.canManage
-            : folder?.canEdit && (item.canManage || folder.driveId === item.driveId);
+            ? location.view === "mine" && !restrictedItem
+            : folder?.canEdit && items.every((item) => item.canManage || folder.driveId === item.driveId);
+    const movedItems = items.filter(({ parentId }) => parentId !== location.folderId);
 
-    async function moveItem(): Promise<void> {
-        await services.drive.moveItem(item.id, location.folderId);
+    async function moveItems(): Promise<void> {
+        for (const { id } of movedItems) await services.drive.moveItem(id, location.folderId);
         onClose();
+        onMoved?.();
         showToast(t("toast.moved", { name: folder?.name ?? t("view.mine") }));
     }
 
     return (
-        <Sheet isFullHeight isOpen onClose={onClose} title={t("move.title", { name: item.name })}>
+        <Sheet isFullHeight isOpen onClose={onClose} title={t("move.title", { count: items.length, name: startItem.name })}>
             <PickerList
-                disabledItemId={item.id}
+                disabledItemIds={items.map(({ id }) => id)}
                 location={location}
                 onOpen={setLocation}
-                views={item.canManage ? ["mine", "shared"] : ["shared"]}
+                views={restrictedItem ? ["shared"] : ["mine", "shared"]}
             />
             <View
                 className="border-t border-border px-4 pt-3"
                 style={{ paddingBottom: insets.bottom + 12 }}
             >
                 <Button
-                    isDisabled={!isAllowed || location.folderId === item.parentId}
+                    isDisabled={!isAllowed || movedItems.length === 0}
                     label={t("move.confirm")}
-                    onPress={moveItem}
+                    onPress={moveItems}
                 />
             </View>
         </Sheet>

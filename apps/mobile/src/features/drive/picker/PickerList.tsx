@@ -11,7 +11,7 @@ import { EmptyLocation } from "../browser/EmptyLocation";
 import { ItemRow } from "../items/ItemRow";
 
 interface PickerListProps {
-    disabledItemId?: string;
+    disabledItemIds?: string[];
     location: DriveLocation;
     onOpen: (location: DriveLocation) => void;
     /** Without it, files are listed but disabled. */
@@ -20,7 +20,7 @@ interface PickerListProps {
 }
 
 export function PickerList({
-    disabledItemId,
+    disabledItemIds = [],
     location,
     onOpen,
     onPickFile,
@@ -35,7 +35,7 @@ export function PickerList({
             <ItemRow isDisabled={!onPickFile} item={item} onPress={() => onPickFile?.(file)} />
         ) : (
             <ItemRow
-                isDisabled={id === disabledItemId}
+                isDisabled={disabledItemIds.includes(id)}
                 item={item}
                 onPress={() => onOpen({ ...location, folderId: id })}
                 trailing={<Icon name="chevron-forward" size={16} tone="muted" />}
