@@ -10,10 +10,15 @@ const KEYSTROKE_INTERVAL_MS = 500;
 export function startColleagueTyping(channelName: string): Action {
     return async ({ page, serverUrl }) => {
         const colleague = await createTestClient({ serverUrl });
-        await colleague.client.signIn({ email: "sofia.duarte@klinikum.example", password: SEEDED_PASSWORD });
+        await colleague.client.signIn({
+            email: "sofia.duarte@klinikum.example",
+            password: SEEDED_PASSWORD,
+        });
         await colleague.waitUntilConnected();
         const { api, services } = colleague.session;
-        const channel = (await api.listChannels()).data.items.find(({ name }) => name === channelName);
+        const channel = (await api.listChannels()).data.items.find(
+            ({ name }) => name === channelName,
+        );
         if (!channel) throw new Error(`No seeded channel has the name ${channelName}`);
         const timer = setInterval(
             () => services.chat.typing.reportTyping({ channelId: channel.id }),

@@ -19,7 +19,9 @@ export async function waitForStableLayout(page: Page): Promise<void> {
         });
         const layout = JSON.stringify(await Promise.all(page.frames().map(readLayout)));
         if (layout !== lastChange.layout) lastChange = { layout, time: Date.now() };
-        expect(Date.now() - lastChange.time, "time since the last layout change").toBeGreaterThan(STABLE_LAYOUT_MS);
+        expect(Date.now() - lastChange.time, "time since the last layout change").toBeGreaterThan(
+            STABLE_LAYOUT_MS,
+        );
     }
 
     // `toPass` also repeats a read that fails because its frame reloads.

@@ -31,16 +31,16 @@ export function App({ defaultServerUrl, platform }: AppProps): ReactNode {
                         <KeyboardProvider>
                             <PreferencesProvider>
                                 <OverlaySchemeProvider>
-<ToastProvider>
-                                    <AppErrorBoundary>
-                                        <SessionLoader>
-                                            <AppLockGate>
-                                                <Navigation />
-                                            </AppLockGate>
-                                        </SessionLoader>
-                                    </AppErrorBoundary>
-                                </ToastProvider>
-</OverlaySchemeProvider>
+                                    <ToastProvider>
+                                        <AppErrorBoundary>
+                                            <SessionLoader>
+                                                <AppLockGate>
+                                                    <Navigation />
+                                                </AppLockGate>
+                                            </SessionLoader>
+                                        </AppErrorBoundary>
+                                    </ToastProvider>
+                                </OverlaySchemeProvider>
                             </PreferencesProvider>
                         </KeyboardProvider>
                     </SafeAreaProvider>

@@ -46,7 +46,11 @@ const rooms: Omit<Screen, "path">[] = [
     },
     {
         name: "calls-replace-link",
-        steps: [hostCallWithWaitingGuest, ["button", "calls:controls.options"], ["button", "calls:link.replace"]],
+        steps: [
+            hostCallWithWaitingGuest,
+            ["button", "calls:controls.options"],
+            ["button", "calls:link.replace"],
+        ],
     },
     {
         name: "calls-media-error",

@@ -48,7 +48,11 @@ const chatRows: Omit<Screen, "path">[] = [
     },
     {
         name: "chat-typing",
-        steps: [OPEN_CHANNEL, startColleagueTyping("ward-4-handover"), waitForText("chat:typing.singularVerb")],
+        steps: [
+            OPEN_CHANNEL,
+            startColleagueTyping("ward-4-handover"),
+            waitForText("chat:typing.singularVerb"),
+        ],
         isIsolated: true,
     },
     { name: "chat-direct-message", steps: [["button", "Sofia Duarte"]] },

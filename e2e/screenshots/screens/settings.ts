@@ -1,4 +1,10 @@
-import type { Screen } from "../screen";
+import type { Screen, Step } from "../screen";
+
+/** Scrolls again at each variant's viewport size. */
+const keepVersionInView: Step = ({ page }) =>
+    page.getByText(/^Kontor, version/i).evaluate((element) => {
+        new ResizeObserver(() => element.scrollIntoView()).observe(document.body);
+    });
 
 export const settingsScreens: Screen[] = [
     {
@@ -14,8 +20,8 @@ export const settingsScreens: Screen[] = [
     {
         name: "settings-version",
         path: "/settings",
-        // Scrolls far enough for every variant, because the end of the content stays in view.
-        steps: [({ page }) => page.getByText(/^Kontor .*\d/).scrollIntoViewIfNeeded()],
+        steps: [keepVersionInView],
+        isIsolated: true,
     },
     {
         name: "settings-language",

@@ -55,7 +55,12 @@ export function Avatar({ id, isOnline = false, name, size = 40 }: AvatarProps): 
     );
 }
 
-export function AvatarStack({ maxCount = 4, people, showsOverflowCount = false, size = 24 }: AvatarStackProps): ReactNode {
+export function AvatarStack({
+    maxCount = 4,
+    people,
+    showsOverflowCount = false,
+    size = 24,
+}: AvatarStackProps): ReactNode {
     const overflowCount = people.length - maxCount;
     return (
         <View className="flex-row">
@@ -72,8 +77,16 @@ export function AvatarStack({ maxCount = 4, people, showsOverflowCount = false, 
             ))}
             {showsOverflowCount && overflowCount > 0 && (
                 <View className="-ml-1.5 rounded-full border border-surface">
-                    <View className="items-center justify-center rounded-full bg-border px-1" style={{ height: size, minWidth: size }}>
-                        <Span allowFontScaling={false} className="font-bold" style={{ fontSize: Math.round(size * 0.45) }} tone="primary">
+                    <View
+                        className="items-center justify-center rounded-full bg-border px-1"
+                        style={{ height: size, minWidth: size }}
+                    >
+                        <Span
+                            allowFontScaling={false}
+                            className="font-bold"
+                            style={{ fontSize: Math.round(size * 0.45) }}
+                            tone="primary"
+                        >
                             +{overflowCount}
                         </Span>
                     </View>

@@ -18,7 +18,13 @@ it.each([
     if (picker.kind !== "inline") throw new Error(`Expected kind inline, got ${picker.kind}`);
 
     await render(
-        <picker.View label="Due date" locale={locale} mode="date" onChange={jest.fn()} value={new Date()} />,
+        <picker.View
+            label="Due date"
+            locale={locale}
+            mode="date"
+            onChange={jest.fn()}
+            value={new Date()}
+        />,
     );
 
     expect(screen.getByLabelText("Due date").props).toMatchObject({ display, locale });

@@ -22,13 +22,21 @@ function LightApp({ children }: { children?: ReactNode }): ReactNode {
 }
 
 test("overlays are dark above a dark screen in the light theme", async () => {
-    await render(<LightApp><DarkOverlays /></LightApp>);
+    await render(
+        <LightApp>
+            <DarkOverlays />
+        </LightApp>,
+    );
 
     expect(screen.getByText("dark")).toBeOnTheScreen();
 });
 
 test("overlays follow the theme again after the dark screen closes", async () => {
-    await render(<LightApp><DarkOverlays /></LightApp>);
+    await render(
+        <LightApp>
+            <DarkOverlays />
+        </LightApp>,
+    );
 
     await screen.rerender(<LightApp />);
 

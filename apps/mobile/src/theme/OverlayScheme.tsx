@@ -1,4 +1,12 @@
-import { createContext, type Dispatch, type ReactNode, type SetStateAction, use, useEffect, useState } from "react";
+import {
+    createContext,
+    type Dispatch,
+    type ReactNode,
+    type SetStateAction,
+    use,
+    useEffect,
+    useState,
+} from "react";
 
 import type { ColorScheme } from "./tokens";
 

@@ -58,7 +58,12 @@ export function DateTimeField({
                     title={props.label}
                 >
                     <View className="items-center px-4 pb-4">
-                        <dateTimePicker.View {...props} locale={i18n.language} onChange={setDraft} value={draft} />
+                        <dateTimePicker.View
+                            {...props}
+                            locale={i18n.language}
+                            onChange={setDraft}
+                            value={draft}
+                        />
                     </View>
                     <Button
                         className="mx-4"

@@ -25,12 +25,16 @@ export function FormTextField<Values extends FieldValues, Output>({
     const inputRef = useRef<TextInput>(null);
     // A failed submission focuses the first invalid field. Native focus scrolls only the input into
     // view, without its label, and does not scroll to an input that is already focused.
-    useImperativeHandle(field.ref, () => ({
-        focus() {
-            inputRef.current?.focus();
-            if (containerRef.current) revealView?.(containerRef.current);
-        },
-    }), [revealView]);
+    useImperativeHandle(
+        field.ref,
+        () => ({
+            focus() {
+                inputRef.current?.focus();
+                if (containerRef.current) revealView?.(containerRef.current);
+            },
+        }),
+        [revealView],
+    );
     return (
         <TextField
             containerRef={containerRef}

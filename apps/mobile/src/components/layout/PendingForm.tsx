@@ -5,15 +5,18 @@ import { FormHeader } from "./FormScreen";
 import { Screen } from "./Screen";
 
 interface PendingFormProps extends ComponentProps<typeof QueryFallback> {
+    /** A placeholder for content above the fields, shown only while `query` is loading. */
+    children?: ReactNode;
     title: string;
 }
 
 /** Stands in for a form until `query` has loaded its initial values. */
-export function PendingForm({ query, title }: PendingFormProps): ReactNode {
+export function PendingForm({ children, query, title }: PendingFormProps): ReactNode {
     return (
         <Screen>
             <FormHeader title={title} />
-            <QueryFallback query={query} skeleton="details" />
+            {!query?.error && children}
+            <QueryFallback query={query} skeleton="form" />
         </Screen>
     );
 }

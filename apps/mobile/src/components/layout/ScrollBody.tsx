@@ -1,6 +1,9 @@
 import { createContext, type ReactNode, useCallback, useRef } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import {
+    KeyboardAwareScrollView,
+    type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { twMerge } from "tailwind-merge";
 
 import { useBottomInset } from "./Screen";
@@ -42,7 +45,9 @@ export function ScrollBody({ children, className }: ScrollBodyProps): ReactNode 
             }}
             ref={scrollRef}
         >
-            <View className={twMerge("grow gap-5 p-4", className)} ref={contentRef}><RevealViewContext value={revealView}>{children}</RevealViewContext></View>
+            <View className={twMerge("grow gap-5 p-4", className)} ref={contentRef}>
+                <RevealViewContext value={revealView}>{children}</RevealViewContext>
+            </View>
         </KeyboardAwareScrollView>
     );
 }

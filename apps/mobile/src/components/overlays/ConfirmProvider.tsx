@@ -31,19 +31,19 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     return (
         <ConfirmContext value={confirm}>
             <IsConfirmOpenContext value={request !== undefined}>
-<OverlayHost>
-                {children}
-                {request && (
-                    <ConfirmDialog
-                        {...request.options}
-                        onResult={(isConfirmed) => {
-                            setRequests((queue) => queue.filter((entry) => entry !== request));
-                            request.resolve(isConfirmed);
-                        }}
-                    />
-                )}
-            </OverlayHost>
-</IsConfirmOpenContext>
+                <OverlayHost>
+                    {children}
+                    {request && (
+                        <ConfirmDialog
+                            {...request.options}
+                            onResult={(isConfirmed) => {
+                                setRequests((queue) => queue.filter((entry) => entry !== request));
+                                request.resolve(isConfirmed);
+                            }}
+                        />
+                    )}
+                </OverlayHost>
+            </IsConfirmOpenContext>
         </ConfirmContext>
     );
 }

@@ -41,31 +41,31 @@ export function Toast({
                 right: 16,
             }}
         >
-<ThemeScope className="w-full" scheme={scheme}>
-            <View
-                className="min-h-12 flex-row items-center gap-2.5 rounded-row border border-border-strong bg-surface-elevated px-3.5"
-                role={isError ? "alert" : "status"}
-            >
-                <Icon
-                    name={isError ? "alert-circle" : "information-circle-outline"}
-                    tone={isError ? "accent" : "muted"}
-                />
-                <Text className="flex-1 py-3" tone="primary">
-                    {message}
-                </Text>
-                {action && (
-                    <Pressable
-                        className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
-                        onPress={onActionPress}
-                        role="button"
-                    >
-                        <Text tone="accent" variant="rowTitle">
-                            {action.label}
-                        </Text>
-                    </Pressable>
-                )}
-            </View>
-</ThemeScope>
+            <ThemeScope className="w-full" scheme={scheme}>
+                <View
+                    className="min-h-12 flex-row items-center gap-2.5 rounded-row border border-border-strong bg-surface-elevated px-3.5"
+                    role={isError ? "alert" : "status"}
+                >
+                    <Icon
+                        name={isError ? "alert-circle" : "information-circle-outline"}
+                        tone={isError ? "accent" : "muted"}
+                    />
+                    <Text className="flex-1 py-3" tone="primary">
+                        {message}
+                    </Text>
+                    {action && (
+                        <Pressable
+                            className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+                            onPress={onActionPress}
+                            role="button"
+                        >
+                            <Text tone="accent" variant="rowTitle">
+                                {action.label}
+                            </Text>
+                        </Pressable>
+                    )}
+                </View>
+            </ThemeScope>
         </Animated.View>
     );
 }

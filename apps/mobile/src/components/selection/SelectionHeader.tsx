@@ -16,5 +16,12 @@ export function SelectionHeader({ actions, count, onClear }: SelectionHeaderProp
     const { t } = useTranslation();
     const { backButton } = usePlatform();
     useFocusEffect(useCallback(() => backButton.intercept(onClear), [backButton, onClear]));
-    return <BarHeader actions={actions} backKind="close" onBack={onClear} title={t("selection.count", { count })} />;
+    return (
+        <BarHeader
+            actions={actions}
+            backKind="close"
+            onBack={onClear}
+            title={t("selection.count", { count })}
+        />
+    );
 }

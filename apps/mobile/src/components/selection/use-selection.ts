@@ -12,7 +12,9 @@ export interface Selection<Item> {
 }
 
 /** An item that leaves `selectableItems` also leaves the selection. */
-export function useSelection<Item extends { id: string }>(selectableItems: readonly Item[] = []): Selection<Item> {
+export function useSelection<Item extends { id: string }>(
+    selectableItems: readonly Item[] = [],
+): Selection<Item> {
     const { t } = useTranslation();
     const [selectedIds, setSelectedIds] = useState<string[]>([]);
     const [first, ...others] = selectableItems.filter(({ id }) => selectedIds.includes(id));

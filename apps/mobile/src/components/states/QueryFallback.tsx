@@ -6,7 +6,10 @@ import { useTranslation } from "react-i18next";
 import { DetailsSkeleton } from "./DetailsSkeleton";
 import { EmptyState } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
+import { FormSkeleton } from "./FormSkeleton";
 import { SkeletonList } from "./Skeleton";
+
+const skeletons = { details: DetailsSkeleton, form: FormSkeleton, list: SkeletonList };
 
 /** The part of a react-query result that the state components read. */
 export interface QueryState {
@@ -20,11 +23,12 @@ export function QueryFallback({
     skeleton = "list",
 }: {
     query?: QueryState;
-    skeleton?: "details" | "list";
+    skeleton?: keyof typeof skeletons;
 }): ReactNode {
     const { t } = useTranslation();
     if (!query?.error) {
-        return skeleton === "list" ? <SkeletonList /> : <DetailsSkeleton />;
+        const LoadingState = skeletons[skeleton];
+        return <LoadingState />;
     }
     if (getErrorCode(query.error) === "network_error") {
         return (

@@ -8,7 +8,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { pressButton } from "../../../test/chat-fixtures";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 
-async function createFolder(api: Api, name: string, parentId: string | null = null): Promise<string> {
+async function createFolder(
+    api: Api,
+    name: string,
+    parentId: string | null = null,
+): Promise<string> {
     const id = randomUUID();
     await api.createDriveFolder({ id, name, parentId });
     return id;

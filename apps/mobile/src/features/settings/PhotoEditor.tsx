@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { ActionSheet, Button } from "../../components";
+import { ActionSheet, Button, Skeleton } from "../../components";
 import { usePlatform } from "../../platform";
 import { useCameraDeniedToast } from "../files";
 import { MemberAvatar } from "../people";
@@ -58,6 +58,15 @@ export function PhotoEditor(): ReactNode {
                 onClose={() => setIsMenuOpen(false)}
                 title={t("photo.title")}
             />
+        </View>
+    );
+}
+
+export function PhotoEditorSkeleton(): ReactNode {
+    return (
+        <View className="items-center gap-5 pb-5 pt-6">
+            <Skeleton className="h-[104px] w-[104px] rounded-full" />
+            <Skeleton className="h-3 w-24" />
         </View>
     );
 }

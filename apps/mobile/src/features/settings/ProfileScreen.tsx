@@ -14,13 +14,17 @@ import {
     useZodForm,
 } from "../../components";
 import { NameField } from "../auth";
-import { PhotoEditor } from "./PhotoEditor";
+import { PhotoEditor, PhotoEditorSkeleton } from "./PhotoEditor";
 
 export function ProfileScreen(): ReactNode {
     const { t } = useTranslation("settings");
     const query = useAccount();
     if (query.data === undefined) {
-        return <PendingForm query={query} title={t("profile.title")} />;
+        return (
+            <PendingForm query={query} title={t("profile.title")}>
+                <PhotoEditorSkeleton />
+            </PendingForm>
+        );
     }
     return <ProfileForm account={query.data} />;
 }

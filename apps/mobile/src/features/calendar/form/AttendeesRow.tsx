@@ -41,7 +41,7 @@ export function AttendeesRow({ control, eventId, isReadOnly }: AttendeesRowProps
                         maxCount={3}
                         people={attendeeIds.flatMap((id) => membersById.get(id) ?? [])}
                         showsOverflowCount
-size={22}
+                        size={22}
                     />
                 }
             />

@@ -47,7 +47,9 @@ function ConversationHeader({ channel }: { channel: ChannelSummary }): ReactNode
         if (isDirect && !isPeerPresent) {
             return t(channel.e2e ? "encryption:label" : "create.directMessage");
         }
-        const status = isDirect ? t("common:online") : t("members.count", { count: channel.memberCount });
+        const status = isDirect
+            ? t("common:online")
+            : t("members.count", { count: channel.memberCount });
         // The full label does not fit beside the status on a screen that is 320 pt wide.
         return channel.e2e ? `${status} · ${t("encryption:shortLabel")}` : status;
     }

@@ -51,28 +51,41 @@ export function DriveBrowser({ location }: { location: DriveLocation }): ReactNo
 
     return (
         <Screen>
-{selection.items ? (
-// As tall as `TitleHeader`, so that the rows do not move.
-<View className="min-h-16">
-<SelectionHeader actions={<><IconButton {...selection.selectAllAction} /><SelectionActions items={selection.items} onDone={selection.clear} /></>} count={selection.items.length} onClear={selection.clear} />
-</View>
-) : (
-            <TitleHeader
-                actions={
-                    <>
-                        {isSortable && <SortButton />}
-                        {canAdd && (
-                            <IconButton
-                                icon="add"
-                                label={t("common:add")}
-                                onPress={() => setIsAdding(true)}
-                                variant="accent"
-                            />
-                        )}
-                    </>
-                }
-                title={t("title")}
-            />)}
+            {selection.items ? (
+                // As tall as `TitleHeader`, so that the rows do not move.
+                <View className="min-h-16">
+                    <SelectionHeader
+                        actions={
+                            <>
+                                <IconButton {...selection.selectAllAction} />
+                                <SelectionActions
+                                    items={selection.items}
+                                    onDone={selection.clear}
+                                />
+                            </>
+                        }
+                        count={selection.items.length}
+                        onClear={selection.clear}
+                    />
+                </View>
+            ) : (
+                <TitleHeader
+                    actions={
+                        <>
+                            {isSortable && <SortButton />}
+                            {canAdd && (
+                                <IconButton
+                                    icon="add"
+                                    label={t("common:add")}
+                                    onPress={() => setIsAdding(true)}
+                                    variant="accent"
+                                />
+                            )}
+                        </>
+                    }
+                    title={t("title")}
+                />
+            )}
             <OfflineBanner />
             <SearchField
                 className="px-4 pt-2"
@@ -92,8 +105,8 @@ export function DriveBrowser({ location }: { location: DriveLocation }): ReactNo
                         key={view}
                         location={location}
                         onAdd={canAdd ? () => setIsAdding(true) : undefined}
-query={contents}
-selection={selection}
+                        query={contents}
+                        selection={selection}
                     />
                 </>
             ) : (

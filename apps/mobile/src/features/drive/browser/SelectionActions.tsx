@@ -24,7 +24,10 @@ export function SelectionActions({ items, onDone }: SelectionActionsProps): Reac
         return (
             <>
                 <IconButton {...restoreAction} />
-                <IconButton isDisabled={items.some(({ canManage }) => !canManage)} {...deleteAction} />
+                <IconButton
+                    isDisabled={items.some(({ canManage }) => !canManage)}
+                    {...deleteAction}
+                />
             </>
         );
     }
@@ -32,7 +35,13 @@ export function SelectionActions({ items, onDone }: SelectionActionsProps): Reac
         <>
             <IconButton {...moveAction} />
             <IconButton {...trashAction} />
-            {itemsToMove && <MoveSheet items={itemsToMove} onClose={() => setItemsToMove(null)} onMoved={onDone} />}
+            {itemsToMove && (
+                <MoveSheet
+                    items={itemsToMove}
+                    onClose={() => setItemsToMove(null)}
+                    onMoved={onDone}
+                />
+            )}
         </>
     );
 }

@@ -27,7 +27,11 @@ export function ItemMenu({ item, onChange, onSelect, sheet }: ItemMenuProps): Re
     const { drive } = useSession().services;
     const confirm = useConfirm();
     const closeMenu = () => onChange(null);
-    const actions = useItemActions(item, (nextSheet) => onChange({ item, sheet: nextSheet }), onSelect);
+    const actions = useItemActions(
+        item,
+        (nextSheet) => onChange({ item, sheet: nextSheet }),
+        onSelect,
+    );
 
     async function confirmReplacement(file: FileInfo): Promise<void> {
         const isConfirmed = await confirm({

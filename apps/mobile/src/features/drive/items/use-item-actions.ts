@@ -20,7 +20,9 @@ export function useItemActions(
     const { fileOpener } = usePlatform();
     const { files } = useSession().services;
     const { canEdit, canManage, canMove, file, id: itemId, name } = item;
-    const { deleteAction, moveAction, restoreAction, trashAction } = usePlacementActions([item], { onMove: () => openSheet("move") });
+    const { deleteAction, moveAction, restoreAction, trashAction } = usePlacementActions([item], {
+        onMove: () => openSheet("move"),
+    });
     const selectAction = useSelectAction(() => onSelect?.());
 
     async function openInOtherApp(content: FileInfo): Promise<void> {

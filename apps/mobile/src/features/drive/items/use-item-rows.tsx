@@ -34,7 +34,9 @@ export function useItemRows(selection?: Selection<DriveItem>): ItemRows {
 
     function renderItem(item: DriveItem): ReactNode {
         if (selection?.items) {
-            const rowProps = getSelectionRowProps(selection.items.includes(item), () => selection.toggleItem(item.id));
+            const rowProps = getSelectionRowProps(selection.items.includes(item), () =>
+                selection.toggleItem(item.id),
+            );
             return <ItemRow isDisabled={!item.canMove} item={item} {...rowProps} />;
         }
         return (
@@ -56,7 +58,13 @@ export function useItemRows(selection?: Selection<DriveItem>): ItemRows {
     }
 
     return {
-        menu: menuState && <ItemMenu onChange={setMenuState} onSelect={selection && (() => selection.toggleItem(menuState.item.id))} {...menuState} />,
+        menu: menuState && (
+            <ItemMenu
+                onChange={setMenuState}
+                onSelect={selection && (() => selection.toggleItem(menuState.item.id))}
+                {...menuState}
+            />
+        ),
         renderItem,
     };
 }

@@ -35,7 +35,10 @@ export function usePlacementActions(
     async function trashItems(): Promise<void> {
         for (const { id } of items) await drive.trashItem(id);
         onDone?.();
-        showToast(t("toast.trashed", { count }), { label: t("common:undo"), onPress: restoreItems });
+        showToast(t("toast.trashed", { count }), {
+            label: t("common:undo"),
+            onPress: restoreItems,
+        });
     }
 
     async function confirmDeletion(): Promise<void> {
@@ -51,7 +54,12 @@ export function usePlacementActions(
     }
 
     return {
-        deleteAction: { icon: "trash-outline", isDestructive: true, label: t("actions.delete"), onPress: confirmDeletion },
+        deleteAction: {
+            icon: "trash-outline",
+            isDestructive: true,
+            label: t("actions.delete"),
+            onPress: confirmDeletion,
+        },
         moveAction: { icon: "folder-open-outline", label: t("actions.move"), onPress: onMove },
         restoreAction: {
             icon: "arrow-undo-outline",
@@ -62,6 +70,11 @@ export function usePlacementActions(
                 showToast(t("toast.restored", { count }));
             },
         },
-        trashAction: { icon: "trash-outline", isDestructive: true, label: t("actions.trash"), onPress: trashItems },
+        trashAction: {
+            icon: "trash-outline",
+            isDestructive: true,
+            label: t("actions.trash"),
+            onPress: trashItems,
+        },
     };
 }

@@ -33,7 +33,8 @@ export function MoveSheet({ items, onClose, onMoved }: MoveSheetProps): ReactNod
     const isAllowed =
         location.folderId === null
             ? location.view === "mine" && !restrictedItem
-            : folder?.canEdit && items.every((item) => item.canManage || folder.driveId === item.driveId);
+            : folder?.canEdit &&
+              items.every((item) => item.canManage || folder.driveId === item.driveId);
     const movedItems = items.filter(({ parentId }) => parentId !== location.folderId);
 
     async function moveItems(): Promise<void> {
@@ -44,7 +45,12 @@ export function MoveSheet({ items, onClose, onMoved }: MoveSheetProps): ReactNod
     }
 
     return (
-        <Sheet isFullHeight isOpen onClose={onClose} title={t("move.title", { count: items.length, name: startItem.name })}>
+        <Sheet
+            isFullHeight
+            isOpen
+            onClose={onClose}
+            title={t("move.title", { count: items.length, name: startItem.name })}
+        >
             <PickerList
                 disabledItemIds={items.map(({ id }) => id)}
                 location={location}

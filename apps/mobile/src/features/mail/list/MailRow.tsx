@@ -31,7 +31,11 @@ export const MailRow = memo(function MailRow({
 
     if (isSelected !== undefined) {
         return (
-            <MailRowContent isDisabled={mail.isQueued} mail={mail} {...getSelectionRowProps(isSelected, toggleMail)} />
+            <MailRowContent
+                isDisabled={mail.isQueued}
+                mail={mail}
+                {...getSelectionRowProps(isSelected, toggleMail)}
+            />
         );
     }
 

@@ -52,8 +52,14 @@ export function MailScreen(): ReactNode {
         <Screen>
             {selection.items ? (
                 <SelectionHeader
-                    actions={<MailActionButtons extraActions={[selection.selectAllAction]} mails={selection.items} onDone={selection.clear} />}
-count={selection.items.length}
+                    actions={
+                        <MailActionButtons
+                            extraActions={[selection.selectAllAction]}
+                            mails={selection.items}
+                            onDone={selection.clear}
+                        />
+                    }
+                    count={selection.items.length}
                     onClear={selection.clear}
                 />
             ) : (
