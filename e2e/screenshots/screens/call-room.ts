@@ -43,6 +43,8 @@ const rooms: Omit<Screen, "path">[] = [
     {
         name: "calls-link-copied",
         steps: [["button", "calls:start"], ...JOIN_STEPS, ["button", "calls:link.copyShort"]],
+        // The toast would outlast the screen.
+        isIsolated: true,
     },
     {
         name: "calls-replace-link",

@@ -17,7 +17,7 @@ interface AvatarProps {
 interface AvatarStackProps {
     maxCount?: number;
     people: readonly { displayName: string; id: string }[];
-    /** Appends "+N" for the people beyond `maxCount`. */
+    /** With more people than `maxCount`, the last circle shows "+N" instead of a person. */
     showsOverflowCount?: boolean;
     size?: number;
 }
@@ -61,10 +61,11 @@ export function AvatarStack({
     showsOverflowCount = false,
     size = 24,
 }: AvatarStackProps): ReactNode {
-    const overflowCount = people.length - maxCount;
+    const hasOverflow = showsOverflowCount && people.length > maxCount;
+    const avatarCount = hasOverflow ? maxCount - 1 : maxCount;
     return (
         <View className="flex-row">
-            {people.slice(0, maxCount).map((person, index) => (
+            {people.slice(0, avatarCount).map((person, index) => (
                 <View
                     className={twMerge(
                         "rounded-full border border-surface",
@@ -75,7 +76,7 @@ export function AvatarStack({
                     <Avatar id={person.id} name={person.displayName} size={size} />
                 </View>
             ))}
-            {showsOverflowCount && overflowCount > 0 && (
+            {hasOverflow && (
                 <View className="-ml-1.5 rounded-full border border-surface">
                     <View
                         className="items-center justify-center rounded-full bg-border px-1"
@@ -87,7 +88,7 @@ export function AvatarStack({
                             style={{ fontSize: Math.round(size * 0.45) }}
                             tone="primary"
                         >
-                            +{overflowCount}
+                            +{people.length - avatarCount}
                         </Span>
                     </View>
                 </View>

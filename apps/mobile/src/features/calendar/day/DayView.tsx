@@ -37,7 +37,6 @@ export function DayView({ onSelectDay, ...props }: DayViewProps): ReactNode {
                         action={{ label: t("emptyDay.action"), onPress: () => onCreate() }}
                         icon="calendar-outline"
                         message={t("emptyDay.message")}
-                        title={t("empty.title")}
                         tone="muted"
                     />
                 )}
