@@ -32,9 +32,10 @@ async function submitEmptyForm(scrollOffset: number): Promise<jest.SpyInstance> 
     );
     const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
     await renderComponent(<TitleForm />);
-    const button = screen.getByRole("button", { name: "Save" });
-    await fireEvent.scroll(button, { nativeEvent: { contentOffset: { y: scrollOffset } } });
-    await fireEvent.press(button);
+    const [scrollView] = screen.container.queryAll(({ type }) => type === "RCTScrollView");
+    if (!scrollView) throw new Error("ScrollBody rendered no RCTScrollView");
+    await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: scrollOffset } } });
+    await fireEvent.press(screen.getByRole("button", { name: "Save" }));
     await screen.findByText("Fill in this field");
     return scrollTo;
 }
