@@ -1,3 +1,5 @@
+import type { ColorScheme } from "./tokens";
+
 import {
     createContext,
     type Dispatch,
@@ -7,8 +9,6 @@ import {
     useEffect,
     useState,
 } from "react";
-
-import type { ColorScheme } from "./tokens";
 
 import { useRequiredContext } from "../use-required-context";
 import { useTheme } from "./ThemeScope";

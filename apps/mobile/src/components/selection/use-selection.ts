@@ -1,7 +1,7 @@
+import type { SheetAction } from "../overlays/ActionSheet";
+
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-
-import type { SheetAction } from "../overlays/ActionSheet";
 
 export interface Selection<Item> {
     /** In the order of the list. Undefined while none of its items is selected. */

@@ -3,9 +3,9 @@ import type { Api } from "@kontor/client/api";
 import { randomUUID } from "node:crypto";
 
 import { createTestOrg } from "@kontor/testing/test-org";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "../../../test/chat-fixtures";
+import { pressButton, pressControl } from "../../../test/interactions";
 import { renderApp, signInOtherDevice } from "../../../test/render-app";
 
 async function createFolder(
@@ -34,19 +34,15 @@ async function renderDrive(createItems: (api: Api) => Promise<void>): Promise<Ap
     const { api } = (await signInOtherDevice(member)).session;
     await createItems(api);
     await renderApp(member);
-    await fireEvent.press(await screen.findByRole("tab", { name: "Drive" }));
+    await pressControl("tab", "Drive");
     return api;
 }
 
 async function selectItems(firstName: string, secondName: string): Promise<void> {
     await pressButton(`Options for ${firstName}`);
     await pressButton("Select");
-    await fireEvent.press(await screen.findByRole("checkbox", { name: new RegExp(secondName) }));
+    await pressControl("checkbox", new RegExp(secondName));
     await screen.findByText("2 selected");
-}
-
-async function openView(name: string): Promise<void> {
-    await fireEvent.press(await screen.findByRole("radio", { name }));
 }
 
 async function listTopLevel(api: Api): Promise<[name: string, itemCount: number][]> {
@@ -91,16 +87,16 @@ it("ends the selection when the view changes", async () => {
     await renderDrive(createFolders);
     await selectItems("Minutes", "Rotas");
 
-    await openView("Shared");
+    await pressControl("radio", "Shared");
     await screen.findByText("No files");
-    await openView("My files");
+    await pressControl("radio", "My files");
 
     expect(await screen.findByLabelText("Options for Minutes")).toBeOnTheScreen();
 });
 
 it("restores a trashed item into its folder when both are selected", async () => {
     const api = await renderDrive(createTrashedFolders);
-    await openView("Trash");
+    await pressControl("radio", "Trash");
     await selectItems("Rotas", "Archive");
 
     await pressButton("Restore");
@@ -111,7 +107,7 @@ it("restores a trashed item into its folder when both are selected", async () =>
 
 it("deletes a trashed folder together with an item trashed from it", async () => {
     const api = await renderDrive(createTrashedFolders);
-    await openView("Trash");
+    await pressControl("radio", "Trash");
     await selectItems("Archive", "Rotas");
 
     await pressButton("Delete permanently");
