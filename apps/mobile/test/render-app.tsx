@@ -1,9 +1,12 @@
+import type { ClientOptions } from "@kontor/client/core";
+import type { Client } from "@kontor/client/session";
 import type { TestClient } from "@kontor/testing/test-client";
 import type { TestMember } from "@kontor/testing/test-org";
 
 import type { FakeAppPlatform } from "./fake-app-platform";
 
 import { createTestClient, signInTestClient } from "@kontor/testing/test-client";
+import { waitUntil } from "@kontor/testing/wait-until";
 import { act, cleanup, configure, render } from "@testing-library/react-native";
 
 import { App } from "../src/App";
@@ -16,6 +19,20 @@ interface RenderedApp {
 }
 
 const openDevices: TestClient[] = [];
+const mockClientsByPlatform = new WeakMap<object, Client>();
+
+// `App` creates its client itself and does not expose it.
+jest.mock("@kontor/client/core", () => {
+    const actual = jest.requireActual("@kontor/client/core");
+    return {
+        ...actual,
+        createClient(options: ClientOptions) {
+            const client = actual.createClient(options);
+            mockClientsByPlatform.set(options.platform, client);
+            return client;
+        },
+    };
+});
 
 configure({ asyncUtilTimeout: 25_000 });
 
@@ -44,6 +61,7 @@ export async function renderApp(
     await render(
         <App defaultServerUrl={device.client.serverUrlStore.getState()} platform={platform} />,
     );
+    if (member) await waitUntilSynchronized(platform);
     return {
         platform,
         setOnline: (isOnline) =>
@@ -58,4 +76,16 @@ export async function signInOtherDevice(member: TestMember): Promise<TestClient>
     const device = await signInTestClient(member);
     openDevices.push(device);
     return device;
+}
+
+/** Resolves when the app has the member directory, and its socket receives the channels' events. */
+async function waitUntilSynchronized(platform: FakeAppPlatform): Promise<void> {
+    const { realtime, services, userId } = await waitUntil(() => {
+        const state = mockClientsByPlatform.get(platform)?.store.getState();
+        return state?.status === "signed-in" ? state.session : undefined;
+    });
+    await waitUntil(() => realtime.store.getState() === "connected");
+    await waitUntil(() => services.members.getMember(userId));
+    // The server acknowledges a request only after the socket has joined its rooms.
+    await services.chat.presence.refresh();
 }
