@@ -20,7 +20,11 @@ export function useCallActions(): CallActions {
     const { api, realtime } = useSession();
     return {
         createCall: async (channelId) => (await api.createCall({ channelId })).data.id,
-        joinCall: (callId, linkToken) => realtime.request("call:join", { callId, linkToken }),
+        async joinCall(callId, linkToken) {
+            // A notification or a link can start the app on the call, before the socket is open.
+            await realtime.waitWhileConnecting();
+            return realtime.request("call:join", { callId, linkToken });
+        },
         declineCall: api.declineCall,
         getLink: async (callId) => (await api.getCallLink(callId)).data.url,
         replaceLink: async (callId) => (await api.replaceCallLink(callId)).data.url,

@@ -44,6 +44,27 @@ it("reports each connection state across an offline period", async () => {
     await expect.poll(() => states).toEqual(["offline", "connecting", "connected"]);
 });
 
+it("waits for a connection that is being opened", async () => {
+    const device = await signInDevice();
+    device.setOnline(false);
+    device.setOnline(true);
+
+    await device.session.realtime.waitWhileConnecting();
+
+    expect(device.session.realtime.store.getState()).toBe("connected");
+});
+
+it("ends the wait for a connection when the network is lost", async () => {
+    const device = await signInDevice();
+    device.setOnline(false);
+    device.setOnline(true);
+    const wait = device.session.realtime.waitWhileConnecting();
+
+    device.setOnline(false);
+
+    await expect(wait).resolves.toBeUndefined();
+});
+
 it("reconnects after a server restart", async () => {
     const server = await startServer();
     onTestFinished(server.stop);

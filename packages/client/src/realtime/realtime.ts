@@ -13,6 +13,8 @@ import { maintainConnection } from "./maintain-connection";
 import { sendRequest } from "./send-request";
 import { enableTokenRenewal } from "./token-renewal";
 
+const CONNECTION_WAIT_TIMEOUT_MS = 10_000;
+
 export interface Realtime {
     store: StoreApi<ConnectionState>;
     /** Resolves the `ok` acknowledgement, or rejects with an `ApiError`. */
@@ -28,6 +30,8 @@ export interface Realtime {
     ): Unsubscribe;
     /** Fires on every connection. Events may have been missed before each one. */
     onConnect(listener: () => void): Unsubscribe;
+    /** Resolves when the state is not `connecting`, or after `CONNECTION_WAIT_TIMEOUT_MS`. */
+    waitWhileConnecting(): Promise<void>;
     /** Keeps the socket open until the returned function is called. Call it once. */
     start(): Unsubscribe;
 }
@@ -57,6 +61,18 @@ export function createRealtime(options: ConnectionOptions): Realtime {
             store.subscribe((state) => {
                 if (state === "connected") listener();
             }),
+        async waitWhileConnecting() {
+            if (store.getState() !== "connecting") return;
+            await new Promise<void>((resolve) => {
+                const timer = setTimeout(endWait, CONNECTION_WAIT_TIMEOUT_MS);
+                const unsubscribe = store.subscribe(endWait);
+                function endWait(): void {
+                    clearTimeout(timer);
+                    unsubscribe();
+                    resolve();
+                }
+            });
+        },
         start() {
             enableTokenRenewal(options);
             return maintainConnection(options, store.setState);
