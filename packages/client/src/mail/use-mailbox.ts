@@ -75,7 +75,13 @@ export function useSetMailSignature(): UseMutationResult<unknown, Error, string>
     const { api, queryClient } = useSession();
     return useMutation({
         mutationFn: (signature) => api.setMailSignature({ signature }),
-        onSuccess: () => queryClient.invalidateQueries({ queryKey: mailKeys.mailbox }),
+        // A new draft copies the cached signature, and can open before the refetch ends.
+        onSuccess(_response, signature) {
+            queryClient.setQueryData<Mailbox>(
+                mailKeys.mailbox,
+                (mailbox) => mailbox && { ...mailbox, signature },
+            );
+        },
     });
 }
 

@@ -1,6 +1,7 @@
 export { createDirectoryService } from "./directory-service";
 export { memberMigrations } from "./member-table";
 export {
+    ACCOUNT_KEY,
     useAccount,
     useAcknowledgePasswordReset,
     useChangePassword,

@@ -6,7 +6,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useSession } from "../session";
 
-const ACCOUNT_KEY = ["account"];
+export const ACCOUNT_KEY = ["account"];
 
 export function useAccount(): UseQueryResult<Account> {
     const { api } = useSession();
