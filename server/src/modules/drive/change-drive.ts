@@ -5,8 +5,8 @@ import type { RecordCipher } from "../keys/index.ts";
 
 import { sql } from "kysely";
 
-import { acquireAdvisoryLock } from "../../database/advisory-lock.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
+import { getDriveId, runWithLockedDrives } from "./locks.ts";
 import { selectSubtree } from "./repository.ts";
 
 export const DRIVE_RESOURCE = "drive";
@@ -17,29 +17,36 @@ export interface DriveChange {
     transaction: Transaction;
 }
 
+interface ChangeTarget {
+    itemId: string;
+    /** The existing items whose drives change. Null is the caller's top level. */
+    lockedItemIds?: (string | null)[];
+}
+
 /** Changes one item, then refreshes the lists of each member who had or has access to it. */
 export async function changeDrive(
     { database, keyRing, realtime }: ServerContext,
-    { orgId }: Caller,
-    itemId: string,
+    caller: Caller,
+    { itemId, lockedItemIds = [itemId] }: ChangeTarget,
     applyChange: (change: DriveChange) => Promise<void>,
 ): Promise<void> {
+    const { orgId } = caller;
     const cipher = await keyRing.getRecordCipher(orgId);
-    const userIds = await database.transaction().execute(async (transaction) => {
-        await lockDrives(transaction, orgId);
-        const formerUserIds = await listAffectedUserIds(transaction, orgId, itemId);
-        await applyChange({ cipher, orgId, transaction });
-        return new Set([
-            ...formerUserIds,
-            ...(await listAffectedUserIds(transaction, orgId, itemId)),
-        ]);
-    });
+    const listAffectedDriveIds = (transaction: Transaction) =>
+        Promise.all(lockedItemIds.map((id) => getDriveId(transaction, caller, id)));
+    const userIds = await runWithLockedDrives(
+        database,
+        listAffectedDriveIds,
+        async (transaction) => {
+            const formerUserIds = await listAffectedUserIds(transaction, orgId, itemId);
+            await applyChange({ cipher, orgId, transaction });
+            return new Set([
+                ...formerUserIds,
+                ...(await listAffectedUserIds(transaction, orgId, itemId)),
+            ]);
+        },
+    );
     realtime.invalidateResource([...userIds].map(getUserRoom), DRIVE_RESOURCE);
-}
-
-/** An org's changes run one at a time, so that two of them cannot form a cycle or take one name. */
-export async function lockDrives(transaction: Transaction, orgId: string): Promise<void> {
-    await acquireAdvisoryLock(transaction, `drive:${orgId}`);
 }
 
 async function listAffectedUserIds(

@@ -43,7 +43,7 @@ export async function replaceContent(
     { file, operationId }: Replacement,
 ): Promise<void> {
     await authorizeContent(context, caller, operationId, file);
-    await changeDrive(context, caller, itemId, async (change) => {
+    await changeDrive(context, caller, { itemId }, async (change) => {
         const { cipher, transaction } = change;
         const item = await authorizeItem(transaction, caller, itemId, "canEdit");
         if (item.kind !== "file") {
@@ -68,40 +68,45 @@ function createItem(
     caller: Caller,
     { file, id, name, parentId }: NewFolder & { file?: FileInfo },
 ): Promise<void> {
-    return changeDrive(context, caller, id, async (change) => {
-        const { orgId, transaction } = change;
-        const location = await authorizeDestination(transaction, caller, parentId);
-        if (!(await claimOperation(transaction, caller, id))) {
-            return;
-        }
-        if (!file) {
-            assertFolderDepth(location.ancestorIds.length + 1);
-            await assertNotMemberId(transaction, id);
-        }
-        await transaction
-            .insertInto("driveItems")
-            .values({
-                ...location,
-                ...(await (file ? claimNumberedName : claimName)(change, {
+    return changeDrive(
+        context,
+        caller,
+        { itemId: id, lockedItemIds: [parentId] },
+        async (change) => {
+            const { orgId, transaction } = change;
+            const location = await authorizeDestination(transaction, caller, parentId);
+            if (!(await claimOperation(transaction, caller, id))) {
+                return;
+            }
+            if (!file) {
+                assertFolderDepth(location.ancestorIds.length + 1);
+                await assertNotMemberId(transaction, id);
+            }
+            await transaction
+                .insertInto("driveItems")
+                .values({
                     ...location,
+                    ...(await (file ? claimNumberedName : claimName)(change, {
+                        ...location,
+                        id,
+                        name,
+                    })),
+                    ...(file && getContentColumns(file)),
                     id,
-                    name,
-                })),
-                ...(file && getContentColumns(file)),
-                id,
-                kind: file ? "file" : "folder",
-                modifiedAt: context.clock.now(),
-                orgId,
-                ownerId: caller.userId,
-            })
-            .onConflict((conflict) => conflict.doNothing())
-            .returning("id")
-            .executeTakeFirstOrThrow(() => new ApiError("id_conflict", `id ${id} is taken`));
-        if (file) {
-            await linkContent(context, change, caller, id, file);
-        }
-        await indexItems(change, [id]);
-    });
+                    kind: file ? "file" : "folder",
+                    modifiedAt: context.clock.now(),
+                    orgId,
+                    ownerId: caller.userId,
+                })
+                .onConflict((conflict) => conflict.doNothing())
+                .returning("id")
+                .executeTakeFirstOrThrow(() => new ApiError("id_conflict", `id ${id} is taken`));
+            if (file) {
+                await linkContent(context, change, caller, id, file);
+            }
+            await indexItems(change, [id]);
+        },
+    );
 }
 
 /** A member's id is the `container_id` of their top level, which a folder with that id would share. */

@@ -1,10 +1,12 @@
 import type { ServerContext } from "../../context.ts";
+import type { Transaction } from "../../database/database.ts";
 import type { Erasure } from "../../hooks/personal-data.ts";
 import type { DriveChange } from "./change-drive.ts";
 
 import { getOrgRoom } from "../../realtime/rooms.ts";
-import { DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
+import { DRIVE_RESOURCE } from "./change-drive.ts";
 import { deleteSubtrees } from "./deletion.ts";
+import { listDriveIds, runWithLockedDrives } from "./locks.ts";
 import { relocateItem } from "./organize.ts";
 import { getTopLevel } from "./policy.ts";
 import { selectItems, selectSubtree } from "./repository.ts";
@@ -16,8 +18,9 @@ export async function eraseDrive(
 ): Promise<void> {
     const { orgId, userId } = erasure;
     const cipher = await keyRing.getRecordCipher(orgId);
-    await database.transaction().execute(async (transaction) => {
-        await lockDrives(transaction, orgId);
+    const listAffectedDriveIds = (transaction: Transaction) =>
+        listErasedDriveIds(transaction, erasure);
+    await runWithLockedDrives(database, listAffectedDriveIds, async (transaction) => {
         const change = { cipher, orgId, transaction };
         await revokeReceivedShares(change, userId);
         await transaction.deleteFrom("driveRecents").where("userId", "=", userId).execute();
@@ -38,6 +41,28 @@ export async function eraseDrive(
         await updateItems.set({ trashedById: null }).where("trashedById", "=", userId).execute();
     });
     realtime.invalidateResource(getOrgRoom(orgId), DRIVE_RESOURCE);
+}
+
+/** The drives of the member and the heir, and each drive that names the member. */
+async function listErasedDriveIds(
+    transaction: Transaction,
+    { heirId, orgId, userId }: Erasure,
+): Promise<string[]> {
+    const sharedIds = transaction
+        .selectFrom("driveShares")
+        .select("itemId")
+        .where("userId", "=", userId);
+    const items = transaction
+        .selectFrom("driveItems")
+        .where("orgId", "=", orgId)
+        .where((where) =>
+            where.or([
+                where("ownerId", "=", userId),
+                where("trashedById", "=", userId),
+                where("id", "in", sharedIds),
+            ]),
+        );
+    return [userId, heirId, ...(await listDriveIds(items))];
 }
 
 async function revokeReceivedShares(change: DriveChange, userId: string): Promise<void> {

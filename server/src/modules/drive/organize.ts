@@ -30,7 +30,7 @@ export function renameItem(
     itemId: string,
     name: string,
 ): Promise<void> {
-    return changeDrive(context, caller, itemId, async (change) => {
+    return changeDrive(context, caller, { itemId }, async (change) => {
         const item = await authorizeItem(change.transaction, caller, itemId, "canEdit");
         await updateItem(change.transaction, itemId, await claimName(change, { ...item, name }));
         await indexItems(change, [itemId]);
@@ -43,7 +43,8 @@ export function moveItem(
     itemId: string,
     parentId: string | null,
 ): Promise<void> {
-    return changeDrive(context, caller, itemId, async (change) => {
+    const target = { itemId, lockedItemIds: [itemId, parentId] };
+    return changeDrive(context, caller, target, async (change) => {
         const item = await authorizeItem(change.transaction, caller, itemId, "canMove");
         const location = await authorizeDestination(change.transaction, caller, parentId);
         if (location.ancestorIds.includes(itemId)) {
@@ -75,6 +76,7 @@ export async function relocateItem(
         await relocateDescendants(transaction, item, location);
     }
     await updateItem(transaction, item.id, { ...location, ...nameColumns });
+    await indexItems(change, [item.id]);
     if (await changesInheritedAccess(transaction, item, location)) {
         await indexSubtree(change, item.id);
     }

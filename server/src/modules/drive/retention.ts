@@ -4,10 +4,11 @@ import type { Expiry, RetentionRule } from "../../hooks/retention.ts";
 
 import { countRows } from "../../database/count-rows.ts";
 import { getOrgRoom } from "../../realtime/rooms.ts";
-import { DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
+import { DRIVE_RESOURCE } from "./change-drive.ts";
 import { deleteSubtrees } from "./deletion.ts";
+import { listDriveIds, runWithLockedDrives } from "./locks.ts";
 
-/** Bounds the time for which the lock delays members' changes. */
+/** Bounds the time for which the locks delay members' changes. */
 const BATCH_SIZE = 200;
 
 export function createDriveRetentionRules(context: ServerContext): RetentionRule[] {
@@ -28,15 +29,17 @@ async function deleteExpiredItems(
     const expiredItems = await selectExpiredItems(database, expiry).select("id").execute();
     for (let offset = 0; offset < expiredItems.length; offset += BATCH_SIZE) {
         const itemIds = expiredItems.slice(offset, offset + BATCH_SIZE).map(({ id }) => id);
-        await database.transaction().execute(async (transaction) => {
-            await lockDrives(transaction, orgId);
-            // A member can have restored an item since it was listed.
-            const items = await selectExpiredItems(transaction, expiry)
-                .select(["id", "kind"])
-                .where("id", "in", itemIds)
-                .execute();
-            await deleteSubtrees(transaction, orgId, items);
-        });
+        // A member can have restored an item since it was listed.
+        const selectBatch = (transaction: Database) =>
+            selectExpiredItems(transaction, expiry).where("id", "in", itemIds);
+        await runWithLockedDrives(
+            database,
+            (transaction) => listDriveIds(selectBatch(transaction)),
+            async (transaction) => {
+                const items = await selectBatch(transaction).select(["id", "kind"]).execute();
+                await deleteSubtrees(transaction, orgId, items);
+            },
+        );
     }
     if (expiredItems.length > 0) {
         realtime.invalidateResource(getOrgRoom(orgId), DRIVE_RESOURCE);

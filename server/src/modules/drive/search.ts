@@ -7,42 +7,41 @@ import type { DriveItem } from "./schemas.ts";
 
 import { sql } from "kysely";
 
-import { createRecordLister, indexRecords, searchRecords } from "../search/index.ts";
+import {
+    createRecordLister,
+    indexRecords,
+    replaceRecordScopes,
+    searchRecords,
+} from "../search/index.ts";
 import { decryptName, presentItem } from "./presenter.ts";
-import { listReadableItems, listSubtreeIds } from "./repository.ts";
-
-/** Bounds the time for which decryption blocks the process. */
-const INDEX_BATCH_SIZE = 1000;
+import { listReadableItems, selectSubtree } from "./repository.ts";
 
 /** An item's drive, the members it is shared with, and the shared folders above it. */
-const SCOPE_IDS = sql<string[]>`drive_id
+const SCOPE_IDS = sql<string[]>`array_remove(drive_id
     || ARRAY(SELECT user_id FROM drive_shares WHERE item_id = drive_items.id)
     || ARRAY(
         SELECT (SELECT item_id FROM drive_shares WHERE item_id = ancestor_id LIMIT 1)
         FROM unnest(ancestor_ids) AS ancestor_id
-    )`;
+    ), NULL)`;
 
 /** Call it when the name, the content or the shares of the items change. */
 export async function indexItems(
     { cipher, orgId, transaction }: DriveChange,
     itemIds: string[],
 ): Promise<void> {
-    for (let offset = 0; offset < itemIds.length; offset += INDEX_BATCH_SIZE) {
-        const batchIds = itemIds.slice(offset, offset + INDEX_BATCH_SIZE);
-        const rows = await transaction
-            .selectFrom("driveItems")
-            .select(["encryptedName", "id", "modifiedAt as sortTime"])
-            .select(sql<string[]>`array_remove(${SCOPE_IDS}, NULL)`.as("scopeIds"))
-            .where("id", "=", sql<string>`any(${batchIds})`)
-            .execute();
-        const records = rows.map((row) => ({ ...row, text: decryptName(cipher, row) }));
-        await indexRecords(transaction, { cipher, orgId, recordType: "drive_item" }, records);
-    }
+    const rows = await transaction
+        .selectFrom("driveItems")
+        .select(["encryptedName", "id", "modifiedAt as sortTime", SCOPE_IDS.as("scopeIds")])
+        .where("id", "=", sql<string>`any(${itemIds})`)
+        .execute();
+    const records = rows.map((row) => ({ ...row, text: decryptName(cipher, row) }));
+    await indexRecords(transaction, { cipher, orgId, recordType: "drive_item" }, records);
 }
 
 /** Call it when an item gets its first share, loses its last one, or inherits different ones. */
-export async function indexSubtree(change: DriveChange, itemId: string): Promise<void> {
-    await indexItems(change, await listSubtreeIds(change.transaction, itemId));
+export async function indexSubtree({ transaction }: DriveChange, itemId: string): Promise<void> {
+    const items = selectSubtree(transaction, itemId).select(["id", SCOPE_IDS.as("scopeIds")]);
+    await replaceRecordScopes(transaction, "drive_item", items);
 }
 
 export async function searchItems(

@@ -38,7 +38,7 @@ export function shareItem(
     itemId: string,
     { access, userIds }: NewShares,
 ): Promise<void> {
-    return changeDrive(context, caller, itemId, async (change) => {
+    return changeDrive(context, caller, { itemId }, async (change) => {
         const { orgId, transaction } = change;
         const item = await authorizeItem(transaction, caller, itemId, "canManage");
         if (userIds.includes(caller.userId) || userIds.includes(item.driveId)) {
@@ -91,7 +91,7 @@ export function revokeShare(
     itemId: string,
     userId: string,
 ): Promise<void> {
-    return changeDrive(context, caller, itemId, async (change) => {
+    return changeDrive(context, caller, { itemId }, async (change) => {
         const { transaction } = change;
         const item = await authorizeItem(
             transaction,

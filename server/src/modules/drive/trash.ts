@@ -1,16 +1,18 @@
 import type { Caller } from "../../api/caller.ts";
 import type { ServerContext } from "../../context.ts";
+import type { Transaction } from "../../database/database.ts";
 
 import { ApiError } from "../../api/api-error.ts";
 import { getUserRoom } from "../../realtime/rooms.ts";
-import { changeDrive, DRIVE_RESOURCE, lockDrives } from "./change-drive.ts";
+import { changeDrive, DRIVE_RESOURCE } from "./change-drive.ts";
 import { deleteSubtrees } from "./deletion.ts";
+import { listDriveIds, runWithLockedDrives } from "./locks.ts";
 import { relocateItem } from "./organize.ts";
 import { authorizeTrashAccess, getPermissions, getTopLevel } from "./policy.ts";
 import { listReadableItems, matchTrashedElsewhere, selectItems, updateItem } from "./repository.ts";
 
 export function trashItem(context: ServerContext, caller: Caller, itemId: string): Promise<void> {
-    return changeDrive(context, caller, itemId, async ({ transaction }) => {
+    return changeDrive(context, caller, { itemId }, async ({ transaction }) => {
         const item = await authorizeTrashAccess(transaction, caller, itemId, "canMove");
         if (!item.isInTrash) {
             await updateItem(transaction, itemId, {
@@ -23,7 +25,7 @@ export function trashItem(context: ServerContext, caller: Caller, itemId: string
 
 /** An item whose folder is still in the trash returns to the top level of its drive. */
 export function restoreItem(context: ServerContext, caller: Caller, itemId: string): Promise<void> {
-    return changeDrive(context, caller, itemId, async (change) => {
+    return changeDrive(context, caller, { itemId }, async (change) => {
         const item = await authorizeTrashAccess(change.transaction, caller, itemId, "canMove");
         if (item.trashedAt === null) {
             return;
@@ -40,7 +42,7 @@ export function restoreItem(context: ServerContext, caller: Caller, itemId: stri
 }
 
 export function deleteItem(context: ServerContext, caller: Caller, itemId: string): Promise<void> {
-    return changeDrive(context, caller, itemId, async ({ orgId, transaction }) => {
+    return changeDrive(context, caller, { itemId }, async ({ orgId, transaction }) => {
         const item = await authorizeTrashAccess(transaction, caller, itemId, "canManage");
         if (!item.isInTrash) {
             throw new ApiError("not_found", `Drive item id ${itemId} is not in the trash`);
@@ -54,8 +56,13 @@ export async function emptyTrash(
     { database, realtime }: ServerContext,
     caller: Caller,
 ): Promise<void> {
-    await database.transaction().execute(async (transaction) => {
-        await lockDrives(transaction, caller.orgId);
+    const listAffectedDriveIds = async (transaction: Transaction) => [
+        caller.userId,
+        ...(await listDriveIds(
+            transaction.selectFrom("driveItems").where(matchTrashedElsewhere(caller.userId)),
+        )),
+    ];
+    await runWithLockedDrives(database, listAffectedDriveIds, async (transaction) => {
         const items = await selectItems(transaction, caller)
             .where("trashedAt", "is not", null)
             .where((where) =>
