@@ -19,6 +19,20 @@ function renderList(props: Partial<ComponentProps<typeof List<string>>>) {
     );
 }
 
+/** A button in the header replaces the items. */
+function ChangingList(props: { initialItems: string[] | undefined; nextItems: string[] }) {
+    const [items, setItems] = useState(props.initialItems);
+    return (
+        <List
+            empty={null}
+            getKey={(item) => item}
+            header={<Button label="Change" onPress={() => setItems(props.nextItems)} />}
+            items={items}
+            renderItem={(item) => <Text>{item}</Text>}
+        />
+    );
+}
+
 test("shows a skeleton before the first load completes", async () => {
     await renderList({ items: undefined });
 
@@ -38,25 +52,24 @@ test("shows no results when a filter matches nothing", async () => {
 });
 
 test("keeps the header mounted when the items arrive", async () => {
-    function LoadingList() {
-        const [items, setItems] = useState<string[]>();
-        return (
-            <List
-                empty={null}
-                getKey={(item) => item}
-                header={<Button label="Load" onPress={() => setItems(["Rota.xlsx"])} />}
-                items={items}
-                renderItem={(item) => <Text>{item}</Text>}
-            />
-        );
-    }
-    await renderComponent(<LoadingList />);
-    const headerButton = screen.getByRole("button", { name: "Load" });
+    await renderComponent(<ChangingList initialItems={undefined} nextItems={["Rota.xlsx"]} />);
+    const headerButton = screen.getByRole("button", { name: "Change" });
 
     await userEvent.press(headerButton);
 
     await screen.findByText("Rota.xlsx");
     expect(headerButton).toBeOnTheScreen();
+});
+
+test("ignores a late layout event of a removed row", async () => {
+    await renderComponent(<ChangingList initialItems={["Rota", "Budget"]} nextItems={["Rota"]} />);
+    const cell = (await screen.findByText("Budget")).parent?.parent;
+    const handleLayout = cell?.props.onLayout;
+
+    await userEvent.press(screen.getByRole("button", { name: "Change" }));
+
+    const layout = { height: 44, width: 390, x: 0, y: 44 };
+    expect(() => handleLayout({ nativeEvent: { layout } })).not.toThrow();
 });
 
 test("shows the offline state when nothing is cached", async () => {
