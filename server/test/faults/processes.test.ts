@@ -3,6 +3,8 @@ import { setImmediate } from "node:timers/promises";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 
+import { subscribeMembers } from "../../src/modules/chat/members/subscriptions.ts";
+import { getChannelRoom } from "../../src/modules/chat/rooms.ts";
 import { getUserRoom } from "../../src/realtime/rooms.ts";
 import { connectMember, createChannel, sendMessage } from "../support/chat.ts";
 import { generateIntegers } from "../support/random.ts";
@@ -70,6 +72,20 @@ test("relays events of mixed sizes in the order in which they were emitted", asy
 
     await expect.poll(() => events.length).toBe(lengths.length);
     expect(events.map(({ resource }) => resource.length)).toEqual(lengths);
+});
+
+test("takes a removed member out of a room if their addition arrives late", async () => {
+    const { admin, member } = await connectToBothProcesses();
+    const channelId = await createChannel(admin, []);
+    const memberships = recordEvents(member.socket, "channel:membership");
+
+    subscribeMembers(server.context, channelId, [member.id]);
+
+    await expect.poll(() => memberships).toEqual([{ channelId }]);
+    const sockets = [...secondServer.context.realtime.getLocalSockets()];
+    await expect
+        .poll(() => sockets.some(({ rooms }) => rooms.has(getChannelRoom(channelId))))
+        .toBe(false);
 });
 
 test("closes the sockets that can have missed a removal while the relay was down", async () => {

@@ -12,7 +12,7 @@ import { createMemberStateRoutes } from "./member-state/routes.ts";
 import { channelMuteEvent, channelReadEvent } from "./member-state/schemas.ts";
 import { createMemberRoutes } from "./members/routes.ts";
 import { channelMembershipEvent } from "./members/schemas.ts";
-import { joinChannelRooms } from "./members/subscriptions.ts";
+import { joinChannelRooms, verifyRoomsAfterJoins } from "./members/subscriptions.ts";
 import { createMessageRoutes } from "./messages/routes.ts";
 import { createMessageHandlers } from "./messages/socket-handlers.ts";
 import { createChatDataHandler } from "./personal-data.ts";
@@ -23,6 +23,7 @@ import { createSendHandler } from "./sending/socket-handlers.ts";
 import { createTypingHandler, typingUpdateEvent } from "./typing.ts";
 
 export function createChatModule(context: ServerContext): ServerModule {
+    verifyRoomsAfterJoins(context);
     return {
         personalData: createChatDataHandler(context),
         retentionRules: createChatRetentionRules(context),
