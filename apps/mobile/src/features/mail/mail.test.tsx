@@ -25,6 +25,15 @@ async function openMailbox() {
     return { ...app, member };
 }
 
+/** Resolves the web view of the body, which has not reported its height. */
+async function openMailWithAttachment() {
+    const { member } = await openMailbox();
+    const attachments = [{ content: "cGRm", filename: "Report.pdf" }];
+    await deliverMail(member, { attachments, subject: "Board", text: "Attached." });
+    await pressButton(/Board/);
+    return screen.findByLabelText("Message");
+}
+
 it("accepts an invitation that arrives while the inbox is open", async () => {
     const { member } = await openMailbox();
     await deliverMail(member, { icalEvent: INVITATION, subject: "Board" });
@@ -55,14 +64,18 @@ it("replies to an invitation in the app's language", async () => {
 });
 
 it("lists the attachments only once the body has its height", async () => {
-    const { member } = await openMailbox();
-    const attachments = [{ content: "cGRm", filename: "Report.pdf" }];
-    await deliverMail(member, { attachments, subject: "Board", text: "Attached." });
-    await pressButton(/Board/);
-    const body = await screen.findByLabelText("Message");
+    const body = await openMailWithAttachment();
     expect(screen.queryByText("Report.pdf")).toBeNull();
 
     await fireEvent(body, "message", JSON.stringify({ height: 40, type: "height" }));
+
+    expect(screen.getByText("Report.pdf")).toBeOnTheScreen();
+});
+
+it("lists the attachments when the body's web view crashes", async () => {
+    const body = await openMailWithAttachment();
+
+    await fireEvent(body, "crash");
 
     expect(screen.getByText("Report.pdf")).toBeOnTheScreen();
 });

@@ -81,6 +81,8 @@ export function MailBody({ footer, mail }: MailBodyProps): ReactNode {
                     html={html}
                     isScrollEnabled={height > MAX_HEIGHT}
                     label={t("field.body")}
+                    // A crashed page reports no height, which must not hide `footer`.
+                    onCrash={() => setMeasuredHeight(height)}
                     onMessage={handleMessage}
                 />
             </View>
