@@ -29,7 +29,7 @@ export async function isRecreatedAccount(
     return member.email === formerMember?.email && !(await hasMember(api, options, formerUserId));
 }
 
-/** Erases what the server gave to the former account. The member's unsent work stays. */
+/** Erases the former account's channels, cached queries and key packages. The outbox stays. */
 export async function eraseReceivedData(formerSession: Session): Promise<void> {
     const { database } = formerSession;
     for (const { id } of await database.selectFrom("channels").select("id").execute()) {

@@ -1,14 +1,13 @@
 import type { ExpressionBuilder } from "kysely";
 
 import type { Database, LocalTables, TableName } from "../../database";
-import type { OutboxEntry } from "../../outbox";
 import type { SessionContext } from "../../session";
 import type { ChannelRow } from "../storage/tables";
 
 import { sql } from "kysely";
 
-import { listOutboxEntries } from "../../outbox";
 import { getSummaryBody } from "../messages/attachments";
+import { hasText, listChannelOperations } from "../messages/outbox-queue";
 import { parseMessage } from "../storage/messages";
 import { MAX_UNREAD_COUNT } from "../storage/read-state";
 
@@ -34,6 +33,7 @@ export interface ChannelOverview extends Pick<
     /** The newest message, queued or sent. `body` is null if it was deleted. */
     lastMessage: { senderId: string; body: string | null } | null;
     draft: string | null;
+    /** Whether a message or an edit has failed. */
     hasFailedSend: boolean;
 }
 
@@ -42,15 +42,16 @@ export async function listChannelOverviews(
     { database, userId }: SessionContext,
     channelId?: string,
 ): Promise<ChannelOverview[]> {
-    const sends = (await listOutboxEntries(database)).filter(
-        (entry): entry is OutboxEntry<"message.send"> => entry.kind === "message.send",
-    );
+    const textOperations = (await listChannelOperations(database, channelId)).filter(hasText);
     const query = selectOverviews(database);
     const rows = await (channelId ? query.where("channels.id", "=", channelId) : query).execute();
 
     const overviews = rows.map(({ json, ...row }) => {
-        const channelSends = sends.filter((send) => send.payload.channelId === row.id);
-        const lastSend = channelSends.filter((send) => send.payload.parentId === null).at(-1);
+        const operations = textOperations.filter(({ payload }) => payload.channelId === row.id);
+        const lastSend = operations
+            .filter((operation) => operation.kind === "message.send")
+            .filter((send) => send.payload.parentId === null)
+            .at(-1);
         const newest = json === null ? null : parseMessage({ json });
         const storedMessage = newest && { senderId: newest.senderId, body: getSummaryBody(newest) };
         return {
@@ -64,7 +65,7 @@ export async function listChannelOverviews(
             lastMessage: lastSend
                 ? { senderId: userId, body: getSummaryBody(lastSend.payload) }
                 : storedMessage,
-            hasFailedSend: channelSends.some((send) => send.errorCode !== null),
+            hasFailedSend: operations.some(({ errorCode }) => errorCode !== null),
         };
     });
     return overviews.sort(

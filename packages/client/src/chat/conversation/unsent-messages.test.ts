@@ -21,6 +21,9 @@ type WriteText = (
     message: { channelId: string; id: string },
 ) => Promise<unknown>;
 
+const editMessage: WriteText = (device, message) =>
+    getChat(device).messages.editMessage(message, "unsent");
+
 const WRITERS: Record<string, WriteText> = {
     "a draft": ({ session }, { channelId }) =>
         writeDraft(session.database, { channelId }, "unsent"),
@@ -28,7 +31,7 @@ const WRITERS: Record<string, WriteText> = {
         writeDraft(session.database, { channelId, parentId: id }, "unsent"),
     "a reply": (device, { channelId, id }) =>
         getChat(device).messages.sendMessage({ body: "unsent", channelId, parentId: id }),
-    "an edit": (device, message) => getChat(device).messages.editMessage(message, "unsent"),
+    "an edit": editMessage,
 };
 
 describe("in a channel that the member has lost", () => {
@@ -53,6 +56,12 @@ describe("in a channel that the member has lost", () => {
         expect(await readMessages(marek, { channelId })).toMatchObject([
             { body: "unsent", sendState: "failed" },
         ]);
+    });
+
+    it("marks the channel's overview for a failed edit", async () => {
+        const { channelId, marek } = await writeBeforeRemoval(editMessage);
+
+        expect(await readOverview(marek, channelId)).toMatchObject({ hasFailedSend: true });
     });
 });
 
