@@ -60,7 +60,8 @@ test("sends an event with an empty room list to nobody", async () => {
 });
 
 test.each([10, 20_000])("relays an event of %i characters to another process", async (length) => {
-    const member = await createMember(server);
+    // A directory change that the other process relays could arrive after the socket has connected.
+    const member = await createMember(secondServer);
     const events = recordEvents(await connectSocket(secondServer, member), "resource:changed");
     const resource = "x".repeat(length);
 
