@@ -12,6 +12,7 @@ import { openProcessChannel } from "./process-channel.ts";
 import { applyRoomCommand, roomCommandSchema } from "./room-command.ts";
 
 const ASSOCIATED_DATA = "room-commands";
+const RETRY_DELAY_MS = 500;
 
 const signalSchema = z.object({
     type: z.literal("signal"),
@@ -78,23 +79,40 @@ export async function connectProcessRelay(
         pool,
     });
 
+    let queuedMessages: RelayMessage[] = [];
+    let retryTimer: NodeJS.Timeout | undefined;
+    let isClosing = false;
+
     // One batch is in flight at a time, and the messages that arrive meanwhile share the next.
-    const queuedMessages: RelayMessage[] = [];
     const sendBatch = coalesceRuns(async () => {
-        if (queuedMessages.length > 0) {
-            const json = Buffer.from(JSON.stringify(queuedMessages.splice(0)));
+        clearTimeout(retryTimer);
+        const batch = queuedMessages.splice(0);
+        if (batch.length === 0) {
+            return;
+        }
+        try {
+            const json = Buffer.from(JSON.stringify(batch));
             await channel.sendText(encryptBytes(key, json, ASSOCIATED_DATA).toString("base64"));
+        } catch (error) {
+            logRelayError(error);
+            // Receivers cannot detect the loss of a removal or a revocation. Events are dropped,
+            // because devices catch up, and typing would grow the queue throughout an outage.
+            queuedMessages = [...batch.filter(({ type }) => type !== "emit"), ...queuedMessages];
+            if (!isClosing) {
+                retryTimer = setTimeout(() => void sendBatch(), RETRY_DELAY_MS);
+            }
         }
     });
 
     return {
         sendMessage(message) {
             if (queuedMessages.push(message) === 1) {
-                sendBatch().catch(logRelayError);
+                void sendBatch();
             }
         },
         async close() {
-            await sendBatch().catch(logRelayError);
+            isClosing = true;
+            await sendBatch();
             await channel.close();
         },
     };
