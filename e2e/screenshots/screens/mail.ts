@@ -1,7 +1,9 @@
+import type { MailMessage } from "@kontor/client/api";
+
 import type { Screen, Step } from "../screen";
 
 import { longPress, signInApi, waitForText } from "../actions";
-import { refuseWrites, UNPICTURED_EMAIL } from "../server-states";
+import { openPatchedScreen, refuseWrites, UNPICTURED_EMAIL } from "../server-states";
 
 const path = "/mail";
 const OPEN_INBOX: Step = ["radio", "mail:folder.inbox"];
@@ -70,6 +72,15 @@ export const mailScreens: Screen[] = [
     { name: "mail-message-actions", path, steps: [...OPEN_MESSAGE, ["button", "common:options"]] },
     { name: "mail-invitation", path, steps: [OPEN_INBOX, ["button", "Data protection audit"]] },
     { name: "mail-forged", path, steps: OPEN_FORGED_MESSAGE },
+    {
+        name: "mail-reduced",
+        ...openPatchedScreen<MailMessage>(
+            path,
+            /^\/mail\/[\da-f-]+$/,
+            (mail) => ({ ...mail, isReduced: true }),
+            ...OPEN_MESSAGE,
+        ),
+    },
     {
         name: "mail-link",
         path,
