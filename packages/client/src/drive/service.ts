@@ -28,10 +28,11 @@ interface DriveService extends SessionService {
     replaceContent: (item: DriveItem, file: FileInfo) => Promise<void>;
     createFolder: (name: string, parentId: string | null) => Promise<void>;
     renameItem: (itemId: string, name: string) => Promise<void>;
-    moveItem: (itemId: string, parentId: string | null) => Promise<void>;
-    trashItem: (itemId: string) => Promise<void>;
-    restoreItem: (itemId: string) => Promise<void>;
-    deleteItem: (itemId: string) => Promise<void>;
+    moveItems: (items: DriveItem[], parentId: string | null) => Promise<void>;
+    trashItems: (items: DriveItem[]) => Promise<void>;
+    restoreItems: (items: DriveItem[]) => Promise<void>;
+    /** `items` are in the order of the trash. */
+    deleteItems: (items: DriveItem[]) => Promise<void>;
     emptyTrash: () => Promise<void>;
     shareItem: (itemId: string, userIds: string[], access: DriveAccess) => Promise<void>;
     revokeShare: (itemId: string, userId: string) => Promise<void>;
@@ -44,6 +45,18 @@ export function createDriveService(
     async function applyChange(request: Promise<unknown>): Promise<void> {
         await request;
         await queryClient.invalidateQueries({ queryKey: [DRIVE_RESOURCE] });
+    }
+
+    /** Sends one request an item, stops at the first failure, and refetches the lists once. */
+    async function changeItems(
+        items: DriveItem[],
+        sendRequest: (itemId: string) => Promise<unknown>,
+    ): Promise<void> {
+        try {
+            for (const { id } of items) await sendRequest(id);
+        } finally {
+            await queryClient.invalidateQueries({ queryKey: [DRIVE_RESOURCE] });
+        }
     }
 
     async function enqueueUpload(payload: DriveUpload["payload"]): Promise<void> {
@@ -77,10 +90,12 @@ export function createDriveService(
         createFolder: (name, parentId) =>
             applyChange(api.createDriveFolder({ id: createUuid(), name, parentId })),
         renameItem: (itemId, name) => applyChange(api.renameDriveItem(itemId, { name })),
-        moveItem: (itemId, parentId) => applyChange(api.moveDriveItem(itemId, { parentId })),
-        trashItem: (itemId) => applyChange(api.trashDriveItem(itemId)),
-        restoreItem: (itemId) => applyChange(api.restoreDriveItem(itemId)),
-        deleteItem: (itemId) => applyChange(api.deleteDriveItem(itemId)),
+        moveItems: (items, parentId) =>
+            changeItems(items, (itemId) => api.moveDriveItem(itemId, { parentId })),
+        trashItems: (items) => changeItems(items, api.trashDriveItem),
+        restoreItems: (items) => changeItems(items, api.restoreDriveItem),
+        // The trash lists a folder before the items trashed from it, which its deletion would remove too.
+        deleteItems: (items) => changeItems([...items].reverse(), api.deleteDriveItem),
         emptyTrash: () => applyChange(api.emptyDriveTrash()),
         shareItem: (itemId, userIds, access) =>
             applyChange(api.shareDriveItem(itemId, { access, userIds })),

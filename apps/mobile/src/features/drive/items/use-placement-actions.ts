@@ -14,10 +14,7 @@ interface PlacementCallbacks {
     onMove: () => void;
 }
 
-/**
- * Move and trash, or in the trash restore and delete. Each action sends one request an item, and
- * stops at the first failure.
- */
+/** Move and trash, or in the trash restore and delete. */
 export function usePlacementActions(
     items: DriveSelection,
     { onDone, onMove }: PlacementCallbacks,
@@ -28,16 +25,12 @@ export function usePlacementActions(
     const { drive } = useSession().services;
     const count = items.length;
 
-    async function restoreItems(): Promise<void> {
-        for (const { id } of items) await drive.restoreItem(id);
-    }
-
     async function trashItems(): Promise<void> {
-        for (const { id } of items) await drive.trashItem(id);
+        await drive.trashItems(items);
         onDone?.();
         showToast(t("toast.trashed", { count }), {
             label: t("common:undo"),
-            onPress: restoreItems,
+            onPress: () => drive.restoreItems(items),
         });
     }
 
@@ -48,8 +41,7 @@ export function usePlacementActions(
             title: t("trash.deleteTitle", { count, name: items[0].name }),
         });
         if (!isConfirmed) return;
-        // The trash lists a folder before the items trashed from it, which its deletion would remove too.
-        for (const { id } of [...items].reverse()) await drive.deleteItem(id);
+        await drive.deleteItems(items);
         onDone?.();
     }
 
@@ -65,7 +57,7 @@ export function usePlacementActions(
             icon: "arrow-undo-outline",
             label: t("actions.restore"),
             async onPress() {
-                await restoreItems();
+                await drive.restoreItems(items);
                 onDone?.();
                 showToast(t("toast.restored", { count }));
             },

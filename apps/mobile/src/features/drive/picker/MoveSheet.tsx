@@ -38,7 +38,7 @@ export function MoveSheet({ items, onClose, onMoved }: MoveSheetProps): ReactNod
     const movedItems = items.filter(({ parentId }) => parentId !== location.folderId);
 
     async function moveItems(): Promise<void> {
-        for (const { id } of movedItems) await services.drive.moveItem(id, location.folderId);
+        await services.drive.moveItems(movedItems, location.folderId);
         onClose();
         onMoved?.();
         showToast(t("toast.moved", { name: folder?.name ?? t("view.mine") }));
