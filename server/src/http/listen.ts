@@ -6,6 +6,12 @@ import { z } from "zod";
 
 import { OperatorError } from "../operator-error.ts";
 
+/**
+ * Node's default of 511 overflows when many devices reconnect at once, and TCP retries a dropped
+ * connection after ever longer delays. Linux caps the value at `net.core.somaxconn`.
+ */
+const LISTEN_BACKLOG = 8192;
+
 export type PortVariable = "METRICS_PORT" | "PORT" | "SMTP_PORT";
 
 export interface BoundListener {
@@ -32,7 +38,7 @@ export async function listenOnPort(
     { host, port, variableName }: ListenOptions,
 ): Promise<number> {
     try {
-        await once(server.listen(port, host), "listening");
+        await once(server.listen(port, host, LISTEN_BACKLOG), "listening");
     } catch (error) {
         throw new OperatorError(
             `Cannot listen on port ${port} (${String(error)}). Set ${variableName} to a free port.`,
