@@ -41,7 +41,9 @@ export function patchResponses<Body>(
             (url) => url.origin === serverUrl && pathname.test(url.pathname),
             async (route) => {
                 const response = await route.fetch();
-                await route.fulfill({ json: patch((await response.json()) as Body), response });
+                const hasBody = response.status() !== 204;
+                const json = hasBody ? patch((await response.json()) as Body) : undefined;
+                await route.fulfill({ json, response });
             },
         );
 }
